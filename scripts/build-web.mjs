@@ -1,0 +1,9 @@
+import { expoExport, fromRoot } from './run.mjs';
+
+expoExport([
+  '--platform',
+  'web',
+  '--output-dir',
+  fromRoot('dist/web'),
+  ...process.argv.slice(2),
+]);

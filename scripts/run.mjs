@@ -1,0 +1,23 @@
+import { spawnSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+
+export const fromRoot = (path) =>
+  fileURLToPath(new URL(`../${path}`, import.meta.url));
+
+export function run(command, args, options) {
+  const { status, error } = spawnSync(command, args, {
+    stdio: 'inherit',
+    ...options,
+  });
+  if (error) throw error;
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+export function expoExport(args) {
+  const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
+  run(process.execPath, [cli, 'export', ...args], {
+    cwd: fromRoot('client'),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}
