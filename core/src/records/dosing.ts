@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import {
+  instant,
+  nonNegativeNumber,
+  parameterKey,
+  positiveNumber,
+  recordId,
+  requiredText,
+  wholeNumberBetween,
+} from './fields';
+
+export const productSchema = z.object({
+  name: requiredText('a name', 60),
+  type: z.enum([
+    'two_part',
+    'all_in_one',
+    'kalk',
+    'trace',
+    'supplement',
+    'custom',
+  ]),
+  paramKey: parameterKey.optional(),
+  effectPerMlPer100L: positiveNumber.optional(),
+});
+
+export const dosePlanSchema = z.object({
+  tankId: recordId,
+  productId: recordId,
+  mlPerDay: positiveNumber,
+  splits: wholeNumberBetween(1, 24),
+  reminder: z.boolean(),
+  active: z.boolean(),
+});
+
+export const bottleSchema = z.object({
+  productId: recordId,
+  capacityMl: positiveNumber,
+  /** The level last set. Doses logged since `levelSetAt` come off it. */
+  remainingMl: nonNegativeNumber,
+  levelSetAt: instant.optional(),
+});
+
+export const doseLogSchema = z.object({
+  tankId: recordId,
+  productId: recordId,
+  ml: positiveNumber,
+  dosedAt: instant,
+  bottleId: recordId.optional(),
+});

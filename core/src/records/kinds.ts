@@ -1,0 +1,69 @@
+import type * as z from 'zod';
+import { controllerLinkSchema } from './controllers';
+import {
+  bottleSchema,
+  doseLogSchema,
+  dosePlanSchema,
+  productSchema,
+} from './dosing';
+import { equipmentSchema } from './equipment';
+import { expenseSchema } from './expenses';
+import { livestockSchema } from './livestock';
+import { taskCompletionSchema, taskSchema } from './maintenance';
+import { mediaSchema, parMapSchema } from './media';
+import {
+  icpReportSchema,
+  parameterDefSchema,
+  readingSchema,
+  tankTargetSchema,
+} from './parameters';
+import { settingsSchema } from './settings';
+import { tankSchema } from './tank';
+
+/** Storage, sync, validation and export all follow from this table. */
+export const RECORD_SCHEMAS = {
+  settings: settingsSchema,
+  tank: tankSchema,
+  parameterDef: parameterDefSchema,
+  tankTarget: tankTargetSchema,
+  reading: readingSchema,
+  icpReport: icpReportSchema,
+  product: productSchema,
+  dosePlan: dosePlanSchema,
+  bottle: bottleSchema,
+  doseLog: doseLogSchema,
+  task: taskSchema,
+  taskCompletion: taskCompletionSchema,
+  livestock: livestockSchema,
+  media: mediaSchema,
+  parMap: parMapSchema,
+  equipment: equipmentSchema,
+  expense: expenseSchema,
+  controllerLink: controllerLinkSchema,
+} as const;
+
+export type RecordKind = keyof typeof RECORD_SCHEMAS;
+
+export type RecordData<K extends RecordKind> = z.output<
+  (typeof RECORD_SCHEMAS)[K]
+>;
+
+export type Identified<K extends RecordKind> = RecordData<K> & { id: string };
+
+export const RECORD_KINDS = Object.keys(RECORD_SCHEMAS) as RecordKind[];
+
+export const isRecordKind = (name: string): name is RecordKind =>
+  Object.hasOwn(RECORD_SCHEMAS, name);
+
+/** Pulled like any record, but changed only by their own routes. */
+export const SERVER_OWNED_KINDS: readonly RecordKind[] = ['controllerLink'];
+
+/** Kinds that pile up over the years, and the field that dates each. */
+export const TIME_FIELDS = {
+  reading: 'takenAt',
+  doseLog: 'dosedAt',
+  taskCompletion: 'doneAt',
+  expense: 'date',
+} as const satisfies { [K in RecordKind]?: keyof RecordData<K> };
+
+export type TimedKind = keyof typeof TIME_FIELDS;

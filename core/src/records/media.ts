@@ -1,0 +1,28 @@
+import * as z from 'zod';
+import {
+  instant,
+  nonNegativeNumber,
+  recordId,
+  wholeNumberBetween,
+} from './fields';
+
+export const mediaSchema = z.object({
+  tankId: recordId.optional(),
+  livestockId: recordId.optional(),
+  kind: z.enum(['photo', 'video']),
+  storagePath: z.string().max(200),
+  corrected: z.boolean(),
+  correctionStrength: wholeNumberBetween(0, 100).optional(),
+  createdAt: instant.optional(),
+});
+
+const fraction = z.number().min(0).max(1);
+
+export const parMapSchema = z.object({
+  tankId: recordId,
+  mediaId: recordId,
+  points: z.array(
+    z.object({ x: fraction, y: fraction, par: nonNegativeNumber }),
+  ),
+  createdAt: instant,
+});

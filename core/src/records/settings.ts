@@ -1,0 +1,25 @@
+import * as z from 'zod';
+import { isTimeZone } from '../time/zoned';
+import { currencyCode, parameterKey } from './fields';
+import { derivedId } from './ids';
+
+/** An account has one settings record, under this id on every device. */
+export const SETTINGS_ID = derivedId('settings');
+
+export const settingsSchema = z.object({
+  unitSystem: z.enum(['metric', 'imperial']),
+  summaryFrequency: z.enum(['off', 'weekly', 'monthly']),
+  gallon: z.enum(['us', 'uk']).optional(),
+  /** Unit ids by parameter key, where the keeper differs from the system. */
+  units: z.record(parameterKey, z.string().max(32)).optional(),
+  currency: currencyCode.optional(),
+  /** Lets the server date summaries as the keeper's devices do. */
+  timeZone: z.string().refine(isTimeZone, 'Unknown time zone').optional(),
+});
+
+export type Settings = z.output<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  unitSystem: 'metric',
+  summaryFrequency: 'off',
+};
