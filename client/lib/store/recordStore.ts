@@ -1,0 +1,84 @@
+import type {
+  Identified,
+  RecordData,
+  RecordKind,
+} from '@reef/core/records/kinds';
+
+export type SyncState = 'synced' | 'pending' | 'failed';
+
+export type Saved<K extends RecordKind> = Identified<K> & { sync: SyncState };
+
+export type Write = {
+  [K in RecordKind]:
+    | { kind: K; id: string; data: RecordData<K> }
+    | { kind: K; id: string; deleted: true };
+}[RecordKind];
+
+/** Epoch milliseconds; `from` is included and `to` is not. */
+export interface TimeSpan {
+  from?: number;
+  to?: number;
+}
+
+/** The span and the order (newest first) apply to the timed kinds. */
+export interface ListQuery extends TimeSpan {
+  tankId?: string;
+  limit?: number;
+}
+
+type Source = RecordData<'reading'>['source'];
+
+/** Manual tests, lab results and each controller are separate series. */
+export interface SeriesKey {
+  paramKey: string;
+  source: Source;
+  controllerId?: string;
+}
+
+export interface SeriesHead extends SeriesKey {
+  count: number;
+  firstAt: number;
+  newest: Saved<'reading'>;
+}
+
+export interface ReadingQuery extends ListQuery, Partial<SeriesKey> {
+  tankId: string;
+}
+
+/** One series over one UTC day, in exact canonical values. */
+export interface DaySummary {
+  day: number;
+  count: number;
+  low: number;
+  mean: number;
+  high: number;
+}
+
+/** All that screens know of storage. It never waits for the network. */
+export interface RecordStore {
+  get<K extends RecordKind>(kind: K, id: string): Promise<Saved<K> | undefined>;
+  list<K extends Exclude<RecordKind, 'reading'>>(
+    kind: K,
+    query?: ListQuery,
+  ): Promise<Saved<K>[]>;
+  /** Newest first, equal times by descending id. */
+  readings(query: ReadingQuery): Promise<Saved<'reading'>[]>;
+  /** Every series of a tank, at a cost that does not grow with its history. */
+  seriesHeads(tankId: string): Promise<SeriesHead[]>;
+  /** Oldest first. */
+  daySummaries(
+    tankId: string,
+    series: SeriesKey,
+    span?: TimeSpan,
+  ): Promise<DaySummary[]>;
+  /** Validates, then saves and queues all the writes or none of them. */
+  write(writes: Write[]): Promise<void>;
+  /** Encrypted values that stay on this device: drafts, receipts, choices. */
+  getLocal<T>(key: string): Promise<T | undefined>;
+  setLocal(key: string, value: unknown): Promise<void>;
+  /** Encrypted bytes that stay on this device. `undefined` removes them. */
+  getBytes(key: string): Promise<Uint8Array | undefined>;
+  setBytes(key: string, bytes: Uint8Array | undefined): Promise<void>;
+  /** Reports changes from this tab, other tabs and sync. */
+  subscribe(listener: (kinds: RecordKind[]) => void): () => void;
+}
