@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import type { User } from '../account/contract';
+
+const MAX_RECEIPT = 32 * 1024;
+
+export const signedText = z
+  .string()
+  .min(1, 'Must not be empty')
+  .max(MAX_RECEIPT, 'Is longer than any store receipt');
+
+/** The body of `POST /premium/verify`. */
+export const proofSchema = z.object({
+  store: z.enum(['apple', 'google', 'local']),
+  receipt: signedText,
+  signature: signedText.optional(),
+});
+
+export type Proof = z.output<typeof proofSchema>;
+export type StoreName = Proof['store'];
+
+/** The answer to `GET /premium/offer`. */
+export interface Offer {
+  user: User;
+  productId: string | null;
+  /** The stores whose receipts this server can verify. */
+  stores: StoreName[];
+}
+
+/** The codes with which `POST /premium/verify` answers 422. */
+export type RefusalCode =
+  | 'receipt_invalid'
+  | 'purchase_refunded'
+  | 'sandbox_not_allowed'
+  | 'store_not_set_up';
+
+export const PREMIUM_PAGES = {
+  terms: '/premium/terms',
+  help: '/premium/help',
+} as const;
