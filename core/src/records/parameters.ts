@@ -1,4 +1,8 @@
 import * as z from 'zod';
+import { refusalMessage } from '../parameters/believable';
+import { ANY_VALUE, builtInParameter } from '../parameters/catalogue';
+import { isWithin } from '../parameters/targets';
+import { canonicalUnitOf } from '../parameters/units';
 import {
   calendarDate,
   finiteNumber,
@@ -37,21 +41,34 @@ export const tankTargetSchema = z
   });
 
 /** One test is a tank's manual readings that share a time. */
-export const readingSchema = z.object({
-  tankId: recordId,
-  paramKey: parameterKey,
-  value: finiteNumber,
-  takenAt: instant,
-  source: z.enum(['manual', 'controller', 'icp']),
-  controllerId: recordId.optional(),
-  icpReportId: recordId.optional(),
-  /** The figure as typed, when that was not in the canonical unit. */
-  entered: z
-    .object({ value: finiteNumber, unit: z.string().max(32) })
-    .optional(),
-  belowDetection: z.boolean().optional(),
-  note: notes.optional(),
-});
+export const readingSchema = z
+  .object({
+    tankId: recordId,
+    paramKey: parameterKey,
+    value: finiteNumber,
+    takenAt: instant,
+    source: z.enum(['manual', 'controller', 'icp']),
+    controllerId: recordId.optional(),
+    icpReportId: recordId.optional(),
+    /** The figure as typed, when that was not in the canonical unit. */
+    entered: z
+      .object({ value: finiteNumber, unit: z.string().max(32) })
+      .optional(),
+    belowDetection: z.boolean().optional(),
+    note: notes.optional(),
+  })
+  .check(({ value: { paramKey, value }, issues }) => {
+    const parameter = builtInParameter(paramKey);
+    if (isWithin(value, parameter?.possible ?? ANY_VALUE)) return;
+    issues.push({
+      code: 'custom',
+      path: ['value'],
+      input: value,
+      message: parameter
+        ? refusalMessage(parameter, canonicalUnitOf(parameter))
+        : 'Must be within a billion of zero',
+    });
+  });
 
 export const icpReportSchema = z.object({
   tankId: recordId,

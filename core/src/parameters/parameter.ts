@@ -1,0 +1,36 @@
+import type { Unit } from './unit';
+
+export interface Bounds {
+  min: number;
+  max: number;
+}
+
+/** All figures are in the canonical unit. `min` and `max` are the default target. */
+export interface Parameter extends Bounds {
+  key: string;
+  label: string;
+  /** What keepers write in a notebook: Alk, Ca, NO₃. */
+  shortLabel: string;
+  /** Plain-text formula or element symbol: NO3, Fe. */
+  symbol?: string;
+  /** Other names that it is searched by, in lower case. */
+  aliases: string[];
+  group: 'water' | 'lab' | 'custom';
+  /** Where a lab report prints it. */
+  labSection?: 'major' | 'trace' | 'pollutant';
+  canonicalUnit: string;
+  /** The first is the default. */
+  units: readonly [Unit, ...Unit[]];
+  /** Only too much is a worry, so a fall is good news. */
+  ceilingOnly: boolean;
+  spsTarget?: Bounds;
+  /** A value outside these is refused. */
+  possible: Bounds;
+  /** A value outside these needs the keeper's confirmation. */
+  usual: Bounds;
+  /** The smallest change between hobby tests that is worth an alert. */
+  noiseFloor: number;
+  staleDays: number;
+}
+
+export const bounds = (min: number, max: number): Bounds => ({ min, max });
