@@ -7,7 +7,10 @@ const variables = (colours) =>
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: { relative: true, files: ['./{app,components}/**/*.{ts,tsx}'] },
+  content: {
+    relative: true,
+    files: ['./{app,components,lib/theme}/**/*.{ts,tsx}'],
+  },
   presets: [require('nativewind/preset')],
   darkMode: 'media',
   theme: {

@@ -1,0 +1,8 @@
+export interface MomentInputProps {
+  label: string;
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD` or `HH:mm`, on the local calendar and clock. */
+  value: string | undefined;
+  onChange: (value: string | undefined) => void;
+  invalid?: boolean;
+}

@@ -1,0 +1,64 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { toast, type ToastMessage, useToast } from '@/lib/feedback/toast';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { IconCircle } from '../Icon';
+
+function ToastCard({ tone, text, action }: ToastMessage) {
+  return (
+    <View
+      role={tone === 'bad' ? 'alert' : 'status'}
+      testID="toast"
+      pointerEvents={action ? 'box-none' : 'none'}
+      style={{ boxShadow: '0 6px 20px rgba(5, 15, 25, 0.25)' }}
+      className="mx-16 max-w-md flex-row items-center gap-2 rounded-2xl border border-line bg-card py-2 pl-2 pr-4"
+    >
+      <IconCircle
+        icon={tone === 'bad' ? CircleAlert : CircleCheck}
+        tone={tone}
+        size={32}
+      />
+      <AppText variant="label" colour="ink" className="shrink">
+        {text}
+      </AppText>
+      {action && (
+        <Button
+          variant="plain"
+          compact
+          className="-my-1.5 -mr-2"
+          label={action.label}
+          onPress={() => {
+            toast.dismiss();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+export function ToastHost() {
+  const current = useToast((state) => state.current);
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!current) return;
+    Toast.show({ type: 'app', autoHide: false });
+    const timer = setTimeout(toast.dismiss, current.until - Date.now());
+    return () => clearTimeout(timer);
+  }, [current]);
+
+  return (
+    current && (
+      <Toast
+        topOffset={top + 10}
+        config={{ app: () => <ToastCard {...current} /> }}
+      />
+    )
+  );
+}
