@@ -16,6 +16,7 @@ const trusting = ({ root }) => ({
   bundleId: BUNDLE_ID,
   productId: PRODUCT_ID,
   appId: APP_ID,
+  allowSandbox: true,
 });
 const read = async (jws, trusted = store) =>
   readAppleReceipt(await jws, trusting(trusted));

@@ -1,19 +1,24 @@
 import type { X509Certificate } from 'node:crypto';
 import * as z from 'zod';
 import { verifyAppleSignature } from './appleSignature';
-import { readFields, refuseUnless, type Statement } from './statement';
+import {
+  readFields,
+  ReceiptRefused,
+  refuseUnless,
+  type Statement,
+} from './statement';
 
 export interface AppleSettings {
   root: X509Certificate;
   bundleId: string;
   productId: string;
   appId?: number;
+  allowSandbox: boolean;
 }
 
-const appSchema = z.looseObject({
+const appSchema = z.object({
   bundleId: z.string(),
-  // Xcode's and local test purchases are signed by nobody we trust.
-  environment: z.enum(['Production', 'Sandbox']),
+  environment: z.string().optional(),
 });
 
 const transactionSchema = z.object({
@@ -40,8 +45,21 @@ const noticeSchema = z.object({
 const WITHDRAWING_NOTICES = ['REFUND', 'REVOKE'];
 const GRANTING_NOTICES = ['REFUND_REVERSED', 'ONE_TIME_CHARGE'];
 
-const checkBundle = (bundleId: string, apple: AppleSettings) =>
-  refuseUnless(bundleId === apple.bundleId, 'The receipt is for another app.');
+function checkApp(app: z.output<typeof appSchema>, apple: AppleSettings) {
+  refuseUnless(
+    app.bundleId === apple.bundleId,
+    'The receipt is for another app.',
+  );
+  refuseUnless(
+    app.environment === 'Production' || app.environment === 'Sandbox',
+    "The receipt's environment is neither Production nor Sandbox.",
+  );
+  if (app.environment === 'Sandbox' && !apple.allowSandbox)
+    throw new ReceiptRefused(
+      'This is a sandbox purchase, and APPLE_ALLOW_SANDBOX is off.',
+      'sandbox_not_allowed',
+    );
+}
 
 /** Gives nothing for a genuine purchase of something other than Premium. */
 async function readTransaction(
@@ -49,13 +67,13 @@ async function readTransaction(
   apple: AppleSettings,
 ): Promise<Statement | undefined> {
   const payload = await verifyAppleSignature(jws, apple.root);
-  const { bundleId, environment } = readFields(appSchema, payload);
-  checkBundle(bundleId, apple);
+  const app = readFields(appSchema, payload);
+  checkApp(app, apple);
   const sale = readFields(transactionSchema, payload);
   if (sale.productId !== apple.productId || sale.type !== 'Non-Consumable')
     return undefined;
   return {
-    source: environment === 'Sandbox' ? 'apple-sandbox' : 'apple',
+    source: app.environment === 'Sandbox' ? 'apple-sandbox' : 'apple',
     key: sale.originalTransactionId,
     state: typeof sale.revocationDate === 'number' ? 'refunded' : 'active',
     purchasedAt:
@@ -82,7 +100,7 @@ export async function readAppleNotice(
   const payload = await verifyAppleSignature(jws, apple.root);
   const { notificationType, data } = readFields(noticeSchema, payload);
   if (!data) return undefined;
-  checkBundle(data.bundleId, apple);
+  checkApp(data, apple);
   refuseUnless(
     data.environment === 'Sandbox' ||
       apple.appId === undefined ||
