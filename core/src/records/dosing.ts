@@ -8,6 +8,7 @@ import {
   requiredText,
   wholeNumberBetween,
 } from './fields';
+import { reminderTime } from './reminderTime';
 
 export const productSchema = z.object({
   name: requiredText('a name', 60),
@@ -29,6 +30,8 @@ export const dosePlanSchema = z.object({
   mlPerDay: positiveNumber,
   splits: wholeNumberBetween(1, 24),
   reminder: z.boolean(),
+  /** The time of the day's first dose. */
+  remindAt: reminderTime.optional(),
   active: z.boolean(),
 });
 

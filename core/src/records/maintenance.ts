@@ -7,26 +7,41 @@ import {
   requiredText,
   wholeNumberBetween,
 } from './fields';
+import { reminderTime } from './reminderTime';
 
-export const taskSchema = z.object({
-  tankId: recordId,
-  title: requiredText('a title', 80),
-  category: requiredText('a category', 40),
-  scheduleType: z.enum([
-    'weekly',
-    'fortnightly',
-    'monthly',
-    'yearly',
-    'every_n_days',
-    'weekdays',
-  ]),
-  n: wholeNumberBetween(1, 365).optional(),
-  /** 0 is Sunday. */
-  weekdays: z.array(wholeNumberBetween(0, 6)).max(7).optional(),
-  anchorDate: calendarDate,
-  nextDue: calendarDate,
-  remind: z.boolean(),
-});
+export const intervalDays = wholeNumberBetween(1, 365);
+
+export const taskSchema = z
+  .object({
+    tankId: recordId,
+    title: requiredText('a title', 80),
+    category: requiredText('a category', 40),
+    scheduleType: z.enum([
+      'weekly',
+      'fortnightly',
+      'monthly',
+      'yearly',
+      'every_n_days',
+      'weekdays',
+    ]),
+    n: intervalDays.optional(),
+    /** 0 is Sunday. */
+    weekdays: z.array(wholeNumberBetween(0, 6)).max(7).optional(),
+    anchorDate: calendarDate,
+    nextDue: calendarDate,
+    /** When the keeper last moved the date. Older completions don't count. */
+    rescheduledAt: instant.optional(),
+    remind: z.boolean(),
+    remindAt: reminderTime.optional(),
+  })
+  .refine((task) => task.scheduleType !== 'every_n_days' || task.n, {
+    path: ['n'],
+    error: 'Enter the number of days',
+  })
+  .refine((task) => task.scheduleType !== 'weekdays' || task.weekdays?.length, {
+    path: ['weekdays'],
+    error: 'Choose at least one day',
+  });
 
 export const taskCompletionSchema = z.object({
   taskId: recordId,
@@ -34,4 +49,8 @@ export const taskCompletionSchema = z.object({
   note: notes.default(''),
   /** The task's tank, so that the completion goes when the tank does. */
   tankId: recordId.optional(),
+  /** The date where it was done, so that every time zone counts from it. */
+  doneOn: calendarDate.optional(),
+  /** The due date that it met, which an undo brings back. */
+  wasDue: calendarDate.optional(),
 });

@@ -1,0 +1,57 @@
+import type { Schedule } from './schedule';
+
+export const WATER_CHANGE = 'Water change';
+
+export const TASK_CATEGORIES = [
+  WATER_CHANGE,
+  'Filter swap',
+  'Probe calibration',
+  'Dosing',
+  'Equipment check',
+  'Deep clean',
+  'Custom',
+] as const;
+
+/** Other clients write `water_change`, so only the letters are compared. */
+export const isWaterChange = (category: string) =>
+  /^water[\W_]*changes?$/i.test(category);
+
+export const SCHEDULE_NAMES: Record<Schedule['scheduleType'], string> = {
+  weekly: 'Weekly',
+  fortnightly: 'Fortnightly',
+  monthly: 'Monthly',
+  yearly: 'Yearly',
+  every_n_days: 'Every N days',
+  weekdays: 'Chosen weekdays',
+};
+
+export const WEEKDAYS = [
+  { day: 1, name: 'Mon' },
+  { day: 2, name: 'Tue' },
+  { day: 3, name: 'Wed' },
+  { day: 4, name: 'Thu' },
+  { day: 5, name: 'Fri' },
+  { day: 6, name: 'Sat' },
+  { day: 0, name: 'Sun' },
+] as const;
+
+export const dayCount = (days: number) =>
+  days === 1 ? '1 day' : `${days} days`;
+
+export const describeInterval = (days: number) =>
+  days === 1 ? 'Every day' : `Every ${days} days`;
+
+export function describeSchedule({ scheduleType, n = 1, weekdays }: Schedule) {
+  if (scheduleType === 'every_n_days') return describeInterval(n);
+  if (scheduleType !== 'weekdays') return SCHEDULE_NAMES[scheduleType];
+  const chosen = WEEKDAYS.filter(({ day }) => weekdays?.includes(day));
+  return chosen.length === WEEKDAYS.length
+    ? describeInterval(1)
+    : chosen.map(({ name }) => name).join(', ');
+}
+
+export function describeDue(daysAway: number) {
+  if (daysAway < 0) return `${dayCount(-daysAway)} overdue`;
+  if (daysAway === 0) return 'Due today';
+  return daysAway === 1 ? 'Due tomorrow' : `Due in ${daysAway} days`;
+}
