@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { feedSchema } from '../controllers/contract';
 import { instant, recordId, wholeNumberBetween } from './fields';
 
 /** What devices see of a link. Its credentials stay on the server. */
@@ -7,6 +8,13 @@ export const controllerLinkSchema = z.object({
   provider: z.string(),
   status: z.enum(['connected', 'error', 'expired']),
   intervalMinutes: wholeNumberBetween(15, 1440),
+  /** The last time that the controller was read. */
   lastSyncAt: instant.optional(),
   name: z.string().max(60).optional(),
+  address: z.string().optional(),
+  feeds: z.array(feedSchema).optional(),
+  /** Why the status is not `connected`, in words for the keeper. */
+  problem: z.string().optional(),
+  /** Impossible values in the last refresh that brought anything new. */
+  skipped: z.int().optional(),
 });

@@ -1,0 +1,108 @@
+import * as z from 'zod';
+import {
+  parameterKey,
+  recordId,
+  requiredText,
+  wholeNumberBetween,
+} from '../records/fields';
+
+export const PROVIDER_NAMES = {
+  'reef-pi': 'reef-pi',
+  'home-assistant': 'Home Assistant',
+  demo: 'Demo controller',
+} as const;
+
+export type ProviderKey = keyof typeof PROVIDER_NAMES;
+
+const ADDRESS_HELP = 'Enter an address such as 192.168.1.20:8123';
+
+const address = requiredText('the address', 200)
+  .transform((typed) => (typed.includes('://') ? typed : `http://${typed}`))
+  .pipe(z.url({ protocol: /^https?$/, error: ADDRESS_HELP }))
+  .refine(
+    (url) => !/[@?#]/.test(url),
+    'Leave out any password, ? or # from the address',
+  );
+
+/** Where a controller is and what lets us in. It is sent, never received. */
+export const accessSchema = z.discriminatedUnion(
+  'provider',
+  [
+    z.object({
+      provider: z.literal('reef-pi'),
+      address,
+      user: requiredText('the user name', 100),
+      password: z
+        .string('Enter the password')
+        .min(1, 'Enter the password')
+        .max(200, 'Use at most 200 characters'),
+    }),
+    z.object({
+      provider: z.literal('home-assistant'),
+      address,
+      token: requiredText('the access token', 2000).regex(
+        /^[!-~]*$/,
+        'Paste the token alone, with no spaces',
+      ),
+    }),
+    z.object({
+      provider: z.literal('demo'),
+      /** Makes every refresh answer that the sign-in has expired. */
+      expired: z.boolean().default(false),
+    }),
+  ],
+  'Choose the kind of controller',
+);
+
+export type Access = z.output<typeof accessSchema>;
+
+export interface Sensor {
+  /** Stays the same when the sensor is renamed. */
+  id: string;
+  name: string;
+  /** As the controller spells it; empty when it gives none. */
+  unit: string;
+}
+
+export const feedSchema = z.object({
+  paramKey: parameterKey,
+  sensorId: z.string().min(1).max(255),
+  /** One of the parameter's units, for a sensor that doesn't name its own. */
+  unit: z.string().max(32),
+});
+
+/** One sensor, read as one parameter. */
+export type Feed = z.output<typeof feedSchema>;
+
+export const linkChoicesSchema = z.object({
+  name: requiredText('a name', 60),
+  intervalMinutes: wholeNumberBetween(15, 1440),
+  feeds: z
+    .array(feedSchema)
+    .min(1, 'Choose a sensor for at least one parameter')
+    .max(20, 'Choose at most 20 sensors')
+    .refine(
+      (feeds) => new Set(feeds.map((f) => f.paramKey)).size === feeds.length,
+      'Choose one sensor for each parameter',
+    ),
+});
+
+export type LinkChoices = z.output<typeof linkChoicesSchema>;
+
+export const newLinkSchema = linkChoicesSchema.extend({
+  tankId: recordId,
+  access: accessSchema,
+});
+
+/** An address comes only with its credentials, so old ones never go to it. */
+export const linkChangeSchema = linkChoicesSchema
+  .extend({ access: accessSchema })
+  .partial();
+
+export interface RefreshResult {
+  added: number;
+  /** Values that a working probe in a tank can't give. */
+  skipped: number;
+  status: 'connected' | 'error' | 'expired';
+  problem?: string;
+}
