@@ -1,0 +1,70 @@
+import { TOLERANCE } from './amounts';
+
+/** Rules of thumb for the most that a level should rise in one day. */
+const DAILY_RISE: Partial<Record<string, number>> = {
+  alkalinity: 1,
+  calcium: 20,
+  magnesium: 50,
+  salinity: 1,
+  temperature: 1,
+  nitrate: 2,
+  phosphate: 0.02,
+  potassium: 10,
+  strontium: 1,
+  iodine: 0.02,
+};
+
+const SPS_ALKALINITY = { targetWidth: 1, dailyRise: 0.5 };
+
+const PLAN_MULTIPLE = 3;
+
+/** An alkalinity target as tight as the SPS preset's gets the SPS limit. */
+export function dailyRiseLimit(
+  paramKey: string,
+  target: { min: number; max: number },
+) {
+  const tight =
+    target.max - target.min <= SPS_ALKALINITY.targetWidth + TOLERANCE;
+  return paramKey === 'alkalinity' && tight
+    ? SPS_ALKALINITY.dailyRise
+    : DAILY_RISE[paramKey];
+}
+
+/** Levels are in the parameter's canonical unit. */
+export interface DoseQuestion {
+  current: number;
+  target: number;
+  volumeLiters: number;
+  effectPerMlPer100L?: number;
+  /** The product's active plans in this tank; 0 when it has none. */
+  plannedMlPerDay: number;
+  dailyLimit?: number;
+}
+
+export interface Dose {
+  outcome: 'dose';
+  ml: number;
+  /** Over three times the daily plan. */
+  overPlan: boolean;
+  /** Set when the rise is too much for one day. */
+  spread?: { days: number; mlPerDay: number; dailyLimit: number };
+}
+
+export type DoseAnswer = Dose | { outcome: 'noStrength' | 'notNeeded' };
+
+export function guidedDose(question: DoseQuestion): DoseAnswer {
+  const { effectPerMlPer100L: effect, plannedMlPerDay, dailyLimit } = question;
+  if (!effect || effect < 0) return { outcome: 'noStrength' };
+  const rise = question.target - question.current;
+  if (rise <= TOLERANCE) return { outcome: 'notNeeded' };
+
+  const ml = (rise * (question.volumeLiters / 100)) / effect;
+  const overPlan =
+    plannedMlPerDay > 0 && ml > PLAN_MULTIPLE * plannedMlPerDay + TOLERANCE;
+  if (!dailyLimit || rise <= dailyLimit + TOLERANCE) {
+    return { outcome: 'dose', ml, overPlan };
+  }
+  const days = Math.ceil(rise / dailyLimit - TOLERANCE);
+  const spread = { days, mlPerDay: ml / days, dailyLimit };
+  return { outcome: 'dose', ml, overPlan, spread };
+}

@@ -1,0 +1,28 @@
+export const aPlan = (fields = {}) => ({
+  id: 'plan',
+  tankId: 'tank',
+  productId: 'product',
+  mlPerDay: 30,
+  splits: 1,
+  reminder: true,
+  active: true,
+  ...fields,
+});
+
+export const aBottle = (fields = {}) => ({
+  id: 'bottle',
+  productId: 'product',
+  capacityMl: 1000,
+  remainingMl: 1000,
+  levelSetAt: '2026-03-01T08:00:00Z',
+  ...fields,
+});
+
+export const aDose = (fields = {}) => ({
+  tankId: 'tank',
+  productId: 'product',
+  bottleId: 'bottle',
+  ml: 30,
+  dosedAt: '2026-03-02T08:00:00Z',
+  ...fields,
+});
