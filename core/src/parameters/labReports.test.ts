@@ -1,0 +1,44 @@
+import { expect, test } from 'vitest';
+import { labLines, labUnit, sampleTime } from './labReports';
+import { catalogue } from './testing/lookUp';
+
+const results = (values) =>
+  Object.entries(values).map(([paramKey, value]) => ({ paramKey, value }));
+
+test('the worst excess comes first, each beside its previous result', () => {
+  const lines = labLines(
+    results({ iron: 0.001, calcium: 460, tin: 0.05, potassium: 400 }),
+    results({ tin: 0.002 }),
+    catalogue,
+    (parameter) => parameter,
+  );
+  expect(
+    lines.map(({ parameter, range, previous }) => [
+      parameter.key,
+      range,
+      previous?.value,
+    ]),
+  ).toEqual([
+    ['tin', 'high', 0.002],
+    ['calcium', 'high', undefined],
+    ['potassium', 'in', undefined],
+    ['iron', 'in', undefined],
+  ]);
+});
+
+test("iodine starts in µg/L, then follows the last report's unit", () => {
+  const iodine = catalogue.get('iodine');
+  expect(labUnit(iodine, undefined).id).toBe('µg/L');
+  expect(labUnit(iodine, { value: 0.07 }).id).toBe('ppm');
+});
+
+test('a sample is dated at local midday, but never in the future', () => {
+  const clock = {
+    now: Date.parse('2026-03-09T16:00:00Z'),
+    timeZone: 'America/Los_Angeles',
+  };
+  expect(sampleTime('2026-03-01', clock)).toBe(
+    Date.parse('2026-03-01T20:00:00Z'),
+  );
+  expect(sampleTime('2026-03-09', clock)).toBe(clock.now);
+});

@@ -1,0 +1,87 @@
+import type { Identified } from '../records/kinds';
+import { type Clock, localInstant } from '../time/zoned';
+import type { Catalogue } from './catalogue';
+import { exactValue } from './exactValue';
+import type { Parameter } from './parameter';
+import { rangeOf, type RangeStatus, type Target } from './targets';
+import { findUnit } from './units';
+
+type Reading = Identified<'reading'>;
+
+export const LAB_SECTIONS = {
+  major: 'Major elements',
+  trace: 'Trace elements',
+  pollutant: 'Pollutants',
+  other: 'Nutrients and the rest',
+} as const;
+
+export type LabSection = keyof typeof LAB_SECTIONS;
+
+export const labSectionOf = (parameter: Parameter): LabSection =>
+  parameter.labSection ?? 'other';
+
+const ALSO_REPORTED = ['alkalinity', 'nitrate', 'phosphate', 'salinity'];
+
+/** The lines of a blank report. */
+export const labParameters = (catalogue: Catalogue) =>
+  catalogue.all.filter(
+    ({ key, labSection }) => labSection || ALSO_REPORTED.includes(key),
+  );
+
+/** Labs differ, so the unit of the last report is the best guess. */
+export function labUnit(parameter: Parameter, previous: Reading | undefined) {
+  const usual = parameter.labSection === 'trace' ? 'µg/L' : undefined;
+  const id =
+    previous && !previous.belowDetection
+      ? (previous.entered?.unit ?? parameter.canonicalUnit)
+      : usual;
+  return findUnit(parameter, id) ?? parameter.units[0];
+}
+
+/** A sample has only a date: midday, unless that is still to come. */
+export const sampleTime = (sampledAt: string, { now, timeZone }: Clock) =>
+  Math.min(now, localInstant(sampledAt, '12:00', timeZone));
+
+export const newestSampleFirst = (
+  a: Identified<'icpReport'>,
+  b: Identified<'icpReport'>,
+) => b.sampledAt.localeCompare(a.sampledAt) || b.id.localeCompare(a.id);
+
+export interface LabLine<R = Reading> {
+  parameter: Parameter;
+  reading: R;
+  previous?: R;
+  target: Target;
+  range: RangeStatus;
+}
+
+/** How far outside its target a value lies, in widths of that target. */
+function excess({ reading, target: { min, max }, range }: LabLine) {
+  const value = exactValue(reading);
+  return range === 'in' ? 0 : Math.max(min - value, value - max) / (max - min);
+}
+
+/** The furthest out of range first, then in the catalogue's order. */
+export function labLines<R extends Reading>(
+  readings: R[],
+  previousReadings: R[],
+  catalogue: Catalogue,
+  targetOf: (parameter: Parameter) => Target,
+): LabLine<R>[] {
+  const place = ({ parameter }: LabLine) => catalogue.all.indexOf(parameter);
+  return readings
+    .map((reading) => {
+      const parameter = catalogue.get(reading.paramKey);
+      const target = targetOf(parameter);
+      return {
+        parameter,
+        reading,
+        previous: previousReadings.find(
+          (each) => each.paramKey === parameter.key,
+        ),
+        target,
+        range: rangeOf(exactValue(reading), target),
+      };
+    })
+    .sort((a, b) => excess(b) - excess(a) || place(a) - place(b));
+}

@@ -1,0 +1,128 @@
+import { formatNumber } from '../numbers/formatNumber';
+import type { Identified, RecordData } from '../records/kinds';
+import type { Catalogue } from './catalogue';
+import { readEntry, type Entry } from './entry';
+import { storedValue } from './exactValue';
+import type { Parameter } from './parameter';
+import { canonicalUnitOf, findUnit } from './units';
+
+type Reading = Identified<'reading'>;
+
+/** One line of a test or lab report form. */
+export interface ValueRow {
+  paramKey: string;
+  text: string;
+  unitId: string;
+  /** The keeper stands by an unusual value. */
+  confirmed?: boolean;
+  /** The saved reading that this line edits. */
+  readingId?: string;
+}
+
+export type RowEntry = Entry | { status: 'notDetected' };
+
+export const NOT_DETECTED_TEXT = 'ND';
+
+// Labs print it as n.d., n.n., dashes, "<limit" or a plain zero.
+const LAB_NON_DETECT = /^(n\.?[dn]?\.?|not detected|-{2,}|<.*)$/i;
+
+export const rowUnit = (row: ValueRow, parameter: Parameter) =>
+  findUnit(parameter, row.unitId) ?? canonicalUnitOf(parameter);
+
+export const isFilled = (row: ValueRow) => row.text.trim() !== '';
+
+export function readRow(
+  row: ValueRow,
+  parameter: Parameter,
+  fromLab = false,
+): RowEntry {
+  const entry = readEntry(row.text, parameter, rowUnit(row, parameter));
+  const isZero = 'figure' in entry && entry.figure === 0;
+  if (fromLab && (isZero || LAB_NON_DETECT.test(row.text.trim()))) {
+    return { status: 'notDetected' };
+  }
+  return entry.status === 'unusual' && row.confirmed
+    ? { status: 'ok', figure: entry.figure }
+    : entry;
+}
+
+export const needsAttention = (entry: RowEntry) =>
+  entry.status === 'refused' || entry.status === 'unusual';
+
+/** A saved reading, in the unit that it was typed in. */
+export function rowOfReading(reading: Reading, parameter: Parameter): ValueRow {
+  const { entered, value, belowDetection } = reading;
+  const typed =
+    entered && findUnit(parameter, entered.unit)
+      ? entered
+      : { value, unit: parameter.canonicalUnit };
+  return {
+    paramKey: reading.paramKey,
+    text: belowDetection ? NOT_DETECTED_TEXT : formatNumber(typed.value, 7),
+    unitId: belowDetection ? parameter.units[0].id : typed.unit,
+    confirmed: true,
+    readingId: reading.id,
+  };
+}
+
+/** What all the readings of one test or report have in common. */
+export type SharedFields = Pick<
+  RecordData<'reading'>,
+  'tankId' | 'takenAt' | 'source' | 'icpReportId' | 'note'
+>;
+
+export interface ReadingChanges {
+  /** New readings have no id yet. */
+  save: { id?: string; data: RecordData<'reading'> }[];
+  remove: string[];
+}
+
+function measuredFields(row: ValueRow, parameter: Parameter, fromLab: boolean) {
+  const entry = readRow(row, parameter, fromLab);
+  const blank = { entered: undefined, belowDetection: undefined };
+  if (entry.status === 'notDetected') {
+    return { ...blank, value: 0, belowDetection: true };
+  }
+  if (entry.status !== 'ok') {
+    throw new Error(`Check the value for ${parameter.label}`);
+  }
+  return {
+    ...blank,
+    ...storedValue(entry.figure, parameter, rowUnit(row, parameter)),
+  };
+}
+
+/**
+ * What saving the rows changes. A value that was not retyped stays exactly as
+ * it is, and a reading with no change at all is not written, so that it can't
+ * overrule an edit made on another device.
+ */
+export function readingChanges(
+  rows: ValueRow[],
+  shared: SharedFields,
+  catalogue: Catalogue,
+  saved: Reading[] = [],
+): ReadingChanges {
+  const fromLab = shared.source === 'icp';
+  const filled = rows.filter(isFilled);
+  const save = filled.flatMap((row): ReadingChanges['save'] => {
+    const parameter = catalogue.get(row.paramKey);
+    const before = saved.find(({ id }) => id === row.readingId);
+    const measured = () => measuredFields(row, parameter, fromLab);
+    if (!before) {
+      return [{ data: { ...shared, paramKey: row.paramKey, ...measured() } }];
+    }
+    const was = rowOfReading(before, parameter);
+    const retyped = was.text !== row.text || was.unitId !== row.unitId;
+    const moved = Object.entries(shared).some(
+      ([field, value]) => before[field as keyof SharedFields] !== value,
+    );
+    if (!retyped && !moved) return [];
+    const { id, ...data } = before;
+    return [{ id, data: { ...data, ...shared, ...(retyped && measured()) } }];
+  });
+  const remove = saved
+    .map(({ id }) => id)
+    .filter((id) => !filled.some(({ readingId }) => readingId === id));
+  return { save, remove };
+}
