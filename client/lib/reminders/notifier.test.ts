@@ -38,9 +38,9 @@ test('overlapping changes leave only the last set pending', async () => {
 });
 
 test('a failure is reported and does not block the next change', async () => {
-  jest
-    .spyOn(require('expo-notifications'), 'scheduleNotificationAsync')
-    .mockRejectedValueOnce(new Error('Refused'));
+  Notifications.scheduleNotificationAsync.mockRejectedValueOnce(
+    new Error('Refused'),
+  );
   await expect(notifier.replaceAll([reminder('A')])).rejects.toThrow('Refused');
   await notifier.replaceAll([reminder('B')]);
   expect(pendingTitles()).toEqual(['B']);

@@ -25,7 +25,9 @@ module.exports = {
     return (system.permission = system.answer);
   },
   cancelAllScheduledNotificationsAsync: async () => (system.pending = []),
-  scheduleNotificationAsync: async (request) => system.pending.push(request),
+  scheduleNotificationAsync: jest.fn(async (request) =>
+    system.pending.push(request),
+  ),
   getLastNotificationResponse: () => system.lastResponse,
   clearLastNotificationResponse: () => (system.lastResponse = null),
   addNotificationResponseReceivedListener: () => ({ remove: () => {} }),
