@@ -1,29 +1,12 @@
 import * as z from 'zod';
+import { roundTo } from '../numbers/formatNumber';
+import { numberCandidates } from '../numbers/parseNumber';
 import { minorDigits, type Money } from './amounts';
 import { isCurrencyInUse } from './currencies';
 
 const MAX_AMOUNT = 1_000_000_000;
 
-const PLAIN = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
-/** `1,350.50`, `1.350,50` and India's `1,35,000`. */
-const GROUPED = /^([1-9]\d{0,2}([.,])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
-
 export type AmountReading = { amount: number } | { error: string };
-
-/** The whole and the fractional digits of what was typed. */
-function splitDigits(text: string, digits: number, locale?: string) {
-  const [, plainWhole, plainFraction = ''] = PLAIN.exec(text) ?? [];
-  const [, groups, mark = '', fraction = ''] = GROUPED.exec(text) ?? [];
-  // `1,350` is thousands only where the keeper writes thousands that way.
-  const meansThousands =
-    plainWhole === undefined ||
-    (digits < 3 && !(1.5).toLocaleString(locale).includes(mark));
-  if (groups && meansThousands) {
-    return { whole: groups.replaceAll(mark, ''), fraction };
-  }
-  if (plainWhole === undefined) return undefined;
-  return { whole: plainWhole, fraction: plainFraction };
-}
 
 /** Reads a typed price exactly. It refuses what it would have to round. */
 export function readAmount(
@@ -31,23 +14,25 @@ export function readAmount(
   currency: string,
   locale?: string,
 ): AmountReading {
-  const typed = text.replace(/[\s'’]/g, '');
-  if (typed === '') return { error: 'Enter an amount' };
-  if (/^[-−]/.test(typed)) return { error: "Can't be below 0" };
+  if (text.trim() === '') return { error: 'Enter an amount' };
+  const [first, thousands] = numberCandidates(text, true);
+  if (first === undefined) return { error: 'Enter an amount such as 24.99' };
+
+  // `1,350` is thousands only where the keeper writes thousands that way.
   const digits = minorDigits(currency);
-  const parts = splitDigits(typed, digits, locale);
-  if (!parts) return { error: 'Enter an amount such as 24.99' };
-  if (parts.fraction.length > digits) {
-    return {
-      error: digits
-        ? `${currency} has at most ${digits} decimals`
-        : `${currency} has no decimals`,
-    };
+  const decimalMark = (1.5).toLocaleString(locale).charAt(1);
+  const inDoubt = thousands !== undefined && digits < 3;
+  const amount = inDoubt ? thousands : first;
+  if (amount < 0) return { error: "Can't be below 0" };
+  if (amount > MAX_AMOUNT) return { error: 'Enter at most 1,000,000,000' };
+  if (
+    (inDoubt && text.includes(decimalMark)) ||
+    roundTo(amount, digits) !== amount
+  ) {
+    const allowed = digits ? `at most ${digits}` : 'no';
+    return { error: `${currency} has ${allowed} decimals` };
   }
-  const amount = Number(`0${parts.whole}.${parts.fraction}0`);
-  return amount > MAX_AMOUNT
-    ? { error: 'Enter at most 1,000,000,000' }
-    : { amount };
+  return { amount };
 }
 
 /** The text with which an edit form starts. */
