@@ -1,0 +1,101 @@
+import { describe, expect, it } from 'vitest';
+import { draftFromText } from './draft';
+
+const read = (text) => draftFromText(text.replaceAll('|', '\n'), '2026-06-20');
+
+it('reads a till receipt', () => {
+  expect(
+    read(`*** Welcome to Blue Lagoon Aquatics ***
+      41 Harbor Road, Tampa, FL 33602
+      03/04/2026 14:02
+      Yellow tang 89.99
+      Frozen mysis 7.50
+      SUBTOTAL 97.49
+      TAX 7.00% 6.82
+      TOTAL $104.31
+      CASH 120.00
+      CHANGE 15.69
+      Returns until 04/03/2026`),
+  ).toEqual({
+    vendor: 'Blue Lagoon Aquatics',
+    date: '2026-03-04',
+    amount: 104.31,
+    currency: 'USD',
+    category: 'livestock',
+  });
+});
+
+it('gives no draft for words that are not a receipt', () => {
+  expect(read('Feed the fish|Back on Monday')).toBeUndefined();
+  expect(read('')).toBeUndefined();
+});
+
+describe('the total', () => {
+  const total = (text) => read(`2026-03-09|${text}`).amount;
+
+  it.each([
+    ['Sub Total 40.00|Total tax 3.20|Total 43.20', 43.2],
+    ['Total 43.20|Total tendered 50.00|Change 6.80', 43.2],
+    ['Total 43.20|Cash 50.00', 43.2],
+    ['Total 43.20|Total savings 5.00|Total VAT 7.20', 43.2],
+    ['Subtotal 50.00|Discount -5.00|Shipping 9.00|Order total 54.00', 54],
+    ['Subtotal 48.00|VAT 20% 8.00|Total inc. VAT 48.00', 48],
+    ['Total 60.00|Gift card 20.00|Visa 40.00', 60],
+    ['Total 60.00|Paid 60.00|Balance due 0.00', 60],
+    ['Total 30.00|Tip 5.00|Total 35.00', 35],
+    ['SUMME EUR 1.249,90', 1249.9],
+    ['Amount due|$1,249.90', 1249.9],
+    ['Subtotal 48.00|Tax 3.20|Total 43.20|Visa 43.20', 43.2],
+  ])('of %s is %d', (text, amount) => expect(total(text)).toBe(amount));
+
+  it.each([
+    'Subtotal 40.00|Tax 3.20|Cash 50.00',
+    'Subtotal 40.00|Tax 3.20|Total 48.20|Cash 50.00|Change 6.80',
+    'Total|Cash 50.00',
+    'Total 4320',
+  ])('of %s is blank', (text) => expect(total(text)).toBeUndefined());
+});
+
+describe('the date', () => {
+  const date = (text) => read(`${text}|Total 9.00`).date;
+
+  it.each([
+    ['9 March 2026', '2026-03-09'],
+    ['Mar 9, 2026 10:15', '2026-03-09'],
+    ['09-MAR-26', '2026-03-09'],
+    ['09.03.2026', '2026-03-09'],
+    ['25/03/26', '2026-03-25'],
+    ['03/04/2026|Salt £9.00', '2026-04-03'],
+    ['03/11/2026', '2026-03-11'],
+    ['Valid until 2026-05-01|2026-03-09', '2026-03-09'],
+  ])('in %s is %s', (text, day) => expect(date(text)).toBe(day));
+
+  it.each(['03/04/2026', '2026-02-30', '2028-03-09', 'March 9 10:15'])(
+    'in %s is blank',
+    (text) => expect(date(text)).toBeUndefined(),
+  );
+});
+
+it.each([
+  ['Total £9.00', 'GBP'],
+  ['Total 9,00 €', 'EUR'],
+  ['ABN 12 345 678 901|Total $9.00', 'AUD'],
+  ['HST 1.04|Total $9.00', 'CAD'],
+  ['Total $9.00', undefined],
+])('the currency of %s is %s', (text, currency) =>
+  expect(read(text).currency).toBe(currency),
+);
+
+it.each([
+  ['Coral food 19.00|Snail 3.00', 'food'],
+  ['Calcium test kit 19.00', 'maintenance'],
+  ['Dosing pump 99.00|Kalkwasser 12.00', 'equipment'],
+  ['Coral Corner|Sticker 2.00', undefined],
+])('the category of %s is %s', (text, category) =>
+  expect(read(`2026-03-09|${text}`).category).toBe(category),
+);
+
+it('never takes an address or a title for the shop', () => {
+  expect(read('TAX INVOICE|Reef Hut|Total 9.00').vendor).toBe('Reef Hut');
+  expect(read('12 High Street|Leeds|Total 9.00').vendor).toBeUndefined();
+});
