@@ -1,0 +1,38 @@
+import { fromByteArray, toByteArray } from 'base64-js';
+import { pieceRanges } from '@/lib/media/mediaFile';
+
+/**
+ * How a DOM component takes a file and gives one back. The phone's web view
+ * can't open the app's files and is spoken to in JSON, so they travel as
+ * base64. A browser takes the same road, which puts it under test.
+ */
+export interface FileBridge {
+  size: number;
+  readPiece: (start: number, end: number) => Promise<string>;
+  writePiece: (base64: string) => Promise<void>;
+  onWritten: () => Promise<void>;
+  onFailed: (message: string) => Promise<void>;
+}
+
+export async function receiveFile({ size, readPiece }: FileBridge) {
+  const pieces: Blob[] = [];
+  for (const { start, end } of pieceRanges(size)) {
+    const bytes = toByteArray(await readPiece(start, end));
+    pieces.push(new Blob([bytes as Uint8Array<ArrayBuffer>]));
+  }
+  return new Blob(pieces);
+}
+
+export async function sendFile(
+  file: Blob,
+  bridge: FileBridge,
+  signal: AbortSignal,
+) {
+  for (const { start, end } of pieceRanges(file.size)) {
+    const bytes = new Uint8Array(await file.slice(start, end).arrayBuffer());
+    signal.throwIfAborted();
+    await bridge.writePiece(fromByteArray(bytes));
+  }
+  signal.throwIfAborted();
+  await bridge.onWritten();
+}
