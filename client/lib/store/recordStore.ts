@@ -3,6 +3,7 @@ import type {
   RecordData,
   RecordKind,
 } from '@reef/core/records/kinds';
+import type { ApiError, Change } from '@reef/core/sync/protocol';
 
 export type SyncState = 'synced' | 'pending' | 'failed';
 
@@ -47,11 +48,20 @@ export interface ReadingQuery extends ListQuery, Partial<SeriesKey> {
 
 /** One series over one UTC day, in exact canonical values. */
 export interface DaySummary {
+  /** When the day begins, in epoch milliseconds. */
   day: number;
   count: number;
   low: number;
   mean: number;
   high: number;
+}
+
+/** A change that the server refused. It stays until fixed or discarded. */
+export interface Failure {
+  change: Change;
+  error: ApiError;
+  /** Whether discarding it brings back an earlier version. */
+  isOnServer: boolean;
 }
 
 /** All that screens know of storage. It never waits for the network. */
@@ -65,7 +75,7 @@ export interface RecordStore {
   readings(query: ReadingQuery): Promise<Saved<'reading'>[]>;
   /** Every series of a tank, at a cost that does not grow with its history. */
   seriesHeads(tankId: string): Promise<SeriesHead[]>;
-  /** Oldest first. */
+  /** Every day that overlaps the span, oldest first. */
   daySummaries(
     tankId: string,
     series: SeriesKey,
@@ -73,12 +83,19 @@ export interface RecordStore {
   ): Promise<DaySummary[]>;
   /** Validates, then saves and queues all the writes or none of them. */
   write(writes: Write[]): Promise<void>;
+  failures(limit?: number): Promise<Failure[]>;
+  /** Queues failed records again; without `ids`, all of them. */
+  retry(ids?: string[]): Promise<void>;
+  /** Puts the server's version, if any, in place of failed records. */
+  discard(ids?: string[]): Promise<void>;
   /** Encrypted values that stay on this device: drafts, receipts, choices. */
   getLocal<T>(key: string): Promise<T | undefined>;
   setLocal(key: string, value: unknown): Promise<void>;
   /** Encrypted bytes that stay on this device. `undefined` removes them. */
   getBytes(key: string): Promise<Uint8Array | undefined>;
   setBytes(key: string, bytes: Uint8Array | undefined): Promise<void>;
+  /** Runs `work` while nobody else, in any tab, holds a lock of this name. */
+  lock<T>(name: string, work: () => Promise<T>): Promise<T>;
   /** Reports changes from this tab, other tabs and sync. */
   subscribe(listener: (kinds: RecordKind[]) => void): () => void;
 }

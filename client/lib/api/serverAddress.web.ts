@@ -1,0 +1,7 @@
+export const getServerAddress = () => location.origin;
+
+export async function loadServerAddress() {}
+
+export async function setServerAddress(_address: string) {
+  throw new Error('The web app uses the server that it was loaded from.');
+}

@@ -1,0 +1,60 @@
+import type { Session } from '@reef/core/account/contract';
+import { getRandomBytes } from 'expo-crypto';
+import * as SecureStore from 'expo-secure-store';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { openSqliteStorage } from '../store/adapters/sqlite';
+import type { Keyring } from './keyring';
+
+const ACCOUNT = 'account';
+const REFRESH_TOKEN = 'refreshToken';
+
+// Sync may still be running when the phone is locked.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+
+const load = async (name: string) =>
+  (await SecureStore.getItemAsync(name, OPTIONS)) ?? undefined;
+
+const keep = (name: string, value: string) =>
+  SecureStore.setItemAsync(name, value, OPTIONS);
+
+async function databaseKey(userId: string) {
+  const name = `storeKey.${userId}`;
+  const known = await load(name);
+  if (known) return known;
+  const key = Array.from(getRandomBytes(32), (byte) =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('');
+  await keep(name, key);
+  return key;
+}
+
+async function open(userId: string): Promise<Keyring> {
+  const key = await databaseKey(userId);
+  const file = `records-${userId}.db`;
+  const db = await openDatabaseAsync(file, { useNewConnection: true });
+  return {
+    storage: await openSqliteStorage(db, key, () => deleteDatabaseAsync(file)),
+    refreshToken: () => load(REFRESH_TOKEN),
+    keepRefreshToken: (token) => keep(REFRESH_TOKEN, token),
+    async forget() {
+      await SecureStore.deleteItemAsync(ACCOUNT, OPTIONS);
+      await SecureStore.deleteItemAsync(REFRESH_TOKEN, OPTIONS);
+    },
+  };
+}
+
+/** Why this device can't keep records, if it can't. */
+export const vaultProblem = (): string | undefined => undefined;
+
+/** A phone always stays signed in. */
+export async function unlock(session: Session, _remember: boolean) {
+  const keyring = await open(session.user.id);
+  await keyring.keepRefreshToken(session.refreshToken);
+  await keep(ACCOUNT, session.user.id);
+  return keyring;
+}
+
+export async function recall() {
+  const userId = await load(ACCOUNT);
+  return userId ? open(userId) : undefined;
+}

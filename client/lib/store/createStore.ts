@@ -1,0 +1,71 @@
+import type { RecordKind } from '@reef/core/records/kinds';
+import { createFailures } from './failures';
+import { createLedgerAccess } from './ledger/access';
+import { newestFirst, readHeads, savedOf, shelvesFor } from './ledger/queries';
+import { readDays } from './ledger/series';
+import { save, Transaction } from './ledger/transaction';
+import { stageWrites } from './localWrites';
+import type { ListQuery, RecordStore } from './recordStore';
+import { createReplica, type Replica } from './replica';
+import type { Storage, StoredValue } from './storage';
+
+export interface DeviceStore extends RecordStore {
+  replica: Replica;
+  storage: Storage;
+}
+
+export function createStore(
+  storage: Storage,
+  now = () => Date.now(),
+): DeviceStore {
+  const access = createLedgerAccess(storage);
+  const { read, change, subscribe } = access;
+
+  const list = <K extends RecordKind>(kind: K, query: ListQuery = {}) =>
+    read(async (ledger) => {
+      const shelves = shelvesFor(ledger, kind, query);
+      return (await newestFirst(ledger, shelves, query)).map(savedOf<K>);
+    });
+
+  const saveOne = (key: string, value: StoredValue | undefined) =>
+    storage.lock('local', () => save(storage, new Map([[key, value]])));
+
+  return {
+    ...createFailures(access),
+    replica: createReplica(access),
+    storage,
+    subscribe,
+    lock: (name, work) => storage.lock(`app/${name}`, work),
+    list,
+    readings: (query) => list('reading', query),
+    get: <K extends RecordKind>(kind: K, id: string) =>
+      read(async (ledger) => {
+        const entry = (await ledger.find([id])).get(id);
+        return entry?.shelf.kind === kind && entry.row.own
+          ? savedOf<K>(entry)
+          : undefined;
+      }),
+    seriesHeads: (tankId) => read((ledger) => readHeads(ledger, tankId)),
+    daySummaries: (tankId, { paramKey, source, controllerId }, span = {}) =>
+      read((ledger) => {
+        const shelf = shelvesFor(ledger, 'reading', {
+          tankId,
+          paramKey,
+          source,
+        }).find(({ shared }) => shared?.controllerId === controllerId);
+        return shelf ? readDays(ledger.tx, shelf, span) : [];
+      }),
+    write: (writes) => change((ledger) => stageWrites(ledger, writes, now())),
+    getLocal: <T>(key: string) =>
+      storage.lock('local', () =>
+        new Transaction(storage).get<T>(`local/${key}`),
+      ),
+    setLocal: (key, value) => saveOne(`local/${key}`, JSON.stringify(value)),
+    getBytes: (key) =>
+      storage.lock('local', async () => {
+        const [bytes] = await storage.read([`bytes/${key}`]);
+        return bytes as Uint8Array | undefined;
+      }),
+    setBytes: (key, bytes) => saveOne(`bytes/${key}`, bytes),
+  };
+}
