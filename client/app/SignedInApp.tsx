@@ -1,0 +1,11 @@
+import { StoreProvider } from '@/components/StoreProvider';
+import type { RecordStore } from '@/lib/store/recordStore';
+import { Navigator } from './navigation/Navigator';
+
+export default function SignedInApp({ store }: { store: RecordStore }) {
+  return (
+    <StoreProvider store={store}>
+      <Navigator />
+    </StoreProvider>
+  );
+}

@@ -1,0 +1,3 @@
+import type { Subject } from '@/lib/navigation/screens';
+
+export const accountSubject: Subject = {};

@@ -1,0 +1,44 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { Grid } from '@/components/Grid';
+import { IconButton } from '@/components/IconButton';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { NoTanks } from '@/components/tanks/NoTanks';
+import { TankCard } from '@/components/tanks/TankCard';
+import { useGo } from '@/hooks/navigation';
+import { useTanks } from '@/hooks/tanks';
+
+export function HomeScreen() {
+  const go = useGo();
+  const query = useTanks();
+  return (
+    <Screen
+      eyebrow="Home"
+      title="Your tanks"
+      actions={
+        !!query.data?.length && (
+          <IconButton
+            onHeader
+            icon={Plus}
+            label="Add tank"
+            onPress={() => go.to('TankForm')}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {(tanks) =>
+          tanks.length === 0 ? (
+            <NoTanks />
+          ) : (
+            <Grid columns={[1, 2]}>
+              {tanks.map((tank) => (
+                <TankCard key={tank.id} tank={tank} />
+              ))}
+            </Grid>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import {
+  isTab,
+  type ScreenDefinition,
+  type Subject,
+} from '@/lib/navigation/screens';
+import { HomeScreen } from '../home/HomeScreen';
+import { TankFormScreen } from '../home/TankFormScreen';
+import { DashboardScreen } from '../dashboard/DashboardScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { SUBJECTS } from '../subjects';
+
+const shell: Subject = {
+  screens: {
+    Home: { path: '', title: 'Home', component: HomeScreen },
+    Settings: {
+      path: 'settings',
+      title: 'Settings',
+      component: SettingsScreen,
+    },
+    TankForm: { path: 'tank-form', title: 'Tank', component: TankFormScreen },
+    TankDashboard: {
+      path: 'tanks/:tankId',
+      title: 'Dashboard',
+      component: DashboardScreen,
+    },
+  },
+};
+
+type Entry = [name: string, screen: ScreenDefinition];
+
+const all: Entry[] = [shell, ...SUBJECTS].flatMap(({ screens }) =>
+  Object.entries(screens ?? {}),
+);
+
+export const TAB_SCREENS = all.filter(([name]) => isTab(name));
+export const STACK_SCREENS = all.filter(([name]) => !isTab(name));
+
+const paths = (entries: Entry[]) =>
+  Object.fromEntries(entries.map(([name, { path }]) => [name, path]));
+
+export const LINKING = {
+  prefixes: ['reefmanager://'],
+  config: {
+    // A deep link still has Home behind it.
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: paths(TAB_SCREENS) }, ...paths(STACK_SCREENS) },
+  },
+} as LinkingOptions<ParamListBase>;

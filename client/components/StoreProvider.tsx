@@ -1,0 +1,43 @@
+import { SETTINGS_ID } from '@reef/core/records/settings';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useRecord, useRecords } from '@/hooks/records';
+import { StoreContext } from '@/hooks/store';
+import { useCurrentTank } from '@/hooks/tanks';
+import { createQueryClient, followStore } from '@/lib/records/queryClient';
+import type { RecordStore } from '@/lib/store/recordStore';
+
+/** Holds screens back until units and targets are known, so none flashes wrong. */
+function Preloaded({ children }: { children: ReactNode }) {
+  const queries = [
+    useRecord('settings', SETTINGS_ID),
+    useRecords('parameterDef'),
+    useRecords('tankTarget'),
+  ];
+  const tanks = useCurrentTank();
+  const failure = queries.find((query) => query.error)?.error;
+  if (failure) throw failure;
+  return [...queries, tanks].some(({ isPending }) => isPending)
+    ? null
+    : children;
+}
+
+/** Each store gets its own cache, so nothing passes between accounts. */
+export function StoreProvider({
+  store,
+  children,
+}: {
+  store: RecordStore;
+  children: ReactNode;
+}) {
+  const [client] = useState(createQueryClient);
+  useEffect(() => followStore(client, store), [client, store]);
+  useEffect(() => () => client.clear(), [client]);
+  return (
+    <StoreContext value={store}>
+      <QueryClientProvider client={client}>
+        <Preloaded>{children}</Preloaded>
+      </QueryClientProvider>
+    </StoreContext>
+  );
+}

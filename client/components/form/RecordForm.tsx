@@ -1,0 +1,188 @@
+import {
+  RECORD_SCHEMAS,
+  type RecordData,
+  type RecordKind,
+} from '@reef/core/records/kinds';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import type * as z from 'zod';
+import {
+  changedFields,
+  type Draft,
+  useDraftKeeper,
+  withChanges,
+} from '@/hooks/draft';
+import { useZodForm } from '@/hooks/forms';
+import { useGo, useRouteTankId } from '@/hooks/navigation';
+import { useRecord, useRemove } from '@/hooks/records';
+import { useAction, useLocalValue } from '@/hooks/store';
+import { toast } from '@/lib/feedback/toast';
+import { newId } from '@/lib/store/newId';
+import type { RecordStore, Write } from '@/lib/store/recordStore';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { IconButton } from '../IconButton';
+import { Spinner } from '../Loaded';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+
+interface RecordFormProps<K extends RecordKind> {
+  kind: K;
+  /** The record to edit. Without it the form adds one. */
+  id?: string;
+  /** In lower case: it makes "Add task", "Edit task" and "Save task". */
+  noun: string;
+  title?: string;
+  /** What a new record starts from. */
+  defaults: Partial<RecordData<K>>;
+  /** A stricter schema than the record's, for rules that only forms have. */
+  schema?: z.ZodType<RecordData<K>>;
+  /** Fills derived fields just before saving. */
+  finish?: (data: RecordData<K>) => RecordData<K>;
+  /** Further writes that are saved along with the record. */
+  alsoWrite?: (
+    data: RecordData<K>,
+    id: string,
+    store: RecordStore,
+  ) => Promise<Write[]> | Write[];
+  /** Says in the delete dialog what goes with the record. */
+  deleteConsequence?: string;
+  onSaved?: (id: string) => void;
+  onDeleted?: () => void;
+  children: (form: UseFormReturn<RecordData<K>>, id: string) => ReactNode;
+}
+
+/** One screen that adds, edits and deletes a record, and keeps a draft. */
+export function RecordForm<K extends RecordKind>(props: RecordFormProps<K>) {
+  const { kind, id, noun, defaults } = props;
+  const tankId = useRouteTankId();
+  const draftKey = `draft:${kind}:${id ?? `new:${tankId ?? ''}`}`;
+  const record = useRecord(kind, id);
+  const [draft] = useLocalValue<Draft>(draftKey);
+  const [attempt, setAttempt] = useState(0);
+  const [wasFound, setWasFound] = useState(false);
+  if (record.data && !wasFound) setWasFound(true);
+
+  const title = props.title ?? `${id ? 'Edit' : 'Add'} ${noun}`;
+  if (record.isPending || draft.isPending)
+    return (
+      <Screen narrow title={title}>
+        <Spinner />
+      </Screen>
+    );
+  if (id && !record.data && !wasFound) {
+    return (
+      <Screen narrow title={title}>
+        <EmptyState
+          icon={SearchX}
+          title={`This ${noun} isn't here`}
+          message="It was deleted, or it hasn't reached this device yet."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <OpenForm
+      {...props}
+      key={`${draftKey}:${attempt}`}
+      title={title}
+      defaults={record.data ?? defaults}
+      draft={draft.data ?? undefined}
+      draftKey={draftKey}
+      onStartOver={() => setAttempt(attempt + 1)}
+    />
+  );
+}
+
+interface OpenFormProps<K extends RecordKind> extends RecordFormProps<K> {
+  title: string;
+  draft?: Draft;
+  draftKey: string;
+  onStartOver: () => void;
+}
+
+function OpenForm<K extends RecordKind>(props: OpenFormProps<K>) {
+  const { kind, noun, finish, alsoWrite } = props;
+  const go = useGo();
+  const schema =
+    props.schema ??
+    (RECORD_SCHEMAS[kind] as unknown as z.ZodType<RecordData<K>>);
+  const [{ id, opened, restored }] = useState(() => ({
+    id: props.id ?? props.draft?.id ?? newId(),
+    opened: props.defaults,
+    restored: props.draft,
+  }));
+  const form = useZodForm(schema, withChanges(opened, restored?.changes));
+  const dropDraft = useDraftKeeper(props.draftKey, id, form, opened);
+  const remove = useRemove();
+
+  const save = useAction(async (typed: RecordData<K>, store) => {
+    // Fields that were left alone keep what another device has since saved.
+    const latest = await store.get(kind, id);
+    const merged = latest
+      ? withChanges<RecordData<K>>(
+          latest,
+          changedFields(opened, { ...form.getValues(), ...typed }),
+        )
+      : typed;
+    const data = finish?.(merged) ?? merged;
+    await store.write([
+      { kind, id, data } as Write,
+      ...((await alsoWrite?.(data, id, store)) ?? []),
+    ]);
+    dropDraft();
+    toast.success('Saved');
+    (props.onSaved ?? go.back)(id);
+  });
+
+  const deleteRecord = async () => {
+    const doomed = {
+      kind,
+      id,
+      name: `this ${noun}`,
+      consequence: props.deleteConsequence,
+    };
+    if (!(await remove.mutateAsync(doomed).catch(() => false))) return;
+    dropDraft();
+    (props.onDeleted ?? go.back)();
+  };
+
+  const startOver = () => {
+    dropDraft();
+    props.onStartOver();
+  };
+
+  return (
+    <Screen
+      narrow
+      title={props.title}
+      actions={
+        props.id && (
+          <IconButton
+            onHeader
+            icon={Trash}
+            label={`Delete ${noun}`}
+            onPress={deleteRecord}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={`Save ${noun}`}
+          busy={save.isPending}
+          onPress={form.handleSubmit((data) => save.mutate(data))}
+        />
+      }
+    >
+      {restored && (
+        <Notice
+          message="Your unsaved changes are back."
+          action={{ label: 'Discard', onPress: startOver }}
+        />
+      )}
+      {props.children(form, id)}
+    </Screen>
+  );
+}

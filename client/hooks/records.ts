@@ -1,0 +1,100 @@
+import type { RecordKind } from '@reef/core/records/kinds';
+import { describeError } from '@/lib/api/errors';
+import { confirm } from '@/lib/feedback/confirm';
+import { toast } from '@/lib/feedback/toast';
+import { planRemoval } from '@/lib/records/removal';
+import type { ListQuery, RecordStore, Write } from '@/lib/store/recordStore';
+import { useAction, useStoreQuery } from './store';
+
+export const useRecords = <K extends Exclude<RecordKind, 'reading'>>(
+  kind: K,
+  query: ListQuery = {},
+) =>
+  useStoreQuery([kind], ['list', kind, query], (store) =>
+    store.list(kind, query),
+  );
+
+/** Null when there is no such record, or no id. */
+export const useRecord = <K extends RecordKind>(
+  kind: K,
+  id: string | undefined,
+) =>
+  useStoreQuery(
+    [kind],
+    ['get', kind, id],
+    async (store) => (id && (await store.get(kind, id))) || null,
+  );
+
+interface Edit {
+  writes: Write[];
+  /** The toast that follows. */
+  done?: string;
+  undo?: Write[];
+}
+
+async function applyEdit({ writes, done, undo }: Edit, store: RecordStore) {
+  await store.write(writes);
+  if (!done) return;
+  toast.success(
+    done,
+    undo && {
+      label: 'Undo',
+      onPress: () =>
+        void store
+          .write(undo)
+          .catch((error: unknown) => toast.error(describeError(error))),
+    },
+  );
+}
+
+export const useWrite = () => useAction(applyEdit);
+
+interface Doomed {
+  kind: RecordKind;
+  id: string;
+  /** As the keeper knows it, such as “Alkalinity mix” or “this dose”. */
+  name: string;
+  /** Says what goes with it, in place of a count. */
+  consequence?: string;
+}
+
+// Their files, or their records, are gone for good once the server hears.
+const FINAL_KINDS: RecordKind[] = ['tank', 'media'];
+
+/** Asks, deletes along with what depends on it, and says whether it did. */
+export const useRemove = () =>
+  useAction(async ({ kind, id, name, consequence }: Doomed, store) => {
+    const plan = () => planRemoval(store, kind, id);
+    const { writes, dependants } = await plan();
+    const final = writes.some(
+      (write) => 'deleted' in write && FINAL_KINDS.includes(write.kind),
+    );
+    const counted =
+      dependants === 1
+        ? '1 linked record goes with it.'
+        : `${dependants} linked records go with it.`;
+    const agreed = await confirm({
+      title: `Delete ${name}?`,
+      message: [
+        consequence ??
+          (dependants > 0 ? counted : 'It goes from all your devices.'),
+        final ? "This can't be undone." : '',
+      ]
+        .join(' ')
+        .trim(),
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!agreed) return false;
+    // Planned again, as sync may have brought more while the question was up.
+    const removal = await plan();
+    await applyEdit(
+      {
+        writes: removal.writes,
+        done: 'Deleted',
+        undo: final ? undefined : removal.undo,
+      },
+      store,
+    );
+    return true;
+  });
