@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { ActivityIndicator, Pressable } from 'react-native';
+import type { Ref } from 'react';
+import { ActivityIndicator, Pressable, type View } from 'react-native';
 import { useColours } from '@/hooks/theme';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { AppText } from './AppText';
@@ -23,6 +24,7 @@ export interface ButtonProps {
   disabled?: boolean;
   compact?: boolean;
   className?: string;
+  ref?: Ref<View>;
 }
 
 export function Button({
@@ -35,11 +37,13 @@ export function Button({
   disabled,
   compact,
   className = '',
+  ref,
 }: ButtonProps) {
   const [ground, colour] = VARIANTS[variant];
   const colours = useColours();
   return (
     <Pressable
+      ref={ref}
       role="button"
       aria-label={name}
       aria-busy={busy}

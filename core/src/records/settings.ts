@@ -6,12 +6,16 @@ import { derivedId } from './ids';
 /** An account has one settings record, under this id on every device. */
 export const SETTINGS_ID = derivedId('settings');
 
+const unitIds = z.record(parameterKey, z.string().max(32));
+
 export const settingsSchema = z.object({
   unitSystem: z.enum(['metric', 'imperial']),
   summaryFrequency: z.enum(['off', 'weekly', 'monthly']),
   gallon: z.enum(['us', 'uk']).optional(),
   /** Unit ids by parameter key, where the keeper differs from the system. */
-  units: z.record(parameterKey, z.string().max(32)).optional(),
+  units: unitIds.optional(),
+  /** The unit that each kit shows, where it is not the one to display. */
+  entryUnits: unitIds.optional(),
   currency: currencyCode.optional(),
   /** Lets the server date summaries as the keeper's devices do. */
   timeZone: z.string().refine(isTimeZone, 'Unknown time zone').optional(),
