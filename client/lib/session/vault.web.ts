@@ -2,6 +2,7 @@ import type { Session } from '@reef/core/account/contract';
 import { openDB, type IDBPDatabase } from 'idb';
 import { openIndexedDbStorage } from '../store/adapters/indexedDb';
 import type { Keyring } from './keyring';
+import { keepAppOffline } from './offlineCopy';
 
 interface Access {
   storeName: string;
@@ -37,6 +38,7 @@ async function accessFor({ user, storeKey }: Session): Promise<Access> {
 /** Without a refresh token in memory, the session rests on the cookie. */
 async function open(access: Access, refreshToken?: string): Promise<Keyring> {
   const storage = await openIndexedDbStorage(access.storeName, access.key);
+  keepAppOffline();
   const tabs = new BroadcastChannel(`${access.storeName}/signOut`);
   return {
     storage,
