@@ -1,4 +1,4 @@
-import type { MediaFormat } from '@reef/core/media/formats';
+import { admitFormat } from '@reef/core/media/admission';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileBuilder, MediaFile, PickedAsset } from './mediaFile';
@@ -51,13 +51,18 @@ export async function adoptAsset({ uri }: PickedAsset): Promise<MediaFile> {
   return wrap(target);
 }
 
-/** The phone's players choose a decoder by the extension. */
-export function buildFile(format: MediaFormat): FileBuilder {
-  const file = scratchFile(`.${format.extension}`);
-  file.create();
+export function buildFile(): FileBuilder {
+  let file: File | undefined;
+  const started = (head: Uint8Array) => {
+    // The phone's players choose a decoder by the extension.
+    const { extension } = admitFormat('This file', head);
+    const created = scratchFile(`.${extension}`);
+    created.create();
+    return created;
+  };
   return {
-    append: (bytes) => file.write(bytes, { append: true }),
-    finish: () => wrap(file),
-    discard: () => wrap(file).release(),
+    append: (bytes) => (file ??= started(bytes)).write(bytes, { append: true }),
+    finish: () => wrap(file ?? started(new Uint8Array())),
+    discard: () => file?.delete(),
   };
 }

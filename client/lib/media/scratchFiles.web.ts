@@ -1,4 +1,4 @@
-import type { MediaFormat } from '@reef/core/media/formats';
+import { admitFormat } from '@reef/core/media/admission';
 import type { FileBuilder, MediaFile, PickedAsset } from './mediaFile';
 
 const wrap = (blob: Blob, uri: string): MediaFile => ({
@@ -15,17 +15,18 @@ export async function adoptAsset({ uri, file }: PickedAsset) {
   return wrap(file, uri);
 }
 
-export function buildFile(format: MediaFormat): FileBuilder {
-  let pieces: Blob[] = [];
+export function buildFile(): FileBuilder {
+  const pieces: Blob[] = [];
+  let type: string | undefined;
   return {
-    append: (bytes) =>
-      void pieces.push(new Blob([bytes as Uint8Array<ArrayBuffer>])),
+    append(bytes) {
+      type ??= admitFormat('This file', bytes).mimeType;
+      pieces.push(new Blob([bytes as Uint8Array<ArrayBuffer>]));
+    },
     finish() {
-      const blob = new Blob(pieces, { type: format.mimeType });
+      const blob = new Blob(pieces, { type });
       return wrap(blob, URL.createObjectURL(blob));
     },
-    discard() {
-      pieces = [];
-    },
+    discard: () => void pieces.splice(0),
   };
 }

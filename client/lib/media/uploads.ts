@@ -1,0 +1,73 @@
+import { describeError, errorStatus } from '../api/errors';
+import { uploadMedia } from '../api/media';
+import type { RecordStore } from '../store/recordStore';
+import { editHoldings, openHeld, readHoldings } from './holdings';
+import { trimCache } from './library';
+
+/** Answers that sending the same file again would only repeat. */
+const REFUSALS = [400, 413, 415, 422];
+
+const GONE = 410;
+
+/** Brings the held files in line with the media records. */
+export const tidyHoldings = (store: RecordStore) =>
+  editHoldings(store, async (editor) => {
+    const held = Object.entries(editor.holdings);
+    if (held.length === 0) return;
+    const records = await store.list('media');
+    const states = new Map(records.map(({ id, sync }) => [id, sync]));
+    for (const [id, { sizes, waiting }] of held) {
+      const state = states.get(id);
+      if (!state) await editor.drop(id);
+      // A server restored from a backup is sent every record again, and may
+      // have lost this file too.
+      else if (state === 'pending' && sizes.original && !waiting) {
+        await editor.amend(id, { waiting: true });
+      }
+    }
+    await trimCache(editor);
+  });
+
+async function send(store: RecordStore, id: string, signal: AbortSignal) {
+  const settle = (refusal?: string) =>
+    editHoldings(store, ({ amend }) =>
+      amend(id, { waiting: refusal !== undefined, refusal }),
+    );
+  const record = await store.get('media', id);
+  // The record goes first: the server removes a file along with its record.
+  if (record?.sync !== 'synced') return;
+  const original = await openHeld(store, id, 'original');
+  if (!original) return settle();
+  const thumbnail =
+    record.kind === 'video'
+      ? await openHeld(store, id, 'thumbnail')
+      : undefined;
+  try {
+    await uploadMedia(id, { original, thumbnail }, signal);
+    await settle();
+  } catch (error) {
+    const status = errorStatus(error) ?? 0;
+    if (REFUSALS.includes(status)) await settle(describeError(error));
+    else if (status === GONE) await settle();
+    else throw error;
+  } finally {
+    original.release();
+    thumbnail?.release();
+  }
+}
+
+/** Tries each waiting file once, and says whether none needs another try. */
+export const sendWaiting = (
+  store: RecordStore,
+  signal: AbortSignal,
+  onTried: () => void,
+) =>
+  store.lock('media-uploads', async () => {
+    let clean = true;
+    for (const [id, holding] of Object.entries(await readHoldings(store))) {
+      if (!holding.waiting || holding.refusal || signal.aborted) continue;
+      await send(store, id, signal).catch(() => (clean = false));
+      onTried();
+    }
+    return clean;
+  });
