@@ -45,5 +45,7 @@ export function startOfLocalDay(
   timeZone: string,
 ) {
   const date = shiftDate(localDate(time, timeZone), -daysBefore);
-  return localInstant(date, '00:00', timeZone);
+  const midnight = localInstant(date, '00:00', timeZone);
+  // Where clocks jump at midnight, the day begins at 01:00.
+  return localDate(midnight, timeZone) === date ? midnight : midnight + HOUR;
 }

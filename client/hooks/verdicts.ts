@@ -1,0 +1,41 @@
+import { displayUnit } from '@reef/core/parameters/units';
+import type { Parameter } from '@reef/core/parameters/catalogue';
+import { type JudgedReading, judgeTank } from '@reef/core/verdict/verdict';
+import { SOURCE_NAMES } from '@reef/core/verdict/wording';
+import { useMemo } from 'react';
+import { recentReadings } from '@/lib/verdict/recentReadings';
+import { useCatalogue, useTargets } from './catalogue';
+import { useClock } from './clock';
+import { useRecords } from './records';
+import { useSettings } from './settings';
+import { useStoreQuery } from './store';
+
+/** `verdicts` is undefined until `query` has its answer. */
+export function useVerdicts(tankId: string) {
+  const catalogue = useCatalogue();
+  const targetOf = useTargets(tankId);
+  const clock = useClock();
+  const query = useStoreQuery(
+    ['reading', 'parameterDef'],
+    ['recentReadings', tankId],
+    (store) => recentReadings(store, tankId),
+  );
+  const verdicts = useMemo(
+    () => query.data && judgeTank(query.data, catalogue, targetOf, clock),
+    [query.data, catalogue, targetOf, clock],
+  );
+  return { query, verdicts };
+}
+
+export const useUnit = (parameter: Parameter) =>
+  displayUnit(parameter, useSettings());
+
+/** Names a series: "Test", "Lab", or the controller's own name. */
+export function useSourceNamer() {
+  const { data: links } = useRecords('controllerLink');
+  return ({
+    source,
+    controllerId,
+  }: Pick<JudgedReading, 'source' | 'controllerId'>) =>
+    links?.find(({ id }) => id === controllerId)?.name || SOURCE_NAMES[source];
+}

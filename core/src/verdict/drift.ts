@@ -1,0 +1,111 @@
+import type { Parameter } from '../parameters/catalogue';
+import { rangeOf, type Target } from '../parameters/targets';
+import { DAY, startOfLocalDay } from '../time/zoned';
+import { mean, type Sample, SLACK } from './sample';
+
+export const DRIFT_DAYS = 7;
+export const DRIFT_SHARE = 0.15;
+export const REACH_BACK_DAYS = 35;
+const FORECAST_DAYS = 30;
+
+/** Over less, a retest or the day-night cycle would fake a slope. */
+export const LEAST_SPAN_DAYS = { manual: 2, controller: 6 };
+
+export interface Drift {
+  direction: 'rising' | 'falling' | 'steady';
+  changePerWeek: number;
+  /** The weekly change beyond which it counts as drift. */
+  threshold: number;
+  count: number;
+  /** Flagged, but within a kit's noise or resting on two tests. */
+  doubtful: boolean;
+  /** A fall in something that only has a ceiling. */
+  harmless: boolean;
+  daysToLimit: number | null;
+  /** The ends of the fitted line. */
+  line: [Sample, Sample];
+}
+
+type Source = keyof typeof LEAST_SPAN_DAYS;
+
+function driftWindow(
+  samples: readonly Sample[],
+  source: Source,
+  timeZone: string,
+) {
+  const newest = samples.at(-1)!.time;
+  const start = startOfLocalDay(newest, DRIFT_DAYS, timeZone);
+  const spansEnough = ({ time }: Sample) =>
+    newest - time >= LEAST_SPAN_DAYS[source] * DAY;
+
+  const window = samples.filter(({ time }) => time >= start);
+  if (spansEnough(window[0]!)) return window;
+  if (source !== 'manual') return undefined;
+
+  const reach = samples.filter(
+    ({ time }) => newest - time <= REACH_BACK_DAYS * DAY,
+  );
+  const farEnough = reach.filter(spansEnough).length;
+  return farEnough > 0 ? reach.slice(farEnough - 1) : undefined;
+}
+
+function fitLine(samples: readonly Sample[]) {
+  const origin = samples[0]!.time;
+  const dayOf = (time: number) => (time - origin) / DAY;
+  const midDay = mean(samples.map(({ time }) => dayOf(time)));
+  const midValue = mean(samples.map(({ value }) => value));
+  const perDay =
+    mean(
+      samples.map(
+        ({ time, value }) => (dayOf(time) - midDay) * (value - midValue),
+      ),
+    ) / mean(samples.map(({ time }) => (dayOf(time) - midDay) ** 2));
+  const at = ({ time }: Sample) => ({
+    time,
+    value: midValue + perDay * (dayOf(time) - midDay),
+  });
+  return {
+    perDay,
+    line: [at(samples[0]!), at(samples.at(-1)!)] as Drift['line'],
+  };
+}
+
+function daysToLimit(value: number, perDay: number, target: Target) {
+  if (rangeOf(value, target) !== 'in') return null;
+  const distance = perDay > 0 ? target.max - value : value - target.min;
+  const days = Math.floor(Math.max(0, distance / Math.abs(perDay)) + SLACK);
+  return days <= FORECAST_DAYS ? days : null;
+}
+
+/** `samples` are one series, oldest first. Undefined means not enough tests. */
+export function judgeDrift(
+  samples: readonly Sample[],
+  source: Source,
+  parameter: Parameter,
+  target: Target,
+  timeZone: string,
+): Drift | undefined {
+  const window = driftWindow(samples, source, timeZone);
+  if (!window) return undefined;
+
+  const { perDay, line } = fitLine(window);
+  const changePerWeek = perDay * DRIFT_DAYS;
+  const threshold = DRIFT_SHARE * (target.max - target.min);
+  const size = Math.abs(changePerWeek);
+  const flagged = size > threshold + SLACK;
+  const harmless = flagged && perDay < 0 && parameter.ceilingOnly;
+  return {
+    direction: !flagged ? 'steady' : perDay > 0 ? 'rising' : 'falling',
+    changePerWeek,
+    threshold,
+    count: window.length,
+    doubtful:
+      flagged && (window.length === 2 || size < parameter.noiseFloor - SLACK),
+    harmless,
+    daysToLimit:
+      flagged && !harmless
+        ? daysToLimit(window.at(-1)!.value, perDay, target)
+        : null,
+    line,
+  };
+}
