@@ -1,0 +1,140 @@
+import { waitFor } from '@testing-library/react-native';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { TEST_USER } from '@/testing/session';
+import { fakeAdapter } from '../api/testing/fakeAdapter';
+import { tank } from '../store/testing/writes';
+
+const mockSecrets = new Map();
+let mockFolder;
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (name) => mockSecrets.get(name) ?? null,
+  setItemAsync: async (name, value) => void mockSecrets.set(name, value),
+  deleteItemAsync: async (name) => void mockSecrets.delete(name),
+}));
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: async (file) =>
+    require('../store/testing/betterSqlite').connect(`${mockFolder}/${file}`),
+  deleteDatabaseAsync: async (file) =>
+    require('node:fs').rmSync(`${mockFolder}/${file}`),
+}));
+jest.mock('expo-crypto', () => ({
+  getRandomBytes: require('node:crypto').randomBytes,
+}));
+jest.mock('../sync/scheduler', () => ({ startSync: () => () => {} }));
+
+const CREDENTIALS = { email: TEST_USER.email, password: 'coral-and-clownfish' };
+let server;
+
+function answer({ url, data, headers }) {
+  if (!server.reachable) return undefined;
+  server.calls.push(url);
+  if (url === '/auth/logout') return [204];
+  if (url === '/account') {
+    const isValid = headers.Authorization === `Bearer access-${server.issued}`;
+    return isValid ? [200, server.user] : [401];
+  }
+  if (url === '/auth/refresh') {
+    if (server.refreshStatus) return [server.refreshStatus];
+    if (JSON.parse(data).refreshToken !== server.refreshToken) return [401];
+  }
+  server.refreshToken = `refresh-${++server.issued}`;
+  const { refreshToken, user, issued } = server;
+  return [
+    200,
+    { accessToken: `access-${issued}`, refreshToken, storeKey: '', user },
+  ];
+}
+
+/** The app after a cold start: fresh modules over the same files. */
+function launch() {
+  jest.resetModules();
+  require('../api/http').http.defaults.adapter = fakeAdapter(answer);
+  return {
+    ...require('./actions'),
+    state: require('./session').useSession.getState,
+  };
+}
+
+async function signedInWithTank() {
+  const app = launch();
+  await app.signIn(CREDENTIALS);
+  await app.state().store.write([tank()]);
+  return app;
+}
+
+beforeEach(() => {
+  mockSecrets.clear();
+  mockFolder = mkdtempSync(`${tmpdir()}/reef-session-`);
+  server = { reachable: true, issued: 0, user: TEST_USER, calls: [] };
+});
+afterEach(() => rmSync(mockFolder, { recursive: true }));
+
+test('a first start asks for a sign-in', async () => {
+  const app = launch();
+  await app.resumeSession();
+  expect(app.state()).toEqual({ status: 'signedOut' });
+});
+
+test('an offline start has the records and the last known Premium', async () => {
+  const first = await signedInWithTank();
+  server.user = { ...TEST_USER, premium: true };
+  await first.refreshUser();
+  server.reachable = false;
+
+  const app = launch();
+  await app.resumeSession();
+  await expect(app.refreshUser()).rejects.toThrow('Network Error');
+
+  expect(app.state()).toMatchObject({
+    status: 'signedIn',
+    user: { premium: true },
+  });
+  expect(await app.state().store.list('tank')).toHaveLength(1);
+});
+
+test('requests that meet an expired token share one refresh', async () => {
+  const app = await signedInWithTank();
+  server.issued++;
+  await Promise.all([app.refreshUser(), app.refreshUser(), app.refreshUser()]);
+  expect(server.calls.filter((url) => url === '/auth/refresh')).toHaveLength(1);
+  expect(mockSecrets.get('refreshToken')).toBe(server.refreshToken);
+});
+
+test('a server fault during a refresh signs nobody out', async () => {
+  const app = await signedInWithTank();
+  Object.assign(server, { issued: 9, refreshStatus: 503 });
+  await expect(app.refreshUser()).rejects.toThrow();
+  expect(app.state().status).toBe('signedIn');
+});
+
+test('a refused refresh returns to Sign in and keeps what is pending', async () => {
+  const app = await signedInWithTank();
+  Object.assign(server, { issued: 9, refreshToken: 'another' });
+  await expect(app.refreshUser()).rejects.toThrow('session has ended');
+  await waitFor(() => expect(app.state().notice).toMatch('Sign in again'));
+
+  await app.signIn(CREDENTIALS);
+  expect(await app.state().store.list('tank')).toMatchObject([
+    { sync: 'pending' },
+  ]);
+});
+
+test("signing out works offline, and the next account sees none of the first's records", async () => {
+  const app = await signedInWithTank();
+  server.reachable = false;
+  await app.signOut();
+  expect(mockSecrets.has('refreshToken')).toBe(false);
+
+  server.reachable = true;
+  server.user = { ...TEST_USER, id: '00000000-0000-4000-8000-000000000002' };
+  await app.signIn(CREDENTIALS);
+  expect(await app.state().store.list('tank')).toEqual([]);
+});
+
+test('signing out can erase the store', async () => {
+  const app = await signedInWithTank();
+  await app.signOut({ erase: true });
+  expect(readdirSync(mockFolder)).toEqual([]);
+});
