@@ -1,0 +1,126 @@
+import { DAY, HOUR, localDate, MINUTE, type Clock } from '../../time/zoned';
+import { zoneOffsets } from '../../time/zoneOffsets';
+import type { Entry, Log } from '../layout/log';
+import { forEachPaced, stepOf, type Pace } from '../pace';
+import type { Answers, Question, Skipped } from '../plan';
+import { cellText, isBlank, quoted, type Cell } from '../sheet';
+import { OrderEvidence } from './dateOrder';
+import { parseTimeCell } from './parseClock';
+import {
+  dayOf,
+  parseDate,
+  type DateOrder,
+  type WrittenDate,
+} from './parseDate';
+
+const NOON = 12 * HOUR;
+/** A meter's clock may run a little ahead. */
+const CLOCK_SLACK = 5 * MINUTE;
+
+type OrderQuestion = Extract<Question, { kind: 'dateOrder' }>;
+
+export interface Dating {
+  /** Set when the file does not settle the order, answered or not. */
+  orderQuestion?: OrderQuestion;
+  skipped: Skipped[];
+}
+
+const unreadable = (cell: Cell) =>
+  isBlank(cell)
+    ? 'The row has no date'
+    : `${quoted(cell)} is not a date with a day, month and year`;
+
+function orderQuestion(
+  evidence: OrderEvidence,
+  options: DateOrder[],
+): OrderQuestion {
+  const { proof, ambiguous } = evidence;
+  const example = quoted(ambiguous ?? proof.dmy ?? proof.mdy);
+  let message = `Does the day or the month come first in dates such as ${example}?`;
+  if (proof.dmy && proof.mdy) {
+    message = `The dates disagree: ${quoted(proof.dmy)} has the day first and ${quoted(proof.mdy)} the month. Does the day or the month come first?`;
+  } else if (options.includes('ymd')) {
+    message = `Does the day, the month or the year come first in dates such as ${example}?`;
+  }
+  return { kind: 'dateOrder', message, options };
+}
+
+function openOrders(
+  evidence: OrderEvidence,
+  log: Log,
+  hasDecimalCommas: boolean,
+  now: number,
+): DateOrder[] {
+  const open = evidence.openOrders(now);
+  const { proof, ambiguous = '' } = evidence;
+  if (log.statedOrder && open.includes(log.statedOrder)) {
+    return [log.statedOrder];
+  }
+  // No country that writes 8,4 and 02.03.2026 puts the month first.
+  const isContinental = hasDecimalCommas && /^\d+\.\d+\.\d{4}/.test(ambiguous);
+  return isContinental && !proof.mdy ? ['dmy'] : open;
+}
+
+/** Gives each entry its instant, or the problem that keeps it from having one. */
+export async function dateEntries(
+  log: Log,
+  hasDecimalCommas: boolean,
+  answers: Answers,
+  { now, timeZone }: Clock,
+  pace: Pace,
+): Promise<Dating> {
+  const { sampleDate } = answers;
+  const givenDate = log.isOneSample ? parseDate(sampleDate) : undefined;
+  const evidence = new OrderEvidence();
+  const dates: (WrittenDate | undefined)[] = [];
+  await forEachPaced(log.entries, stepOf(pace, 0, 0.6), ({ date }, index) => {
+    if (givenDate || (index > 0 && date === log.entries[index - 1]?.date)) {
+      dates.push(givenDate ?? dates[index - 1]);
+      return;
+    }
+    const written = parseDate(date, log.countsAreDates);
+    if (written && !written.order) evidence.add(written, cellText(date));
+    dates.push(written);
+  });
+
+  const open = openOrders(evidence, log, hasDecimalCommas, now);
+  const order =
+    open.find((each) => each === answers.dateOrder) ?? open[0] ?? 'dmy';
+  const zone = zoneOffsets(timeZone);
+  const today = Date.parse(localDate(now, timeZone));
+  const skipped: Skipped[] = [];
+
+  function clockOf(entry: Entry, date: WrittenDate) {
+    if (givenDate || isBlank(entry.time)) return date.clock;
+    const clock = parseTimeCell(entry.time) ?? parseDate(entry.time)?.clock;
+    if (!clock && !date.clock) {
+      const reason = `${quoted(entry.time)} is not a time, so the row is dated at noon`;
+      skipped.push({ row: entry.row, reason });
+    }
+    return clock ?? date.clock;
+  }
+
+  function problemDating(entry: Entry, date: WrittenDate | undefined) {
+    if (!date) return unreadable(entry.date);
+    const text = givenDate ? sampleDate : entry.date;
+    const day = dayOf(date, date.order ?? order);
+    if (Number.isNaN(day)) return `${quoted(text)} is not a possible date`;
+    if (day > today + 2 * DAY) return `${quoted(text)} is in the future`;
+
+    const clock = clockOf(entry, date);
+    const wallTime = day + (clock?.sinceMidnight ?? NOON);
+    const offset = clock && (clock.offset ?? (log.isInUtc ? 0 : undefined));
+    entry.takenAt =
+      offset === undefined ? zone.instantOf(wallTime) : wallTime - offset;
+    const isFuture = clock ? entry.takenAt > now + CLOCK_SLACK : day > today;
+    return isFuture ? `${quoted(text)} is in the future` : undefined;
+  }
+
+  await forEachPaced(log.entries, stepOf(pace, 0.6, 1), (entry, index) => {
+    entry.problem ??= problemDating(entry, dates[index]);
+  });
+  return {
+    orderQuestion: open.length > 1 ? orderQuestion(evidence, open) : undefined,
+    skipped,
+  };
+}

@@ -1,0 +1,118 @@
+import { plainWords } from '../headings/words';
+import { columnLetters, isBlank, type Row, type Sheet } from '../sheet';
+import { entryReader, timeColumnOf, type TableFacts } from './entries';
+import { holdsDates, indexesOf } from './header';
+import {
+  isFaunaMarin,
+  isLabElement,
+  lab,
+  otherElement,
+  rankOf,
+  UNNAMED_LAB,
+} from './labs';
+import type { Column, Log } from './log';
+import type { Table } from './tables';
+
+/** A row with this many lab-only elements is a lab report. */
+const ELEMENTS_OF_A_REPORT = 5;
+
+/** Tables that stand side by side each start at a date column of their own. */
+function dateColumnsOf({ dateColumn = -1, roles, meanings, sample }: Table) {
+  const starts = [dateColumn];
+  for (const at of indexesOf(roles, (role) => role === 'date')) {
+    const previous = starts.at(-1) ?? 0;
+    const followsValues = meanings.slice(previous, at).some(Boolean);
+    const leadsValues = meanings.slice(at).some(Boolean);
+    if (followsValues && leadsValues && holdsDates(sample, at)) starts.push(at);
+  }
+  return starts;
+}
+
+function describeColumns(table: Table, isFromFaunaMarin: boolean) {
+  const ids = new Set<string>();
+  const firstWithMeaning = new Map<string, string>();
+  const width = Math.max(
+    table.headings.length,
+    ...table.sample.map((row) =>
+      Math.min(row.length, 2 * table.headings.length),
+    ),
+  );
+  return Array.from({ length: width }, (_, at): Column => {
+    const text = table.headings[at] ?? '';
+    const letters = columnLetters(at);
+    const name = plainWords(text);
+    const id = name && !ids.has(name) ? name : `${name} (${letters})`;
+    ids.add(id);
+    const found = table.meanings[at];
+    const other = found ? undefined : otherElement(text, isFromFaunaMarin);
+    const meaning = found ?? other?.meaning;
+    const rank = rankOf(text, meaning);
+
+    // A second Alk column may be another tank's, so it is never mixed in.
+    const kind = `${meaning?.paramKey} ${meaning?.unitId} ${rank}`;
+    const twin = meaning && firstWithMeaning.get(kind);
+    if (!twin) firstWithMeaning.set(kind, letters);
+    return {
+      id,
+      heading: id === name ? text : `${text} (column ${letters})`.trim(),
+      meaning,
+      unlisted: other?.unlisted,
+      rank,
+      doubt: twin && `column ${twin} already holds that parameter`,
+      place: { row: table.at + 1, column: at + 1 },
+      cells: [],
+      entries: [],
+    };
+  });
+}
+
+/** Returns the function that adds one row of the table to the log. */
+export function columnPerParameter(
+  sheet: Sheet,
+  table: Table,
+  facts: TableFacts,
+  log: Log,
+  columnsById: Map<string, Column>,
+) {
+  const isFromFaunaMarin = isFaunaMarin(table.headings);
+  const origin = isFromFaunaMarin ? lab('Fauna Marin') : facts.origin;
+  const columns = describeColumns(table, isFromFaunaMarin).map((column) => {
+    if (!columnsById.has(column.id)) columnsById.set(column.id, column);
+    return columnsById.get(column.id) ?? column;
+  });
+  const elements = indexesOf(table.meanings, isLabElement);
+  const isLabReport = (row: Row) =>
+    elements.length >= ELEMENTS_OF_A_REPORT &&
+    elements.filter((at) => !isBlank(row[at])).length >= ELEMENTS_OF_A_REPORT;
+
+  const blocks = dateColumnsOf(table).map((dateAt, index, starts) => {
+    const from = index === 0 ? 0 : dateAt;
+    const until = starts[index + 1] ?? columns.length;
+    const timeAt = timeColumnOf(table, dateAt, until);
+    const values = columns
+      .map((column, at) => ({ column, at }))
+      .slice(from, until)
+      .filter(({ at }) => at !== dateAt && at !== timeAt)
+      .filter(({ at }) => [undefined, 'value'].includes(table.roles[at]));
+    const read = entryReader(sheet, table, dateAt, timeAt, {
+      ...facts,
+      origin,
+    });
+    return { values, read };
+  });
+
+  return (row: Row, index: number) => {
+    for (const { values, read } of blocks) {
+      const entry = read(row, index);
+      if (isLabReport(row)) entry.origin ??= UNNAMED_LAB;
+      log.entries.push(entry);
+      for (const { column, at } of values) {
+        const cell = row[at];
+        // One lab writes "not detected" as three dashes.
+        if (isBlank(cell) && !(entry.origin && cell === '---')) continue;
+        column.cells.push(cell);
+        column.entries.push(entry);
+      }
+    }
+  };
+}

@@ -1,0 +1,179 @@
+import { parseDate } from '../dates/parseDate';
+import { isUnitText, type Meaning } from '../headings/meaning';
+import type { Recognise } from '../headings/recognise';
+import { compactHeading, roleOf, type Role } from '../headings/roles';
+import {
+  cellText,
+  isBlank,
+  isBlankRow,
+  startsWithDigit,
+  type Cell,
+  type Row,
+} from '../sheet';
+import { isFaunaMarin, faunaMarinMeaning } from './labs';
+
+const MOST_COLUMNS = 500;
+const ROWS_SEARCHED = 100;
+const ROWS_SAMPLED = 60;
+
+export interface Header {
+  /** Indexes into the sheet's rows. */
+  at: number;
+  firstDataRow: number;
+  headings: string[];
+  roles: (Role | undefined)[];
+  meanings: (Meaning | undefined)[];
+  /** The first rows below it. */
+  sample: Row[];
+  /** Set when each row holds one reading. */
+  valueColumn?: number;
+  dateColumn?: number;
+}
+
+export const indexesOf = <T>(items: T[], test: (item: T) => unknown) =>
+  items.flatMap((item, index) => (test(item) ? [index] : []));
+
+/** The indexes of the first rows that hold anything, from `start` on. */
+export function filledRows(rows: Row[], start: number, count: number) {
+  const found: number[] = [];
+  for (let at = start; at < rows.length && found.length < count; at += 1) {
+    if (!isBlankRow(rows[at] ?? [])) found.push(at);
+  }
+  return found;
+}
+
+export function shareOf(
+  sample: Row[],
+  column: number,
+  test: (cell: Cell) => unknown,
+) {
+  const cells = sample.map((row) => row[column]).filter((c) => !isBlank(c));
+  return cells.filter(test).length / Math.max(1, cells.length);
+}
+
+export const holdsDates = (sample: Row[], column: number) =>
+  sample.some((row) => parseDate(row[column], true));
+
+function findDateColumn({ headings, roles, meanings, sample }: Header) {
+  const named = indexesOf(roles, (role) => role === 'date');
+  const timed = indexesOf(roles, (role) => role === 'time');
+  const dated = [...named, ...timed].filter((at) => holdsDates(sample, at));
+  const width = Math.max(headings.length, sample[0]?.length ?? 0);
+  return (
+    dated.find((at) => /sampl|measur|taken/i.test(headings[at] ?? '')) ??
+    dated[0] ??
+    [...Array(Math.min(width, MOST_COLUMNS)).keys()].find(
+      (at) =>
+        !meanings[at] &&
+        roles[at] !== 'note' &&
+        roles[at] !== 'ignored' &&
+        shareOf(sample, at, parseDate) >= 0.5,
+    ) ??
+    named[0]
+  );
+}
+
+function findValueColumn(headings: string[], roles: Header['roles']) {
+  // `Value (ppm)` is a value column, and so is `Measurement` beside a name.
+  const value = headings.findIndex(
+    (heading) => roleOf(heading.replace(/\(.*\)/, '')) === 'value',
+  );
+  const names = indexesOf(roles, (role) => role === 'parameter');
+  if (value >= 0) return names.length > 0 ? value : undefined;
+  return names.length > 1
+    ? names.find((at) => compactHeading(headings[at] ?? '') === 'measurement')
+    : undefined;
+}
+
+function isUnitRow(row: Row, headings: string[]) {
+  const texts = row.slice(0, headings.length).map(cellText);
+  return (
+    !row.some((cell) => parseDate(cell, true)) &&
+    !texts.some(startsWithDigit) &&
+    texts.some((text, at) => headings[at] && isUnitText(text)) &&
+    // A title over the real headings has fewer cells than they have.
+    texts.filter((text, at) => !headings[at] && isUnitText(text)).length ===
+      0 &&
+    !texts.some((text) => /[a-z]{3,} *[([]/i.test(text))
+  );
+}
+
+/** Reads a row as headings. `undefined` when it names nothing that we know. */
+export function readHeader(
+  rows: Row[],
+  at: number,
+  recognise: Recognise,
+): Header | undefined {
+  let headings = (rows[at] ?? []).slice(0, MOST_COLUMNS).map(cellText);
+  const isKnown = (heading: string) =>
+    !startsWithDigit(heading) && (roleOf(heading) ?? recognise(heading));
+  if (!headings.some(isKnown)) return undefined;
+
+  const below = filledRows(rows, at + 1, ROWS_SAMPLED);
+  const next = rows[below[0] ?? -1] ?? [];
+  let firstDataRow = at + 1;
+  if (isUnitRow(next, headings)) {
+    firstDataRow = (below.shift() ?? at) + 1;
+    headings = headings.map((heading, column) => {
+      const unit = isBlank(next[column]) ? '' : cellText(next[column]);
+      const isLabel = roleOf(heading) || roleOf(unit) === 'unit';
+      return isLabel || !unit ? heading : `${heading} ${unit}`.trim();
+    });
+  }
+  const roles = headings.map(roleOf);
+  const read = isFaunaMarin(headings) ? faunaMarinMeaning : recognise;
+  const header: Header = {
+    at,
+    firstDataRow,
+    headings,
+    roles,
+    meanings: headings.map((heading, column) =>
+      roles[column] || !heading ? undefined : read(heading),
+    ),
+    sample: below.map((index) => rows[index] ?? []),
+  };
+  const namesParameters = (column: number) =>
+    shareOf(header.sample, column, (cell) => !startsWithDigit(cell)) > 0.5;
+  if (
+    indexesOf(roles, (role) => role === 'parameter').some(namesParameters) &&
+    header.meanings.filter(Boolean).length < 2
+  ) {
+    header.valueColumn = findValueColumn(headings, roles);
+  }
+  header.dateColumn = findDateColumn(header);
+  return header;
+}
+
+export const parameterCount = ({ meanings }: Header) =>
+  meanings.filter(Boolean).length;
+
+export const SURE = 2000;
+export const LIKELY = 1000;
+
+/** How surely a row heads a log, and not a title, a summary or a calculator. */
+export function strengthOf(header: Header) {
+  const { dateColumn, valueColumn, sample, roles, headings } = header;
+  if (valueColumn !== undefined) {
+    return dateColumn === undefined ? LIKELY : SURE;
+  }
+  const count = parameterCount(header);
+  const isDated = dateColumn !== undefined && holdsDates(sample, dateColumn);
+  if (isDated && count > 0) {
+    if (roles[dateColumn]) return SURE;
+    if (!headings.some((cell) => parseDate(cell))) return LIKELY + count;
+  }
+  if (headings.some(startsWithDigit)) return 0;
+  return count + (dateColumn !== undefined && roles[dateColumn] ? 1 : 0);
+}
+
+export function findHeader(rows: Row[], recognise: Recognise) {
+  let best: Header | undefined;
+  for (const at of filledRows(rows, 0, ROWS_SEARCHED)) {
+    const header = readHeader(rows, at, recognise);
+    if (header && strengthOf(header) > (best ? strengthOf(best) : 0)) {
+      best = header;
+      if (strengthOf(header) === SURE) break;
+    }
+  }
+  return best;
+}

@@ -1,0 +1,132 @@
+import { parseDate, type DateOrder } from '../dates/parseDate';
+import type { Recognise } from '../headings/recognise';
+import { compactHeading } from '../headings/roles';
+import { forEachPaced, stepOf, type Pace } from '../pace';
+import { isBlankRow, startsWithDigit, type Sheet } from '../sheet';
+import { columnPerParameter } from './columnPerParameter';
+import { turnBack, turnDatesAcross, type Turned } from './datesAcross';
+import type { TableFacts } from './entries';
+import { findHeader, LIKELY, strengthOf, type Header } from './header';
+import { namesPurifiedWater, PURIFIED_WATER } from './labs';
+import type { Column, Log } from './log';
+import { rowPerReading } from './rowPerReading';
+import { findTables, type Table } from './tables';
+
+export interface Layout {
+  sheet: Sheet;
+  header: Header;
+  turned?: Turned;
+  /** False of a calculator or a list of targets, which names parameters too. */
+  isLikelyLog: boolean;
+}
+
+export function findLayout(
+  sheet: Sheet,
+  recognise: Recognise,
+): Layout | undefined {
+  const header = findHeader(sheet.rows, recognise);
+  if (header && strengthOf(header) >= LIKELY) {
+    return { sheet, header, isLikelyLog: true };
+  }
+  const turned = turnDatesAcross(sheet.rows, recognise);
+  const turnedHeader = turned && findHeader(turned.rows, recognise);
+  if (turned && turnedHeader) {
+    const turnedSheet = { name: sheet.name, rows: turned.rows };
+    return {
+      sheet: turnedSheet,
+      header: turnedHeader,
+      turned,
+      isLikelyLog: true,
+    };
+  }
+  return header && { sheet, header, isLikelyLog: false };
+}
+
+function statedOrder(dateHeading: string): DateOrder | undefined {
+  if (/ddmmyy/.test(dateHeading)) return 'dmy';
+  if (/mmddyy/.test(dateHeading)) return 'mdy';
+  return /yymmdd/.test(dateHeading) ? 'ymd' : undefined;
+}
+
+function emptyLog({ headings, roles, dateColumn }: Header): Log {
+  const dateHeading = compactHeading(headings[dateColumn ?? -1] ?? '');
+  const timeHeading = compactHeading(headings[roles.indexOf('time')] ?? '');
+  return {
+    entries: [],
+    columns: [],
+    skipped: [],
+    hasDates: dateColumn !== undefined,
+    isOneSample: false,
+    countsAreDates: Boolean(roles[dateColumn ?? -1]),
+    isInUtc: /utc|gmt/.test(dateHeading + timeHeading),
+    statedOrder: statedOrder(dateHeading),
+  };
+}
+
+/** Stacked tables under different titles may be different tanks. */
+function factsOf(tables: Table[]) {
+  const isPurified = (title = '') =>
+    tables.length > 1 && namesPurifiedWater(title);
+  const titles = new Set(
+    tables.flatMap(({ title }) => (title && !isPurified(title) ? [title] : [])),
+  );
+  const areTanks = titles.size > 1 && tables[0]?.dateColumn !== undefined;
+  return ({ title }: Table): TableFacts => ({
+    tank: areTanks ? title : undefined,
+    problem: isPurified(title) ? PURIFIED_WATER : undefined,
+  });
+}
+
+function isOneSample({ columns, hasDates }: Log) {
+  const taken = columns.filter(({ meaning }) => meaning);
+  const first = taken[0]?.entries[0];
+  if (!first) return false;
+  if (first.origin?.source !== 'icp') {
+    return !hasDates && taken.every(({ cells }) => cells.length === 1);
+  }
+  return taken.every(({ entries }) =>
+    entries.every(
+      ({ date, origin }) => date === first.date && origin?.source === 'icp',
+    ),
+  );
+}
+
+export async function readLog(
+  { sheet, header, turned }: Layout,
+  recognise: Recognise,
+  pace: Pace,
+) {
+  const { rows } = sheet;
+  const log = emptyLog(header);
+  rows.slice(0, header.at).forEach((row, index) => {
+    const numbers = row.filter(startsWithDigit);
+    if (numbers.length > 1 && numbers.some((cell) => parseDate(cell))) {
+      log.skipped.push({
+        row: index + 1,
+        reason: 'The row is above the headings',
+      });
+    }
+  });
+
+  const tables = findTables(rows, header, recognise);
+  const facts = factsOf(tables);
+  const columns = new Map<string, Column>();
+  for (const table of tables) {
+    const { firstDataRow, end, valueColumn } = table;
+    if (firstDataRow >= end) continue;
+    const shape =
+      valueColumn === undefined ? columnPerParameter : rowPerReading;
+    const addRow = shape(sheet, table, facts(table), log, columns, recognise);
+    await forEachPaced(
+      rows.slice(firstDataRow, end),
+      stepOf(pace, firstDataRow / rows.length, end / rows.length),
+      (row, index) => {
+        if (!isBlankRow(row)) addRow(row, firstDataRow + index);
+      },
+    );
+  }
+  log.columns = [...columns.values()].filter(({ cells }) => cells.length > 0);
+  log.isOneSample = isOneSample(log);
+  if (turned) turnBack(log, turned);
+  return log;
+}

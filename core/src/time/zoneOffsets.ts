@@ -1,0 +1,78 @@
+import { DAY } from './zoned';
+
+/** No zone changes its clocks and changes them back within this long. */
+const STRETCH = 16 * DAY;
+const SECOND = 1000;
+
+export interface ZoneOffsets {
+  /** Milliseconds by which local clocks are ahead of UTC at an instant. */
+  offsetAt(time: number): number;
+  /**
+   * The instant of a clock reading, given as if it were UTC. A repeated hour
+   * is its first passing, and a skipped hour moves forward.
+   */
+  instantOf(wallTime: number): number;
+}
+
+function memoised(compute: (key: number) => number) {
+  const known = new Map<number, number>();
+  return (key: number) => {
+    let value = known.get(key);
+    if (value === undefined) known.set(key, (value = compute(key)));
+    return value;
+  };
+}
+
+/** Converts times in bulk: Intl is asked once per stretch, not per time. */
+export function zoneOffsets(timeZone: string): ZoneOffsets {
+  const format = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hourCycle: 'h23',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+    second: 'numeric',
+  });
+
+  function lookUp(time: number) {
+    const [day = 0, hour = 0, minute = 0, second = 0] = (
+      format.format(time).match(/\d+/g) ?? []
+    ).map(Number);
+    const dayShift =
+      [0, DAY, -DAY].find((by) => new Date(time + by).getUTCDate() === day) ??
+      0;
+    const clock = (((hour % 24) * 60 + minute) * 60 + second) * SECOND;
+    return dayShift + clock - (((time % DAY) + DAY) % DAY);
+  }
+
+  const offsetAtStart = memoised((stretch) => lookUp(stretch * STRETCH));
+
+  const changeWithin = memoised((stretch) => {
+    let before = stretch * STRETCH;
+    let after = before + STRETCH;
+    while (after - before > SECOND) {
+      const middle = before + Math.floor((after - before) / 2000) * SECOND;
+      if (lookUp(middle) === offsetAtStart(stretch)) before = middle;
+      else after = middle;
+    }
+    return after;
+  });
+
+  function offsetAt(time: number) {
+    const stretch = Math.floor(time / STRETCH);
+    const first = offsetAtStart(stretch);
+    const last = offsetAtStart(stretch + 1);
+    return first === last || time < changeWithin(stretch) ? first : last;
+  }
+
+  function instantOf(wallTime: number) {
+    const earlier = offsetAt(wallTime - DAY);
+    const later = offsetAt(wallTime + DAY);
+    if (earlier === later || offsetAt(wallTime - earlier) === earlier) {
+      return wallTime - earlier;
+    }
+    return wallTime - (offsetAt(wallTime - later) === later ? later : earlier);
+  }
+
+  return { offsetAt, instantOf };
+}
