@@ -1,3 +1,4 @@
+import { Uploads } from '@/components/media/Uploads';
 import type { Subject } from '@/lib/navigation/screens';
 
-export const photosSubject: Subject = {};
+export const photosSubject: Subject = { background: [Uploads] };

@@ -1,3 +1,4 @@
+import type { MediaKind } from '@reef/core/media/formats';
 import type { RecordStore } from '../store/recordStore';
 import { pieceRanges, type MediaFile } from './mediaFile';
 import { buildFile } from './scratchFiles';
@@ -10,6 +11,8 @@ export type Variant = (typeof VARIANTS)[number];
 export interface Holding {
   sizes: Partial<Record<Variant, number>>;
   usedAt: number;
+  /** Picked in a form that isn't saved yet, so it has no record. */
+  staged?: MediaKind;
   /** The server doesn't have it yet, so this may be the only copy. */
   waiting?: boolean;
   /** Why the server turned it away. It is not sent again until asked. */

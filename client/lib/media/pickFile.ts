@@ -4,6 +4,8 @@ import { adoptAsset } from './scratchFiles';
 
 export interface PickOptions {
   videos: boolean;
+  /** The keeper has chosen, and the file is being read. */
+  onChosen: () => void;
 }
 
 /** Needs no permission, so it is the way out when one is denied. */
@@ -16,5 +18,6 @@ export async function pickFile(
   });
   const asset = assets?.[0];
   if (!asset) return 'cancelled';
+  options.onChosen();
   return prepareMedia(asset.name, await adoptAsset(asset), options);
 }

@@ -31,6 +31,7 @@ export async function pickFromDevice(
   });
   const asset = assets?.[0];
   if (!asset) return 'cancelled';
+  options.onChosen();
   const name =
     asset.fileName ?? `New ${asset.type === 'video' ? 'video' : 'photo'}`;
   return prepareMedia(name, await adoptAsset(asset), options);

@@ -5,7 +5,8 @@ import { downloadOriginal, uploadMedia } from '../api/media';
 import { createStore } from '../store/createStore';
 import { createMemoryStorage } from '../store/testing/memoryStorage';
 import { editHoldings, openHeld, readHoldings } from './holdings';
-import { addMedia, openMedia, trimCache } from './library';
+import { addMedia, mediaWrites, stageMedia } from './adding';
+import { openMedia, trimCache } from './cache';
 import { PIECE_BYTES } from './mediaFile';
 import { buildFile } from './scratchFiles';
 import { sendWaiting, tidyHoldings } from './uploads';
@@ -41,7 +42,10 @@ const answer = (status, message) =>
 let values, store;
 const pieceKeys = () =>
   [...values.keys()].filter((key) => /media\/.{36}\//.test(key));
-const send = () => sendWaiting(store, new AbortController().signal, () => {});
+async function send() {
+  await tidyHoldings(store);
+  return sendWaiting(store, new AbortController().signal, () => {});
+}
 
 /** The store as it is once the server has accepted every record. */
 function afterSync(real) {
@@ -120,8 +124,7 @@ describe('the upload queue', () => {
 
 describe('the files on the device', () => {
   it('leaves nothing behind when the records are refused', async () => {
-    const badTank = () => [{ kind: 'tank', id: randomUUID(), data: {} }];
-    await expect(addMedia(store, photo(), {}, badTank)).rejects.toThrow(
+    await expect(addMedia(store, photo(), { tankId: 'no' })).rejects.toThrow(
       'Not saved',
     );
     expect(await store.list('media')).toEqual([]);
@@ -132,9 +135,34 @@ describe('the files on the device', () => {
   it('removes the files of a deleted record', async () => {
     const id = await addMedia(store, photo(PIECE_BYTES + 5), {});
     expect(pieceKeys()).toHaveLength(3);
+    await send();
     await store.write([{ kind: 'media', id, deleted: true }]);
     await tidyHoldings(store);
     expect(pieceKeys()).toEqual([]);
+  });
+
+  it('never sends the photo of an abandoned form, and drops it in time', async () => {
+    const id = await stageMedia(store, photo());
+    await send();
+    expect(uploadMedia).not.toHaveBeenCalled();
+    expect(await store.list('media')).toEqual([]);
+    expect(pieceKeys()).toHaveLength(2);
+
+    await editHoldings(store, ({ amend }) => amend(id, { usedAt: 1 }));
+    await tidyHoldings(store);
+    expect(pieceKeys()).toEqual([]);
+    await expect(mediaWrites(store, id, {})).rejects.toThrow('Choose it again');
+  });
+
+  it('lets a receipt follow its expense, and go when it is replaced', async () => {
+    const [expenseId, tankId] = [randomUUID(), randomUUID()];
+    const first = await addMedia(store, photo(), { expenseId });
+    await store.write(await mediaWrites(store, first, { expenseId, tankId }));
+    expect(await store.list('media')).toMatchObject([{ id: first, tankId }]);
+
+    const second = await stageMedia(store, photo());
+    await store.write(await mediaWrites(store, second, { expenseId }));
+    expect(await store.list('media')).toMatchObject([{ id: second }]);
   });
 
   it('downloads a file once', async () => {

@@ -49,7 +49,9 @@ export function startUploads(store: RecordStore) {
       (now, before) => now.lastSyncAt !== before.lastSyncAt && void send(),
     ),
   ];
-  void tidy().then(() => useSyncStatus.getState().lastSyncAt && send());
+  void tidy().then(() => {
+    if (useSyncStatus.getState().lastSyncAt) void send();
+  });
 
   return () => {
     stopper.abort();

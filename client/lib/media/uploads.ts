@@ -2,12 +2,15 @@ import { describeError, errorStatus } from '../api/errors';
 import { uploadMedia } from '../api/media';
 import type { RecordStore } from '../store/recordStore';
 import { editHoldings, openHeld, readHoldings } from './holdings';
-import { trimCache } from './library';
+import { trimCache } from './cache';
 
 /** Answers that sending the same file again would only repeat. */
 const REFUSALS = [400, 413, 415, 422];
 
 const GONE = 410;
+
+/** How long a form's draft keeps its photo. */
+const STAGED_MS = 7 * 86_400_000;
 
 /** Brings the held files in line with the media records. */
 export const tidyHoldings = (store: RecordStore) =>
@@ -16,13 +19,15 @@ export const tidyHoldings = (store: RecordStore) =>
     if (held.length === 0) return;
     const records = await store.list('media');
     const states = new Map(records.map(({ id, sync }) => [id, sync]));
-    for (const [id, { sizes, waiting }] of held) {
+    for (const [id, { sizes, staged, waiting, usedAt }] of held) {
       const state = states.get(id);
-      if (!state) await editor.drop(id);
       // A server restored from a backup is sent every record again, and may
       // have lost this file too.
-      else if (state === 'pending' && sizes.original && !waiting) {
-        await editor.amend(id, { waiting: true });
+      const resent = state === 'pending' && sizes.original && !waiting;
+      if (state && (staged || resent)) {
+        await editor.amend(id, { staged: undefined, waiting: true });
+      } else if (!state && (!staged || Date.now() - usedAt > STAGED_MS)) {
+        await editor.drop(id);
       }
     }
     await trimCache(editor);

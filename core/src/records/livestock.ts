@@ -20,5 +20,6 @@ export const livestockSchema = z.object({
   currency: currencyCode.optional(),
   zone: optionalText(60),
   status: z.enum(['alive', 'lost', 'rehomed']),
+  coverMediaId: recordId.optional(),
   careNotes: notes.default(''),
 });

@@ -9,6 +9,8 @@ import {
 export const mediaSchema = z.object({
   tankId: recordId.optional(),
   livestockId: recordId.optional(),
+  /** A receipt: it goes with its expense, and is not among the photos. */
+  expenseId: recordId.optional(),
   kind: z.enum(['photo', 'video']),
   storagePath: z.string().max(200),
   corrected: z.boolean(),

@@ -1,8 +1,5 @@
-import { storagePathOf } from '@reef/core/media/admission';
-import type { RecordData } from '@reef/core/records/kinds';
 import { downloadOriginal, downloadThumbnail } from '../api/media';
-import { newId } from '../store/newId';
-import type { RecordStore, Write } from '../store/recordStore';
+import type { RecordStore } from '../store/recordStore';
 import {
   editHoldings,
   openHeld,
@@ -10,48 +7,9 @@ import {
   type HoldingsEditor,
   type Variant,
 } from './holdings';
-import type { PickedMedia } from './prepare';
 
 /** For files that the server has too. Waiting ones are never evicted. */
 export const CACHE_BYTES = 500 * 1024 * 1024;
-
-export type MediaDetails = Pick<
-  RecordData<'media'>,
-  'tankId' | 'livestockId' | 'correctionStrength'
->;
-
-/**
- * Stores a file and queues it. `alongside` gives the records that refer to
- * it, which are saved with its own record or not at all.
- */
-export const addMedia = (
-  store: RecordStore,
-  picked: PickedMedia,
-  details: MediaDetails,
-  alongside: (mediaId: string) => Write[] = () => [],
-) =>
-  editHoldings(store, async ({ hold, amend, drop }) => {
-    const id = newId();
-    const data = {
-      ...details,
-      kind: picked.kind,
-      storagePath: storagePathOf(id),
-      corrected: details.correctionStrength !== undefined,
-      createdAt: new Date().toISOString(),
-    };
-    try {
-      for (const variant of VARIANTS) {
-        const file = picked[variant];
-        if (file) await hold(id, variant, file);
-      }
-      await amend(id, { waiting: true });
-      await store.write([{ kind: 'media', id, data }, ...alongside(id)]);
-    } catch (error) {
-      await drop(id);
-      throw error;
-    }
-    return id;
-  });
 
 const DOWNLOADS = { original: downloadOriginal, thumbnail: downloadThumbnail };
 
@@ -80,7 +38,7 @@ export async function trimCache(
   limit = CACHE_BYTES,
 ) {
   const cached = Object.entries(holdings)
-    .filter(([, { waiting }]) => !waiting)
+    .filter(([, { waiting, staged }]) => !waiting && !staged)
     .sort(([, a], [, b]) => a.usedAt - b.usedAt);
   const files = VARIANTS.flatMap((variant) =>
     cached.map(([id, { sizes }]) => ({ id, variant, size: sizes[variant] })),
