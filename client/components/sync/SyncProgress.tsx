@@ -1,4 +1,3 @@
-import { formatNumber } from '@reef/core/numbers/formatNumber';
 import { View } from 'react-native';
 import { useSyncStatus } from '@/lib/sync/status';
 import { AppText } from '../AppText';
@@ -29,7 +28,7 @@ export function SyncProgress() {
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <AppText variant="strong">{title}</AppText>
         <AppText variant="caption">
-          {formatNumber(done, 0)} of {formatNumber(total, 0)}
+          {done.toLocaleString('en')} of {total.toLocaleString('en')}
         </AppText>
       </View>
       <ProgressBar label={title} fraction={done / total} />

@@ -1,0 +1,55 @@
+import type { Catalogue } from '@reef/core/parameters/catalogue';
+import { formatReading, withUnit } from '@reef/core/parameters/format';
+import { displayUnit, type UnitSettings } from '@reef/core/parameters/units';
+import type { RecordData, RecordKind } from '@reef/core/records/kinds';
+import type { Change } from '@reef/core/sync/protocol';
+import { format } from 'date-fns/format';
+
+const NOUNS: Record<RecordKind, string> = {
+  settings: 'Settings',
+  tank: 'Tank',
+  parameterDef: 'Custom parameter',
+  tankTarget: 'Target',
+  reading: 'Reading',
+  icpReport: 'Lab report',
+  product: 'Product',
+  dosePlan: 'Dose plan',
+  bottle: 'Bottle',
+  doseLog: 'Dose',
+  task: 'Task',
+  taskCompletion: 'Completed task',
+  livestock: 'Livestock',
+  media: 'Photo or video',
+  parMap: 'PAR map',
+  equipment: 'Equipment',
+  expense: 'Expense',
+  controllerLink: 'Controller',
+};
+
+const NAME_FIELDS = ['name', 'title', 'label', 'lab', 'vendor'];
+
+/** Enough for the keeper to know which entry is meant. */
+export function describeChange(
+  { type, data, updatedAt }: Change,
+  catalogue: Catalogue,
+  settings: UnitSettings,
+) {
+  const noun = NOUNS[type];
+  const when = (time: string) => format(time, 'd MMM yyyy, HH:mm');
+  if (!data) return { title: noun, detail: `Deleted ${when(updatedAt)}` };
+  if (type === 'reading') {
+    const reading = data as RecordData<'reading'>;
+    const parameter = catalogue.get(reading.paramKey);
+    const unit = displayUnit(parameter, settings);
+    return {
+      title: `${parameter.label} ${withUnit(formatReading(reading, unit), unit)}`,
+      detail: `${noun} of ${when(reading.takenAt)}`,
+    };
+  }
+  const fields = data as Record<string, string | undefined>;
+  const name =
+    fields.paramKey && type === 'tankTarget'
+      ? catalogue.get(fields.paramKey).label
+      : NAME_FIELDS.map((field) => fields[field]).find(Boolean);
+  return { title: name ?? noun, detail: `${noun} saved ${when(updatedAt)}` };
+}
