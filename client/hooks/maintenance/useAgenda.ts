@@ -1,0 +1,23 @@
+import { type AgendaItem, agendaOf } from '@reef/core/maintenance/agenda';
+import { useMemo } from 'react';
+import { loadTasks } from '@/lib/maintenance/tasks';
+import type { Saved } from '@/lib/store/recordStore';
+import { useClock } from '../clock';
+import { useStoreQuery } from '../store';
+
+export type TaskItem = AgendaItem<Saved<'task'>>;
+
+export const useTasks = () =>
+  useStoreQuery(['task', 'taskCompletion'], ['tasks'], loadTasks);
+
+/** What is due and upcoming, in one tank or in all. */
+export function useAgenda(tankId?: string) {
+  const query = useTasks();
+  const clock = useClock();
+  const { data } = query;
+  const agenda = useMemo(() => {
+    const tasks = data?.tasks.filter((t) => !tankId || t.tankId === tankId);
+    return agendaOf(tasks ?? [], data?.completions ?? [], clock);
+  }, [data, tankId, clock]);
+  return { ...agenda, query };
+}

@@ -1,0 +1,21 @@
+import type { AgendaItem } from '@reef/core/maintenance/agenda';
+import { dateText } from '@reef/core/time/dateText';
+import { systemClock } from '@reef/core/time/zoned';
+import { describeError } from '@/lib/api/errors';
+import { hapticTick } from '@/lib/feedback/haptics';
+import { toast } from '@/lib/feedback/toast';
+import { completeTask, undoCompletion } from '@/lib/maintenance/tasks';
+import { useAction } from '../store';
+
+export const useMarkDone = () =>
+  useAction(async (item: AgendaItem, store) => {
+    const done = await completeTask(store, item, systemClock());
+    hapticTick();
+    toast.success(`Done. Next due ${dateText(done.nextDue)}`, {
+      label: 'Undo',
+      onPress: () =>
+        void undoCompletion(store, done.completion).catch((error: unknown) =>
+          toast.error(describeError(error)),
+        ),
+    });
+  });
