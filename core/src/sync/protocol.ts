@@ -24,6 +24,8 @@ export interface PushResult {
 
 export interface PushReply {
   results: PushResult[];
+  /** A device at `before` may move to `after` without pulling its own echo. */
+  cursors?: { before: string; after: string };
 }
 
 export interface PullReply {
@@ -32,4 +34,5 @@ export interface PullReply {
   hasMore: boolean;
   /** How many changes follow this page, for a progress bar. */
   remaining?: number;
+  serverTime?: string;
 }

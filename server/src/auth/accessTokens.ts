@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { jwtVerify, SignJWT } from 'jose';
+import type { Account, Context } from '../app/context';
+import { perServer } from '../app/perServer';
+import { HttpError } from '../http/errors';
+import { findSessionAccount } from './sessions';
+
+const LIFETIME_SECONDS = 15 * 60;
+
+const signingKey = perServer(({ masterKey }: Context) =>
+  crypto.subtle.importKey(
+    'raw',
+    masterKey.derive('access tokens'),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  ),
+);
+
+export async function issueAccessToken(
+  context: Context,
+  account: Account,
+  sessionId: string,
+) {
+  const issuedAt = Math.floor(context.now() / 1000);
+  return new SignJWT({ sid: sessionId })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(account.id)
+    .setJti(randomUUID())
+    .setIssuedAt(issuedAt)
+    .setExpirationTime(issuedAt + LIFETIME_SECONDS)
+    .sign(await signingKey(context));
+}
+
+export async function authenticate(context: Context, authorization = '') {
+  const token = /^Bearer (.+)$/i.exec(authorization)?.[1] ?? '';
+  const verified = await jwtVerify<{ sid: string }>(
+    token,
+    await signingKey(context),
+    { algorithms: ['HS256'], currentDate: new Date(context.now()) },
+  ).catch(() => undefined);
+  const account =
+    verified && (await findSessionAccount(context, verified.payload.sid));
+  if (account) return account;
+  throw new HttpError(401, 'unauthorized', 'Sign in to continue', {
+    'www-authenticate': 'Bearer',
+  });
+}

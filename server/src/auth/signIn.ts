@@ -1,0 +1,81 @@
+import type { Credentials } from '@reef/core/account/contract';
+import { createAccount, findAccount } from '../accounts/accounts';
+import { checkPassword } from '../accounts/passwords';
+import type { Account, Context } from '../app/context';
+import { perServer } from '../app/perServer';
+import { HttpError } from '../http/errors';
+import {
+  countAttempt,
+  publicNetworkOf,
+  refuseIfSpent,
+  spendAttempt,
+  type RateLimit,
+} from './rateLimit';
+
+const QUARTER_HOUR = 15 * 60 * 1000;
+
+/** One guesser is stopped well before the owner elsewhere is. */
+function failureLimits(email: string, ip: string): RateLimit[] {
+  const network = publicNetworkOf(ip);
+  return [
+    { key: `sign-in ${email} from ${network}`, max: 10 },
+    { key: `sign-in ${email}`, max: 30 },
+    ...(network ? [{ key: `sign-in from ${network}`, max: 100 }] : []),
+  ].map((limit) => ({ ...limit, windowMs: QUARTER_HOUR }));
+}
+
+const attemptsUnderWay = perServer(() => new Map<string, Promise<unknown>>());
+
+/** Guesses sent all at once would each pass the limit before any was counted. */
+function inTurn<T>(context: Context, email: string, attempt: () => Promise<T>) {
+  const queue = attemptsUnderWay(context);
+  const turn: Promise<T> = (queue.get(email) ?? Promise.resolve())
+    .then(attempt, attempt)
+    .finally(() => queue.get(email) === turn && queue.delete(email));
+  queue.set(email, turn);
+  return turn;
+}
+
+export const signIn = (
+  context: Context,
+  credentials: Credentials,
+  ip: string,
+): Promise<Account> =>
+  inTurn(context, credentials.email, async () => {
+    const limits = failureLimits(credentials.email, ip);
+    for (const limit of limits) await refuseIfSpent(context, limit);
+    const account = await findAccount(context, { email: credentials.email });
+    if (!account && context.config.demo) {
+      return signUp(context, credentials, ip);
+    }
+    const right = await checkPassword(context, account, credentials.password);
+    if (account && right) return account;
+    for (const limit of limits) await countAttempt(context, limit);
+    throw new HttpError(
+      401,
+      'wrong_credentials',
+      'The e-mail address or the password is wrong',
+    );
+  });
+
+export async function signUp(
+  context: Context,
+  credentials: Credentials,
+  ip: string,
+): Promise<Account> {
+  const network = publicNetworkOf(ip);
+  if (network) {
+    await spendAttempt(context, {
+      key: `sign-up from ${network}`,
+      max: 30,
+      windowMs: QUARTER_HOUR,
+    });
+  }
+  const account = await createAccount(context, credentials);
+  if (account) return account;
+  throw new HttpError(
+    409,
+    'email_taken',
+    'This e-mail address already has an account. Sign in instead',
+  );
+}

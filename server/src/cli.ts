@@ -1,0 +1,60 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Command } from 'commander';
+import { description, name, version } from '../../package.json';
+import type { Context } from './app/context';
+import { closeContext, openContext } from './app/openContext';
+import { OperatorError } from './app/operatorError';
+import { serve } from './app/serve';
+import { SUBJECTS } from './app/subjects';
+import { readConfig } from './config/config';
+import { demoConfig, SAMPLE_EMAIL, seedDemo } from './demo/demo';
+
+async function withContext<T>(
+  action: (context: Context) => Promise<T>,
+  config = readConfig(process.env),
+): Promise<T> {
+  const context = await openContext(config, SUBJECTS);
+  try {
+    return await action(context);
+  } finally {
+    await closeContext(context);
+  }
+}
+
+async function demo() {
+  const folder = await mkdtemp(join(tmpdir(), 'reef-demo-'));
+  const note = `Demo: sign in as ${SAMPLE_EMAIL} with any password. Nothing is kept.`;
+  try {
+    await withContext(
+      async (context) => {
+        await seedDemo(context);
+        await serve(context, note);
+      },
+      demoConfig(process.env, folder),
+    );
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}
+
+const program = new Command(name).description(description).version(version);
+program
+  .command('serve', { isDefault: true })
+  .description('serve the API and the web app on one port')
+  .action(() => withContext(serve));
+program
+  .command('demo')
+  .description('serve a sample account on stand-ins, keeping nothing')
+  .action(demo);
+for (const subject of SUBJECTS) subject.commands?.(program, withContext);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A system error, such as a folder that can't be written, explains itself.
+  const known = error instanceof OperatorError || 'syscall' in Object(error);
+  console.error(known ? (error as Error).message : error);
+  process.exitCode = error instanceof OperatorError ? error.exitCode : 1;
+}

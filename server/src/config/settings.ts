@@ -1,0 +1,21 @@
+import * as z from 'zod';
+import { OperatorError } from '../app/operatorError';
+import { perServer } from '../app/perServer';
+
+export type Env = Record<string, string | undefined>;
+
+/** An empty variable counts as unset. */
+export function parseEnv<Shape extends z.ZodRawShape>(shape: Shape, env: Env) {
+  const given = Object.entries(env).filter(([, value]) => value);
+  const parsed = z.object(shape).safeParse(Object.fromEntries(given));
+  if (parsed.success) return parsed.data;
+  throw new OperatorError(
+    parsed.error.issues
+      .map((issue) => `${issue.path.join('.')}: ${issue.message}`)
+      .join('\n'),
+  );
+}
+
+/** Declares a subject's environment variables; the result reads them. */
+export const defineSettings = <Shape extends z.ZodRawShape>(shape: Shape) =>
+  perServer(({ config }) => parseEnv(shape, config.env));

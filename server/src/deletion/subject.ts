@@ -1,0 +1,3 @@
+import type { Subject } from '../app/context';
+
+export const deletionSubject: Subject = { name: 'deletion' };

@@ -1,0 +1,51 @@
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import type { Api, Context } from '../app/context';
+import { authenticate } from '../auth/accessTokens';
+import { sendError } from './errors';
+import { securityHeaders, serveWebApp } from './webApp';
+
+/** `prepare` sees the server before it has routes, to list or describe them. */
+export async function createApi(
+  context: Context,
+  prepare?: (api: Api) => unknown,
+): Promise<Api> {
+  const { config } = context;
+  const api = Fastify({
+    loggerInstance: context.log,
+    trustProxy: config.trustProxy,
+    frameworkErrors: sendError,
+  }).withTypeProvider<ZodTypeProvider>();
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler(sendError);
+  api.decorate('context', context);
+  api.decorateRequest('account');
+  await prepare?.(api);
+  await api.register(helmet, securityHeaders(config.publicUrl));
+  await api.register(cookie);
+  await api.register(compress, { encodings: ['gzip', 'identity'] });
+
+  for (const subject of context.subjects) {
+    await api.register(async (scope: Api) => {
+      scope.addHook('onRequest', async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+        if (request.routeOptions.config.public) return;
+        request.account = await authenticate(
+          context,
+          request.headers.authorization,
+        );
+      });
+      await subject.routes?.(scope, context);
+    });
+  }
+  await serveWebApp(api, config.webDir);
+  return api;
+}

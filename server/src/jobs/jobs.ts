@@ -1,0 +1,67 @@
+import type { Context, Job } from '../app/context';
+
+const POLL_MS = 5_000;
+/** How long the claim of a process that died keeps others off its job. */
+const CLAIM_MS = 60_000;
+
+const postpone = ({ db, now }: Context, job: Job, byMs: number) =>
+  db
+    .updateTable('jobs')
+    .set({ dueAt: now() + byMs })
+    .where('name', '=', job.name);
+
+async function runIfDue(context: Context, job: Job) {
+  const report = (err: unknown) =>
+    context.log.error({ err, job: job.name }, 'A timed job failed');
+  try {
+    await context.db
+      .insertInto('jobs')
+      .values({ name: job.name, dueAt: 0 })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    const claim = await postpone(context, job, CLAIM_MS)
+      .where('dueAt', '<=', context.now())
+      .executeTakeFirst();
+    if (!claim.numUpdatedRows) return;
+    const renewal = setInterval(
+      () => postpone(context, job, CLAIM_MS).execute().catch(report),
+      CLAIM_MS / 4,
+    );
+    try {
+      await job.run(context);
+    } finally {
+      clearInterval(renewal);
+    }
+    await postpone(context, job, job.everyMs).execute();
+  } catch (error) {
+    report(error);
+  }
+}
+
+const jobsOf = (context: Context) =>
+  context.subjects.flatMap((subject) => subject.jobs ?? []);
+
+/** A job that fails is logged, and tried again when its claim runs out. */
+export async function runDueJobs(context: Context) {
+  for (const job of jobsOf(context)) await runIfDue(context, job);
+}
+
+/** Returns the function that stops them and waits for those under way. */
+export function startJobs(context: Context) {
+  const running = new Map<Job, Promise<unknown>>();
+  const poll = () => {
+    for (const job of jobsOf(context)) {
+      if (running.has(job)) continue;
+      running.set(
+        job,
+        runIfDue(context, job).finally(() => running.delete(job)),
+      );
+    }
+  };
+  const timer = setInterval(poll, POLL_MS);
+  poll();
+  return async () => {
+    clearInterval(timer);
+    await Promise.all(running.values());
+  };
+}

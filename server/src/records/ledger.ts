@@ -1,0 +1,145 @@
+import type { RecordKind } from '@reef/core/records/kinds';
+import type { Change } from '@reef/core/sync/protocol';
+import type { Account, AccountTransaction, Context } from '../app/context';
+import {
+  dropFromPage,
+  paginate,
+  parseLine,
+  readLines,
+  sealPage,
+} from './pages';
+import { keyOfJson, type Version } from './version';
+
+/** What is known of a stored record without unsealing it. */
+export interface Entry {
+  kind: RecordKind;
+  stamp: number;
+  deleted: boolean;
+  page: number;
+}
+
+export type Entries = Map<string, Entry>;
+
+const keyToBytes = (key: string) => Buffer.from(key.replaceAll('-', ''), 'hex');
+
+const bytesToKey = (bytes: Buffer) =>
+  bytes.toString('hex').replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+
+export async function findEntries(
+  { db }: Context,
+  account: Account,
+  keys: string[],
+): Promise<Entries> {
+  if (!keys.length) return new Map();
+  const rows = await db
+    .selectFrom('records')
+    .innerJoin('recordPages', (join) =>
+      join
+        .onRef('recordPages.account', '=', 'records.account')
+        .onRef('recordPages.sequence', '=', 'records.page'),
+    )
+    .select(['id', 'updatedAt', 'page', 'kind', 'deleted'])
+    .where('records.account', '=', account.number)
+    .where('id', 'in', keys.map(keyToBytes))
+    .execute();
+  return new Map(
+    rows.map(({ id, kind, updatedAt, deleted, page }) => [
+      bytesToKey(id),
+      { kind, stamp: updatedAt, deleted: !!deleted, page },
+    ]),
+  );
+}
+
+function keysByPage(keys: Iterable<string>, entries: Entries) {
+  const pages = new Map<number, Set<string>>();
+  for (const key of keys) {
+    const page = entries.get(key)?.page;
+    if (page) pages.set(page, (pages.get(page) ?? new Set<string>()).add(key));
+  }
+  return pages;
+}
+
+export async function readChanges(
+  context: Context,
+  account: Account,
+  keys: Iterable<string>,
+  entries: Entries,
+): Promise<Map<string, Change>> {
+  const changes = new Map<string, Change>();
+  for (const [page, wanted] of keysByPage(keys, entries)) {
+    for (const line of await readLines(context, account, page)) {
+      const key = keyOfJson(line);
+      if (wanted.has(key)) changes.set(key, parseLine(line));
+    }
+  }
+  return changes;
+}
+
+/** Stores versions of distinct records in place of those in `entries`. */
+export async function storeVersions(
+  transaction: AccountTransaction,
+  versions: Version[],
+  entries: Entries,
+) {
+  if (!versions.length) return;
+  const { db, account } = transaction;
+  const keys = versions.map((version) => version.key);
+  for (const [page, replaced] of keysByPage(keys, entries)) {
+    await dropFromPage(transaction, page, replaced);
+  }
+
+  let growth = 0;
+  for (const { key, change } of versions) {
+    if (!change.deleted) growth += 1;
+    if (entries.get(key)?.deleted === false) growth -= 1;
+  }
+  const head = await db
+    .updateTable('accounts')
+    .set((row) => ({
+      sequence: row('sequence', '+', versions.length),
+      recordCount: row('recordCount', '+', growth),
+    }))
+    .where('number', '=', account.number)
+    .returning('sequence')
+    .executeTakeFirstOrThrow();
+
+  let last = head.sequence - versions.length;
+  const pages = paginate(versions).map((page) => ({
+    page,
+    sequence: (last += page.length),
+  }));
+  await db
+    .insertInto('recordPages')
+    .values(
+      pages.map(({ page, sequence }) => sealPage(transaction, sequence, page)),
+    )
+    .execute();
+  await db
+    .insertInto('records')
+    .values(
+      pages.flatMap(({ page, sequence }) =>
+        page.map(({ key, stamp }) => ({
+          account: account.number,
+          id: keyToBytes(key),
+          updatedAt: stamp,
+          page: sequence,
+        })),
+      ),
+    )
+    .onConflict((conflict) =>
+      conflict.columns(['account', 'id']).doUpdateSet((row) => ({
+        updatedAt: row.ref('excluded.updatedAt'),
+        page: row.ref('excluded.page'),
+      })),
+    )
+    .execute();
+
+  for (const { page } of pages) {
+    const { type: kind, deleted } = page[0]!.change;
+    if (!deleted) continue;
+    const ids = page.map((version) => version.key);
+    for (const subject of transaction.subjects) {
+      await subject.onRecordsDeleted?.(transaction, { kind, ids });
+    }
+  }
+}

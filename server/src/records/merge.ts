@@ -1,0 +1,90 @@
+import { LIMITS } from '@reef/core/limits';
+import type { ApiError, PushResult } from '@reef/core/sync/protocol';
+import type { AccountTransaction } from '../app/context';
+import { findEntries, readChanges, storeVersions, type Entry } from './ledger';
+import { sweepTank } from './sweepTank';
+import { markerAfter, restamp, type Version } from './version';
+
+type Held = Omit<Entry, 'page'>;
+
+const ACCOUNT_FULL: ApiError = {
+  code: 'account_full',
+  message: `An account holds at most ${LIMITS.accountRecords / 1e6} million records`,
+};
+
+const wrongKind = (held: Held): ApiError => ({
+  code: 'wrong_type',
+  message: `This id belongs to a record of type ${held.kind}`,
+});
+
+const isDeletedTank = (held?: Held) => held?.kind === 'tank' && held.deleted;
+
+/** The version to store, or undefined when the one held stays. */
+function winner(offered: Version, held?: Held, tank?: Held) {
+  if (isDeletedTank(held)) return undefined;
+  const { change, stamp } = offered;
+  if (held && stamp <= held.stamp) {
+    const deletesTank = change.type === 'tank' && change.deleted;
+    return deletesTank ? restamp(change, held.stamp + 1) : undefined;
+  }
+  return isDeletedTank(tank) ? markerAfter(change) : offered;
+}
+
+/**
+ * Applies up to one push of versions, in order: the later stamp wins, a tie
+ * keeps what is held, and a tank's deletion is final.
+ */
+export async function mergeVersions(
+  transaction: AccountTransaction,
+  offers: Version[],
+): Promise<PushResult[]> {
+  const { db, account } = transaction;
+  const keys = new Set<string>();
+  for (const { key, tankId } of offers) keys.add(key).add(tankId || key);
+  const entries = await findEntries(transaction, account, [...keys]);
+  let { recordCount } = await db
+    .selectFrom('accounts')
+    .select('recordCount')
+    .where('number', '=', account.number)
+    .executeTakeFirstOrThrow();
+
+  const latest = new Map<string, Held>(entries);
+  const accepted = new Map<string, Version>();
+  const outranked: [PushResult, string][] = [];
+  const results = offers.map((offered): PushResult => {
+    const { key, change } = offered;
+    const { id, type: kind } = change;
+    const held = latest.get(key);
+    if (held && held.kind !== kind) {
+      return { id, status: 'rejected', error: wrongKind(held) };
+    }
+    const version = winner(offered, held, latest.get(offered.tankId));
+    if (!version) {
+      const result: PushResult = { id, status: 'stale' };
+      outranked.push([result, key]);
+      return result;
+    }
+    const deleted = !!version.change.deleted;
+    const growth = Number(!deleted) - Number(held?.deleted === false);
+    if (growth > 0 && recordCount >= LIMITS.accountRecords) {
+      return { id, status: 'rejected', error: ACCOUNT_FULL };
+    }
+    recordCount += growth;
+    latest.set(key, { kind, stamp: version.stamp, deleted });
+    accepted.set(key, version);
+    if (version === offered) return { id, status: 'applied' };
+    const status = change.deleted ? 'applied' : 'stale';
+    return { id, status, current: version.change };
+  });
+
+  await storeVersions(transaction, [...accepted.values()], entries);
+  for (const key of accepted.keys()) {
+    if (isDeletedTank(latest.get(key))) await sweepTank(transaction, key);
+  }
+
+  const lost = outranked.map(([, key]) => key);
+  const stored = await findEntries(transaction, account, lost);
+  const winners = await readChanges(transaction, account, lost, stored);
+  for (const [result, key] of outranked) result.current = winners.get(key);
+  return results;
+}

@@ -1,0 +1,98 @@
+import type { Identified, RecordKind } from '@reef/core/records/kinds';
+import type { Change } from '@reef/core/sync/protocol';
+import { recordId } from '@reef/core/records/fields';
+import type { Account, Context } from '../app/context';
+import { findEntries, readChanges } from './ledger';
+import { openSpan, parseLine, readLines } from './pages';
+import { timeOf } from './version';
+
+/** The span is in epoch milliseconds, without `to`, for the timed kinds. */
+export interface RecordQuery {
+  tankId?: string;
+  from?: number;
+  to?: number;
+}
+
+const identify = <K extends RecordKind>({ id, data }: Change) =>
+  ({ ...data, id }) as Identified<K>;
+
+/** The pages that may hold matching records, oldest first. */
+export async function findPages(
+  { db }: Context,
+  account: Account,
+  kind: RecordKind,
+  { tankId, from = -Infinity, to = Infinity }: RecordQuery,
+): Promise<number[]> {
+  let query = db
+    .selectFrom('recordPages')
+    .select(['sequence', 'span'])
+    .where((is) => is.and({ account: account.number, kind, deleted: 0 }));
+  if (tankId !== undefined) {
+    query = query.where('tankId', '=', tankId.toLowerCase());
+  }
+  if (from > 0) query = query.where('horizon', '>=', Math.floor(from));
+  const bounded = Number.isFinite(from) || Number.isFinite(to);
+  return (await query.execute())
+    .filter(({ sequence, span }) => {
+      if (!bounded || !span) return true;
+      const [first, last] = openSpan(account, sequence, span);
+      return last >= from && first < to;
+    })
+    .map((page) => page.sequence)
+    .sort((a, b) => a - b);
+}
+
+/** In the order written. Only pages that overlap the span are unsealed. */
+export async function listRecords<K extends RecordKind>(
+  context: Context,
+  account: Account,
+  kind: K,
+  query: RecordQuery = {},
+): Promise<Identified<K>[]> {
+  const { from = -Infinity, to = Infinity } = query;
+  const found: Identified<K>[] = [];
+  for (const page of await findPages(context, account, kind, query)) {
+    for (const line of await readLines(context, account, page)) {
+      const change = parseLine(line);
+      const time = timeOf(change);
+      if (time === undefined || (time >= from && time < to)) {
+        found.push(identify(change));
+      }
+    }
+  }
+  return found;
+}
+
+async function findEntry(context: Context, account: Account, id: string) {
+  const keys = recordId.safeParse(id).success ? [id.toLowerCase()] : [];
+  const entries = await findEntries(context, account, keys);
+  return { keys, entries, entry: entries.get(id.toLowerCase()) };
+}
+
+export async function getRecord<K extends RecordKind>(
+  context: Context,
+  account: Account,
+  kind: K,
+  id: string,
+): Promise<Identified<K> | undefined> {
+  const { keys, entries, entry } = await findEntry(context, account, id);
+  if (entry?.kind !== kind || entry.deleted) return undefined;
+  const [change] = (
+    await readChanges(context, account, keys, entries)
+  ).values();
+  if (change) return identify<K>(change);
+  // A write moved it to a new page between the two queries.
+  const moved = (await findEntry(context, account, id)).entry;
+  return moved?.page === entry.page
+    ? undefined
+    : getRecord(context, account, kind, id);
+}
+
+/** False for a record that has never arrived. */
+export async function wasDeleted(
+  context: Context,
+  account: Account,
+  id: string,
+) {
+  return (await findEntry(context, account, id)).entry?.deleted ?? false;
+}

@@ -1,0 +1,61 @@
+import { sql } from 'kysely';
+import type { RecordKind } from '@reef/core/records/kinds';
+import { binaryType, required, type Migrations } from '../db/migrate';
+
+declare module '../db/tables' {
+  interface Tables {
+    /** Changes of one kind and tank that were written and sealed together. */
+    recordPages: {
+      account: number;
+      /** The number of the last change that the page was written with. */
+      sequence: number;
+      kind: RecordKind;
+      /** Empty for records without a tank, and for delete markers. */
+      tankId: string;
+      deleted: 0 | 1;
+      count: number;
+      size: number;
+      /** When it was written, or its latest record's time if that is later. */
+      horizon: number;
+      /** The sealed first and last times of its records, for timed kinds. */
+      span: Buffer | null;
+      sealed: Buffer;
+    };
+    /** Where the one stored version of each record is. */
+    records: { account: number; id: Buffer; updatedAt: number; page: number };
+  }
+}
+
+export const recordMigrations: Migrations = {
+  async '001'(db, engine) {
+    const binary = binaryType(engine);
+    await db.schema
+      .createTable('recordPages')
+      .addColumn('account', 'integer', required)
+      .addColumn('sequence', 'bigint', required)
+      .addColumn('kind', 'text', required)
+      .addColumn('tankId', 'text', required)
+      .addColumn('deleted', 'integer', required)
+      .addColumn('count', 'integer', required)
+      .addColumn('size', 'integer', required)
+      .addColumn('horizon', 'bigint', required)
+      .addColumn('span', binary)
+      .addColumn('sealed', binary, required)
+      .addPrimaryKeyConstraint('recordPagesKey', ['account', 'sequence'])
+      .execute();
+    await db.schema
+      .createIndex('recordPagesByKind')
+      .on('recordPages')
+      .columns(['account', 'kind', 'deleted', 'tankId', 'horizon', 'sequence'])
+      .execute();
+    await db.schema
+      .createTable('records')
+      .addColumn('account', 'integer', required)
+      .addColumn('id', binary, required)
+      .addColumn('updatedAt', 'bigint', required)
+      .addColumn('page', 'bigint', required)
+      .addPrimaryKeyConstraint('recordsKey', ['account', 'id'])
+      .modifyEnd(engine === 'sqlite' ? sql`without rowid` : sql``)
+      .execute();
+  },
+};

@@ -1,0 +1,69 @@
+import { LIMITS } from '@reef/core/limits';
+import {
+  RECORD_SCHEMAS,
+  type RecordData,
+  type RecordKind,
+} from '@reef/core/records/kinds';
+import { withAccount } from '../accounts/withAccount';
+import type { Account, Context } from '../app/context';
+import { HttpError } from '../http/errors';
+import { findEntries } from './ledger';
+import { mergeVersions } from './merge';
+import { toVersion } from './version';
+
+export type RecordWrite = {
+  [K in RecordKind]:
+    | { kind: K; id: string; data: RecordData<K> }
+    | { kind: K; id: string; deleted: true };
+}[RecordKind];
+
+function versionOf(write: RecordWrite, stamp: number) {
+  const updatedAt = new Date(stamp).toISOString();
+  const head = { id: write.id, type: write.kind, updatedAt };
+  return toVersion(
+    'data' in write
+      ? { ...head, data: RECORD_SCHEMAS[write.kind].parse(write.data) }
+      : { ...head, deleted: true },
+  );
+}
+
+/**
+ * Writes as the server, all or nothing, over whatever is stored. With `onlyNew`
+ * an id that was ever stored is skipped, so a deleted record stays deleted.
+ * Returns how many were written; none are for a deleted tank.
+ */
+export const writeRecords = (
+  context: Context,
+  account: Account,
+  writes: RecordWrite[],
+  { onlyNew = false } = {},
+): Promise<number> =>
+  withAccount(context, account, async (transaction) => {
+    let written = 0;
+    for (let at = 0; at < writes.length; at += LIMITS.pushChanges) {
+      const batch = new Map(
+        writes
+          .slice(at, at + LIMITS.pushChanges)
+          .map((write) => [write.id.toLowerCase(), write]),
+      );
+      const entries = await findEntries(transaction, account, [
+        ...batch.keys(),
+      ]);
+      const versions = [...batch].flatMap(([key, write]) => {
+        const held = entries.get(key);
+        if (held && onlyNew) return [];
+        return versionOf(
+          write,
+          Math.max(context.now(), (held?.stamp ?? 0) + 1),
+        );
+      });
+      for (const { status, error } of await mergeVersions(
+        transaction,
+        versions,
+      )) {
+        if (error) throw new HttpError(409, error.code, error.message);
+        if (status === 'applied') written += 1;
+      }
+    }
+    return written;
+  });

@@ -1,0 +1,54 @@
+import type { FastifyReply } from 'fastify';
+import * as z from 'zod';
+import { LIMITS } from '@reef/core/limits';
+import type { Subject } from '../app/context';
+import { recordMigrations } from '../records/tables';
+import { pull } from './pull';
+import { push } from './push';
+import { pullReplySchema, pushReplySchema, pushSchema } from './schemas';
+
+/** Skips the reply schema, which would check every record a second time. */
+const sendJson = (reply: FastifyReply, json: string | Buffer) =>
+  reply.type('application/json; charset=utf-8').send(json);
+
+export const syncSubject: Subject = {
+  name: 'sync',
+  migrations: recordMigrations,
+  routes(api, context) {
+    api.post(
+      '/sync/push',
+      {
+        bodyLimit: LIMITS.pushBytes,
+        schema: {
+          summary: 'Send queued changes',
+          body: pushSchema,
+          response: { 200: pushReplySchema },
+        },
+      },
+      async ({ account, body }, reply) => {
+        const answer = await push(context, account, body.changes);
+        return sendJson(reply, JSON.stringify(answer));
+      },
+    );
+    api.get(
+      '/sync/pull',
+      {
+        schema: {
+          summary: 'Get the next page of changes',
+          querystring: z.object({ since: z.string().optional() }),
+          response: { 200: pullReplySchema },
+        },
+      },
+      async ({ account, query }, reply) =>
+        sendJson(reply, await pull(context, account, query.since)),
+    );
+  },
+  async onAccountWiped({ db, account }) {
+    for (const table of ['records', 'recordPages'] as const) {
+      await db
+        .deleteFrom(table)
+        .where('account', '=', account.number)
+        .execute();
+    }
+  },
+};
