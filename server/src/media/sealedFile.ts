@@ -1,30 +1,14 @@
-import {
-  createCipheriv,
-  createDecipheriv,
-  hkdfSync,
-  randomBytes,
-} from 'node:crypto';
+import { createCipheriv, createDecipheriv } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { stat, writeFile } from 'node:fs/promises';
-import { buffer } from 'node:stream/consumers';
 
-// A file is a salt, then chunks sealed one by one with AES-256-GCM, so that a
-// byte range costs only the chunks that it touches.
+// Chunks are sealed one by one with AES-256-GCM, so that a byte range costs
+// only the chunks that it touches. Nonces are counted: one key, one file.
 export const CHUNK_BYTES = 64 * 1024;
-const SALT_BYTES = 32;
 const TAG_BYTES = 16;
 const SEALED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES;
 
-/** The label binds a file to its name: one can't be passed off as another. */
-export interface FileSecret {
-  accountKey: Uint8Array;
-  label: string;
-}
-
 type Bytes = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
-
-const fileKey = ({ accountKey, label }: FileSecret, salt: Uint8Array) =>
-  Buffer.from(hkdfSync('sha256', accountKey, salt, `media ${label}`, 32));
 
 /** Holds the chunk's place, so a reordered or shortened file won't open. */
 function nonce(index: number, isLast: boolean) {
@@ -49,13 +33,10 @@ async function* cut(source: Bytes, size: number) {
 /** Resolves once the file is on the disk. No plain text is ever written. */
 export async function writeSealed(
   path: string,
-  secret: FileSecret,
+  key: Uint8Array,
   source: Bytes,
 ) {
-  const salt = randomBytes(SALT_BYTES);
-  const key = fileKey(secret, salt);
   async function* sealed() {
-    yield salt;
     let index = 0;
     for await (const { piece, isLast } of cut(source, CHUNK_BYTES)) {
       const cipher = createCipheriv('aes-256-gcm', key, nonce(index++, isLast));
@@ -69,13 +50,11 @@ export async function writeSealed(
   await writeFile(path, sealed(), { mode: 0o600, flush: true });
 }
 
-export async function openSealed(path: string, secret: FileSecret) {
-  const sealedBytes = (await stat(path)).size - SALT_BYTES;
+export async function openSealed(path: string, key: Uint8Array) {
+  const sealedBytes = (await stat(path)).size;
   const chunks = Math.ceil(sealedBytes / SEALED_CHUNK_BYTES);
   const size = sealedBytes - chunks * TAG_BYTES;
-  const salt = await buffer(createReadStream(path, { end: SALT_BYTES - 1 }));
-  const key = fileKey(secret, salt);
-  const offsetOf = (index: number) => SALT_BYTES + index * SEALED_CHUNK_BYTES;
+  const offsetOf = (index: number) => index * SEALED_CHUNK_BYTES;
 
   /** Both ends are included, as in an HTTP range. */
   async function* read(start = 0, end = size - 1) {

@@ -1,0 +1,20 @@
+import { join } from 'node:path';
+import type { Account, Context } from '../app/context';
+
+export const VARIANTS = ['original', 'thumbnail'] as const;
+
+export type Variant = (typeof VARIANTS)[number];
+
+export const accountFolder = ({ config }: Context, account: Account) =>
+  join(config.mediaDir, account.id);
+
+/** Uploads under way. They are sealed already. */
+export const incomingFolder = ({ config }: Context) =>
+  join(config.mediaDir, 'incoming');
+
+export const mediaPath = (
+  context: Context,
+  account: Account,
+  id: string,
+  variant: Variant,
+) => join(accountFolder(context, account), `${id}.${variant}`);

@@ -1,0 +1,129 @@
+import { existsSync } from 'node:fs';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { LIMITS } from '@reef/core/limits';
+import { JPEG } from '@reef/core/media/formats';
+import { withAccount } from '../accounts/withAccount';
+import type { Account, AccountTransaction, Context } from '../app/context';
+import { HttpError } from '../http/errors';
+import { wasDeleted } from '../records/read';
+import { accountFolder, mediaPath, VARIANTS, type Variant } from './folders';
+import type { Upload } from './receive';
+import { openSealed } from './sealedFile';
+
+/** Each file has its own key, so deleting the row makes it unreadable. */
+interface Description extends Pick<Upload, 'mimeType' | 'sha256'> {
+  keys: Partial<Record<Variant, string>>;
+}
+
+const labelOf = (id: string) => `media ${id}`;
+
+async function describe({ db }: Context, account: Account, id: string) {
+  const row = await db
+    .selectFrom('mediaFiles')
+    .select('sealed')
+    .where((is) => is.and({ accountId: account.id, id }))
+    .executeTakeFirst();
+  return row && account.key.unsealJson<Description>(row.sealed, labelOf(id));
+}
+
+async function requireRoom({ db, account }: AccountTransaction, bytes: number) {
+  const { used } = await db
+    .selectFrom('mediaFiles')
+    .select(({ fn }) => fn.sum('bytes').as('used'))
+    .where('accountId', '=', account.id)
+    .executeTakeFirstOrThrow();
+  if (Number(used) + bytes <= LIMITS.accountMediaBytes) return;
+  throw new HttpError(
+    413,
+    'media_full',
+    `An account holds at most ${LIMITS.accountMediaBytes / 2 ** 30} GB of photos and videos. Delete some to make room.`,
+  );
+}
+
+/** A rename is only safe from a power cut once its folder is flushed. */
+async function flushFolder(path: string) {
+  if (process.platform === 'win32') return;
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
+}
+
+/** The same file again changes nothing; another under its id is refused. */
+export const storeUpload = (
+  context: Context,
+  account: Account,
+  upload: Upload,
+) =>
+  withAccount(context, account, async (transaction) => {
+    const { id, bytes, mimeType, sha256 } = upload;
+    const pathOf = (variant: Variant) =>
+      mediaPath(context, account, id, variant);
+    if (await wasDeleted(transaction, account, id)) {
+      throw new HttpError(410, 'deleted', 'This photo or video was deleted');
+    }
+    const stored = await describe(transaction, account, id);
+    if (stored && stored.sha256 !== sha256) {
+      throw new HttpError(409, 'id_taken', 'Another file has this id');
+    }
+    if (stored && existsSync(pathOf('original'))) return;
+    if (!stored) await requireRoom(transaction, bytes);
+
+    const folder = accountFolder(context, account);
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    const description: Description = { mimeType, sha256, keys: {} };
+    for (const variant of VARIANTS) {
+      const file = upload.files[variant];
+      if (!file) continue;
+      await rename(file.path, pathOf(variant));
+      description.keys[variant] = file.key.toString('base64');
+    }
+    await flushFolder(folder);
+    const sealed = account.key.sealJson(description, labelOf(id));
+    await transaction.db
+      .insertInto('mediaFiles')
+      .values({ accountId: account.id, id, bytes, sealed })
+      .onConflict((conflict) =>
+        conflict.columns(['accountId', 'id']).doUpdateSet({ sealed }),
+      )
+      .execute();
+  });
+
+/** Undefined for the thumbnail of a video that came without one. */
+export async function openMedia(
+  context: Context,
+  account: Account,
+  id: string,
+  variant: Variant,
+) {
+  const missing = new HttpError(404, 'not_found', 'No such photo or video');
+  const stored = await describe(context, account, id);
+  if (!stored) throw missing;
+  const key = stored.keys[variant];
+  if (!key) return undefined;
+  const file = await openSealed(
+    mediaPath(context, account, id, variant),
+    Buffer.from(key, 'base64'),
+  ).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'ENOENT' ? missing : error;
+  });
+  const { mimeType } = variant === 'original' ? stored : JPEG;
+  return { ...file, mimeType };
+}
+
+export async function removeMedia(
+  transaction: AccountTransaction,
+  ids: string[],
+) {
+  const { db, account } = transaction;
+  const removed = await db
+    .deleteFrom('mediaFiles')
+    .where('accountId', '=', account.id)
+    .where('id', 'in', ids)
+    .returning('id')
+    .execute();
+  const paths = removed.flatMap(({ id }) =>
+    VARIANTS.map((variant) => mediaPath(transaction, account, id, variant)),
+  );
+  transaction.afterCommit(() =>
+    Promise.all(paths.map((path) => rm(path, { force: true }))),
+  );
+}

@@ -1,0 +1,31 @@
+import {
+  binaryType,
+  ownedByAccount,
+  required,
+  type Migrations,
+} from '../db/migrate';
+
+declare module '../db/tables' {
+  interface Tables {
+    mediaFiles: {
+      accountId: string;
+      id: string;
+      bytes: number;
+      /** The item's `Description`, under the account's key. */
+      sealed: Buffer;
+    };
+  }
+}
+
+export const mediaMigrations: Migrations = {
+  async '001'(db, engine) {
+    await db.schema
+      .createTable('mediaFiles')
+      .addColumn('accountId', 'text', ownedByAccount)
+      .addColumn('id', 'text', required)
+      .addColumn('bytes', 'integer', required)
+      .addColumn('sealed', binaryType(engine), required)
+      .addPrimaryKeyConstraint('mediaFilesKey', ['accountId', 'id'])
+      .execute();
+  },
+};
