@@ -37,10 +37,14 @@ interface RecordFormProps<K extends RecordKind> {
   title?: string;
   /** What a new record starts from. */
   defaults: Partial<RecordData<K>>;
+  /** Computed fields, laid over a record when it opens. */
+  derived?: Partial<RecordData<K>>;
+  /** Keeps apart the drafts of new records that start differently. */
+  draftName?: string;
   /** A stricter schema than the record's, for rules that only forms have. */
   schema?: z.ZodType<RecordData<K>>;
   /** Fills derived fields just before saving. */
-  finish?: (data: RecordData<K>) => RecordData<K>;
+  finish?: (data: RecordData<K>, changes: Draft['changes']) => RecordData<K>;
   /** Further writes that are saved along with the record. */
   alsoWrite?: (
     data: RecordData<K>,
@@ -58,7 +62,7 @@ interface RecordFormProps<K extends RecordKind> {
 export function RecordForm<K extends RecordKind>(props: RecordFormProps<K>) {
   const { kind, id, noun, defaults } = props;
   const tankId = useRouteTankId();
-  const draftKey = `draft:${kind}:${id ?? `new:${tankId ?? ''}`}`;
+  const draftKey = `draft:${kind}:${id ?? `new:${tankId ?? ''}:${props.draftName ?? ''}`}`;
   const record = useRecord(kind, id);
   const [draft] = useLocalValue<Draft>(draftKey);
   const [attempt, setAttempt] = useState(0);
@@ -88,7 +92,7 @@ export function RecordForm<K extends RecordKind>(props: RecordFormProps<K>) {
       {...props}
       key={`${draftKey}:${attempt}`}
       title={title}
-      defaults={record.data ?? defaults}
+      defaults={record.data ? { ...record.data, ...props.derived } : defaults}
       draft={draft.data ?? undefined}
       draftKey={draftKey}
       onStartOver={() => setAttempt(attempt + 1)}
@@ -121,13 +125,9 @@ function OpenForm<K extends RecordKind>(props: OpenFormProps<K>) {
   const save = useAction(async (typed: RecordData<K>, store) => {
     // Fields that were left alone keep what another device has since saved.
     const latest = await store.get(kind, id);
-    const merged = latest
-      ? withChanges<RecordData<K>>(
-          latest,
-          changedFields(opened, { ...form.getValues(), ...typed }),
-        )
-      : typed;
-    const data = finish?.(merged) ?? merged;
+    const changes = changedFields(opened, { ...form.getValues(), ...typed });
+    const merged = latest ? withChanges<RecordData<K>>(latest, changes) : typed;
+    const data = finish?.(merged, changes) ?? merged;
     await store.write([
       { kind, id, data } as Write,
       ...((await alsoWrite?.(data, id, store)) ?? []),

@@ -16,6 +16,8 @@ export const settingsSchema = z.object({
   units: unitIds.optional(),
   /** The unit that each kit shows, where it is not the one to display. */
   entryUnits: unitIds.optional(),
+  /** On unless false. */
+  reminders: z.boolean().optional(),
   currency: currencyCode.optional(),
   /** Lets the server date summaries as the keeper's devices do. */
   timeZone: z.string().refine(isTimeZone, 'Unknown time zone').optional(),
