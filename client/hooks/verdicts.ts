@@ -2,7 +2,7 @@ import { displayUnit } from '@reef/core/parameters/units';
 import type { Parameter } from '@reef/core/parameters/catalogue';
 import { type JudgedReading, judgeTank } from '@reef/core/verdict/verdict';
 import { SOURCE_NAMES } from '@reef/core/verdict/wording';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { recentReadings } from '@/lib/verdict/recentReadings';
 import { useCatalogue, useTargets } from './catalogue';
 import { useClock } from './clock';
@@ -33,9 +33,13 @@ export const useUnit = (parameter: Parameter) =>
 /** Names a series: "Test", "Lab", or the controller's own name. */
 export function useSourceNamer() {
   const { data: links } = useRecords('controllerLink');
-  return ({
-    source,
-    controllerId,
-  }: Pick<JudgedReading, 'source' | 'controllerId'>) =>
-    links?.find(({ id }) => id === controllerId)?.name || SOURCE_NAMES[source];
+  return useCallback(
+    ({
+      source,
+      controllerId,
+    }: Pick<JudgedReading, 'source' | 'controllerId'>) =>
+      links?.find(({ id }) => id === controllerId)?.name ||
+      SOURCE_NAMES[source],
+    [links],
+  );
 }

@@ -1,19 +1,64 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { Grid } from '@/components/Grid';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Columns, Grid } from '@/components/Grid';
 import { IconButton } from '@/components/IconButton';
+import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { AlertPanel } from '@/components/verdict/AlertPanel';
+import { ValueTiles } from '@/components/verdict/ValueTiles';
 import { useGo, useParams } from '@/hooks/navigation';
-import { useTank } from '@/hooks/tanks';
+import { useCurrentTank, useTank } from '@/hooks/tanks';
+import { useIsWide } from '@/hooks/theme';
+import { useVerdicts } from '@/hooks/verdicts';
 import { SUBJECTS } from '../subjects';
 
 const LINKS = SUBJECTS.flatMap(({ tankLinks }) => tankLinks ?? []);
 const PANELS = SUBJECTS.flatMap(({ tankPanels }) => tankPanels ?? []);
 
+function Water({ tankId }: { tankId: string }) {
+  const go = useGo();
+  const { setTankId } = useCurrentTank();
+  const { query, verdicts = [] } = useVerdicts(tankId);
+  const openHistory = () => {
+    setTankId(tankId);
+    go.to('Parameters');
+  };
+  return (
+    <Loaded query={query}>
+      {() =>
+        verdicts.length === 0 ? (
+          <Card>
+            <EmptyState
+              icon={FlaskConical}
+              title="No tests yet"
+              message="Log a test to see what is in range. A few more show drift and stability."
+            />
+          </Card>
+        ) : (
+          <>
+            <AlertPanel tankId={tankId} verdicts={verdicts} />
+            <Section
+              title="Water"
+              action={{ label: 'All tests', onPress: openHistory }}
+            >
+              <ValueTiles tankId={tankId} verdicts={verdicts} />
+            </Section>
+          </>
+        )
+      }
+    </Loaded>
+  );
+}
+
 export function DashboardScreen() {
   const { tankId } = useParams<'TankDashboard'>();
   const go = useGo();
   const tank = useTank(tankId)!;
+  const wide = useIsWide();
   return (
     <Screen
       eyebrow="Dashboard"
@@ -26,17 +71,33 @@ export function DashboardScreen() {
           onPress={() => go.to('TankForm', { tankId })}
         />
       }
+      footer={
+        !wide && (
+          <Button
+            label="Log test"
+            icon={FlaskConical}
+            onPress={() => go.to('LogTest', { tankId })}
+          />
+        )
+      }
     >
-      {PANELS.map((Panel, index) => (
-        <Panel key={index} tankId={tankId} />
-      ))}
-      <Section title="Sections">
-        <Grid columns={[2, 4]}>
-          {LINKS.map((Link, index) => (
-            <Link key={index} tankId={tankId} />
-          ))}
-        </Grid>
-      </Section>
+      <Columns
+        main={<Water tankId={tankId} />}
+        side={
+          <>
+            {PANELS.map((Panel, index) => (
+              <Panel key={index} tankId={tankId} />
+            ))}
+            <Section title="This tank">
+              <Grid columns={[2, 2]}>
+                {LINKS.map((Link, index) => (
+                  <Link key={index} tankId={tankId} />
+                ))}
+              </Grid>
+            </Section>
+          </>
+        }
+      />
     </Screen>
   );
 }

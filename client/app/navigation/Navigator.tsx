@@ -56,9 +56,11 @@ function Frame({
   children: ReactNode;
 }) {
   const activeTab = getFocusedRouteNameFromRoute(state.routes[0]!) ?? 'Home';
+  const params: { tankId?: string } | undefined =
+    state.routes[state.index]?.params;
   return (
     <View className="flex-1 flex-row">
-      {useIsWide() && <SideRail active={activeTab} />}
+      {useIsWide() && <SideRail active={activeTab} tankId={params?.tankId} />}
       <View className="flex-1">
         {children}
         {BACKGROUND.map((Part, index) => (

@@ -7,6 +7,7 @@ import {
 import { HomeScreen } from '../home/HomeScreen';
 import { TankFormScreen } from '../home/TankFormScreen';
 import { DashboardScreen } from '../dashboard/DashboardScreen';
+import { ParameterScreen } from '../dashboard/ParameterScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SUBJECTS } from '../subjects';
 
@@ -19,6 +20,11 @@ const shell: Subject = {
       component: SettingsScreen,
     },
     TankForm: { path: 'tank-form', title: 'Tank', component: TankFormScreen },
+    ParameterDetail: {
+      path: 'tanks/:tankId/parameters/:paramKey',
+      title: 'Parameter',
+      component: ParameterScreen,
+    },
     TankDashboard: {
       path: 'tanks/:tankId',
       title: 'Dashboard',

@@ -10,7 +10,13 @@ import { Icon } from '../Icon';
 import { Logo } from '../Logo';
 import { TAB_ICONS } from './tabs';
 
-export function SideRail({ active }: { active: string }) {
+interface SideRailProps {
+  active: string;
+  /** The tank on screen, which a new test is for. */
+  tankId?: string;
+}
+
+export function SideRail({ active, tankId }: SideRailProps) {
   const go = useGo();
   const { top } = useSafeAreaInsets();
   return (
@@ -29,7 +35,7 @@ export function SideRail({ active }: { active: string }) {
         label="Log test"
         icon={FlaskConical}
         className="mb-3"
-        onPress={() => go.to('LogTest')}
+        onPress={() => go.to('LogTest', { tankId })}
       />
       {TAB_NAMES.map((name) => {
         const colour = name === active ? 'primary' : 'muted';

@@ -1,0 +1,82 @@
+import type { Verdict } from '@reef/core/verdict/verdict';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { ParameterChart } from '@/components/charts/ParameterChart';
+import { Segmented } from '@/components/Choices';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { VerdictCard } from '@/components/verdict/VerdictCard';
+import { useCatalogue } from '@/hooks/catalogue';
+import { useChartRange } from '@/hooks/charts';
+import { useGo, useParams } from '@/hooks/navigation';
+import { useIsWide } from '@/hooks/theme';
+import { useVerdicts } from '@/hooks/verdicts';
+import { SPANS } from '@/lib/charts/spans';
+
+function History({ tankId, verdict }: { tankId: string; verdict: Verdict }) {
+  const { span, setSpan, range } = useChartRange(tankId, verdict.parameter.key);
+  const height = useIsWide() ? 320 : 220;
+  return (
+    <View className="gap-3">
+      <Segmented
+        label="Time span"
+        options={SPANS}
+        value={span}
+        onChange={setSpan}
+      />
+      {range && (
+        <Card>
+          <ParameterChart
+            withFigures
+            tankId={tankId}
+            verdict={verdict}
+            range={range}
+            height={height}
+            onShowAll={() => setSpan('all')}
+          />
+        </Card>
+      )}
+    </View>
+  );
+}
+
+export function ParameterScreen() {
+  const { tankId, paramKey } = useParams<'ParameterDetail'>();
+  const go = useGo();
+  const { label } = useCatalogue().get(paramKey);
+  const { query, verdicts } = useVerdicts(tankId);
+  const verdict = verdicts?.find(({ parameter }) => parameter.key === paramKey);
+  const log = {
+    label: `Log ${label}`,
+    onPress: () => go.to('LogTest', { tankId, paramKey }),
+  };
+
+  return (
+    <Screen
+      title={label}
+      actions={<IconButton onHeader icon={Plus} {...log} />}
+    >
+      <Loaded query={query}>
+        {() =>
+          verdict ? (
+            <>
+              <VerdictCard verdict={verdict} />
+              <History tankId={tankId} verdict={verdict} />
+            </>
+          ) : (
+            <EmptyState
+              icon={FlaskConical}
+              title="No readings yet"
+              message="Log one, and its verdict and chart appear here."
+              action={{ ...log, label: 'Log a test' }}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

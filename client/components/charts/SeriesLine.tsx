@@ -1,0 +1,55 @@
+import type { ChartPoint } from '@reef/core/charts/points';
+import { View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
+import type { Plot } from '@/lib/charts/plot';
+
+/** The library starts its plot this far below its own top. */
+const LIBRARY_INSET = 10;
+
+interface SeriesLineProps {
+  plot: Plot;
+  points: ChartPoint[];
+  colour: string;
+  thickness: number;
+}
+
+/** The library spaces points evenly unless each is given its distance to the next. */
+export function SeriesLine({
+  plot,
+  points,
+  colour,
+  thickness,
+}: SeriesLineProps) {
+  const height = plot.bottom - plot.top;
+  const xs = points.map(({ time }) => plot.x(time));
+  const data = points.map(({ value }, index) => ({
+    value: plot.bottom - plot.y(value),
+    spacing: (xs[index + 1] ?? xs[index]!) - xs[index]!,
+  }));
+  return (
+    <View
+      testID="series-line"
+      className="absolute"
+      style={{ left: xs[0], top: plot.top - LIBRARY_INSET }}
+    >
+      <LineChart
+        data={data}
+        height={height}
+        maxValue={height}
+        width={plot.right - xs[0]!}
+        color={colour}
+        thickness={thickness}
+        initialSpacing={0}
+        endSpacing={0}
+        spacing={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        hideAxesAndRules
+        hideYAxisText
+        hideDataPoints
+        disableScroll
+      />
+    </View>
+  );
+}

@@ -1,0 +1,120 @@
+import type { Unit } from '@reef/core/parameters/units';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { describePoint } from '@/lib/charts/describePoint';
+import { createPlot, nearestTo } from '@/lib/charts/plot';
+import type { TimeRange } from '@/lib/charts/spans';
+import { AppText } from '../AppText';
+import { ChartData, type ChartDataProps } from './ChartData';
+import { ChartGround } from './ChartGround';
+import { ChartPointer } from './ChartPointer';
+
+interface TrendChartProps extends Omit<ChartDataProps, 'plot'> {
+  label: string;
+  range: TimeRange;
+  unit: Unit;
+  height: number;
+}
+
+/** `series` must hold at least one point. */
+export function TrendChart({
+  label,
+  range,
+  unit,
+  height,
+  ...data
+}: TrendChartProps) {
+  const { series, target } = data;
+  const [width, setWidth] = useState(0);
+  const all = useMemo(
+    () =>
+      series
+        .flatMap(({ name, points }) => points.map((point) => ({ name, point })))
+        .sort((a, b) => a.point.time - b.point.time),
+    [series],
+  );
+  const plot = useMemo(
+    () =>
+      width > 0
+        ? createPlot(
+            { width, height },
+            range,
+            all.map(({ point }) => point),
+            target,
+            unit,
+          )
+        : undefined,
+    [width, height, range, all, target, unit],
+  );
+
+  const [picked, setPicked] = useState<(typeof all)[number]>();
+  const pickedIndex = picked
+    ? all.findIndex(({ point }) => point === picked.point)
+    : -1;
+  const index = pickedIndex < 0 ? all.length - 1 : pickedIndex;
+  const { name, point } = all[index]!;
+  const readout = describePoint(point, name, target, unit);
+
+  return (
+    <View>
+      <View testID="chart-readout" className="pb-1">
+        <AppText variant="strong" numberOfLines={1}>
+          {readout.value}
+        </AppText>
+        <AppText variant="caption" numberOfLines={3}>
+          {readout.context}
+        </AppText>
+      </View>
+      <View
+        style={{ height }}
+        onLayout={({ nativeEvent }) =>
+          setWidth((known) => nativeEvent.layout.width || known)
+        }
+      >
+        {plot && (
+          <>
+            <View
+              aria-hidden
+              pointerEvents="none"
+              className="absolute inset-0 overflow-hidden"
+            >
+              <ChartGround plot={plot} target={target} />
+              <ChartData plot={plot} {...data} />
+              {pickedIndex >= 0 && (
+                <>
+                  <View
+                    className="absolute w-px bg-outline"
+                    style={{
+                      left: plot.x(point.time),
+                      top: plot.top,
+                      height: plot.bottom - plot.top,
+                    }}
+                  />
+                  <View
+                    className="absolute -ml-2 -mt-2 h-4 w-4 rounded-full border-2 border-ink"
+                    style={{
+                      left: plot.x(point.time),
+                      top: plot.y(point.value),
+                    }}
+                  />
+                </>
+              )}
+            </View>
+            <ChartPointer
+              label={`${label} chart`}
+              readout={`${readout.value}, ${readout.context}`}
+              index={index}
+              count={all.length}
+              onPoint={(x, y) => setPicked(nearestTo(all, plot, x, y))}
+              onStep={(by) =>
+                setPicked(
+                  all[Math.max(0, Math.min(all.length - 1, index + by))],
+                )
+              }
+            />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}

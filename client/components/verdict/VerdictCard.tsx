@@ -1,0 +1,92 @@
+import {
+  formatRange,
+  formatValue,
+  withUnit,
+} from '@reef/core/parameters/format';
+import type { Verdict } from '@reef/core/verdict/verdict';
+import {
+  countOf,
+  describeAge,
+  describeDrift,
+  describeStability,
+  describeValue,
+  describeVerdict,
+} from '@reef/core/verdict/wording';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useClock } from '@/hooks/clock';
+import { useSourceNamer, useUnit } from '@/hooks/verdicts';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Pill } from '../Pill';
+import { rangeLook } from './RangePill';
+import { ReadingValue } from './ReadingValue';
+import { WorkingSheet } from './WorkingSheet';
+
+export function VerdictCard({ verdict }: { verdict: Verdict }) {
+  const { parameter, newest, range, stale, stability, trend, target } = verdict;
+  const unit = useUnit(parameter);
+  const clock = useClock();
+  const nameOf = useSourceNamer();
+  const [explaining, setExplaining] = useState(false);
+  const look = rangeLook(range, stale);
+  const others = verdict.series
+    .slice(1)
+    .filter((series) => !series.stale && series.newest.source !== 'icp');
+
+  const content = (
+    <>
+      <View className="flex-1">
+        <ReadingValue verdict={verdict} variant="hero" />
+        <AppText variant="caption">
+          {nameOf(newest)}, {describeAge(newest.takenAt, clock)}
+        </AppText>
+      </View>
+      <View className="items-end gap-1.5">
+        <View>
+          <Pill {...look} raised />
+        </View>
+        <AppText variant="caption">Target {formatRange(target, unit)}</AppText>
+      </View>
+    </>
+  );
+
+  return (
+    <Card testID="verdict" strip={{ tone: look.tone, content }}>
+      <AppText variant="strong">{describeVerdict(verdict, unit)}</AppText>
+      <AppText variant="caption">
+        {stability && trend
+          ? `Stability ${describeStability(stability)}: ${countOf(stability.count, trend.newest.source)} from ${formatValue(stability.low, unit)} to ${withUnit(formatValue(stability.high, unit), unit)}.`
+          : 'Stability: not enough recent tests.'}
+      </AppText>
+      {others.map((series, index) => (
+        <AppText
+          key={index}
+          variant="caption"
+          colour={series.range === 'in' ? 'muted' : 'bad'}
+        >
+          {nameOf(series.newest)}, {describeAge(series.newest.takenAt, clock)}:{' '}
+          {describeValue(series, unit)}{' '}
+          {series !== trend &&
+            series.drift &&
+            describeDrift(series.drift, series.newest.source, target, unit)}
+        </AppText>
+      ))}
+      <Button
+        variant="plain"
+        compact
+        icon={CircleQuestionMark}
+        className="-my-2 -ml-3 self-start"
+        label="How this is worked out"
+        onPress={() => setExplaining(true)}
+      />
+      <WorkingSheet
+        verdict={verdict}
+        visible={explaining}
+        onClose={() => setExplaining(false)}
+      />
+    </Card>
+  );
+}
