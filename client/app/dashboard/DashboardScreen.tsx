@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { SyncProgress } from '@/components/sync/SyncProgress';
 import { AlertPanel } from '@/components/verdict/AlertPanel';
 import { ValueTiles } from '@/components/verdict/ValueTiles';
 import { useGo, useParams } from '@/hooks/navigation';
@@ -81,6 +82,7 @@ export function DashboardScreen() {
         )
       }
     >
+      <SyncProgress />
       <Columns
         main={<Water tankId={tankId} />}
         side={

@@ -3,14 +3,17 @@ import { Grid } from '@/components/Grid';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
+import { SyncProgress } from '@/components/sync/SyncProgress';
 import { NoTanks } from '@/components/tanks/NoTanks';
 import { TankCard } from '@/components/tanks/TankCard';
 import { useGo } from '@/hooks/navigation';
 import { useTanks } from '@/hooks/tanks';
+import { useSyncStatus } from '@/lib/sync/status';
 
 export function HomeScreen() {
   const go = useGo();
   const query = useTanks();
+  const arriving = useSyncStatus((status) => !!status.progress);
   return (
     <Screen
       eyebrow="Home"
@@ -26,10 +29,11 @@ export function HomeScreen() {
         )
       }
     >
+      <SyncProgress />
       <Loaded query={query}>
         {(tanks) =>
           tanks.length === 0 ? (
-            <NoTanks />
+            !arriving && <NoTanks />
           ) : (
             <Grid columns={[1, 2]}>
               {tanks.map((tank) => (

@@ -7,8 +7,10 @@ import { FormGroup } from '@/components/form/FormGroup';
 import { NumberField } from '@/components/form/NumberField';
 import { RecordForm } from '@/components/form/RecordForm';
 import { TextField } from '@/components/form/TextField';
+import { PhotoField } from '@/components/media/PhotoField';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useSettings, useUpdateSettings } from '@/hooks/settings';
+import { mediaWrites } from '@/lib/media/adding';
 
 const SYSTEMS = [
   { value: 'metric', label: 'Metric' },
@@ -29,6 +31,9 @@ export function TankFormScreen() {
       noun="tank"
       defaults={{ createdAt }}
       deleteConsequence="Its readings, tasks, livestock, photos and all its other records go with it."
+      alsoWrite={(tank, id, store) =>
+        mediaWrites(store, tank.coverMediaId, { tankId: id })
+      }
       onDeleted={() => go.to('Home')}
     >
       {(form) => {
@@ -67,6 +72,11 @@ export function TankFormScreen() {
               label="Volume"
               unit={volumeUnit(settings)}
               hint="All the water in the system, sump included"
+            />
+            <PhotoField
+              control={form.control}
+              name="coverMediaId"
+              label="Cover photo"
             />
           </FormGroup>
         );

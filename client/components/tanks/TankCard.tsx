@@ -3,9 +3,11 @@ import { formatValue, withUnit } from '@reef/core/parameters/format';
 import { volumeUnit } from '@reef/core/parameters/volume';
 import type { Verdict } from '@reef/core/verdict/verdict';
 import { describeAge } from '@reef/core/verdict/wording';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { View } from 'react-native';
 import { useCatalogue } from '@/hooks/catalogue';
 import { useClock } from '@/hooks/clock';
+import { useDueCount } from '@/hooks/maintenance/useDueCount';
 import { useGo } from '@/hooks/navigation';
 import { useSettings } from '@/hooks/settings';
 import { useVerdicts } from '@/hooks/verdicts';
@@ -14,6 +16,7 @@ import { TONES } from '@/lib/theme/tones';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
+import { MediaThumbnail } from '../media/MediaThumbnail';
 import { Pill } from '../Pill';
 import { SyncBadge } from '../SyncBadge';
 import { rangeLook } from '../verdict/RangePill';
@@ -65,12 +68,20 @@ export function TankCard({ tank }: { tank: Saved<'tank'> }) {
   const catalogue = useCatalogue();
   const unit = volumeUnit(useSettings());
   const { verdicts } = useVerdicts(tank.id);
+  const due = useDueCount(tank.id);
   const standing = verdicts && tankStanding(verdicts);
   const tone = standing?.tone ?? 'muted';
 
   const content = (
     <>
-      <View className={`h-2.5 w-2.5 rounded-full ${TONES[tone].solid}`} />
+      {tank.coverMediaId ? (
+        <MediaThumbnail
+          mediaId={tank.coverMediaId}
+          className="h-12 w-12 rounded-xl"
+        />
+      ) : (
+        <View className={`h-2.5 w-2.5 rounded-full ${TONES[tone].solid}`} />
+      )}
       <AppText variant="heading" numberOfLines={2} className="flex-1">
         {tank.name}
       </AppText>
@@ -98,6 +109,9 @@ export function TankCard({ tank }: { tank: Saved<'tank'> }) {
         <AppText variant="label" className="grow">
           {withUnit(formatValue(tank.volumeLiters, unit), unit)}
         </AppText>
+        {due > 0 && (
+          <Pill label={`${due} due today`} tone="warn" icon={CalendarClock} />
+        )}
         <SyncBadge state={tank.sync} />
       </View>
     </Card>

@@ -12,6 +12,13 @@ export type Reference = {
 
 /** `tankId` is not listed: a tank always takes its records with it. */
 export const REFERENCES: readonly Reference[] = [
+  { kind: 'media', field: 'expenseId', target: 'expense', onDelete: 'delete' },
+  {
+    kind: 'livestock',
+    field: 'coverMediaId',
+    target: 'media',
+    onDelete: 'clear',
+  },
   {
     kind: 'reading',
     field: 'icpReportId',
