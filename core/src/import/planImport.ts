@@ -58,6 +58,15 @@ function reportBareRows({ entries, hasDates }: Log, skipped: Skipped[]) {
   }
 }
 
+/** The file's order, except that a parameter's columns go by their rank. */
+function preferredFirst(taken: TakenColumn[]) {
+  const keys = taken.map(({ parameter }) => parameter.key);
+  const place = ({ parameter }: TakenColumn) => keys.indexOf(parameter.key);
+  return [...taken].sort(
+    (a, b) => place(a) - place(b) || a.column.rank - b.column.rank,
+  );
+}
+
 const unitQuestion = (
   { column, parameter }: TakenColumn,
   options: ReturnType<typeof unitOption>[],
@@ -100,12 +109,6 @@ export async function planImport(
   }
 
   const log = await readLog(layout, recognise, stepOf(pace, 0, 0.3));
-  const columns = log.columns.map((column) =>
-    settleColumn(column, choiceFor(answers, column.id), context.catalogue),
-  );
-  const taken = columns.filter(isTaken);
-  const cellCount = checkReadable(log, taken);
-
   const fileMark = findDecimalMark(log.columns);
   const dating = await dateEntries(
     log,
@@ -114,6 +117,12 @@ export async function planImport(
     context,
     stepOf(pace, 0.3, 0.55),
   );
+  const columns = log.columns.map((column) =>
+    settleColumn(column, choiceFor(answers, column.id), context.catalogue),
+  );
+  const taken = columns.filter(isTaken);
+  const cellCount = checkReadable(log, taken);
+
   if (dating.orderQuestion) {
     const { options } = dating.orderQuestion;
     ask(
@@ -137,7 +146,7 @@ export async function planImport(
   const skipped = [...log.skipped, ...dating.skipped];
   const findings: Findings = { candidates: [], skipped };
   let done = 0;
-  for (const each of [...taken].sort((a, b) => a.column.rank - b.column.rank)) {
+  for (const each of preferredFirst(taken)) {
     const from = done / cellCount;
     done += each.column.cells.length;
     const step = stepOf(stepOf(pace, 0.55, 0.85), from, done / cellCount);

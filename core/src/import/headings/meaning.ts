@@ -71,7 +71,9 @@ function unglue(word: string) {
 function keyOf(words: string[]) {
   const isByMass = words.some((word) => Object.hasOwn(BY_MASS, word));
   const named = words.filter(
-    (word) => !UNIT_WORDS.has(word) && NAMES.has(word),
+    // As is arsenic at the start, and English in `ppm as CaCO3`.
+    (word, at) =>
+      !UNIT_WORDS.has(word) && NAMES.has(word) && (word !== 'as' || at === 0),
   );
   const keys = new Set(named.map((word) => NAMES.get(word)));
   if (keys.size === 0) {

@@ -112,7 +112,8 @@ export function readHeader(
   const below = filledRows(rows, at + 1, ROWS_SAMPLED);
   const next = rows[below[0] ?? -1] ?? [];
   let firstDataRow = at + 1;
-  if (isUnitRow(next, headings)) {
+  const namesValues = headings.some((each) => roleOf(each) === 'value');
+  if (!namesValues && isUnitRow(next, headings)) {
     firstDataRow = (below.shift() ?? at) + 1;
     headings = headings.map((heading, column) => {
       const unit = isBlank(next[column]) ? '' : cellText(next[column]);

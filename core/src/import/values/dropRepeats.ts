@@ -1,10 +1,8 @@
 import { forEachPaced, type Pace } from '../pace';
 import type { Skipped } from '../plan';
+import { samenessKey } from '../sameness';
 import { quoted } from '../sheet';
 import type { Candidate } from './readColumn';
-
-/** Equal to nine digits, as a conversion may blur the rest. */
-export const valueKey = (value: number) => value.toPrecision(9);
 
 /** Why a reading adds nothing to the first of its parameter and time. */
 function whyRedundant(reading: Candidate, first: Candidate) {
@@ -32,8 +30,8 @@ export async function dropRepeats(
   const firstByTank = new Map<string | undefined, Map<string, Candidate>>();
   /** Holds only readings that share a parameter and a time, which are few. */
   const rowOfValue = new Map<string, number>();
-  const keyOf = ({ tank, paramKey, takenAt, value }: Candidate) =>
-    `${tank}\n${paramKey}\n${takenAt}\n${valueKey(value)}`;
+  const keyOf = (reading: Candidate) =>
+    `${reading.tank}\n${samenessKey(reading)}`;
 
   await forEachPaced(candidates, pace, (reading) => {
     let firsts = firstByTank.get(reading.tank);

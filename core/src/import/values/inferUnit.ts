@@ -5,22 +5,25 @@ import { isWithin } from '../../parameters/targets';
 import type { Unit } from '../../parameters/unit';
 import { canonicalUnitOf, findUnit } from '../../parameters/units';
 import type { Meaning } from '../headings/meaning';
-import { cellText, type Cell } from '../sheet';
+import type { Column } from '../layout/log';
+import { cellText } from '../sheet';
 
 const CELLS_SAMPLED = 200;
 
-/** Up to 200 cells, spread evenly over a column. */
-export function sampleOf(cells: Cell[]) {
+/** Up to 200 cells spread over a column, from sound rows where it has any. */
+export function sampleOf({ cells, entries }: Column) {
   const step = Math.max(1, cells.length / CELLS_SAMPLED);
-  return Array.from(
+  const spread = Array.from(
     { length: Math.min(cells.length, CELLS_SAMPLED) },
-    (_, index) => cells[Math.floor(index * step)],
+    (_, index) => Math.floor(index * step),
   );
+  const sound = spread.filter((at) => !entries[at]?.problem);
+  return (sound.length > 0 ? sound : spread).map((at) => cells[at]);
 }
 
 /** The middle figure, zeros apart, as they are the same in most units. */
-function typicalFigure(cells: Cell[], parameter: Parameter) {
-  const figures = sampleOf(cells)
+function typicalFigure(column: Column, parameter: Parameter) {
+  const figures = sampleOf(column)
     .flatMap((cell) => {
       const candidates = numberCandidates(cellText(cell), true);
       const usual = candidates.find((figure) =>
@@ -67,9 +70,9 @@ function unitsThatFit(parameter: Parameter, typical: number): Unit[] {
 export function inferUnits(
   parameter: Parameter,
   meaning: Meaning | undefined,
-  cells: Cell[],
+  column: Column,
 ): Unit[] {
-  const typical = typicalFigure(cells, parameter);
+  const typical = typicalFigure(column, parameter);
   const element = meaning?.countedAs;
   if (element) {
     const isPpb = element === 'P' && (typical ?? 0) >= 1;

@@ -33,7 +33,7 @@ const FIGURE_AND_UNIT = /^([-−+]?[\d.,' ]*\d) ?([a-zµμ°º‰℃℉].*)$/i;
 export function findDecimalMark(columns: Column[]): DecimalMark | undefined {
   const texts = columns
     .filter(({ meaning }) => meaning)
-    .flatMap(({ cells }) => sampleOf(cells))
+    .flatMap(sampleOf)
     .filter((cell) => typeof cell === 'string');
   const marks = new Set(
     texts.flatMap(

@@ -100,7 +100,7 @@ export function settleColumn(
     return leave(`${parameter.label} can't be read in ${meaning.unitId}`);
   }
 
-  const fitting = stated ? [] : inferUnits(parameter, meaning, column.cells);
+  const fitting = stated ? [] : inferUnits(parameter, meaning, column);
   const openUnits = fitting.length > 1 ? fitting : undefined;
   if (chosen) return { ...taken, unit: chosen, unitFrom: 'keeper', openUnits };
   const unit = fitting[0] ?? (choice && canonicalUnitOf(parameter));

@@ -1,0 +1,215 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
+import { describe, expect, it } from 'vitest';
+import writeXlsxFile from 'write-excel-file/node';
+import { LIMITS } from '../../limits';
+import { readingSchema } from '../../records/parameters';
+import { ImportRefusal } from '../ImportRefusal';
+import { fixture, kindsOf, linesOf, plan, seeded } from '../testing/importText';
+import { readingFields } from '../toRecords';
+
+const day = (iso) => ({ value: new Date(`${iso}Z`), format: 'dd/mm/yyyy' });
+const workbook = async (sheets) =>
+  new Uint8Array(
+    await writeXlsxFile(
+      Object.entries(sheets).map(([sheet, data]) => ({ sheet, data })),
+    ).toBuffer(),
+  );
+const log = (alk) => [
+  [null, 'Date', 'Alk', 'SG'],
+  [null, day('2026-03-02T00:00'), alk, 1.026],
+];
+const OVERVIEW = [['My tanks'], ['Tank', 'Alk', 'Ca'], ['Display', 8.4, 430]];
+
+async function withSheetXml(change) {
+  const parts = unzipSync(await workbook({ Log: log(8.4) }));
+  const name = 'xl/worksheets/sheet1.xml';
+  return zipSync({
+    ...parts,
+    [name]: change(Buffer.from(parts[name]).toString()),
+  });
+}
+
+describe('workbooks', () => {
+  it('finds the log behind an overview, and dates it at local noon', async () => {
+    const file = await workbook({ Overview: OVERVIEW, Log: log(8.4) });
+    const result = await plan(file, {}, { timeZone: 'America/Los_Angeles' });
+    expect(result.sheet).toBe('Log');
+    expect(linesOf(result)).toEqual([
+      '2026-03-02T20:00 alkalinity 8.4',
+      '2026-03-02T20:00 salinity 34.51',
+    ]);
+  });
+
+  it('asks which sheet when each tank has one', async () => {
+    const file = await workbook({
+      Overview: OVERVIEW,
+      Display: log(8.4),
+      Frag: log(7.7),
+    });
+    expect((await plan(file)).questions).toMatchObject([
+      { kind: 'sheet', options: ['Display', 'Frag'] },
+    ]);
+    const frag = await plan(file, { sheet: 'frag' });
+    expect([kindsOf(frag), frag.readings[0].value]).toEqual([[], 7.7]);
+    await expect(plan(file, { sheet: 'Nano' })).rejects.toThrow(
+      'no sheet named "Nano"',
+    );
+  });
+
+  it('reads time cells, and midnight among times', async () => {
+    const time = { value: 19.5 / 24, format: 'hh:mm' };
+    const apart = await workbook({
+      Log: [
+        ['Date', 'Time', 'pH'],
+        [day('2026-03-02T00:00'), time, 8.1],
+      ],
+    });
+    expect(linesOf(await plan(apart))).toEqual(['2026-03-02T19:30 ph 8.1']);
+    const times = ['2026-03-01T23:45', '2026-03-02T00:00', '2026-03-02T00:15'];
+    const probe = await workbook({
+      Log: [['Date', 'pH'], ...times.map((each) => [day(each), 8.1])],
+    });
+    expect(linesOf(await plan(probe))).toEqual(
+      times.map((each) => `${each} ph 8.1`),
+    );
+  });
+
+  it('refuses one that unpacks too far, whether or not it admits to it', async () => {
+    const bomb = await withSheetXml(() => new Uint8Array(101 * 2 ** 20));
+    await expect(plan(bomb)).rejects.toThrow('limit of 100 MB');
+
+    const lying = Buffer.from(bomb);
+    const size = Buffer.alloc(4);
+    size.writeUInt32LE(101 * 2 ** 20);
+    for (let at; (at = lying.indexOf(size)) >= 0;)
+      lying.writeUInt32LE(1000, at);
+    await expect(plan(lying)).rejects.toThrow('damaged');
+  });
+
+  it.each([
+    [
+      '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>',
+      '10 million cells',
+    ],
+    ['<row r="99999999999"></row>', 'damaged'],
+  ])('refuses the far-off row %s', async (row, message) => {
+    const file = await withSheetXml((xml) =>
+      strToU8(xml.replace('</sheetData>', `${row}</sheetData>`)),
+    );
+    await expect(plan(file)).rejects.toThrow(message);
+  });
+});
+
+it.each([
+  ['nothing', '', 'empty'],
+  ['separators alone', ',,\n,,\n', 'empty'],
+  [
+    'Latin-1',
+    Buffer.from('Date,Temp °C\n2026-03-02,25', 'latin1'),
+    'CSV UTF-8 or xlsx',
+  ],
+  [
+    'UTF-16',
+    Buffer.from('Date,Alk\n2026-03-02,8', 'utf16le'),
+    'CSV UTF-8 or xlsx',
+  ],
+  ['a PDF', '%PDF-1.7\n', 'PDF'],
+  ['an old workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), '.xls'],
+  ['another zip', zipSync({ 'log.csv': strToU8('a') }), 'zip archive'],
+  [
+    'half a zip',
+    zipSync({ 'xl/workbook.xml': strToU8('a') }).slice(0, 40),
+    'damaged',
+  ],
+  ['prose', 'Dear diary\nThe tank is fine', 'No row of headings'],
+  [
+    'an open quote',
+    'Date,Alk,Notes\n2026-03-02,8,"new\n2026-03-03,8,',
+    'Row 2',
+  ],
+  ['one endless row', `Date,Alk\n${','.repeat(2 ** 20)}`, 'Row 2'],
+  ['endless blank rows', `Date,Alk${'\n'.repeat(2 ** 21)}`, 'more rows'],
+  ['too many bytes', new Uint8Array(LIMITS.importBytes + 1), '20 MB'],
+  [
+    'too many readings',
+    `Date,pH,KH,NO3,NO2,PO4\n${'20260302,8,8,1,0,0\n'.repeat(100_001)}`,
+    '500,000',
+  ],
+])('refuses %s', async (_, file, message) => {
+  await expect(plan(file)).rejects.toThrow(message);
+});
+
+it('reads quoted line breaks wherever a chunk ends', async () => {
+  const rows = Array.from(
+    { length: 20_000 },
+    (_, at) =>
+      `${new Date(1.7e12 + at * 60_000).toISOString()},8.2,"a ""b""\nc, ${at}"`,
+  );
+  const { readings, skipped } = await plan(
+    ['Date,Alk,Notes', ...rows].join('\r\n'),
+  );
+  expect([readings.length, skipped]).toEqual([20_000, []]);
+  expect(readings.every(({ note }, at) => note === `a "b"\nc, ${at}`)).toBe(
+    true,
+  );
+});
+
+it('answers damaged files with a refusal or with readings that can be saved', async () => {
+  const random = seeded(11);
+  const pick = (list) => list[Math.floor(random() * list.length)];
+  const originals = [
+    ...[
+      'clean',
+      'us-units',
+      'two-tanks',
+      'photometer',
+      'lab-by-row',
+      'lab-by-column',
+    ].map((name) => fixture(`${name}.csv`)),
+    Buffer.from(await workbook({ Log: log(8.4) })),
+  ];
+  const junk = [
+    '"',
+    ',',
+    ';',
+    '\n',
+    '\t',
+    '-',
+    '9e999',
+    '99999999',
+    '__proto__',
+    '<',
+    '0',
+    '😀',
+    'Date',
+    'Value',
+    '/13/',
+    '\0',
+    '',
+  ];
+  const outcomes = { read: 0, refused: 0 };
+  for (let round = 0; round < 3000; round += 1) {
+    let file = pick(originals);
+    for (let edits = 1 + random() * 4; edits >= 1; edits -= 1) {
+      const at = Math.floor(random() * file.length);
+      file = Buffer.concat([
+        file.subarray(0, at),
+        Buffer.from(pick(junk)),
+        file.subarray(at + Math.floor(random() * 6)),
+      ]);
+    }
+    const result = await plan(file, { sampleDate: '2026-03-18' }).catch(
+      (error) => {
+        expect(error, file.toString()).toBeInstanceOf(ImportRefusal);
+      },
+    );
+    outcomes[result ? 'read' : 'refused'] += 1;
+    for (const reading of result?.readings ?? []) {
+      readingSchema.parse({
+        ...readingFields(reading),
+        tankId: crypto.randomUUID(),
+      });
+    }
+  }
+  expect(Math.min(outcomes.read, outcomes.refused)).toBeGreaterThan(500);
+});
