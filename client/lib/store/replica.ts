@@ -14,6 +14,8 @@ const BLOCKS_PER_READ = 16;
 /** Takes a version from the server, unless a newer one waits in the queue. */
 function receive(ledger: Ledger, change: Change, held: Entry | undefined) {
   const queued = held?.row.queued;
+  // A deleted tank brings a marker for every reading, and its own stands for all.
+  if (!held && change.deleted && change.type === 'reading') return undefined;
   if (deletesTank(change)) {
     noteTankDeleted(ledger, change.id);
   } else if (held && queued && outranks(held, change)) {

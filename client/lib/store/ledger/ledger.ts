@@ -95,13 +95,15 @@ export class Ledger {
   /** Like `find`, but skips the index for records that are where expected. */
   async findVersions(changes: Change[]) {
     const found = await this.follow(
-      changes.map((change) => ({
-        id: change.id,
-        shelf:
-          this.shelvesByName.get(nameOf(splitChange(change).label))?.number ??
-          -1,
-        day: dayNumber(timeOf(change)),
-      })),
+      changes
+        .filter(({ deleted }) => !deleted)
+        .map((change) => ({
+          id: change.id,
+          shelf:
+            this.shelvesByName.get(nameOf(splitChange(change).label))?.number ??
+            -1,
+          day: dayNumber(timeOf(change)),
+        })),
     );
     const missing = changes.map(({ id }) => id).filter((id) => !found.has(id));
     for (const [id, entry] of await this.find(missing)) found.set(id, entry);
@@ -133,10 +135,12 @@ export class Ledger {
     const { label, own } = splitChange(change);
     const shelf = this.shelfFor(label);
     const { id, updatedAt } = change;
-    const row = { id, at: timeOf(change), updatedAt, own, queued };
+    // A marker keeps its record's time, so a mass delete syncs block by block.
+    const at = !own && previous ? previous.row.at : timeOf(change);
+    const row = { id, at, updatedAt, own, queued };
     if (previous) this.remove(previous);
-    this.stage(shelf, { id, at: row.at, row }, true);
-    const day = dayNumber(row.at);
+    this.stage(shelf, { id, at, row }, true);
+    const day = dayNumber(at);
     if (previous?.shelf !== shelf || dayNumber(previous.row.at) !== day) {
       this.hints.push({ id, shelf: shelf.number, day });
     }

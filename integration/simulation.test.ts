@@ -1,0 +1,54 @@
+import fc from 'fast-check';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { play } from './simulation/play';
+import { schedules } from './simulation/schedule';
+import { startSimulatedServer } from './simulation/server';
+
+const numRuns = Number(process.env.SIMULATION_RUNS ?? 60);
+const seed = Number(process.env.SIMULATION_SEED ?? 1);
+
+let server;
+beforeAll(async () => void (server = await startSimulatedServer()));
+afterAll(() => server.close());
+
+const convergence = (sabotage?) =>
+  fc.asyncProperty(schedules, (schedule) => play(server, schedule, sabotage));
+
+test(
+  `three devices converge and keep every write, in ${numRuns} schedules`,
+  { timeout: 60_000 + numRuns * 2_000 },
+  () => fc.assert(convergence(), { seed, numRuns }),
+);
+
+const FAULTS = {
+  'takes any answer as one for the newest version'(replica) {
+    const { acknowledge } = replica;
+    replica.acknowledge = async (sent, results) => {
+      const queued = new Map();
+      for await (const changes of replica.pending()) {
+        for (const change of changes) queued.set(change.id, change);
+      }
+      await acknowledge(
+        sent.map((one) => queued.get(one.id) ?? one),
+        results,
+      );
+    };
+  },
+  'saves the cursor before the page'(replica) {
+    const { applyPage } = replica;
+    replica.applyPage = (page) =>
+      replica.setCursor(page.cursor).then(() => applyPage(page));
+  },
+  'sends nothing back after a restore'(replica) {
+    replica.queueEverything = () => replica.setCursor(undefined);
+  },
+};
+
+test.each(Object.keys(FAULTS))('it catches an engine that %s', async (name) => {
+  const outcome = await fc.check(convergence(FAULTS[name]), {
+    seed: 1,
+    numRuns: 300,
+    endOnFailure: true,
+  });
+  expect(outcome.errorInstance?.name).toBe('AssertionError');
+});

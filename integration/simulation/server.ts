@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { createAccount } from '../../server/src/accounts/accounts';
+import { closeContext, openContext } from '../../server/src/app/openContext';
+import { SUBJECTS } from '../../server/src/app/subjects';
+import { openSession } from '../../server/src/auth/sessions';
+import { readConfig } from '../../server/src/config/config';
+import { createApi } from '../../server/src/http/createApi';
+import { createStorage } from '../../server/src/testing/storage';
+
+const RECORD_TABLES = ['records', 'recordPages'];
+
+/** The real server on a clock that only the schedule moves. */
+export async function startSimulatedServer() {
+  const storage = await createStorage({ embedded: true });
+  const clock = { now: 0 };
+  const context = await openContext(
+    readConfig(storage.env),
+    SUBJECTS,
+    () => clock.now,
+  );
+  const api = await createApi(context);
+  const { db } = context;
+
+  async function answer({ method, url, params, headers, data }) {
+    const response = await api.inject({
+      method,
+      url,
+      query: params?.since ? params : {},
+      headers: { ...headers },
+      payload: data instanceof ArrayBuffer ? Buffer.from(data) : data,
+    });
+    if (response.statusCode >= 500) throw new Error(response.body);
+    return [response.statusCode, response.json()];
+  }
+
+  /** What `backup` and `restore` do to one account's records, without files. */
+  async function backUp({ number }) {
+    const head = await db
+      .selectFrom('accounts')
+      .select(['sequence', 'recordCount'])
+      .where('number', '=', number)
+      .executeTakeFirstOrThrow();
+    const tables = await Promise.all(
+      RECORD_TABLES.map((table) =>
+        db
+          .selectFrom(table)
+          .selectAll()
+          .where('account', '=', number)
+          .execute(),
+      ),
+    );
+    return async function restore() {
+      for (const [index, table] of RECORD_TABLES.entries()) {
+        await db.deleteFrom(table).where('account', '=', number).execute();
+        if (tables[index].length === 0) continue;
+        await db.insertInto(table).values(tables[index]).execute();
+      }
+      await db
+        .updateTable('accounts')
+        .set(head)
+        .where('number', '=', number)
+        .execute();
+      await db.deleteFrom('meta').where('name', '=', 'epoch').execute();
+    };
+  }
+
+  return {
+    clock,
+    answer,
+    backUp,
+    createAccount: () =>
+      createAccount(context, {
+        email: `${randomUUID()}@example.com`,
+        password: 'coral-and-clownfish',
+      }),
+    openSession: (account) => openSession(context, account),
+    async close() {
+      await api.close();
+      await closeContext(context);
+      await storage.remove();
+    },
+  };
+}
