@@ -78,3 +78,15 @@ export function createCatalogue(
     get: (key) => BUILT_IN.get(key) ?? custom.get(key) ?? unknownParameter(key),
   };
 }
+
+/** Sorts anything that names a parameter as the catalogue does. */
+export function inCatalogueOrder<T extends { paramKey: string }>(
+  items: readonly T[],
+  { all }: Catalogue,
+) {
+  const place = ({ paramKey }: T) => {
+    const index = all.findIndex(({ key }) => key === paramKey);
+    return index < 0 ? all.length : index;
+  };
+  return [...items].sort((a, b) => place(a) - place(b));
+}

@@ -1,6 +1,6 @@
 import type { Identified } from '../records/kinds';
 import { type Clock, localInstant } from '../time/zoned';
-import type { Catalogue } from './catalogue';
+import { type Catalogue, inCatalogueOrder } from './catalogue';
 import { exactValue } from './exactValue';
 import type { Parameter } from './parameter';
 import { rangeOf, type RangeStatus, type Target } from './targets';
@@ -68,8 +68,7 @@ export function labLines<R extends Reading>(
   catalogue: Catalogue,
   targetOf: (parameter: Parameter) => Target,
 ): LabLine<R>[] {
-  const place = ({ parameter }: LabLine) => catalogue.all.indexOf(parameter);
-  return readings
+  return inCatalogueOrder(readings, catalogue)
     .map((reading) => {
       const parameter = catalogue.get(reading.paramKey);
       const target = targetOf(parameter);
@@ -83,5 +82,5 @@ export function labLines<R extends Reading>(
         range: rangeOf(exactValue(reading), target),
       };
     })
-    .sort((a, b) => excess(b) - excess(a) || place(a) - place(b));
+    .sort((a, b) => excess(b) - excess(a));
 }

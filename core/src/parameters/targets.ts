@@ -29,3 +29,7 @@ export const isWithin = (value: number, bounds: Bounds) =>
 /** The mixed-reef preset is the default target. */
 export const presetTarget = (parameter: Parameter, preset: TargetPreset) =>
   (preset === 'sps' && parameter.spsTarget) || targetFor(parameter, []);
+
+export const isSameTarget = (a: Target, b: Target) =>
+  Math.abs(a.min - b.min) < FLOATING_POINT_SLACK &&
+  Math.abs(a.max - b.max) < FLOATING_POINT_SLACK;

@@ -12,6 +12,8 @@ export interface Unit {
   convertedDecimals?: number;
   /** Too seldom printed by kits to explain a slip. */
   rare?: boolean;
+  /** Read off some kits, though keepers think in the canonical unit. */
+  kitOnly?: boolean;
   toCanonical(value: number): number;
   fromCanonical(value: number): number;
 }

@@ -5,7 +5,7 @@ import { exactValue, storedValue } from './exactValue';
 import { formatRange, formatReading, formatValue } from './format';
 import { rangeOf } from './targets';
 import { catalogue, measure } from './testing/lookUp';
-import { changeInUnit, displayUnit } from './units';
+import { changeInUnit, chooseEntryUnit, displayUnit, entryUnit } from './units';
 import { volumeUnit } from './volume';
 
 const SEEDED = { seed: 20260309, numRuns: 3000 };
@@ -147,4 +147,19 @@ test('US and UK gallons differ', () => {
   expect(
     formatValue(300, volumeUnit({ unitSystem: 'metric', gallon: 'uk' })),
   ).toBe('300');
+});
+
+test.each([
+  ['salinity', 'SG', 'SG'],
+  ['phosphate', 'ppb P', 'ppm'],
+])('%s typed in %s is then shown in %s', (key, typedIn, shownIn) => {
+  const [parameter, unit] = measure(key, typedIn);
+  const before = { unitSystem: 'metric' };
+  const settings = { ...before, ...chooseEntryUnit(parameter, unit, before) };
+  expect(entryUnit(parameter, settings).id).toBe(typedIn);
+  expect(displayUnit(parameter, settings).id).toBe(shownIn);
+  expect(chooseEntryUnit(...measure(key), settings)).toEqual({
+    units: {},
+    entryUnits: {},
+  });
 });

@@ -31,6 +31,13 @@ export const rowUnit = (row: ValueRow, parameter: Parameter) =>
 
 export const isFilled = (row: ValueRow) => row.text.trim() !== '';
 
+export const rowKey = (row: ValueRow) => row.readingId ?? row.paramKey;
+
+/** Lays the rows that were typed in over a form's own, and adds the rest. */
+export const overlayRows = (base: ValueRow[], typed: ValueRow[]) => [
+  ...new Map([...base, ...typed].map((row) => [rowKey(row), row])).values(),
+];
+
 export function readRow(
   row: ValueRow,
   parameter: Parameter,
@@ -104,8 +111,7 @@ export function readingChanges(
   saved: Reading[] = [],
 ): ReadingChanges {
   const fromLab = shared.source === 'icp';
-  const filled = rows.filter(isFilled);
-  const save = filled.flatMap((row): ReadingChanges['save'] => {
+  const save = rows.filter(isFilled).flatMap((row): ReadingChanges['save'] => {
     const parameter = catalogue.get(row.paramKey);
     const before = saved.find(({ id }) => id === row.readingId);
     const measured = () => measuredFields(row, parameter, fromLab);
@@ -121,8 +127,8 @@ export function readingChanges(
     const { id, ...data } = before;
     return [{ id, data: { ...data, ...shared, ...(retyped && measured()) } }];
   });
-  const remove = saved
-    .map(({ id }) => id)
-    .filter((id) => !filled.some(({ readingId }) => readingId === id));
+  const remove = rows
+    .filter((row) => !isFilled(row))
+    .flatMap(({ readingId }) => readingId ?? []);
   return { save, remove };
 }

@@ -14,6 +14,7 @@ const NITRITE_PER_NITROGEN = 3.2844;
 const asNitrogen = (ionPerNitrogen: number, decimals: number) =>
   scaledUnit('ppm N', decimals, 1 / ionPerNitrogen, {
     name: 'ppm nitrogen',
+    kitOnly: true,
     rare: true,
   });
 
@@ -34,7 +35,10 @@ export const NITRATE_UNITS = [
 export const NITRITE_UNITS = [
   ppm(2),
   asNitrogen(NITRITE_PER_NITROGEN, 3),
-  scaledUnit('ppb N', 0, 1000 / NITRITE_PER_NITROGEN, { name: 'ppb nitrogen' }),
+  scaledUnit('ppb N', 0, 1000 / NITRITE_PER_NITROGEN, {
+    name: 'ppb nitrogen',
+    kitOnly: true,
+  }),
 ] as const;
 
 export const AMMONIA_UNITS = [ppm(2), asNitrogen(1.2159, 2)] as const;
@@ -43,12 +47,18 @@ export const PHOSPHATE_UNITS = [
   ppm(2, { convertedDecimals: 3 }),
   scaledUnit('ppb P', 0, 1000 / PHOSPHATE_PER_PHOSPHORUS, {
     name: 'ppb phosphorus',
+    kitOnly: true,
   }),
   scaledUnit('ppm P', 3, 1 / PHOSPHATE_PER_PHOSPHORUS, {
     name: 'ppm phosphorus',
+    kitOnly: true,
     rare: true,
   }),
-  microgramsPerLitre(0, { name: 'µg/L (ppb) phosphate', rare: true }),
+  microgramsPerLitre(0, {
+    name: 'µg/L (ppb) phosphate',
+    kitOnly: true,
+    rare: true,
+  }),
 ] as const;
 
 export const SALINITY_UNITS = [

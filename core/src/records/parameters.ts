@@ -19,7 +19,11 @@ export const parameterDefSchema = z
   .object({
     key: parameterKey,
     label: requiredText('a name', 40),
-    canonicalUnit: z.string().trim().max(16, 'Use at most 16 characters'),
+    canonicalUnit: z
+      .string()
+      .trim()
+      .max(16, 'Use at most 16 characters')
+      .default(''),
     defaultMin: finiteNumber,
     defaultMax: finiteNumber,
   })

@@ -1,0 +1,171 @@
+import type { Catalogue, Parameter } from '@reef/core/parameters/catalogue';
+import { exactValue } from '@reef/core/parameters/exactValue';
+import { rangeOf, type Target } from '@reef/core/parameters/targets';
+import {
+  isFilled,
+  readingChanges,
+  type ReadingChanges,
+} from '@reef/core/parameters/valueRows';
+import { HOUR } from '@reef/core/time/zoned';
+import { useState } from 'react';
+import {
+  NOW,
+  type TestDraft,
+  TestForm,
+  type TestValues,
+} from '@/components/entry/TestForm';
+import { Loaded, Spinner } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { NoTanks } from '@/components/tanks/NoTanks';
+import { TankSwitcher } from '@/components/tanks/TankSwitcher';
+import { useCatalogue, useTargets } from '@/hooks/catalogue';
+import { useGo, useParams } from '@/hooks/navigation';
+import { useNewTest } from '@/hooks/newTest';
+import { useReadingDraft } from '@/hooks/readingDraft';
+import { useSeriesHeads } from '@/hooks/readingHistory';
+import { useAction, useLocalValue } from '@/hooks/store';
+import { useCurrentTank } from '@/hooks/tanks';
+import { hapticTick } from '@/lib/feedback/haptics';
+import { toast } from '@/lib/feedback/toast';
+import { readingWrites } from '@/lib/readings/writes';
+import type { Saved, SeriesHead } from '@/lib/store/recordStore';
+
+const TITLE = 'Log test';
+
+/** A draft left for longer than this is dated when it was typed. */
+const SAME_SITTING = 3 * HOUR;
+
+const draftKey = (tankId: string) => `draft:test:${tankId}`;
+
+const hasContent = (draft?: TestDraft | null) =>
+  !!draft?.rows?.some(isFilled) || !!draft?.note;
+
+function savedMessage(
+  { save }: ReadingChanges,
+  catalogue: Catalogue,
+  targetOf: (parameter: Parameter) => Target,
+) {
+  const outside = save.flatMap(({ data }) => {
+    const parameter = catalogue.get(data.paramKey);
+    const range = rangeOf(exactValue(data), targetOf(parameter));
+    return range === 'in' ? [] : `${parameter.label} is ${range}`;
+  });
+  if (outside.length > 1) return `Test saved. ${outside.length} out of range`;
+  return `Test saved. ${outside[0] ?? 'All in range'}`;
+}
+
+interface TankLogProps {
+  tank: Saved<'tank'>;
+  /** What was typed before the keeper saw that the tank was wrong. */
+  carried?: TestDraft;
+  onSwitch: (choice: { tankId: string; carried?: TestDraft }) => void;
+}
+
+export function LogTestScreen() {
+  const params = useParams<'LogTest'>();
+  const current = useCurrentTank();
+  const [choice, setChoice] = useState<{
+    tankId?: string;
+    carried?: TestDraft;
+  }>({ tankId: params.tankId });
+  const tank =
+    current.tanks.find(({ id }) => id === choice.tankId) ?? current.tank;
+  if (!tank) {
+    return (
+      <Screen narrow title={TITLE}>
+        <NoTanks />
+      </Screen>
+    );
+  }
+  return (
+    <TankLog
+      key={tank.id}
+      tank={tank}
+      carried={choice.carried}
+      onSwitch={setChoice}
+    />
+  );
+}
+
+function TankLog(props: TankLogProps) {
+  const heads = useSeriesHeads(props.tank.id);
+  const [draft] = useLocalValue(draftKey(props.tank.id));
+  if (heads.data && !draft.isPending)
+    return <OpenLog {...props} heads={heads.data} />;
+  return (
+    <Screen narrow title={TITLE} eyebrow={props.tank.name}>
+      <Loaded query={heads}>{() => <Spinner />}</Loaded>
+    </Screen>
+  );
+}
+
+function OpenLog({
+  tank,
+  heads,
+  carried,
+  onSwitch,
+}: TankLogProps & { heads: SeriesHead[] }) {
+  const { paramKey } = useParams<'LogTest'>();
+  const go = useGo();
+  const catalogue = useCatalogue();
+  const targetOf = useTargets(tank.id);
+  const { setTankId } = useCurrentTank();
+  const { rows, previousOf, rememberUnit } = useNewTest(heads, paramKey);
+  const typed = useReadingDraft<TestDraft>(draftKey(tank.id), carried);
+  const [openedAt] = useState(Date.now);
+
+  const restored = hasContent(typed.restored) ? typed.restored : undefined;
+  const typedAt = restored?.typedAt ?? openedAt;
+  const takenAt =
+    openedAt - typedAt > SAME_SITTING ? new Date(typedAt).toISOString() : NOW;
+
+  const save = useAction(async ({ rows, ...shared }: TestValues, store) => {
+    const changes = readingChanges(
+      rows,
+      { ...shared, tankId: tank.id, source: 'manual' },
+      catalogue,
+    );
+    await store.write(readingWrites(changes).writes);
+    typed.forget();
+    setTankId(tank.id);
+    hapticTick();
+    go.back();
+    toast.success(savedMessage(changes, catalogue, targetOf), {
+      label: 'Verdict',
+      onPress: () => go.to('TankDashboard', { tankId: tank.id }),
+    });
+  });
+
+  // Values typed under the wrong tank follow, unless that would replace others.
+  const switchTank = useAction(async (tankId: string, store) => {
+    const waiting = await store.getLocal<TestDraft>(draftKey(tankId));
+    const follows = tankId !== tank.id && !restored && !hasContent(waiting);
+    if (follows) typed.forget();
+    onSwitch({ tankId, carried: follows ? typed.draft : undefined });
+  });
+
+  return (
+    <TestForm
+      isNew
+      title={TITLE}
+      eyebrow={tank.name}
+      tankId={tank.id}
+      base={{ rows, takenAt, note: undefined }}
+      typed={typed}
+      focusKey={paramKey ?? rows[0]?.paramKey}
+      previousOf={previousOf}
+      onUnit={rememberUnit}
+      saving={save.isPending || save.isSuccess}
+      onSave={save.mutate}
+    >
+      <TankSwitcher tankId={tank.id} onChange={switchTank.mutate} />
+      {restored && (
+        <Notice
+          message="Your unsaved test is back."
+          action={{ label: 'Discard', onPress: typed.discard }}
+        />
+      )}
+    </TestForm>
+  );
+}

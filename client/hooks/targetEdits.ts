@@ -1,0 +1,43 @@
+import type { Parameter } from '@reef/core/parameters/catalogue';
+import { isSameTarget, type Target } from '@reef/core/parameters/targets';
+import { targetId } from '@reef/core/records/ids';
+import { toast } from '@/lib/feedback/toast';
+import type { Write } from '@/lib/store/recordStore';
+import { useRecords, useWrite } from './records';
+
+/** Sets a tank's targets, with an undo. The default needs no record. */
+export function useSetTargets(tankId: string) {
+  const records = useRecords('tankTarget').data ?? [];
+  const write = useWrite();
+
+  return (
+    targets: [Parameter, Target][],
+    done: string,
+    onSuccess?: () => void,
+  ) => {
+    const writes: Write[] = [];
+    const undo: Write[] = [];
+    for (const [parameter, { min, max }] of targets) {
+      const paramKey = parameter.key;
+      const before = records.find(
+        (each) => each.tankId === tankId && each.paramKey === paramKey,
+      );
+      if (isSameTarget(before ?? parameter, { min, max })) continue;
+      const record = {
+        kind: 'tankTarget',
+        id: before?.id ?? targetId(tankId, paramKey),
+      } as const;
+      const removal = { ...record, deleted: true } as const;
+      writes.push(
+        isSameTarget(parameter, { min, max })
+          ? removal
+          : { ...record, data: { tankId, paramKey, min, max } },
+      );
+      undo.push(before ? { ...record, data: before } : removal);
+    }
+    if (writes.length > 0)
+      return write.mutate({ writes, undo, done }, { onSuccess });
+    toast.success('Nothing to change');
+    onSuccess?.();
+  };
+}

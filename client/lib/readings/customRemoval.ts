@@ -1,0 +1,27 @@
+import type { RecordStore, Saved, Write } from '../store/recordStore';
+import { readingRemoval } from './writes';
+
+/** A custom parameter takes its readings and targets with it, in every tank. */
+export async function planCustomRemoval(store: RecordStore, paramKey: string) {
+  const tanks = await store.list('tank');
+  const readings = (
+    await Promise.all(
+      tanks.map(({ id }) => store.readings({ tankId: id, paramKey })),
+    )
+  ).flat();
+  const { writes, undo } = readingRemoval(readings);
+  const remove = <K extends 'parameterDef' | 'tankTarget'>(
+    kind: K,
+    data: Saved<K>,
+  ) => {
+    writes.push({ kind, id: data.id, deleted: true } as Write);
+    undo.push({ kind, id: data.id, data } as Write);
+  };
+  for (const target of await store.list('tankTarget')) {
+    if (target.paramKey === paramKey) remove('tankTarget', target);
+  }
+  for (const definition of await store.list('parameterDef')) {
+    if (definition.key === paramKey) remove('parameterDef', definition);
+  }
+  return { writes, undo, readingCount: readings.length };
+}
