@@ -2,9 +2,9 @@ import countryToCurrency from 'country-to-currency';
 
 const BY_REGION: Partial<Record<string, string>> = countryToCurrency;
 
-const IN_USE = new Set<string>(Object.values(countryToCurrency));
-
-export const isCurrencyInUse = (code: string) => IN_USE.has(code);
+export const CURRENCIES: readonly string[] = [
+  ...new Set(Object.values(countryToCurrency)),
+].sort();
 
 /** Browsers tell a locale's region but not its currency. */
 export interface LocaleHint {

@@ -30,8 +30,13 @@ export const breakDown = (expenses: readonly Expense[]): CurrencyBreakdown[] =>
 /** The `YYYY-MM` of a calendar date. */
 export const monthOf = (date: string) => date.slice(0, 7);
 
-export function shiftMonth(month: string, by: number) {
-  const first = new Date(month);
-  first.setUTCMonth(first.getUTCMonth() + by);
-  return monthOf(first.toISOString());
+/** Newest first. */
+export function byMonth<E extends Pick<Expense, 'date'>>(
+  expenses: readonly E[],
+) {
+  const sorted = [...expenses].sort((a, b) => b.date.localeCompare(a.date));
+  return [...new Set(sorted.map(({ date }) => monthOf(date)))].map((month) => ({
+    month,
+    expenses: sorted.filter(({ date }) => monthOf(date) === month),
+  }));
 }
