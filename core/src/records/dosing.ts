@@ -10,23 +10,21 @@ import {
 } from './fields';
 import { reminderTime } from './reminderTime';
 
+const productId = z.guid('Choose a product');
+
 export const productSchema = z.object({
   name: requiredText('a name', 60),
-  type: z.enum([
-    'two_part',
-    'all_in_one',
-    'kalk',
-    'trace',
-    'supplement',
-    'custom',
-  ]),
+  type: z.enum(
+    ['two_part', 'all_in_one', 'kalk', 'trace', 'supplement', 'custom'],
+    'Choose a type',
+  ),
   paramKey: parameterKey.optional(),
   effectPerMlPer100L: positiveNumber.optional(),
 });
 
 export const dosePlanSchema = z.object({
   tankId: recordId,
-  productId: recordId,
+  productId,
   mlPerDay: positiveNumber,
   splits: wholeNumberBetween(1, 24),
   reminder: z.boolean(),
@@ -36,7 +34,7 @@ export const dosePlanSchema = z.object({
 });
 
 export const bottleSchema = z.object({
-  productId: recordId,
+  productId,
   capacityMl: positiveNumber,
   /** The level last set. Doses logged since `levelSetAt` come off it. */
   remainingMl: nonNegativeNumber,
@@ -45,7 +43,7 @@ export const bottleSchema = z.object({
 
 export const doseLogSchema = z.object({
   tankId: recordId,
-  productId: recordId,
+  productId,
   ml: positiveNumber,
   dosedAt: instant,
   bottleId: recordId.optional(),

@@ -9,14 +9,10 @@ import {
 
 export const expenseSchema = z.object({
   tankId: recordId.optional(),
-  category: z.enum([
-    'equipment',
-    'food',
-    'dosing',
-    'livestock',
-    'maintenance',
-    'other',
-  ]),
+  category: z.enum(
+    ['equipment', 'food', 'dosing', 'livestock', 'maintenance', 'other'],
+    'Choose a category',
+  ),
   amount: nonNegativeNumber,
   currency: currencyCode,
   date: calendarDate,
