@@ -1,11 +1,31 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, Dimensions } from 'react-native';
 import palette from '@/lib/theme/palette.json';
 import type { Colours } from '@/lib/theme/tones';
 
 const WIDE_FROM = 900;
 
-/** For props that can't take a class: icons, SVG and gradients. */
-export const useColours = (): Colours =>
-  palette[useColorScheme() === 'dark' ? 'dark' : 'light'];
+function followScheme(notify: () => void) {
+  const subscription = Appearance.addChangeListener(notify);
+  return () => subscription.remove();
+}
 
-export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM;
+function followWindow(notify: () => void) {
+  const subscription = Dimensions.addEventListener('change', notify);
+  return () => subscription.remove();
+}
+
+/** In a browser, `useColorScheme` misses a change that comes mid-render. */
+export const useScheme = () =>
+  useSyncExternalStore(followScheme, () =>
+    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+  );
+
+/** For props that can't take a class: icons, SVG and gradients. */
+export const useColours = (): Colours => palette[useScheme()];
+
+export const useIsWide = () =>
+  useSyncExternalStore(
+    followWindow,
+    () => Dimensions.get('window').width >= WIDE_FROM,
+  );

@@ -3,8 +3,7 @@ import {
   DefaultTheme,
   type DocumentTitleOptions,
 } from '@react-navigation/native';
-import { useColorScheme } from 'react-native';
-import { useColours } from '@/hooks/theme';
+import { useColours, useScheme } from '@/hooks/theme';
 
 const documentTitle: DocumentTitleOptions = {
   formatter: (options) =>
@@ -12,7 +11,7 @@ const documentTitle: DocumentTitleOptions = {
 };
 
 export function useContainerProps() {
-  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const colors = { ...base.colors, background: useColours().page };
   return { theme: { ...base, colors }, documentTitle };
 }

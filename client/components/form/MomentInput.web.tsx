@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { useScheme } from '@/hooks/theme';
 import { fieldBox } from './Input';
 import type { MomentInputProps } from './momentProps';
 
@@ -17,7 +17,7 @@ export function MomentInput({
       max={mode === 'date' ? '9999-12-31' : undefined}
       value={value ?? ''}
       onChange={(event) => onChange(event.target.value || undefined)}
-      style={{ colorScheme: useColorScheme() === 'dark' ? 'dark' : 'light' }}
+      style={{ colorScheme: useScheme() }}
       className={`w-full min-w-0 px-3 font-body text-base text-ink outline-primary ${fieldBox(invalid)}`}
     />
   );
