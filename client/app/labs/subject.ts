@@ -1,3 +1,34 @@
+import { LabReportsLink } from '@/components/labs/LabReportsLink';
 import type { Subject } from '@/lib/navigation/screens';
+import { LabReportFormScreen } from './LabReportFormScreen';
+import { LabReportScreen } from './LabReportScreen';
+import { LabReportsScreen } from './LabReportsScreen';
 
-export const labsSubject: Subject = {};
+declare module '@/lib/navigation/screens' {
+  interface ScreenParams {
+    LabReports: { tankId: string };
+    LabReport: { tankId: string; reportId: string };
+    LabReportForm: { tankId: string; reportId?: string };
+  }
+}
+
+export const labsSubject: Subject = {
+  screens: {
+    LabReports: {
+      path: 'tanks/:tankId/labs',
+      title: 'Lab reports',
+      component: LabReportsScreen,
+    },
+    LabReport: {
+      path: 'tanks/:tankId/labs/:reportId',
+      title: 'Lab report',
+      component: LabReportScreen,
+    },
+    LabReportForm: {
+      path: 'tanks/:tankId/lab-form',
+      title: 'Lab report',
+      component: LabReportFormScreen,
+    },
+  },
+  tankLinks: [LabReportsLink],
+};

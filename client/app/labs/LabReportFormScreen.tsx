@@ -1,0 +1,163 @@
+import type { Parameter } from '@reef/core/parameters/catalogue';
+import { isFilled, rowKey } from '@reef/core/parameters/valueRows';
+import { useState } from 'react';
+import { ListCard } from '@/components/Card';
+import { ParameterSearch } from '@/components/entry/ParameterSearch';
+import { SaveFooter } from '@/components/entry/SaveFooter';
+import { ValueLine } from '@/components/entry/ValueLine';
+import { Field } from '@/components/form/Field';
+import { FormGroup } from '@/components/form/FormGroup';
+import { Input } from '@/components/form/Input';
+import { MomentInput } from '@/components/form/MomentInput';
+import { MissingReport } from '@/components/labs/MissingReport';
+import { Loaded, Spinner } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { labDraftKey, useLabForm } from '@/hooks/labForm';
+import { type ComparedReport, useLabReport } from '@/hooks/labReports';
+import { useGo, useParams } from '@/hooks/navigation';
+import { useWrite } from '@/hooks/records';
+import { useRowFocus } from '@/hooks/rowFocus';
+import { useLocalValue } from '@/hooks/store';
+
+export function LabReportFormScreen() {
+  const { tankId, reportId } = useParams<'LabReportForm'>();
+  const query = useLabReport(tankId, reportId);
+  const [draft] = useLocalValue(labDraftKey(tankId, reportId));
+  const title = reportId ? 'Edit lab report' : 'Add lab report';
+  const isMissing = !!reportId && !query.data?.report;
+
+  if (query.data && !draft.isPending && !isMissing) {
+    return <OpenForm title={title} tankId={tankId} compared={query.data} />;
+  }
+  return (
+    <Screen narrow title={title}>
+      <Loaded query={query}>
+        {() => (isMissing ? <MissingReport /> : <Spinner />)}
+      </Loaded>
+    </Screen>
+  );
+}
+
+interface OpenFormProps {
+  title: string;
+  tankId: string;
+  compared: ComparedReport;
+}
+
+function OpenForm({ title, tankId, compared }: OpenFormProps) {
+  const go = useGo();
+  const write = useWrite();
+  const form = useLabForm(tankId, compared);
+  const { typed, details, rows } = form;
+  const { cursor, saveButton, firstProblem } = useRowFocus(rows, true);
+  const [refusal, setRefusal] = useState<{ draft: object; problem: string }>();
+  const labError = refusal && form.errors?.lab?.[0];
+  const dateError = refusal && form.errors?.sampledAt?.[0];
+
+  function save() {
+    const problem =
+      firstProblem() ??
+      (form.errors?.lab && "Enter the lab's name at the top.") ??
+      (form.errors && 'Check the sample date at the top.') ??
+      (rows.some(isFilled) ? undefined : 'Enter at least one result.');
+    if (problem) return setRefusal({ draft: typed.draft, problem });
+    const onSuccess = () => {
+      typed.forget();
+      if (compared.report) go.back();
+      else go.replace('LabReport', { tankId, reportId: form.id });
+    };
+    write.mutate(
+      { writes: form.writes(), done: 'Report saved' },
+      { onSuccess },
+    );
+  }
+
+  function add(parameter: Parameter) {
+    const row = rows.find(({ paramKey }) => paramKey === parameter.key);
+    if (!row) typed.changeRow(form.blankRow(parameter));
+    cursor.focus(row ? rowKey(row) : parameter.key);
+  }
+
+  return (
+    <Screen
+      narrow
+      title={title}
+      footer={
+        <SaveFooter
+          ref={saveButton}
+          label="Save report"
+          busy={write.isPending || write.isSuccess}
+          problem={refusal?.draft === typed.draft ? refusal.problem : undefined}
+          onPress={save}
+        />
+      }
+    >
+      {typed.restored && (
+        <Notice
+          message="Your unsaved changes are back."
+          action={{ label: 'Discard', onPress: typed.discard }}
+        />
+      )}
+      <FormGroup title="Report">
+        <Field label="Lab" error={labError}>
+          <Input
+            aria-label="Lab"
+            placeholder="Triton, ATI, Fauna Marin…"
+            maxLength={60}
+            invalid={!!labError}
+            value={details.lab}
+            onChangeText={(lab) => typed.change({ lab })}
+          />
+        </Field>
+        <Field
+          label="Sample date"
+          hint="The day you took the water"
+          error={dateError}
+        >
+          <MomentInput
+            mode="date"
+            label="Sample date"
+            invalid={!!dateError}
+            value={details.sampledAt}
+            onChange={(sampledAt = '') => typed.change({ sampledAt })}
+          />
+        </Field>
+        <Field label="Notes">
+          <Input
+            multiline
+            aria-label="Notes"
+            maxLength={4000}
+            className="min-h-12"
+            value={details.notes}
+            onChangeText={(notes) => typed.change({ notes })}
+          />
+        </Field>
+      </FormGroup>
+      <Notice message="Leave out what was not measured. Type 0 or n for “not detected”. Next or Enter moves down the list." />
+      {form.sections.map((section) => (
+        <Section key={section.title} title={section.title}>
+          <ListCard>
+            {section.rows.map((row) => (
+              <ValueLine
+                key={rowKey(row)}
+                fromLab
+                tankId={tankId}
+                row={row}
+                previous={form.previousOf(row.paramKey)}
+                cursor={cursor}
+                onChange={typed.changeRow}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      ))}
+      <ParameterSearch
+        title="Anything else on the report?"
+        shownKeys={rows.map(({ paramKey }) => paramKey)}
+        onPick={add}
+      />
+    </Screen>
+  );
+}

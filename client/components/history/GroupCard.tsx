@@ -1,0 +1,119 @@
+import { inCatalogueOrder } from '@reef/core/parameters/catalogue';
+import { displayUnit } from '@reef/core/parameters/units';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useCatalogue, useTargets } from '@/hooks/catalogue';
+import { useGo } from '@/hooks/navigation';
+import { useWrite } from '@/hooks/records';
+import { useSettings } from '@/hooks/settings';
+import {
+  notesOf,
+  type ReadingGroup,
+  worstSyncState,
+} from '@/lib/readings/history';
+import { momentOf } from '@/lib/readings/wording';
+import { readingRemoval } from '@/lib/readings/writes';
+import type { Saved } from '@/lib/store/recordStore';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { IconButton } from '../IconButton';
+import { SyncBadge } from '../SyncBadge';
+import { ReadingCell } from './ReadingCell';
+
+interface GroupCardProps {
+  group: ReadingGroup;
+  /** Names where the readings came from, unless they were typed by hand. */
+  origin?: string;
+  /** The card shows one reading of its test, so it can't stand for them all. */
+  isFiltered: boolean;
+  onOpen: (reading: Saved<'reading'>) => void;
+}
+
+export const GroupCard = memo(function GroupCard({
+  group,
+  origin,
+  isFiltered,
+  onOpen,
+}: GroupCardProps) {
+  const { tankId, time, readings, source } = group;
+  const go = useGo();
+  const catalogue = useCatalogue();
+  const settings = useSettings();
+  const targetOf = useTargets(tankId);
+  const write = useWrite();
+  const when = momentOf(time);
+  const note = notesOf(readings);
+  const noun = source === 'manual' ? 'Test' : 'Readings';
+
+  const heading = (
+    <View className="flex-1 gap-0.5 py-1">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <AppText variant="strong" level={2}>
+          {when}
+        </AppText>
+        <SyncBadge state={worstSyncState(readings)} />
+      </View>
+      {!!origin && <AppText variant="caption">{origin}</AppText>}
+      {!!note && (
+        <AppText variant="caption" numberOfLines={4}>
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+  const cells = inCatalogueOrder(readings, catalogue).map((reading) => {
+    const parameter = catalogue.get(reading.paramKey);
+    return (
+      <View
+        key={reading.id}
+        className={`p-1 ${isFiltered ? 'w-36' : 'w-1/3 wide:w-[14.28%]'}`}
+      >
+        <ReadingCell
+          reading={reading}
+          parameter={parameter}
+          unit={displayUnit(parameter, settings)}
+          target={targetOf(parameter)}
+          onPress={() => onOpen(reading)}
+        />
+      </View>
+    );
+  });
+
+  if (isFiltered) {
+    return (
+      <Card flush testID="test">
+        <View className="flex-row items-center gap-2 p-1 pl-4">
+          {heading}
+          <View>{cells}</View>
+        </View>
+      </Card>
+    );
+  }
+  return (
+    <Card flush testID="test">
+      <View className="flex-row items-center pl-4 pr-1 pt-1">
+        {heading}
+        {source === 'manual' && (
+          <IconButton
+            icon={Pencil}
+            label={`Edit test of ${when}`}
+            onPress={() => go.to('EditTest', { tankId, time: String(time) })}
+          />
+        )}
+        <IconButton
+          icon={Trash}
+          label={`Delete ${noun.toLowerCase()} of ${when}`}
+          onPress={() =>
+            write.mutate({
+              ...readingRemoval(readings),
+              done: `${noun} deleted`,
+            })
+          }
+        />
+      </View>
+      <View className="flex-row flex-wrap px-2 pb-2">{cells}</View>
+    </Card>
+  );
+});

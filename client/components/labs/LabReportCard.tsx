@@ -1,0 +1,63 @@
+import { labLines } from '@reef/core/parameters/labReports';
+import Microscope from 'lucide-react-native/icons/microscope';
+import { useCatalogue, useTargets } from '@/hooks/catalogue';
+import type { LabReport } from '@/hooks/labReports';
+import { useGo } from '@/hooks/navigation';
+import { worstSyncState } from '@/lib/readings/history';
+import { counted, sampleDay } from '@/lib/readings/wording';
+import type { Saved } from '@/lib/store/recordStore';
+import { ListCard } from '../Card';
+import { ListRow } from '../ListRow';
+import { Pill } from '../Pill';
+import { SyncBadge } from '../SyncBadge';
+import { RANGE_LOOKS } from '../verdict/RangePill';
+
+const MOST_NAMED = 3;
+
+interface LabReportCardProps {
+  report: LabReport;
+  /** Undefined while they load. */
+  readings: Saved<'reading'>[] | undefined;
+}
+
+export function LabReportCard({ report, readings }: LabReportCardProps) {
+  const { tankId, id: reportId, lab, sampledAt } = report;
+  const go = useGo();
+  const lines = labLines(
+    readings ?? [],
+    [],
+    useCatalogue(),
+    useTargets(tankId),
+  );
+  const outside = lines.filter(({ range }) => range !== 'in');
+  const badges = (
+    <>
+      {outside.slice(0, MOST_NAMED).map(({ reading, parameter, range }) => (
+        <Pill
+          key={reading.id}
+          {...RANGE_LOOKS[range]}
+          label={`${parameter.label} ${range}`}
+        />
+      ))}
+      {outside.length > MOST_NAMED && (
+        <Pill tone="bad" label={`${outside.length - MOST_NAMED} more`} />
+      )}
+      {lines.length > 0 && outside.length === 0 && (
+        <Pill {...RANGE_LOOKS.in} label="All in range" />
+      )}
+      <SyncBadge state={worstSyncState([report, ...(readings ?? [])])} />
+    </>
+  );
+  return (
+    <ListCard testID="lab-report">
+      <ListRow
+        icon={Microscope}
+        tone="violet"
+        title={`${lab}, ${sampleDay(sampledAt)}`}
+        detail={readings && counted(readings.length, 'lab result')}
+        badges={badges}
+        onPress={() => go.to('LabReport', { tankId, reportId })}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  formatRange,
+  formatReading,
+  withUnit,
+} from '@reef/core/parameters/format';
+import type { LabLine } from '@reef/core/parameters/labReports';
+import { displayUnit } from '@reef/core/parameters/units';
+import { Pressable, View } from 'react-native';
+import { useGo } from '@/hooks/navigation';
+import { useSettings } from '@/hooks/settings';
+import { PRESSABLE } from '@/lib/theme/tones';
+import { AppText } from '../AppText';
+import { ListCard } from '../Card';
+import { RangeMark } from '../entry/RangeMark';
+import { Section } from '../Section';
+
+const ROW = 'flex-row items-center gap-2 px-4 py-2';
+const COLUMN = 'w-24 items-end wide:w-36';
+
+interface LabTableProps {
+  title: string;
+  lines: LabLine[];
+  /** Heads the previous report's column. Without it there is none. */
+  previousDay?: string;
+}
+
+export function LabTable({ title, lines, previousDay }: LabTableProps) {
+  const go = useGo();
+  const settings = useSettings();
+  if (lines.length === 0) return null;
+
+  function row({ parameter, reading, previous, target, range }: LabLine) {
+    const unit = displayUnit(parameter, settings);
+    const before = previous ? formatReading(previous, unit) : 'Not tested';
+    return (
+      <Pressable
+        key={reading.id}
+        role="button"
+        testID="lab-line"
+        onPress={() =>
+          go.to('ParameterDetail', {
+            tankId: reading.tankId,
+            paramKey: parameter.key,
+          })
+        }
+        className={`min-h-14 ${ROW} ${PRESSABLE}`}
+      >
+        <View className="flex-1">
+          <AppText variant="strong">{parameter.label}</AppText>
+          <AppText variant="small">
+            {withUnit(formatRange(target, unit), unit)}
+          </AppText>
+        </View>
+        <View className={COLUMN}>
+          <AppText
+            variant={reading.belowDetection ? 'label' : 'heading'}
+            colour="ink"
+          >
+            {formatReading(reading, unit)}
+          </AppText>
+          <RangeMark range={range} />
+        </View>
+        {!!previousDay && (
+          <View className={COLUMN}>
+            <AppText variant="caption">{before}</AppText>
+          </View>
+        )}
+      </Pressable>
+    );
+  }
+
+  return (
+    <Section title={title}>
+      <ListCard>
+        <View className={`bg-sunken ${ROW}`}>
+          <AppText variant="small" className="flex-1">
+            Target
+          </AppText>
+          {['This report', previousDay].map(
+            (heading) =>
+              !!heading && (
+                <View key={heading} className={COLUMN}>
+                  <AppText variant="small">{heading}</AppText>
+                </View>
+              ),
+          )}
+        </View>
+        {lines.map(row)}
+      </ListCard>
+    </Section>
+  );
+}
