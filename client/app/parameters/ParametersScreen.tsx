@@ -3,6 +3,7 @@ import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { TankCharts } from '@/components/charts/TankCharts';
 import { Segmented } from '@/components/Choices';
 import { HistoryList } from '@/components/history/HistoryList';
 import { Screen } from '@/components/Screen';
@@ -73,7 +74,7 @@ export function ParametersScreen() {
       ) : (
         <>
           {header}
-          {/*CHARTS*/}
+          <TankCharts tankId={tankId} />
         </>
       )}
     </Screen>
