@@ -1,3 +1,66 @@
+import {
+  DosingLink,
+  DueDosesPanel,
+  LowBottlesPanel,
+  RecentDosesPanel,
+} from '@/components/dosing/dashboardParts';
 import type { Subject } from '@/lib/navigation/screens';
+import { BottleFormScreen } from './BottleFormScreen';
+import { CalculatorScreen } from './CalculatorScreen';
+import { DoseFormScreen } from './DoseFormScreen';
+import { DosingScreen } from './DosingScreen';
+import { PlanFormScreen } from './PlanFormScreen';
+import { ProductFormScreen } from './ProductFormScreen';
 
-export const dosingSubject: Subject = {};
+declare module '@/lib/navigation/screens' {
+  interface ScreenParams {
+    Dosing: { tankId: string };
+    PlanForm: { tankId: string; planId?: string };
+    DoseForm: {
+      tankId: string;
+      doseId?: string;
+      productId?: string;
+      ml?: string;
+    };
+    BottleForm: { bottleId?: string } | undefined;
+    ProductForm: { productId?: string } | undefined;
+    DoseCalculator: { tankId: string };
+  }
+}
+
+export const dosingSubject: Subject = {
+  screens: {
+    Dosing: {
+      path: 'tanks/:tankId/dosing',
+      title: 'Dosing',
+      component: DosingScreen,
+    },
+    PlanForm: {
+      path: 'tanks/:tankId/dosing/plan',
+      title: 'Plan',
+      component: PlanFormScreen,
+    },
+    DoseForm: {
+      path: 'tanks/:tankId/dosing/dose',
+      title: 'Dose',
+      component: DoseFormScreen,
+    },
+    DoseCalculator: {
+      path: 'tanks/:tankId/dosing/calculator',
+      title: 'Dose calculator',
+      component: CalculatorScreen,
+    },
+    BottleForm: {
+      path: 'bottle',
+      title: 'Bottle',
+      component: BottleFormScreen,
+    },
+    ProductForm: {
+      path: 'product',
+      title: 'Product',
+      component: ProductFormScreen,
+    },
+  },
+  tankLinks: [DosingLink],
+  tankPanels: [DueDosesPanel, LowBottlesPanel, RecentDosesPanel],
+};

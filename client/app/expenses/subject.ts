@@ -1,3 +1,37 @@
+import type { RecordData } from '@reef/core/records/kinds';
+import { ExpensesLink } from '@/components/expenses/ExpensesLink';
+import { SpendingPanel } from '@/components/expenses/SpendingPanel';
 import type { Subject } from '@/lib/navigation/screens';
+import { ExpenseFormScreen } from './ExpenseFormScreen';
+import { ExpensesScreen } from './ExpensesScreen';
 
-export const expensesSubject: Subject = {};
+declare module '@/lib/navigation/screens' {
+  interface ScreenParams {
+    Expenses: { tankId: string };
+    AllExpenses: undefined;
+    /** An expense to edit, or the fields with which a new one starts. */
+    ExpenseForm: { expenseId?: string } & Partial<RecordData<'expense'>>;
+  }
+}
+
+export const expensesSubject: Subject = {
+  screens: {
+    Expenses: {
+      path: 'tanks/:tankId/expenses',
+      title: 'Expenses',
+      component: ExpensesScreen,
+    },
+    AllExpenses: {
+      path: 'expenses',
+      title: 'Expenses',
+      component: ExpensesScreen,
+    },
+    ExpenseForm: {
+      path: 'expense-form',
+      title: 'Expense',
+      component: ExpenseFormScreen,
+    },
+  },
+  tankLinks: [ExpensesLink],
+  settingsPanels: [SpendingPanel],
+};

@@ -1,3 +1,41 @@
+import {
+  DueTasksPanel,
+  MaintenanceLink,
+} from '@/components/maintenance/dashboardParts';
+import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
+import { RemindersPanel } from '@/components/reminders/RemindersPanel';
 import type { Subject } from '@/lib/navigation/screens';
+import { CompletionFormScreen } from './CompletionFormScreen';
+import { MaintenanceScreen } from './MaintenanceScreen';
+import { TaskFormScreen } from './TaskFormScreen';
 
-export const maintenanceSubject: Subject = {};
+declare module '@/lib/navigation/screens' {
+  interface ScreenParams {
+    TaskForm: { tankId: string; taskId?: string };
+    CompletionForm: { completionId: string };
+  }
+}
+
+export const maintenanceSubject: Subject = {
+  screens: {
+    Maintenance: {
+      path: 'maintenance',
+      title: 'Maintenance',
+      component: MaintenanceScreen,
+    },
+    TaskForm: {
+      path: 'tanks/:tankId/task',
+      title: 'Task',
+      component: TaskFormScreen,
+    },
+    CompletionForm: {
+      path: 'completions/:completionId',
+      title: 'Completion',
+      component: CompletionFormScreen,
+    },
+  },
+  tankLinks: [MaintenanceLink],
+  tankPanels: [DueTasksPanel],
+  settingsPanels: [RemindersPanel],
+  background: [ReminderScheduler],
+};

@@ -1,10 +1,15 @@
 import * as z from 'zod';
+import { refusalMessage } from '../parameters/believable';
+import type { Parameter } from '../parameters/parameter';
+import { isWithin } from '../parameters/targets';
+import type { Unit } from '../parameters/unit';
 import {
   bottleSchema,
   doseLogSchema,
   dosePlanSchema,
   productSchema,
 } from '../records/dosing';
+import { finiteNumber, positiveNumber } from '../records/fields';
 import type { RecordData } from '../records/kinds';
 import { pastInstant } from '../records/notAhead';
 
@@ -55,3 +60,21 @@ export const bottleFormSchema = withProductChoice(
       error: "Can't be more than the bottle holds",
     }),
 );
+
+/** The calculator's fields, with levels that the parameter can really have. */
+export function doseQuestionSchema(parameter: Parameter, unit: Unit) {
+  const level = finiteNumber.refine(
+    (value) => isWithin(value, parameter.possible),
+    refusalMessage(parameter, unit),
+  );
+  return z.object({
+    current: level,
+    target: level,
+    volumeLiters: positiveNumber,
+    effectPerMlPer100L: z
+      .number("Enter the product's strength")
+      .positive('Must be more than 0'),
+  });
+}
+
+export type DoseFigures = z.output<ReturnType<typeof doseQuestionSchema>>;

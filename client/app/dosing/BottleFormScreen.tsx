@@ -1,0 +1,75 @@
+import { bottleFormSchema } from '@reef/core/dosing/forms';
+import { Button } from '@/components/Button';
+import { ProductChooser } from '@/components/dosing/ProductChooser';
+import { FormGroup } from '@/components/form/FormGroup';
+import { NumberField } from '@/components/form/NumberField';
+import { RecordForm } from '@/components/form/RecordForm';
+import { LoadingScreen } from '@/components/LoadingScreen';
+import { useSupplies } from '@/hooks/dosing/useSupplies';
+import { useParams } from '@/hooks/navigation';
+import {
+  firstChoice,
+  productWrites,
+  withProductId,
+} from '@/lib/dosing/productChoice';
+
+export function BottleFormScreen() {
+  const { bottleId } = useParams<'BottleForm'>();
+  const query = useSupplies();
+  if (!query.data) return <LoadingScreen title="Bottle" query={query} />;
+
+  const { products, bottles } = query.data;
+  const level = bottles.find(({ bottle }) => bottle.id === bottleId);
+  return (
+    <RecordForm
+      kind="bottle"
+      id={bottleId}
+      noun="bottle"
+      schema={bottleFormSchema}
+      defaults={{ productId: firstChoice(products) }}
+      derived={level && { remainingMl: level.remainingMl }}
+      finish={(bottle, changes) =>
+        withProductId(
+          !bottleId || 'remainingMl' in changes
+            ? { ...bottle, levelSetAt: new Date().toISOString() }
+            : bottle,
+        )
+      }
+      alsoWrite={productWrites}
+      deleteConsequence="The doses logged from it stay."
+    >
+      {(form) => (
+        <>
+          <ProductChooser form={form} products={products} />
+          <FormGroup title="Bottle">
+            <NumberField
+              control={form.control}
+              name="capacityMl"
+              label="Capacity"
+              suffix="ml"
+            />
+            <NumberField
+              control={form.control}
+              name="remainingMl"
+              label="Level now"
+              suffix="ml"
+              placeholder="Full"
+              hint="Doses that you log from now on come off this level"
+            />
+            {!!bottleId && (
+              <Button
+                variant="secondary"
+                label="Set to full"
+                onPress={() =>
+                  form.setValue('remainingMl', form.getValues('capacityMl'), {
+                    shouldValidate: true,
+                  })
+                }
+              />
+            )}
+          </FormGroup>
+        </>
+      )}
+    </RecordForm>
+  );
+}

@@ -1,0 +1,99 @@
+import { dailyMl } from '@reef/core/dosing/bottles';
+import { NEW_PRODUCT } from '@reef/core/dosing/forms';
+import Calculator from 'lucide-react-native/icons/calculator';
+import { useState } from 'react';
+import { DoseCalculator } from '@/components/dosing/DoseCalculator';
+import { EmptyState } from '@/components/EmptyState';
+import { Select } from '@/components/form/ChoiceFields';
+import { Field } from '@/components/form/Field';
+import { FormGroup } from '@/components/form/FormGroup';
+import { LoadingScreen } from '@/components/LoadingScreen';
+import { Screen } from '@/components/Screen';
+import { useCatalogue } from '@/hooks/catalogue';
+import { useSupplies } from '@/hooks/dosing/useSupplies';
+import { useParams } from '@/hooks/navigation';
+import { useIsPremium, usePremiumGate } from '@/hooks/premium';
+import { useVerdicts } from '@/hooks/verdicts';
+
+const TITLE = 'Dose calculator';
+
+function OpenCalculator({ tankId }: { tankId: string }) {
+  const catalogue = useCatalogue();
+  const supplies = useSupplies(tankId);
+  const { verdicts, query } = useVerdicts(tankId);
+  const [chosenId, setChosenId] = useState<string>();
+  const [chosenKey, setChosenKey] = useState('alkalinity');
+  if (!supplies.data) return <LoadingScreen title={TITLE} query={supplies} />;
+  if (!verdicts) return <LoadingScreen title={TITLE} query={query} />;
+
+  const { products } = supplies.data;
+  const plans = supplies.data.plans
+    .map(({ plan }) => plan)
+    .filter((plan) => plan.tankId === tankId);
+  const linked = products.filter(({ paramKey }) => paramKey);
+  const usual = linked.find(({ id }) => dailyMl(id, plans) > 0) ?? linked[0];
+  const productId = chosenId ?? usual?.id ?? NEW_PRODUCT;
+  const product = products.find(({ id }) => id === productId);
+  const parameter = catalogue.get(product?.paramKey ?? chosenKey);
+
+  return (
+    <Screen narrow title={TITLE}>
+      <FormGroup title="What to dose">
+        <Field label="Product">
+          <Select
+            label="Product"
+            options={[
+              ...products.map(({ id, name }) => ({ value: id, label: name })),
+              { value: NEW_PRODUCT, label: 'Another product' },
+            ]}
+            value={productId}
+            onChange={setChosenId}
+          />
+        </Field>
+        {!product?.paramKey && (
+          <Field label="Parameter">
+            <Select
+              label="Parameter"
+              options={catalogue.all.map(({ key, label }) => ({
+                value: key,
+                label,
+              }))}
+              value={chosenKey}
+              onChange={setChosenKey}
+            />
+          </Field>
+        )}
+      </FormGroup>
+      <DoseCalculator
+        key={`${productId} ${parameter.key}`}
+        tankId={tankId}
+        productId={productId}
+        parameter={parameter}
+        strength={product?.paramKey ? product.effectPerMlPer100L : undefined}
+        plannedMlPerDay={dailyMl(productId, plans)}
+        latest={verdicts.find(
+          (verdict) => verdict.parameter.key === parameter.key,
+        )}
+      />
+    </Screen>
+  );
+}
+
+export function CalculatorScreen() {
+  const { tankId } = useParams<'DoseCalculator'>();
+  const gate = usePremiumGate();
+  if (useIsPremium()) return <OpenCalculator tankId={tankId} />;
+  return (
+    <Screen narrow title={TITLE}>
+      <EmptyState
+        icon={Calculator}
+        title="Part of Premium"
+        message="Work out a dose from your latest reading, with a warning when it is too much for one day."
+        action={{
+          label: 'See Premium',
+          onPress: () => gate('dosingCalculator', () => {}),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { isServiceDue } from '@reef/core/equipment/service';
+import Plus from 'lucide-react-native/icons/plus';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { EmptyState } from '@/components/EmptyState';
+import { EquipmentList } from '@/components/equipment/EquipmentList';
+import { IconButton } from '@/components/IconButton';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { useServiceList } from '@/hooks/equipment/useServiceList';
+import { useGo, useParams } from '@/hooks/navigation';
+
+export function EquipmentScreen() {
+  const { tankId } = useParams<'Equipment'>();
+  const go = useGo();
+  const { items, query } = useServiceList(tankId);
+  const add = {
+    label: 'Add equipment',
+    icon: Plus,
+    onPress: () => go.to('EquipmentForm', { tankId }),
+  };
+  const groups = [
+    { title: 'Service due', items: items.filter(isServiceDue) },
+    { title: 'Up to date', items: items.filter((item) => !isServiceDue(item)) },
+  ].filter((group) => group.items.length > 0);
+
+  return (
+    <Screen
+      narrow
+      title="Equipment"
+      actions={items.length > 0 && <IconButton onHeader {...add} />}
+    >
+      <Loaded query={query}>
+        {() =>
+          items.length === 0 ? (
+            <EmptyState
+              icon={Wrench}
+              title="No equipment yet"
+              message="List your pumps, lights and skimmer, and see when each needs a service."
+              action={add}
+            />
+          ) : (
+            groups.map((group) => (
+              <Section key={group.title} title={group.title}>
+                <EquipmentList items={group.items} />
+              </Section>
+            ))
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import Pipette from 'lucide-react-native/icons/pipette';
+import { usePlanProgress } from '@/hooks/dosing/usePlanProgress';
+import { useSupplies } from '@/hooks/dosing/useSupplies';
+import { useGo } from '@/hooks/navigation';
+import { useRecords } from '@/hooks/records';
+import { Section } from '../Section';
+import { SectionLink } from '../SectionLink';
+import { BottleCard } from './BottleCard';
+import { DoseList } from './DoseList';
+import { PlanList } from './PlanList';
+
+const RECENT_DOSES = 3;
+
+interface TankProps {
+  tankId: string;
+}
+
+export function DosingLink({ tankId }: TankProps) {
+  const go = useGo();
+  return (
+    <SectionLink
+      title="Dosing"
+      icon={Pipette}
+      tone="violet"
+      onPress={() => go.to('Dosing', { tankId })}
+    />
+  );
+}
+
+export function DueDosesPanel({ tankId }: TankProps) {
+  const progressOf = usePlanProgress(tankId);
+  const due = useSupplies(tankId).data?.plans.filter(
+    ({ plan }) => plan.tankId === tankId && progressOf(plan)?.due,
+  );
+  if (!due?.length) return null;
+  return (
+    <Section title="Doses due">
+      <PlanList tankId={tankId} items={due} />
+    </Section>
+  );
+}
+
+export function LowBottlesPanel({ tankId }: TankProps) {
+  const low = useSupplies(tankId).data?.bottles.filter((item) => item.low);
+  if (!low?.length) return null;
+  return (
+    <Section title="Low bottles">
+      {low.map((item) => (
+        <BottleCard key={item.bottle.id} item={item} />
+      ))}
+    </Section>
+  );
+}
+
+export function RecentDosesPanel({ tankId }: TankProps) {
+  const doses = useRecords('doseLog', { tankId, limit: RECENT_DOSES }).data;
+  if (!doses?.length) return null;
+  return (
+    <Section title="Recent doses" testID="dashboard-doses">
+      <DoseList doses={doses} />
+    </Section>
+  );
+}

@@ -1,0 +1,69 @@
+import { describeSchedule } from '@reef/core/maintenance/wording';
+import { dateText } from '@reef/core/time/dateText';
+import Check from 'lucide-react-native/icons/check';
+import type { TaskItem } from '@/hooks/maintenance/useAgenda';
+import { useMarkDone } from '@/hooks/maintenance/useMarkDone';
+import { useGo } from '@/hooks/navigation';
+import { useTank } from '@/hooks/tanks';
+import { Button } from '../Button';
+import { ListCard } from '../Card';
+import { ListRow } from '../ListRow';
+import { SyncBadge } from '../SyncBadge';
+import { categoryLook } from './categoryLook';
+import { DuePill } from './DuePill';
+
+function TaskRow({ item, nameTank }: { item: TaskItem; nameTank?: boolean }) {
+  const { task, dueOn, daysAway } = item;
+  const go = useGo();
+  const markDone = useMarkDone();
+  const tank = useTank(task.tankId);
+  const upcoming = daysAway > 0;
+  const facts = [
+    nameTank && tank?.name,
+    describeSchedule(task),
+    upcoming && dateText(dueOn),
+  ];
+  return (
+    <ListRow
+      {...categoryLook(task.category)}
+      title={task.title}
+      detail={facts.filter(Boolean).join(' · ')}
+      badges={
+        <>
+          <DuePill daysAway={daysAway} />
+          <SyncBadge state={task.sync} />
+        </>
+      }
+      onPress={() =>
+        go.to('TaskForm', { tankId: task.tankId, taskId: task.id })
+      }
+      action={
+        <Button
+          compact
+          label="Done"
+          name={`Done: ${task.title}`}
+          icon={Check}
+          variant={upcoming ? 'secondary' : 'primary'}
+          busy={markDone.isPending}
+          onPress={() => markDone.mutate(item)}
+        />
+      }
+    />
+  );
+}
+
+interface TaskListProps {
+  items: TaskItem[];
+  /** For a list that mixes tanks. */
+  nameTanks?: boolean;
+}
+
+export function TaskList({ items, nameTanks }: TaskListProps) {
+  return (
+    <ListCard>
+      {items.map((item) => (
+        <TaskRow key={item.task.id} item={item} nameTank={nameTanks} />
+      ))}
+    </ListCard>
+  );
+}
