@@ -79,7 +79,7 @@ export function timeOf({ id, type, deleted, data }: Change) {
 }
 
 export const dataOf = ({ shelf, row }: Entry) =>
-  ({ ...shelf.shared, ...row.own }) as NonNullable<Change['data']>;
+  Object.assign({}, shelf.shared, row.own) as NonNullable<Change['data']>;
 
 export function changeOf(entry: Entry): Change {
   const { id, updatedAt, own } = entry.row;
