@@ -1,8 +1,9 @@
 import { accountsSubject } from '../accounts/subject';
 import { authSubject } from '../auth/subject';
+import { backupSubject } from '../backup/subject';
 import { controllersSubject } from '../controllers/subject';
 import { deletionSubject } from '../deletion/subject';
-import { demoSubject } from '../demo/demo';
+import { demoSubject } from '../demo/subject';
 import { inspectSubject } from '../inspect/subject';
 import { mailSubject } from '../mail/subject';
 import { mediaSubject } from '../media/subject';
@@ -24,4 +25,5 @@ export const SUBJECTS: readonly Subject[] = [
   controllersSubject,
   receiptsSubject,
   inspectSubject,
+  backupSubject,
 ];

@@ -5,7 +5,10 @@ import {
   SqliteDialect,
   SqliteDriver,
   type DatabaseConnection,
+  sql,
 } from 'kysely';
+import { OperatorError } from '../app/operatorError';
+import type { Database } from './tables';
 
 class Driver extends SqliteDriver {
   constructor(private readonly database: Sqlite.Database) {
@@ -42,4 +45,15 @@ export function sqliteDialect(file: string) {
     createDriver: () => new Driver(database),
     createAdapter: () => new Adapter(),
   });
+}
+
+export async function checkIntegrity(db: Database) {
+  const finding = await sql<{ quick_check: string }>`pragma quick_check(1)`
+    .execute(db)
+    .then(
+      ({ rows }) => rows[0]?.quick_check,
+      (error: Error) => error.message,
+    );
+  if (finding !== 'ok')
+    throw new OperatorError(`The database is damaged: ${finding}`);
 }
