@@ -21,6 +21,9 @@ export async function createApi(
   const api = Fastify({
     loggerInstance: context.log,
     trustProxy: config.trustProxy,
+    // One odd key must not fail the other changes of a push.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
   api.setValidatorCompiler(validatorCompiler);

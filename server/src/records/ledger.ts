@@ -15,6 +15,7 @@ export interface Entry {
   kind: RecordKind;
   stamp: number;
   deleted: boolean;
+  tankId: string;
   page: number;
 }
 
@@ -38,14 +39,14 @@ export async function findEntries(
         .onRef('recordPages.account', '=', 'records.account')
         .onRef('recordPages.sequence', '=', 'records.page'),
     )
-    .select(['id', 'updatedAt', 'page', 'kind', 'deleted'])
+    .select(['id', 'updatedAt', 'page', 'kind', 'deleted', 'tankId'])
     .where('records.account', '=', account.number)
     .where('id', 'in', keys.map(keyToBytes))
     .execute();
   return new Map(
-    rows.map(({ id, kind, updatedAt, deleted, page }) => [
+    rows.map(({ id, kind, updatedAt, deleted, tankId, page }) => [
       bytesToKey(id),
-      { kind, stamp: updatedAt, deleted: !!deleted, page },
+      { kind, stamp: updatedAt, deleted: !!deleted, tankId, page },
     ]),
   );
 }

@@ -3,7 +3,7 @@ import type { ApiError, PushResult } from '@reef/core/sync/protocol';
 import type { AccountTransaction } from '../app/context';
 import { findEntries, readChanges, storeVersions, type Entry } from './ledger';
 import { sweepTank } from './sweepTank';
-import { markerAfter, restamp, type Version } from './version';
+import { markerAfter, parentOf, restamp, type Version } from './version';
 
 type Held = Omit<Entry, 'page'>;
 
@@ -27,7 +27,28 @@ function winner(offered: Version, held?: Held, tank?: Held) {
     const deletesTank = change.type === 'tank' && change.deleted;
     return deletesTank ? restamp(change, held.stamp + 1) : undefined;
   }
-  return isDeletedTank(tank) ? markerAfter(change) : offered;
+  return isDeletedTank(tank) && !change.deleted ? markerAfter(change) : offered;
+}
+
+/** What is stored for these records, their parents and their tanks. */
+async function findRelated(transaction: AccountTransaction, offers: Version[]) {
+  const { account } = transaction;
+  const keys = new Set<string>();
+  for (const { key, tankId, change } of offers) {
+    keys.add(key).add(tankId || (parentOf(change) ?? key));
+  }
+  const entries = await findEntries(transaction, account, [...keys]);
+  const tanksOfParents = new Set(
+    [...entries.values()]
+      .map(({ tankId }) => tankId)
+      .filter((tankId) => tankId && !keys.has(tankId)),
+  );
+  for (const [key, entry] of await findEntries(transaction, account, [
+    ...tanksOfParents,
+  ])) {
+    entries.set(key, entry);
+  }
+  return entries;
 }
 
 /**
@@ -39,9 +60,7 @@ export async function mergeVersions(
   offers: Version[],
 ): Promise<PushResult[]> {
   const { db, account } = transaction;
-  const keys = new Set<string>();
-  for (const { key, tankId } of offers) keys.add(key).add(tankId || key);
-  const entries = await findEntries(transaction, account, [...keys]);
+  const entries = await findRelated(transaction, offers);
   let { recordCount } = await db
     .selectFrom('accounts')
     .select('recordCount')
@@ -58,7 +77,12 @@ export async function mergeVersions(
     if (held && held.kind !== kind) {
       return { id, status: 'rejected', error: wrongKind(held) };
     }
-    const version = winner(offered, held, latest.get(offered.tankId));
+    // A completion that names only its task still goes when the tank does.
+    const tankId =
+      offered.tankId ||
+      (latest.get(change.deleted ? key : (parentOf(change) ?? ''))?.tankId ??
+        '');
+    const version = winner(offered, held, latest.get(tankId));
     if (!version) {
       const result: PushResult = { id, status: 'stale' };
       outranked.push([result, key]);
@@ -70,8 +94,8 @@ export async function mergeVersions(
       return { id, status: 'rejected', error: ACCOUNT_FULL };
     }
     recordCount += growth;
-    latest.set(key, { kind, stamp: version.stamp, deleted });
-    accepted.set(key, version);
+    latest.set(key, { kind, stamp: version.stamp, deleted, tankId });
+    accepted.set(key, { ...version, tankId });
     if (version === offered) return { id, status: 'applied' };
     const status = change.deleted ? 'applied' : 'stale';
     return { id, status, current: version.change };

@@ -36,7 +36,7 @@ export function paginate(versions: Iterable<Version>): Version[][] {
   const open = new Map<string, { page: Version[]; characters: number }>();
   for (const version of versions) {
     const { type, deleted } = version.change;
-    const group = deleted ? `-${type}` : type + version.tankId;
+    const group = (deleted ? '-' : '') + type + version.tankId;
     let last = open.get(group);
     if (
       !last ||

@@ -16,11 +16,14 @@ export async function sweepTank(
       tankId,
     })) {
       const lines = await readLines(transaction, account, page);
-      const markers = lines.map(parseLine).map(markerAfter);
+      const markers = lines.map((line) => ({
+        ...markerAfter(parseLine(line)),
+        tankId,
+      }));
       const entries: Entries = new Map(
         markers.map(({ key, stamp }) => [
           key,
-          { kind, stamp, deleted: false, page },
+          { kind, stamp, deleted: false, tankId, page },
         ]),
       );
       await storeVersions(transaction, markers, entries);

@@ -10,7 +10,7 @@ declare module '../db/tables' {
       /** The number of the last change that the page was written with. */
       sequence: number;
       kind: RecordKind;
-      /** Empty for records without a tank, and for delete markers. */
+      /** Empty for records without a tank. */
       tankId: string;
       deleted: 0 | 1;
       count: number;

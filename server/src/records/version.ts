@@ -3,6 +3,7 @@ import {
   type RecordKind,
   type TimedKind,
 } from '@reef/core/records/kinds';
+import { REFERENCES } from '@reef/core/records/references';
 import type { Change } from '@reef/core/sync/protocol';
 
 /** A change with what storage needs of it worked out once. */
@@ -11,22 +12,24 @@ export interface Version {
   /** The id in lower case, as UUIDs are the same in either. */
   key: string;
   stamp: number;
-  /** Empty for a record without a tank, and for a delete marker. */
+  /** Empty when the record does not name a tank. */
   tankId: string;
   json: string;
 }
+
+const textField = (data: Change['data'], name: string) =>
+  (data as Record<string, string | undefined> | undefined)?.[name];
 
 export function toVersion({ id, type, updatedAt, deleted, data }: Change) {
   // `id` comes first, because pages find it by position.
   const change: Change = deleted
     ? { id, type, updatedAt, deleted }
     : { id, type, updatedAt, data };
-  const tankId = change.data && 'tankId' in change.data && change.data.tankId;
   return {
     change,
     key: id.toLowerCase(),
     stamp: Date.parse(updatedAt),
-    tankId: tankId ? tankId.toLowerCase() : '',
+    tankId: textField(change.data, 'tankId')?.toLowerCase() ?? '',
     json: JSON.stringify(change),
   } satisfies Version;
 }
@@ -43,12 +46,18 @@ export const restamp = (change: Change, stamp: number) =>
 export const markerAfter = (change: Change) =>
   restamp({ ...change, deleted: true }, Date.parse(change.updatedAt) + 1);
 
+/** The id of the record that this one can't outlive, such as its task. */
+export function parentOf({ type, data }: Change) {
+  const reference = REFERENCES.find(
+    ({ kind, onDelete }) => kind === type && onDelete === 'delete',
+  );
+  return reference && textField(data, reference.field)?.toLowerCase();
+}
+
 const isTimed = (kind: RecordKind): kind is TimedKind => kind in TIME_FIELDS;
 
 /** When a reading, dose, completion or expense happened. */
 export function timeOf({ type, data }: Change): number | undefined {
-  if (!data || !isTimed(type)) return undefined;
-  return Date.parse(
-    (data as Record<string, unknown>)[TIME_FIELDS[type]] as string,
-  );
+  const text = isTimed(type) && textField(data, TIME_FIELDS[type]);
+  return text ? Date.parse(text) : undefined;
 }

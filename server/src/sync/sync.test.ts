@@ -132,6 +132,36 @@ test('deleting a tank is final whatever the stamps', async () => {
   expect(live(await user.pull())).toEqual([other, kept]);
 });
 
+test('a completion that names only its task goes with the tank', async () => {
+  const task = change('task', {
+    tankId: tank.id,
+    title: 'Water change',
+    category: 'Water change',
+    scheduleType: 'weekly',
+    anchorDate: '2026-03-09',
+    nextDue: '2026-03-16',
+    remind: false,
+  });
+  const completion = () =>
+    change('taskCompletion', { taskId: task.id, doneAt: tank.updatedAt });
+  await user.push(task, completion());
+  await user.push(completion());
+  expect(live(await user.pull())).toHaveLength(4);
+  await user.push(deletion(tank));
+  expect(statuses(await user.push(completion()))).toEqual(['stale']);
+  expect(live(await user.pull())).toEqual([]);
+});
+
+test('a push gives the cursors on either side of it', async () => {
+  const before = (await user.pull()).cursor;
+  const { body } = await user.post('/sync/push', {
+    changes: [readingChange(tank.id)],
+  });
+  expect(body.cursors).toEqual({ before, after: (await user.pull()).cursor });
+  const swept = await user.post('/sync/push', { changes: [deletion(tank)] });
+  expect(swept.body.cursors).toBeUndefined();
+});
+
 test('a long history comes in pages, each change once', async () => {
   const readings = Array.from({ length: 5500 }, () => readingChange(tank.id));
   for (let at = 0; at < readings.length; at += 1000) {
