@@ -1,5 +1,5 @@
 import { userSchema } from '@reef/core/account/contract';
-import type { Offer, Proof } from '@reef/core/premium/contract';
+import { offerSchema, type Proof } from '@reef/core/premium/contract';
 import type { Answer } from '../premium/receiptQueue';
 import { errorCode, errorStatus } from './errors';
 import { http } from './http';
@@ -7,10 +7,8 @@ import { http } from './http';
 /** Shorter than usual, because the keeper is watching a spinner. */
 const timeout = 15_000;
 
-export async function fetchOffer(): Promise<Offer> {
-  const { data } = await http.get<Offer>('/premium/offer', { timeout });
-  return { ...data, user: userSchema.parse(data.user) };
-}
+export const fetchOffer = async () =>
+  offerSchema.parse((await http.get('/premium/offer', { timeout })).data);
 
 /** Throws unless the server has judged the receipt. */
 export async function verifyReceipt(proof: Proof): Promise<Answer> {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import type { User } from '../account/contract';
+import { userSchema } from '../account/contract';
 
-const MAX_RECEIPT = 32 * 1024;
+const MAX_RECEIPT = 64 * 1024;
 
 export const signedText = z
   .string()
@@ -19,12 +19,14 @@ export type Proof = z.output<typeof proofSchema>;
 export type StoreName = Proof['store'];
 
 /** The answer to `GET /premium/offer`. */
-export interface Offer {
-  user: User;
-  productId: string | null;
+export const offerSchema = z.object({
+  user: userSchema,
+  productId: z.string().nullable(),
   /** The stores whose receipts this server can verify. */
-  stores: StoreName[];
-}
+  stores: z.array(proofSchema.shape.store),
+});
+
+export type Offer = z.output<typeof offerSchema>;
 
 /** The codes with which `POST /premium/verify` answers 422. */
 export type RefusalCode =

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 import type { User } from '@reef/core/account/contract';
 import type { RefusalCode } from '@reef/core/premium/contract';
+import { HttpError } from '../../http/errors';
 
 export type PurchaseSource = NonNullable<User['premiumSource']>;
 
@@ -17,12 +18,9 @@ export interface Statement {
   accountToken?: string;
 }
 
-export class ReceiptRefused extends Error {
-  constructor(
-    message: string,
-    readonly code: RefusalCode = 'receipt_invalid',
-  ) {
-    super(message);
+export class ReceiptRefused extends HttpError {
+  constructor(message: string, code: RefusalCode = 'receipt_invalid') {
+    super(422, code, message);
   }
 }
 
