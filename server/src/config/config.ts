@@ -18,7 +18,7 @@ export interface Config {
   masterKey?: string;
   masterKeyFile: string;
   webDir: string;
-  trustProxy: string;
+  trustProxy: string[];
   logLevel: string;
   env: Env;
 }
@@ -45,7 +45,24 @@ const SETTINGS = {
     .optional(),
   MASTER_KEY: z.string().optional(),
   WEB_DIR: z.string().optional(),
-  TRUST_PROXY: z.string().default('loopback,uniquelocal'),
+  TRUST_PROXY: z
+    .string()
+    .default('loopback,uniquelocal')
+    .transform((list) => list.split(',').map((item) => item.trim()))
+    .pipe(
+      z.array(
+        z.union(
+          [
+            z.enum(['loopback', 'uniquelocal']),
+            z.ipv4(),
+            z.ipv6(),
+            z.cidrv4(),
+            z.cidrv6(),
+          ],
+          'Must list addresses, ranges, loopback or uniquelocal',
+        ),
+      ),
+    ),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
 };
 

@@ -11,7 +11,7 @@ export function parseEnv<Shape extends z.ZodRawShape>(shape: Shape, env: Env) {
   if (parsed.success) return parsed.data;
   throw new OperatorError(
     parsed.error.issues
-      .map((issue) => `${issue.path.join('.')}: ${issue.message}`)
+      .map((issue) => `${String(issue.path[0])}: ${issue.message}`)
       .join('\n'),
   );
 }

@@ -5,6 +5,7 @@ import {
   deletion,
   edited,
   iso,
+  manyReadings,
   readingChange,
   tankChange,
 } from '../testing/changes';
@@ -163,7 +164,7 @@ test('a push gives the cursors on either side of it', async () => {
 });
 
 test('a long history comes in pages, each change once', async () => {
-  const readings = Array.from({ length: 5500 }, () => readingChange(tank.id));
+  const readings = manyReadings(tank.id, 5500);
   for (let at = 0; at < readings.length; at += 1000) {
     await user.push(readings.slice(at, at + 1000));
   }
@@ -174,7 +175,7 @@ test('a long history comes in pages, each change once', async () => {
 });
 
 test('both directions can be gzipped', async () => {
-  const changes = Array.from({ length: 50 }, () => readingChange(tank.id));
+  const changes = manyReadings(tank.id, 50);
   const pushed = await user.post(
     '/sync/push',
     gzipSync(JSON.stringify({ changes })),

@@ -36,3 +36,6 @@ export const deletion = ({ id, type, updatedAt }, byMs = 1) => ({
   updatedAt: iso(Date.parse(updatedAt) + byMs),
   deleted: true,
 });
+
+export const manyReadings = (tankId: string, count: number) =>
+  Array.from({ length: count }, () => readingChange(tankId));

@@ -33,17 +33,22 @@ export function httpClient(url: () => string, token?: () => string) {
   };
 }
 
-export async function signUpAt(
+async function enter(url: () => string, route: string, email: string) {
+  const reply = await httpClient(url).post(route, {
+    email,
+    password: PASSWORD,
+  });
+  if (reply.status !== 200) throw new Error(JSON.stringify(reply.body));
+  return reply.body;
+}
+
+export const signUpAt = async (
   url: () => string,
   { email = `${randomUUID()}@example.com`, route = '/auth/signup' } = {},
-) {
-  const anonymous = httpClient(url);
-  const enter = async (path: string) => {
-    const reply = await anonymous.post(path, { email, password: PASSWORD });
-    if (reply.status !== 200) throw new Error(JSON.stringify(reply.body));
-    return reply.body;
-  };
-  const session = await enter(route);
+) => userClient(url, await enter(url, route, email));
+
+function userClient(url: () => string, session) {
+  const { email } = session.user;
   const http = httpClient(url, () => session.accessToken);
   return {
     ...http,
@@ -51,8 +56,11 @@ export async function signUpAt(
     email,
     password: PASSWORD,
     session,
+    /** The same user and tokens on another server. */
+    at: (server: { url: string }) => userClient(() => server.url, session),
     /** Gets fresh tokens, as is needed after the clock has moved 15 minutes. */
-    signIn: async () => Object.assign(session, await enter('/auth/login')),
+    signIn: async () =>
+      Object.assign(session, await enter(url, '/auth/login', email)),
     async push(...changes) {
       const reply = await http.post('/sync/push', { changes: changes.flat() });
       if (reply.status !== 200) throw new Error(JSON.stringify(reply.body));

@@ -1,0 +1,60 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { rmSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { httpClient, signUpAt } from './client';
+
+const fromRoot = (path: string) =>
+  fileURLToPath(new URL(`../../../${path}`, import.meta.url));
+
+/** Builds the bin as it ships, and runs it in processes of its own. */
+export function buildCommandLine() {
+  // Under node_modules, where the bundle finds the packages that it leaves out.
+  const bin = fromRoot(`node_modules/.cache/reef-${randomUUID()}/cli.mjs`);
+  execFileSync(process.execPath, [fromRoot('scripts/build-server.mjs'), bin]);
+  const children = new Set<ReturnType<typeof spawn>>();
+
+  function start(args: string[], env, input = '') {
+    const child = spawn(process.execPath, [bin, ...args], { env });
+    children.add(child);
+    child.stdin.on('error', () => undefined).end(input);
+    const output = { stdout: '', stderr: '' };
+    child.stdout.on('data', (text) => (output.stdout += text));
+    child.stderr.on('data', (text) => (output.stderr += text));
+    const ended = once(child, 'close').then(([code]) => {
+      children.delete(child);
+      return { code, ...output };
+    });
+    return { child, output, ended };
+  }
+
+  return {
+    run: (args: string[], env, input?: string) => start(args, env, input).ended,
+    async serve(env, args = ['serve']) {
+      const { child, output, ended } = start(args, env);
+      const url = await new Promise<string>((resolve, reject) => {
+        child.stdout.on('data', () => {
+          const address = /(http:\S+)\n/.exec(output.stdout);
+          if (address) resolve(address[1]);
+        });
+        void ended.then(({ stderr }) => reject(new Error(stderr)));
+      });
+      return {
+        ...httpClient(() => url),
+        url,
+        pid: child.pid,
+        signUp: () => signUpAt(() => url),
+        stop(signal: NodeJS.Signals = 'SIGTERM') {
+          child.kill(signal);
+          return ended;
+        },
+      };
+    },
+    remove() {
+      for (const child of children) child.kill('SIGKILL');
+      rmSync(dirname(bin), { recursive: true, force: true });
+    },
+  };
+}
