@@ -1,0 +1,75 @@
+import type { ImportedReading, Skipped } from '@reef/core/import/plan';
+import { useState } from 'react';
+import { useCatalogue } from '@/hooks/catalogue';
+import { Button } from '../Button';
+import { ListCard } from '../Card';
+import { ListRow } from '../ListRow';
+import { Section } from '../Section';
+
+const PAGE = 100;
+
+interface PagedRowsProps<T> {
+  title: string;
+  items: T[];
+  shownAtFirst: number;
+  describe: (item: T) => Skipped;
+}
+
+function PagedRows<T>({
+  title,
+  items,
+  shownAtFirst,
+  describe,
+}: PagedRowsProps<T>) {
+  const [shown, setShown] = useState(shownAtFirst);
+  if (items.length === 0) return null;
+  const more = Math.min(PAGE, items.length - shown);
+  return (
+    <Section title={title}>
+      <ListCard>
+        {items
+          .slice(0, shown)
+          .map(describe)
+          .map(({ row, reason }, index) => (
+            <ListRow key={index} title={`Row ${row}`} detail={reason} />
+          ))}
+        {more > 0 && (
+          <Button
+            variant="plain"
+            label={`Show ${more} more`}
+            onPress={() => setShown(shown + more)}
+          />
+        )}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function LeftOutList({
+  skipped,
+  duplicates,
+}: {
+  skipped: Skipped[];
+  duplicates: ImportedReading[];
+}) {
+  const catalogue = useCatalogue();
+  return (
+    <>
+      <PagedRows
+        title="Left out"
+        items={skipped}
+        shownAtFirst={10}
+        describe={(each) => each}
+      />
+      <PagedRows
+        title="Duplicates"
+        items={duplicates}
+        shownAtFirst={3}
+        describe={({ row, paramKey }) => ({
+          row,
+          reason: `${catalogue.get(paramKey).label}: the tank has this reading`,
+        })}
+      />
+    </>
+  );
+}

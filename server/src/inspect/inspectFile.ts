@@ -1,0 +1,126 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+import { openFile } from '@reef/core/import/files/openFile';
+import { ImportRefusal } from '@reef/core/import/ImportRefusal';
+import type { ImportPlan, Question } from '@reef/core/import/plan';
+import { planImport } from '@reef/core/import/planImport';
+import { whyNothingToImport } from '@reef/core/import/whyNothing';
+import { readingFields } from '@reef/core/import/toRecords';
+import { LIMITS } from '@reef/core/limits';
+import { createCatalogue } from '@reef/core/parameters/catalogue';
+import { targetFor } from '@reef/core/parameters/targets';
+import { systemClock, type Clock } from '@reef/core/time/zoned';
+import { judgeTank, verdictFigures } from '@reef/core/verdict/verdict';
+import * as z from 'zod';
+import { OperatorError } from '../app/operatorError';
+
+const optionsSchema = z.object({
+  now: z
+    .union(
+      [
+        z.iso.datetime({ offset: true, local: true }),
+        z.iso.date(),
+        z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d(Z|[+-]\d\d:\d\d)$/),
+      ],
+      '--now must be an ISO 8601 time such as 2026-03-09T18:00:00Z.',
+    )
+    .transform(Date.parse)
+    .refine(Number.isFinite, '--now is not a possible time.')
+    .optional(),
+  dateOrder: z
+    .enum(['dmy', 'mdy', 'ymd'], '--date-order must be dmy or mdy.')
+    .optional(),
+  sheet: z.string().optional(),
+  date: z.iso.date('--date must be a date such as 2026-03-09.').optional(),
+});
+
+export type InspectOptions = Partial<
+  Record<keyof typeof optionsSchema.shape, string>
+>;
+
+const refusal = (message: string) => new OperatorError(message, 2);
+
+function howToAnswer(question: Question) {
+  switch (question.kind) {
+    case 'dateOrder':
+      return ` Answer with --date-order ${question.options.join(' or ')}.`;
+    case 'sheet':
+      return ' Answer with --sheet NAME.';
+    case 'sampleDate':
+      return ' Answer with --date YYYY-MM-DD.';
+    case 'unit':
+      return ' Add the unit to the heading.';
+    case 'decimalMark':
+      return '';
+  }
+}
+
+/** Reads one byte past the limit, which is enough to have the file refused. */
+const readStart = (path: string) =>
+  buffer(createReadStream(path, { end: LIMITS.importBytes })).catch(
+    (error: Error) => {
+      throw refusal(`The file can't be read: ${error.message}`);
+    },
+  );
+
+/** Tanks are never pooled: each parameter is judged where it was last read. */
+function verdictsOf({ readings, newParameters }: ImportPlan, clock: Clock) {
+  const lastTank = new Map(
+    readings.map(({ paramKey, tank }) => [paramKey, tank]),
+  );
+  const judged = readings
+    .filter(({ paramKey, tank }) => lastTank.get(paramKey) === tank)
+    .map((reading, index) => ({
+      ...readingFields(reading),
+      id: String(index).padStart(8, '0'),
+    }));
+  const verdicts = judgeTank(
+    judged,
+    createCatalogue(newParameters),
+    (parameter) => targetFor(parameter, []),
+    clock,
+  );
+  return Object.fromEntries(
+    verdicts.map((verdict) => {
+      const { daysToLimit, ...figures } = verdictFigures(verdict);
+      return [verdict.parameter.key, figures];
+    }),
+  );
+}
+
+export async function inspectFile(path: string, options: InspectOptions) {
+  const { data, error } = optionsSchema.safeParse(options);
+  if (error)
+    throw refusal(error.issues.map(({ message }) => message).join('\n'));
+  const { now, dateOrder, sheet, date } = data;
+  const clock = { ...systemClock(), ...(now !== undefined && { now }) };
+
+  const plan = await openFile(await readStart(path))
+    .then((sheets) =>
+      planImport(
+        sheets,
+        { dateOrder, sheet, sampleDate: date },
+        { ...clock, catalogue: createCatalogue() },
+      ),
+    )
+    .catch((cause: unknown) => {
+      throw cause instanceof ImportRefusal ? refusal(cause.message) : cause;
+    });
+  if (plan.questions.length > 0) {
+    throw refusal(
+      plan.questions.map((each) => each.message + howToAnswer(each)).join('\n'),
+    );
+  }
+  if (plan.readings.length === 0) throw refusal(whyNothingToImport(plan));
+
+  return {
+    readings: plan.readings.map(({ paramKey, value, takenAt, tank }) => ({
+      paramKey,
+      value,
+      takenAt: new Date(takenAt).toISOString(),
+      tank,
+    })),
+    skipped: plan.skipped,
+    verdicts: verdictsOf(plan, clock),
+  };
+}
