@@ -1,3 +1,68 @@
+import { userSchema } from '@reef/core/account/contract';
+import { DAYS_BEFORE_WIPE, deletionSchema } from '@reef/core/account/deletion';
+import { MINUTE } from '@reef/core/time/zoned';
+import { checkPassword } from '../accounts/passwords';
+import { describeUser } from '../accounts/user';
 import type { Subject } from '../app/context';
+import { spendAttempt } from '../auth/rateLimit';
+import { HttpError } from '../http/errors';
+import {
+  deletionMigrations,
+  findWipeTime,
+  keepAccount,
+  scheduleWipe,
+  wipeDueAccounts,
+} from './deletions';
 
-export const deletionSubject: Subject = { name: 'deletion' };
+const response = { 200: userSchema };
+
+export const deletionSubject: Subject = {
+  name: 'deletion',
+  migrations: deletionMigrations,
+  jobs: [
+    {
+      name: 'wipe deleted accounts',
+      everyMs: 5 * MINUTE,
+      run: wipeDueAccounts,
+    },
+  ],
+
+  async describeUser(context, account) {
+    const wipeAt = await findWipeTime(context, account);
+    return wipeAt ? { wipeAt: new Date(wipeAt).toISOString() } : {};
+  },
+
+  routes(api, context) {
+    api.delete(
+      '/account',
+      {
+        schema: {
+          summary: `Sign out everywhere, and wipe the account in ${DAYS_BEFORE_WIPE} days`,
+          body: deletionSchema,
+          response,
+        },
+      },
+      async ({ account, body }) => {
+        await spendAttempt(context, {
+          key: `deletion ${account.id}`,
+          max: 10,
+          windowMs: 15 * MINUTE,
+        });
+        // Not 401, which would tell the app that its session had ended.
+        if (!(await checkPassword(context, account, body.password)))
+          throw new HttpError(403, 'wrong_password', 'The password is wrong');
+        await scheduleWipe(context, account);
+        return describeUser(context, account);
+      },
+    );
+
+    api.post(
+      '/account/keep',
+      { schema: { summary: "Call off the account's deletion", response } },
+      async ({ account }) => {
+        await keepAccount(context, account);
+        return describeUser(context, account);
+      },
+    );
+  },
+};

@@ -1,0 +1,74 @@
+import { DAYS_BEFORE_WIPE } from '@reef/core/account/deletion';
+import { DAY } from '@reef/core/time/zoned';
+import { findAccount, wipeAccount } from '../accounts/accounts';
+import { withAccount } from '../accounts/withAccount';
+import type { Account, Context } from '../app/context';
+import { revokeSessions } from '../auth/sessions';
+import { ownedByAccount, required, type Migrations } from '../db/migrate';
+
+declare module '../db/tables' {
+  interface Tables {
+    deletions: { accountId: string; wipeAt: number };
+  }
+}
+
+export const deletionMigrations: Migrations = {
+  '001': (db) =>
+    db.schema
+      .createTable('deletions')
+      .addColumn('accountId', 'text', (column) =>
+        ownedByAccount(column).primaryKey(),
+      )
+      .addColumn('wipeAt', 'bigint', required)
+      .execute(),
+};
+
+export async function findWipeTime({ db }: Context, account: Account) {
+  const deletion = await db
+    .selectFrom('deletions')
+    .select('wipeAt')
+    .where('accountId', '=', account.id)
+    .executeTakeFirst();
+  return deletion?.wipeAt;
+}
+
+/** Asking again does not move the date. */
+export const scheduleWipe = (context: Context, account: Account) =>
+  withAccount(context, account, async (transaction) => {
+    await transaction.db
+      .insertInto('deletions')
+      .values({
+        accountId: account.id,
+        wipeAt: context.now() + DAYS_BEFORE_WIPE * DAY,
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await revokeSessions(transaction, account);
+  });
+
+export const keepAccount = (context: Context, account: Account) =>
+  withAccount(context, account, ({ db }) =>
+    db.deleteFrom('deletions').where('accountId', '=', account.id).execute(),
+  );
+
+async function wipeIfStillDue(context: Context, id: string) {
+  const account = await findAccount(context, { id });
+  if (!account) return;
+  await withAccount(context, account, async (transaction) => {
+    const wipeAt = (await findWipeTime(transaction, account)) ?? Infinity;
+    if (wipeAt <= context.now()) await wipeAccount(transaction, account);
+  });
+}
+
+export async function wipeDueAccounts(context: Context) {
+  const due = await context.db
+    .selectFrom('deletions')
+    .select('accountId')
+    .where('wipeAt', '<=', context.now())
+    .execute();
+  for (const { accountId } of due) {
+    await wipeIfStillDue(context, accountId).catch((err: unknown) =>
+      context.log.error({ err, accountId }, 'An account was not wiped'),
+    );
+  }
+}

@@ -1,0 +1,156 @@
+import type { MailSection, SummaryFrequency } from '@reef/core/mail/contract';
+import { agendaOf, completionsMatterFrom } from '@reef/core/maintenance/agenda';
+import { describeDue } from '@reef/core/maintenance/wording';
+import {
+  type Catalogue,
+  createCatalogue,
+} from '@reef/core/parameters/catalogue';
+import { targetFor } from '@reef/core/parameters/targets';
+import { displayUnit } from '@reef/core/parameters/units';
+import type { Identified } from '@reef/core/records/kinds';
+import type { Settings } from '@reef/core/records/settings';
+import { type Clock, DAY } from '@reef/core/time/zoned';
+import { alertsOf } from '@reef/core/verdict/alerts';
+import { describeAlert } from '@reef/core/verdict/alertWording';
+import { judgeTank, type Verdict } from '@reef/core/verdict/verdict';
+import {
+  counted,
+  describeAge,
+  describeStability,
+  describeVerdict,
+} from '@reef/core/verdict/wording';
+import type { Account, Context } from '../../app/context';
+import { listRecords } from '../../records/read';
+
+/** Lab results, which stay fresh the longest, go stale at this age. */
+const READING_DAYS = 120;
+const DAYS_AHEAD: Record<SummaryFrequency, number> = { weekly: 7, monthly: 31 };
+
+type Lines = MailSection['lines'];
+
+interface Reader {
+  context: Context;
+  account: Account;
+  settings: Settings;
+  clock: Clock;
+  catalogue: Catalogue;
+}
+
+export const clockOf = (context: Context, settings: Settings): Clock => ({
+  now: context.now(),
+  timeZone: settings.timeZone ?? 'UTC',
+});
+
+async function waterLines(
+  { context, account, settings, clock, catalogue }: Reader,
+  tankId: string,
+): Promise<Lines> {
+  const from = clock.now - READING_DAYS * DAY;
+  const readings = await listRecords(context, account, 'reading', {
+    tankId,
+    from,
+  });
+  if (readings.length === 0)
+    return [
+      {
+        title: 'No readings',
+        detail: `None in the last ${READING_DAYS} days.`,
+      },
+    ];
+  const targets = await listRecords(context, account, 'tankTarget', { tankId });
+  const verdicts = judgeTank(
+    readings,
+    catalogue,
+    (parameter) => targetFor(parameter, targets),
+    clock,
+  );
+  const alerts = alertsOf(verdicts);
+  const unitOf = ({ parameter }: Verdict) => displayUnit(parameter, settings);
+
+  const describeCalm = (verdict: Verdict) => ({
+    title: `${verdict.parameter.label}, ${describeAge(verdict.newest.takenAt, clock)}`,
+    detail:
+      describeVerdict(verdict, unitOf(verdict)) +
+      (verdict.stability
+        ? ` Stability ${describeStability(verdict.stability)}.`
+        : ''),
+  });
+  const calm = verdicts.filter(
+    (verdict) => !alerts.some((alert) => alert.verdict === verdict),
+  );
+  const traces = calm.filter(({ parameter }) => parameter.group === 'lab');
+  return [
+    ...alerts.map((alert) => {
+      const { title, detail } = describeAlert(alert, unitOf(alert.verdict));
+      const age = describeAge(alert.series.newest.takenAt, clock);
+      return { title: `${title}, ${age}`, detail, urgent: true };
+    }),
+    ...calm.filter((verdict) => !traces.includes(verdict)).map(describeCalm),
+    ...(traces.length > 0
+      ? [
+          {
+            title: 'Lab results',
+            detail: `${counted(traces.length, 'trace element')} in range.`,
+          },
+        ]
+      : []),
+  ];
+}
+
+async function upcomingTasks(
+  { context, account, clock }: Reader,
+  frequency: SummaryFrequency,
+) {
+  const tasks = await listRecords(context, account, 'task');
+  const completions = await listRecords(context, account, 'taskCompletion', {
+    from: completionsMatterFrom(tasks, clock.now),
+  });
+  const { due, upcoming } = agendaOf(tasks, completions, clock);
+  return [...due, ...upcoming].filter(
+    ({ daysAway }) => daysAway < DAYS_AHEAD[frequency],
+  );
+}
+
+const byName = (a: Identified<'tank'>, b: Identified<'tank'>) =>
+  a.name.localeCompare(b.name);
+
+/** Each tank's alerts, other values and tasks, in the app's own words. */
+export async function composeSummary(
+  context: Context,
+  account: Account,
+  settings: Settings,
+  frequency: SummaryFrequency,
+) {
+  const catalogue = createCatalogue(
+    await listRecords(context, account, 'parameterDef'),
+  );
+  const reader = {
+    context,
+    account,
+    settings,
+    catalogue,
+    clock: clockOf(context, settings),
+  };
+  const agenda = await upcomingTasks(reader, frequency);
+  const sections: MailSection[] = [];
+  let alerts = 0;
+  for (const tank of (await listRecords(context, account, 'tank')).sort(
+    byName,
+  )) {
+    const water = await waterLines(reader, tank.id);
+    const tasks = agenda
+      .filter(({ task }) => task.tankId === tank.id)
+      .map(({ task, daysAway }) => ({
+        title: task.title,
+        detail: `${describeDue(daysAway)}.`,
+        urgent: daysAway < 0,
+      }));
+    alerts += water.filter(({ urgent }) => urgent).length;
+    sections.push({ heading: tank.name, lines: [...water, ...tasks] });
+  }
+  return {
+    subject: `Your ${frequency} reef summary${alerts > 0 ? `: ${counted(alerts, 'alert')}` : ''}`,
+    sections,
+    link: { label: 'Open your tanks', url: `${context.config.publicUrl}/` },
+  };
+}
