@@ -1,5 +1,5 @@
 import type { User } from '@reef/core/account/contract';
-import { format } from 'date-fns/format';
+import { dateText } from '@reef/core/time/dateText';
 import Crown from 'lucide-react-native/icons/crown';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { openUpgrade } from '@/lib/premium/upgrade';
@@ -19,7 +19,7 @@ const ORIGINS: Record<NonNullable<User['premiumSource']>, string> = {
 const describePurchase = ({ premiumSource, premiumPurchasedAt }: User) =>
   [
     premiumSource && ORIGINS[premiumSource],
-    premiumPurchasedAt && format(premiumPurchasedAt, 'd MMM yyyy'),
+    premiumPurchasedAt && dateText(premiumPurchasedAt),
   ]
     .filter(Boolean)
     .join(', ');
