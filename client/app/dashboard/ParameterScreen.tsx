@@ -12,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { VerdictCard } from '@/components/verdict/VerdictCard';
 import { useCatalogue } from '@/hooks/catalogue';
 import { useChartRange } from '@/hooks/charts';
+import { useCareMarks } from '@/hooks/dosing/useCareMarks';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useIsWide } from '@/hooks/theme';
 import { useVerdicts } from '@/hooks/verdicts';
@@ -19,6 +20,12 @@ import { SPANS } from '@/lib/charts/spans';
 
 function History({ tankId, verdict }: { tankId: string; verdict: Verdict }) {
   const { span, setSpan, range } = useChartRange(tankId, verdict.parameter.key);
+  const careMarks = useCareMarks(
+    tankId,
+    verdict.parameter.key,
+    range?.from ?? 0,
+    range?.to ?? 0,
+  );
   const height = useIsWide() ? 320 : 220;
   return (
     <View className="gap-3">
@@ -32,6 +39,7 @@ function History({ tankId, verdict }: { tankId: string; verdict: Verdict }) {
         <Card>
           <ParameterChart
             withFigures
+            careMarks={careMarks}
             tankId={tankId}
             verdict={verdict}
             range={range}
@@ -64,7 +72,7 @@ export function ParameterScreen() {
         {() =>
           verdict ? (
             <>
-              <VerdictCard verdict={verdict} />
+              <VerdictCard tankId={tankId} verdict={verdict} />
               <History tankId={tankId} verdict={verdict} />
             </>
           ) : (

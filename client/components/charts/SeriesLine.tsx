@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import type { Plot } from '@/lib/charts/plot';
 
-/** The library starts its plot this far below its own top. */
-const LIBRARY_INSET = 10;
+/** The library's plot starts this far below its own top. */
+const HEADROOM = 10;
 
 interface SeriesLineProps {
   plot: Plot;
@@ -30,7 +30,7 @@ export function SeriesLine({
     <View
       testID="series-line"
       className="absolute"
-      style={{ left: xs[0], top: plot.top - LIBRARY_INSET }}
+      style={{ left: xs[0], top: plot.top - HEADROOM }}
     >
       <LineChart
         data={data}
@@ -42,6 +42,7 @@ export function SeriesLine({
         initialSpacing={0}
         endSpacing={0}
         spacing={0}
+        yAxisExtraHeight={HEADROOM}
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisThickness={0}

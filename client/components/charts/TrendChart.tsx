@@ -66,6 +66,7 @@ export function TrendChart({
         </AppText>
       </View>
       <View
+        testID="chart-area"
         style={{ height }}
         onLayout={({ nativeEvent }) =>
           setWidth((known) => nativeEvent.layout.width || known)

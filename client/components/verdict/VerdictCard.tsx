@@ -13,6 +13,7 @@ import {
   describeVerdict,
 } from '@reef/core/verdict/wording';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useClock } from '@/hooks/clock';
@@ -21,16 +22,23 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Pill } from '../Pill';
+import { TargetSheet } from '../targets/TargetSheet';
 import { rangeLook } from './RangePill';
 import { ReadingValue } from './ReadingValue';
 import { WorkingSheet } from './WorkingSheet';
 
-export function VerdictCard({ verdict }: { verdict: Verdict }) {
+interface VerdictCardProps {
+  tankId: string;
+  verdict: Verdict;
+}
+
+export function VerdictCard({ tankId, verdict }: VerdictCardProps) {
   const { parameter, newest, range, stale, stability, trend, target } = verdict;
   const unit = useUnit(parameter);
   const clock = useClock();
   const nameOf = useSourceNamer();
-  const [explaining, setExplaining] = useState(false);
+  const [sheet, setSheet] = useState<'working' | 'target'>();
+  const close = () => setSheet(undefined);
   const look = rangeLook(range, stale);
   const others = verdict.series
     .slice(1)
@@ -74,19 +82,30 @@ export function VerdictCard({ verdict }: { verdict: Verdict }) {
             describeDrift(series.drift, series.newest.source, target, unit)}
         </AppText>
       ))}
-      <Button
-        variant="plain"
-        compact
-        icon={CircleQuestionMark}
-        className="-my-2 -ml-3 self-start"
-        label="How this is worked out"
-        onPress={() => setExplaining(true)}
-      />
+      <View className="-mx-3 -my-2 flex-row flex-wrap justify-between">
+        <Button
+          variant="plain"
+          compact
+          icon={CircleQuestionMark}
+          label="How this is worked out"
+          onPress={() => setSheet('working')}
+        />
+        <Button
+          variant="plain"
+          compact
+          icon={SlidersHorizontal}
+          label="Edit target"
+          onPress={() => setSheet('target')}
+        />
+      </View>
       <WorkingSheet
         verdict={verdict}
-        visible={explaining}
-        onClose={() => setExplaining(false)}
+        visible={sheet === 'working'}
+        onClose={close}
       />
+      {sheet === 'target' && (
+        <TargetSheet tankId={tankId} paramKey={parameter.key} onClose={close} />
+      )}
     </Card>
   );
 }
