@@ -56,17 +56,20 @@ export const accessSchema = z.discriminatedUnion(
 
 export type Access = z.output<typeof accessSchema>;
 
-export interface Sensor {
+export const sensorSchema = z.object({
   /** Stays the same when the sensor is renamed. */
-  id: string;
-  name: string;
+  id: z.string(),
+  name: z.string(),
   /** As the controller spells it; empty when it gives none. */
-  unit: string;
-}
+  unit: z.string(),
+});
+
+export type Sensor = z.output<typeof sensorSchema>;
 
 export const feedSchema = z.object({
   paramKey: parameterKey,
   sensorId: z.string().min(1).max(255),
+  sensorName: z.string().max(255),
   /** One of the parameter's units, for a sensor that doesn't name its own. */
   unit: z.string().max(32),
 });
@@ -94,15 +97,23 @@ export const newLinkSchema = linkChoicesSchema.extend({
   access: accessSchema,
 });
 
+export type NewLink = z.output<typeof newLinkSchema>;
+
 /** An address comes only with its credentials, so old ones never go to it. */
 export const linkChangeSchema = linkChoicesSchema
   .extend({ access: accessSchema })
   .partial();
 
-export interface RefreshResult {
-  added: number;
+export type LinkChange = z.output<typeof linkChangeSchema>;
+
+export const linkStatus = z.enum(['connected', 'error', 'expired']);
+
+export const refreshResultSchema = z.object({
+  added: z.int(),
   /** Values that a working probe in a tank can't give. */
-  skipped: number;
-  status: 'connected' | 'error' | 'expired';
-  problem?: string;
-}
+  skipped: z.int(),
+  status: linkStatus,
+  problem: z.string().optional(),
+});
+
+export type RefreshResult = z.output<typeof refreshResultSchema>;

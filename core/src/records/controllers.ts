@@ -1,12 +1,12 @@
 import * as z from 'zod';
-import { feedSchema } from '../controllers/contract';
+import { feedSchema, linkStatus } from '../controllers/contract';
 import { instant, recordId, wholeNumberBetween } from './fields';
 
 /** What devices see of a link. Its credentials stay on the server. */
 export const controllerLinkSchema = z.object({
   tankId: recordId,
   provider: z.string(),
-  status: z.enum(['connected', 'error', 'expired']),
+  status: linkStatus,
   intervalMinutes: wholeNumberBetween(15, 1440),
   /** The last time that the controller was read. */
   lastSyncAt: instant.optional(),

@@ -36,7 +36,7 @@ const pinnedTo =
 /** Every call to a controller passes through here. */
 export async function withLine<T>(
   address: string,
-  { networks, resolve, timeLimitMs = 25_000, replyBytes = 8 * MB }: LineRules,
+  { networks, resolve, timeLimitMs = 45_000, replyBytes = 8 * MB }: LineRules,
   visit: (line: Line) => Promise<T>,
 ) {
   const url = new URL(address);

@@ -1,3 +1,17 @@
 import type { Subject } from '../app/context';
+import { forgetSecrets } from './links';
+import { controllerRoutes } from './routes';
+import { refreshJob } from './schedule';
+import { controllerSettings } from './settings';
+import { controllerMigrations } from './tables';
 
-export const controllersSubject: Subject = { name: 'controllers' };
+export const controllersSubject: Subject = {
+  name: 'controllers',
+  migrations: controllerMigrations,
+  settings: controllerSettings,
+  routes: controllerRoutes,
+  jobs: [refreshJob],
+  async onRecordsDeleted(transaction, { kind, ids }) {
+    if (kind === 'controllerLink') await forgetSecrets(transaction, ids);
+  },
+};

@@ -1,0 +1,41 @@
+import {
+  binaryType,
+  ownedByAccount,
+  required,
+  type Migrations,
+} from '../db/migrate';
+
+declare module '../db/tables' {
+  interface Tables {
+    /** The part of each `controllerLink` record that never leaves the server. */
+    controllerSecrets: {
+      id: string;
+      accountId: string;
+      sealed: Buffer;
+      /** Counts the saves, so that a slow refresh can't undo a later one. */
+      revision: number;
+      /** Null while the credentials are refused. */
+      dueAt: number | null;
+    };
+  }
+}
+
+export const controllerMigrations: Migrations = {
+  async '001'(db, engine) {
+    await db.schema
+      .createTable('controllerSecrets')
+      .addColumn('id', 'text', (column) => column.primaryKey())
+      .addColumn('accountId', 'text', ownedByAccount)
+      .addColumn('sealed', binaryType(engine), required)
+      .addColumn('revision', 'integer', required)
+      .addColumn('dueAt', 'bigint')
+      .execute();
+    for (const column of ['accountId', 'dueAt']) {
+      await db.schema
+        .createIndex(`controllerSecrets_${column}`)
+        .on('controllerSecrets')
+        .column(column)
+        .execute();
+    }
+  },
+};
