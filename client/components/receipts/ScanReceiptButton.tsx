@@ -1,0 +1,40 @@
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { usePremiumGate } from '@/hooks/premium';
+import { type ScannedExpense, useReceiptPicker } from '@/hooks/receipts';
+import { toast } from '@/lib/feedback/toast';
+import { useSyncStatus } from '@/lib/sync/status';
+import { Button } from '../Button';
+import { MediaPickerSheet } from '../media/MediaPickerSheet';
+
+interface ScanReceiptButtonProps {
+  onDraft: (draft: ScannedExpense) => void;
+  className?: string;
+}
+
+export function ScanReceiptButton({
+  onDraft,
+  className,
+}: ScanReceiptButtonProps) {
+  const gate = usePremiumGate();
+  const picker = useReceiptPicker(onDraft);
+  const online = useSyncStatus((status) => status.online);
+  const scan = () =>
+    online
+      ? gate('receiptScan', picker.capture)
+      : toast.error(
+          'Scanning needs connection. You can add the expense and its photo by hand.',
+        );
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={ScanLine}
+        label={picker.busy ? 'Reading…' : 'Scan receipt'}
+        busy={picker.busy}
+        onPress={scan}
+        className={className}
+      />
+      <MediaPickerSheet picker={picker} />
+    </>
+  );
+}
