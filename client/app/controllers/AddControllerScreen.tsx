@@ -1,0 +1,85 @@
+import {
+  type Access,
+  accessSchema,
+  linkChoicesSchema,
+  PROVIDER_NAMES,
+  type Sensor,
+} from '@reef/core/controllers/contract';
+import { useState } from 'react';
+import {
+  AccessFields,
+  ProviderField,
+} from '@/components/controllers/AccessFields';
+import { ChoicesFields } from '@/components/controllers/ChoicesFields';
+import { OfflineNotice } from '@/components/controllers/OfflineNotice';
+import { ServerForm } from '@/components/controllers/ServerForm';
+import { Notice } from '@/components/Notice';
+import { announceRefresh } from '@/hooks/controllers';
+import { useZodForm } from '@/hooks/forms';
+import { useGo, useParams } from '@/hooks/navigation';
+import { addLink, findSensors } from '@/lib/controllers/service';
+
+interface Found {
+  access: Access;
+  sensors: Sensor[];
+}
+
+const TITLE = 'Add controller';
+
+export function AddControllerScreen() {
+  const form = useZodForm<Access>(accessSchema, { provider: 'reef-pi' });
+  const [found, setFound] = useState<Found>();
+  if (found) {
+    return <SensorsStep {...found} onBack={() => setFound(undefined)} />;
+  }
+  return (
+    <ServerForm
+      eyebrow="Step 1 of 2"
+      title={TITLE}
+      form={form}
+      submitLabel="Find sensors"
+      onSubmit={async (access) =>
+        setFound({ access, sensors: await findSensors(access) })
+      }
+    >
+      <OfflineNotice />
+      <ProviderField control={form.control} />
+      <AccessFields control={form.control} />
+    </ServerForm>
+  );
+}
+
+function SensorsStep({ access, sensors, onBack }: Found & { onBack(): void }) {
+  const { tankId } = useParams<'AddController'>();
+  const go = useGo();
+  const name = PROVIDER_NAMES[access.provider];
+  const form = useZodForm(linkChoicesSchema, {
+    name,
+    intervalMinutes: 30,
+    feeds: [],
+  });
+  return (
+    <ServerForm
+      eyebrow="Step 2 of 2"
+      title={TITLE}
+      form={form}
+      submitLabel="Save controller"
+      onSubmit={async (choices) => {
+        announceRefresh(await addLink({ ...choices, tankId, access }));
+        go.back();
+      }}
+    >
+      <Notice
+        tone={sensors.length > 0 ? 'good' : 'warn'}
+        title={`${name} answered`}
+        message={
+          sensors.length > 0
+            ? 'Choose a sensor for each parameter that it measures.'
+            : 'It has no sensors yet. Set one up there, then look again.'
+        }
+        action={{ label: 'Change', onPress: onBack }}
+      />
+      <ChoicesFields control={form.control} sensors={sensors} />
+    </ServerForm>
+  );
+}

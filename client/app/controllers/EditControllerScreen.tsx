@@ -1,0 +1,61 @@
+import { linkChoicesSchema } from '@reef/core/controllers/contract';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { ListCard } from '@/components/Card';
+import { ChoicesFields } from '@/components/controllers/ChoicesFields';
+import { ServerForm } from '@/components/controllers/ServerForm';
+import { WithLink } from '@/components/controllers/WithLink';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import {
+  announceRefresh,
+  type Link,
+  useLinkSensors,
+} from '@/hooks/controllers';
+import { useZodForm } from '@/hooks/forms';
+import { useGo, useParams } from '@/hooks/navigation';
+import { describeError } from '@/lib/api/errors';
+import { changeLink } from '@/lib/controllers/service';
+
+export function EditControllerScreen() {
+  const { linkId } = useParams<'EditController'>();
+  return <WithLink id={linkId}>{(link) => <EditForm link={link} />}</WithLink>;
+}
+
+function EditForm({ link }: { link: Link }) {
+  const { id, tankId, name, intervalMinutes, feeds } = link;
+  const go = useGo();
+  const form = useZodForm(linkChoicesSchema, { name, intervalMinutes, feeds });
+  const sensors = useLinkSensors(link);
+  return (
+    <ServerForm
+      title="Edit controller"
+      form={form}
+      submitLabel="Save controller"
+      onSubmit={async (choices) => {
+        announceRefresh(await changeLink(id, choices));
+        go.back();
+      }}
+    >
+      <ListCard>
+        <ListRow
+          icon={KeyRound}
+          title="Address and sign-in"
+          detail={link.address}
+          onPress={() => go.to('ControllerSignIn', { tankId, linkId: id })}
+        />
+      </ListCard>
+      {link.status === 'expired' && (
+        <Notice tone="warn" message="Sign in again to choose other sensors." />
+      )}
+      {sensors.isFetching && <Notice message="Asking for its sensors…" />}
+      {sensors.error && !sensors.isFetching && (
+        <Notice
+          tone="bad"
+          message={describeError(sensors.error)}
+          action={{ label: 'Try again', onPress: () => void sensors.refetch() }}
+        />
+      )}
+      <ChoicesFields control={form.control} sensors={sensors.data ?? []} />
+    </ServerForm>
+  );
+}
