@@ -10,6 +10,7 @@ import { KeyboardProvider } from '@/components/keyboard';
 import { Spinner } from '@/components/Loaded';
 import { Overlays } from '@/components/overlays/Overlays';
 import { loadServerInfo } from '@/lib/api/serverInfo';
+import { rememberOpenedPath } from '@/lib/navigation/openedPath';
 import { resumeSession } from '@/lib/session/actions';
 import { useSession } from '@/lib/session/session';
 import { FONTS } from '@/lib/theme/fonts';
@@ -18,6 +19,7 @@ import { SignedOutApp } from './auth/SignedOutApp';
 // A browser fetches the signed-in app only once it is needed.
 const SignedInApp = lazy(() => import('./SignedInApp'));
 
+rememberOpenedPath();
 void preventAutoHideAsync();
 
 export function Root() {

@@ -32,6 +32,8 @@ export function useGo() {
       to,
       replace: <N extends ScreenName>(name: N, ...[params]: ParamsFor<N>) =>
         navigation.dispatch(StackActions.replace(name, params)),
+      backTo: <N extends ScreenName>(name: N, ...[params]: ParamsFor<N>) =>
+        navigation.dispatch(StackActions.popTo(name, params)),
       back: () => (navigation.canGoBack() ? navigation.goBack() : to('Home')),
     };
   }, [navigation]);

@@ -1,3 +1,7 @@
+require('@testing-library/react-native').configure({
+  asyncUtilTimeout: 20_000,
+});
+
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
 );

@@ -5,6 +5,9 @@ import { renderScreen } from '@/testing/renderScreen';
 import { signInForTest } from '@/testing/session';
 import { ParameterScreen } from './ParameterScreen';
 
+// The chart library leaves animation timers running.
+jest.useFakeTimers();
+
 test('a finger and a screen reader can both read the chart', async () => {
   const store = signInForTest();
   const tankId = newId();

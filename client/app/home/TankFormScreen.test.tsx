@@ -4,6 +4,8 @@ import { renderScreen } from '@/testing/renderScreen';
 import { signInForTest } from '@/testing/session';
 import { TankFormScreen } from './TankFormScreen';
 
+jest.useFakeTimers();
+
 const tank = {
   name: 'Display',
   volumeLiters: 300,

@@ -10,6 +10,7 @@ import { describeError } from '@/lib/api/errors';
 import { useServerInfo } from '@/lib/api/serverInfo';
 import { signIn, signUp } from '@/lib/session/actions';
 import { useSession } from '@/lib/session/session';
+import { ForgotPasswordSheet } from '../account/ForgotPasswordSheet';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -22,6 +23,7 @@ export function CredentialsForm({ isNew }: { isNew: boolean }) {
   const sampleEmail = useServerInfo((info) => info.sampleEmail);
   const form = useZodForm<Credentials>(isNew ? signUpSchema : signInSchema, {});
   const [failure, setFailure] = useState<string>();
+  const [forgot, setForgot] = useState(false);
   const title = isNew ? 'Create account' : 'Sign in';
 
   const enter = (open: typeof signIn, credentials: Credentials) => {
@@ -76,6 +78,20 @@ export function CredentialsForm({ isNew }: { isNew: boolean }) {
           label={title}
           busy={form.formState.isSubmitting}
           onPress={submit}
+        />
+        {!isNew && (
+          <Button
+            variant="plain"
+            compact
+            className="-my-2"
+            label="Forgot password?"
+            onPress={() => setForgot(true)}
+          />
+        )}
+        <ForgotPasswordSheet
+          visible={forgot}
+          email={form.getValues('email')}
+          onClose={() => setForgot(false)}
         />
         {!!sampleEmail && (
           <Button

@@ -46,6 +46,7 @@ export function SeriesLine({
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisThickness={0}
+        animationDuration={0}
         hideAxesAndRules
         hideYAxisText
         hideDataPoints

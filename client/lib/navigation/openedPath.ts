@@ -1,9 +1,12 @@
 import { Platform } from 'react-native';
 
-let path =
-  Platform.OS === 'web' ? location.pathname + location.search : undefined;
+let path: string | undefined;
 
-/** The address that the page was opened at, kept through the sign-in. */
+/** Keeps the page's address before Sign in replaces it. */
+export function rememberOpenedPath() {
+  if (Platform.OS === 'web') path = location.pathname + location.search;
+}
+
 export const openedPath = () => path;
 
 export function forgetOpenedPath() {
