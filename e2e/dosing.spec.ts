@@ -1,0 +1,182 @@
+import { expect, test } from './support/fixtures';
+import { daysAgo } from './support/keeper';
+import { grantPremium } from './support/premium';
+import {
+  choose,
+  deleteRecord,
+  press,
+  select,
+  textbox,
+} from './support/screens';
+
+async function stockTank(keeper) {
+  const tankId = await keeper.addTank();
+  const productId = await keeper.add('product', {
+    name: 'Alk mix',
+    type: 'two_part',
+    paramKey: 'alkalinity',
+    effectPerMlPer100L: 0.053,
+  });
+  await keeper.add('dosePlan', {
+    tankId,
+    productId,
+    mlPerDay: 30,
+    splits: 1,
+    reminder: false,
+    active: true,
+  });
+  const bottleId = await keeper.add('bottle', {
+    productId,
+    capacityMl: 1000,
+    remainingMl: 1000,
+    levelSetAt: daysAgo(1),
+  });
+  return { tankId, productId, bottleId, path: `/tanks/${tankId}/dosing` };
+}
+
+test('check 6: logging 30 ml from a 1000 ml bottle leaves 970 ml and 32 days', async ({
+  page,
+  keeper,
+}) => {
+  await keeper.open(page, `/tanks/${await keeper.addTank()}`);
+  await press(page, 'Dosing');
+  await press(page, 'Add plan');
+  await press(page, 'Save plan');
+  await expect(page.getByText('Enter a name')).toBeVisible();
+  await textbox(page, 'Product name').fill('Alk mix');
+  await choose(page, 'Two-part');
+  await select(page, 'Linked parameter', 'Alkalinity');
+  await textbox(page, 'Amount per day').fill('30');
+  await press(page, 'Save plan');
+  await press(page, 'Add bottle');
+  await textbox(page, 'Capacity').fill('1000');
+  await press(page, 'Save bottle');
+  const bottle = page.getByTestId('bottle');
+  await expect(bottle).toContainText('33 days left');
+
+  await press(page, 'Log dose: Alk mix');
+  await expect(textbox(page, 'Amount')).toHaveValue('30');
+  await press(page, 'Save dose');
+  await expect(bottle).toContainText('970 ml');
+  await expect(bottle).toContainText('32 days left');
+
+  await press(page, 'Back');
+  await expect(page.getByTestId('dashboard-doses')).toContainText('30 ml');
+  await expect
+    .poll(() => keeper.stored('product'))
+    .toMatchObject([{ type: 'two_part', paramKey: 'alkalinity' }]);
+});
+
+test('doses, bottles, plans and products are edited and deleted', async ({
+  page,
+  keeper,
+}) => {
+  await keeper.open(page, (await stockTank(keeper)).path);
+  const bottle = page.getByTestId('bottle');
+  const [plans, doses, products] = ['plans', 'doses', 'products'].map((id) =>
+    page.getByTestId(id),
+  );
+  await press(page, 'Log dose: Alk mix');
+  await press(page, 'Save dose');
+  await press(doses, 'Alk mix');
+  await textbox(page, 'Amount').fill('8,2');
+  await press(page, 'Save dose');
+  await expect(bottle).toContainText('991.8 ml');
+
+  await bottle.click();
+  await expect(textbox(page, 'Level now')).toHaveValue('991.8');
+  await textbox(page, 'Capacity').fill('2000');
+  await press(page, 'Save bottle');
+  await expect(bottle).toContainText('991.8 mlof 2000 ml');
+  await press(doses, 'Alk mix');
+  await deleteRecord(page, 'dose');
+  await expect(bottle).toContainText('1000 mlof');
+
+  await bottle.click();
+  await textbox(page, 'Level now').fill('2001');
+  await press(page, 'Save bottle');
+  await expect(page.getByText('more than the bottle holds')).toBeVisible();
+  await textbox(page, 'Level now').fill('200');
+  await press(page, 'Save bottle');
+  await expect(bottle).toContainText('Running low');
+  await expect(bottle).toContainText('6 days left');
+
+  await press(plans, 'Alk mix');
+  await textbox(page, 'Doses per day').fill('3');
+  await page.getByRole('switch', { name: 'Active' }).click();
+  await press(page, 'Save plan');
+  await expect(plans).toContainText('3 doses of 10 ml');
+  await expect(bottle).toContainText('No active plan');
+  await expect(bottle).not.toContainText('Running low');
+
+  await press(products, 'Alk mix');
+  await textbox(page, 'Product name').fill('Soda ash');
+  await press(page, 'Save product');
+  await press(products, 'Soda ash');
+  await deleteRecord(page, 'product');
+  await expect(bottle).toBeHidden();
+  for (const kind of ['product', 'dosePlan', 'bottle', 'doseLog']) {
+    await expect.poll(() => keeper.stored(kind)).toEqual([]);
+  }
+});
+
+test('doses from two devices both come off the bottle', async ({
+  page,
+  keeper,
+}) => {
+  const { path, ...ids } = await stockTank(keeper);
+  await keeper.open(page, path);
+  await press(page, 'Log dose: Alk mix');
+  await page.context().setOffline(true);
+  await press(page, 'Save dose');
+  await expect(page.getByTestId('doses')).toContainText('Pending sync');
+  await keeper.add('doseLog', { ...ids, ml: 20, dosedAt: daysAgo(0) });
+  await page.context().setOffline(false);
+  await expect(page.getByTestId('bottle')).toContainText('950 ml');
+});
+
+test('the calculator is locked for a free account, by address too', async ({
+  page,
+  keeper,
+}) => {
+  const { path } = await stockTank(keeper);
+  await keeper.open(page, `${path}/calculator`);
+  await press(page, 'See Premium');
+  await expect(
+    page.getByRole('dialog', { name: 'Unlock Premium' }),
+  ).toBeVisible();
+  await expect(page.getByLabel('Tank volume')).toBeHidden();
+});
+
+test('the calculator starts from the latest reading and splits a large rise', async ({
+  page,
+  keeper,
+  server,
+}) => {
+  const { tankId, path } = await stockTank(keeper);
+  await keeper.addDailyTests(tankId, 'alkalinity', [7.4, 7]);
+  await grantPremium(server, keeper);
+  await keeper.open(page, path);
+  await expect(page.getByTestId('plans')).toContainText('Alk mix');
+  await press(page, 'Dose calculator');
+  const result = page.getByTestId('dose-result');
+  await expect(textbox(page, 'Current')).toHaveValue('7');
+  await expect(textbox(page, 'Tank volume')).toHaveValue('300');
+
+  await textbox(page, 'Target').fill('6.5');
+  await expect(page.getByText('No dose needed')).toBeVisible();
+  await textbox(page, 'Target').fill('9');
+  await expect(result).toContainText('Raise the level gradually');
+  await textbox(page, 'Strength').fill('0');
+  await expect(page.getByText('Must be more than 0')).toBeVisible();
+  await expect(result).toBeHidden();
+
+  await textbox(page, 'Strength').fill('0,053');
+  await textbox(page, 'Target').fill('8.5');
+  await expect(result).toContainText('84.9 ml');
+  await expect(result).toContainText('42.5 ml a day for 2 days');
+  await expect(result).not.toContainText('Raise the level gradually');
+  await press(page, 'Log 42.5 ml');
+  await press(page, 'Save dose');
+  await expect(page.getByTestId('bottle')).toContainText('957.5 ml');
+});

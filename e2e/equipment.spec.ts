@@ -1,0 +1,38 @@
+import { expect, test } from './support/fixtures';
+import { daysAgo } from './support/keeper';
+import { deleteRecord, press, textbox } from './support/screens';
+
+test('equipment is added, serviced, edited and deleted', async ({
+  page,
+  keeper,
+}) => {
+  await keeper.open(page, `/tanks/${await keeper.addTank()}`);
+  await press(page, 'Equipment');
+  await press(page, 'Add equipment');
+  await textbox(page, 'Name').fill('Return pump');
+  await textbox(page, 'Service every').fill('90');
+  await page.getByLabel('Purchase date').fill(daysAgo(-2).slice(0, 10));
+  await press(page, 'Save equipment');
+  await expect(page.getByText("Can't be in the future")).toBeVisible();
+  await page
+    .getByLabel('Purchase date', { exact: true })
+    .fill(daysAgo(100).slice(0, 10));
+  await press(page, 'Save equipment');
+  await expect(page.getByText('10 days overdue')).toBeVisible();
+
+  await press(page, 'Serviced: Return pump');
+  await expect(page.getByText('Due in 90 days')).toBeVisible();
+  await press(page, 'Return pump');
+  await textbox(page, 'Brand').fill('Tidal');
+  await press(page, 'Save equipment');
+  await expect
+    .poll(() => keeper.stored('equipment'))
+    .toMatchObject([
+      { brand: 'Tidal', lastServiceAt: daysAgo(0).slice(0, 10) },
+    ]);
+
+  await press(page, 'Return pump Tidal');
+  await deleteRecord(page, 'equipment');
+  await expect(page.getByText('No equipment yet')).toBeVisible();
+  await expect.poll(() => keeper.stored('equipment')).toEqual([]);
+});
