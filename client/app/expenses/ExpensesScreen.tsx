@@ -10,6 +10,7 @@ import { ExpenseList } from '@/components/expenses/ExpenseList';
 import { MonthTotals } from '@/components/expenses/MonthTotals';
 import { Grid } from '@/components/Grid';
 import { Loaded } from '@/components/Loaded';
+import { ScanReceiptButton } from '@/components/receipts/ScanReceiptButton';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useExpenseMonths } from '@/hooks/expenses/useExpenseMonths';
@@ -32,6 +33,10 @@ export function ExpensesScreen() {
       eyebrow={all ? 'All tanks' : undefined}
       footer={
         <View className="flex-row gap-3 wide:justify-end">
+          <ScanReceiptButton
+            className="flex-1 wide:flex-none"
+            onDraft={(draft) => go.to('ExpenseForm', { ...draft, tankId })}
+          />
           <Button
             label="Add expense"
             icon={Plus}
