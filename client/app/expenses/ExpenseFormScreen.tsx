@@ -49,7 +49,8 @@ export function ExpenseFormScreen() {
       defaults={{
         ...draft,
         tankId,
-        date: draft.date ?? localDate(now, timeZone),
+        // Today must not pass for a date that was read from a receipt.
+        date: draft.receiptMediaId ? draft.date : localDate(now, timeZone),
         currency: draft.currency ?? usualCurrency,
       }}
       alsoWrite={(expense, id, store) =>
