@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { DAY } from '@reef/core/time/zoned';
 import { toAccount } from '../accounts/accounts';
 import type { Account, Context } from '../app/context';
 import { hashToken, randomToken } from '../crypto/tokens';
 
 /** A session ends after this long without a refresh. */
-export const SESSION_MS = 180 * 24 * 60 * 60 * 1000;
+export const SESSION_MS = 180 * DAY;
 
 /** A refresh token is its session's id, a dot and a secret. */
 export const sessionIdOf = (refreshToken: string) => refreshToken.slice(0, 36);

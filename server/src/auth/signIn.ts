@@ -1,4 +1,5 @@
 import type { Credentials } from '@reef/core/account/contract';
+import { MINUTE } from '@reef/core/time/zoned';
 import { createAccount, findAccount } from '../accounts/accounts';
 import { checkPassword } from '../accounts/passwords';
 import type { Account, Context } from '../app/context';
@@ -12,7 +13,7 @@ import {
   type RateLimit,
 } from './rateLimit';
 
-const QUARTER_HOUR = 15 * 60 * 1000;
+const QUARTER_HOUR = 15 * MINUTE;
 
 /** One guesser is stopped well before the owner elsewhere is. */
 function failureLimits(email: string, ip: string): RateLimit[] {

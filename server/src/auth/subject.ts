@@ -1,3 +1,4 @@
+import { HOUR } from '@reef/core/time/zoned';
 import type { Subject } from '../app/context';
 import { authRoutes } from './routes';
 import { authMigrations } from './tables';
@@ -9,7 +10,7 @@ export const authSubject: Subject = {
   jobs: [
     {
       name: 'forget ended sessions and rate limits',
-      everyMs: 60 * 60 * 1000,
+      everyMs: HOUR,
       async run({ db, now }) {
         await db
           .deleteFrom('sessions')

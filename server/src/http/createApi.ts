@@ -7,6 +7,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import { HOUR } from '@reef/core/time/zoned';
 import type { Api, Context } from '../app/context';
 import { authenticate } from '../auth/accessTokens';
 import { sendError } from './errors';
@@ -21,6 +22,8 @@ export async function createApi(
   const api = Fastify({
     loggerInstance: context.log,
     trustProxy: config.trustProxy,
+    // Long enough for the largest video on a slow line.
+    requestTimeout: HOUR,
     // One odd key must not fail the other changes of a push.
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',

@@ -57,7 +57,10 @@ export function sendError(
   reply: FastifyReply,
 ) {
   const { status, code, message, headers } = explain(error, request);
+  // Closing on a client that is still sending would hide the answer from it.
+  request.raw.unpipe().resume();
   return reply
+    .removeHeader('connection')
     .code(status)
     .headers(headers)
     .type('application/json')

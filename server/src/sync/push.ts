@@ -2,6 +2,7 @@ import type * as z from 'zod';
 import { LIMITS } from '@reef/core/limits';
 import { RECORD_SCHEMAS, SERVER_OWNED_KINDS } from '@reef/core/records/kinds';
 import type { ApiError, PushReply, PushResult } from '@reef/core/sync/protocol';
+import { MINUTE } from '@reef/core/time/zoned';
 import { withAccount } from '../accounts/withAccount';
 import type { Account, Context } from '../app/context';
 import { HttpError } from '../http/errors';
@@ -10,7 +11,7 @@ import { restamp, toVersion, type Version } from '../records/version';
 import { formatCursor, readEpoch, readHead } from './cursor';
 import { changeSchema } from './schemas';
 
-const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
+const CLOCK_TOLERANCE_MS = 5 * MINUTE;
 
 const TOO_LARGE: ApiError = {
   code: 'too_large',

@@ -8,11 +8,16 @@ export const changeSchema = z.object({
   type: z.enum(RECORD_KINDS, 'Not a known record type'),
   updatedAt: instant,
   deleted: z.boolean().optional(),
-  data: z.unknown().optional(),
+  data: z
+    .unknown()
+    .optional()
+    .describe('The schema named by `type`; absent from a delete marker'),
 });
 
 /** Changes are checked one by one, so that a bad one fails alone. */
-export const pushSchema = z.object({ changes: z.array(z.unknown()) });
+export const pushSchema = z.object({
+  changes: z.array(z.unknown().meta({ $ref: '#/components/schemas/Change' })),
+});
 
 export const pushReplySchema = z.object({
   results: z.array(

@@ -14,6 +14,17 @@ export function buildCommandLine() {
   // Under node_modules, where the bundle finds the packages that it leaves out.
   const bin = fromRoot(`node_modules/.cache/reef-${randomUUID()}/cli.mjs`);
   execFileSync(process.execPath, [fromRoot('scripts/build-server.mjs'), bin]);
+  const { killAll, ...commands } = commandLine(bin);
+  return {
+    ...commands,
+    remove() {
+      killAll();
+      rmSync(dirname(bin), { recursive: true, force: true });
+    },
+  };
+}
+
+export function commandLine(bin = fromRoot('dist/server/cli.js')) {
   const children = new Set<ReturnType<typeof spawn>>();
 
   function start(args: string[], env, input = '') {
@@ -52,9 +63,6 @@ export function buildCommandLine() {
         },
       };
     },
-    remove() {
-      for (const child of children) child.kill('SIGKILL');
-      rmSync(dirname(bin), { recursive: true, force: true });
-    },
+    killAll: () => children.forEach((child) => child.kill('SIGKILL')),
   };
 }
