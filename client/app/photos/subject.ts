@@ -1,4 +1,36 @@
+import { PhotosLink } from '@/components/media/PhotosLink';
 import { Uploads } from '@/components/media/Uploads';
 import type { Subject } from '@/lib/navigation/screens';
+import { ColourCorrectionScreen } from './ColourCorrectionScreen';
+import { MediaViewerScreen } from './MediaViewerScreen';
+import { PhotosScreen } from './PhotosScreen';
 
-export const photosSubject: Subject = { background: [Uploads] };
+declare module '@/lib/navigation/screens' {
+  interface ScreenParams {
+    Photos: { tankId: string };
+    MediaViewer: { mediaId: string };
+    ColourCorrection: { mediaId: string };
+  }
+}
+
+export const photosSubject: Subject = {
+  screens: {
+    Photos: {
+      path: 'tanks/:tankId/photos',
+      title: 'Photos',
+      component: PhotosScreen,
+    },
+    MediaViewer: {
+      path: 'photos/:mediaId',
+      title: 'Photo',
+      component: MediaViewerScreen,
+    },
+    ColourCorrection: {
+      path: 'photos/:mediaId/colour',
+      title: 'Colour correction',
+      component: ColourCorrectionScreen,
+    },
+  },
+  tankLinks: [PhotosLink],
+  background: [Uploads],
+};

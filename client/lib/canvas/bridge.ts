@@ -9,7 +9,7 @@ import { pieceRanges } from '@/lib/media/mediaFile';
 export interface FileBridge {
   size: number;
   readPiece: (start: number, end: number) => Promise<string>;
-  writePiece: (base64: string) => Promise<void>;
+  writePiece: (index: number, base64: string) => Promise<void>;
   onWritten: () => Promise<void>;
   onFailed: (message: string) => Promise<void>;
 }
@@ -28,10 +28,10 @@ export async function sendFile(
   bridge: FileBridge,
   signal: AbortSignal,
 ) {
-  for (const { start, end } of pieceRanges(file.size)) {
+  for (const { index, start, end } of pieceRanges(file.size)) {
     const bytes = new Uint8Array(await file.slice(start, end).arrayBuffer());
     signal.throwIfAborted();
-    await bridge.writePiece(fromByteArray(bytes));
+    await bridge.writePiece(index, fromByteArray(bytes));
   }
   signal.throwIfAborted();
   await bridge.onWritten();

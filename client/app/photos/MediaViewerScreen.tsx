@@ -1,0 +1,116 @@
+import { dateText } from '@reef/core/time/dateText';
+import Share from 'lucide-react-native/icons/share';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { lazy, Suspense } from 'react';
+import { Button } from '@/components/Button';
+import { DeleteButton } from '@/components/DeleteButton';
+import { IconButton } from '@/components/IconButton';
+import { Picture } from '@/components/media/Picture';
+import { Stage } from '@/components/media/Stage';
+import { UploadNotice } from '@/components/media/UploadNotice';
+import { WithOriginal } from '@/components/media/WithOriginal';
+import { Pill } from '@/components/Pill';
+import { RecordScreen } from '@/components/RecordScreen';
+import { Screen } from '@/components/Screen';
+import { useMediaFile } from '@/hooks/media/useMediaFile';
+import { useGo, useParams } from '@/hooks/navigation';
+import { usePremiumGate } from '@/hooks/premium';
+import { useRecords } from '@/hooks/records';
+import { useAction } from '@/hooks/store';
+import type { MediaFile } from '@/lib/media/mediaFile';
+import { shareMedia } from '@/lib/media/shareMedia';
+import { mediaTitle } from '@/lib/media/wording';
+import type { Saved } from '@/lib/store/recordStore';
+
+const VideoPlayer = lazy(() => import('@/components/media/VideoPlayer'));
+
+function Viewer({ media }: { media: Saved<'media'> }) {
+  const { id: mediaId, kind, tankId } = media;
+  const go = useGo();
+  const gate = usePremiumGate();
+  const title = mediaTitle(media);
+  const date = media.createdAt && dateText(media.createdAt);
+  const { data: original } = useMediaFile(mediaId, 'original');
+  const share = useAction((file: MediaFile) =>
+    shareMedia(date ? `${title} ${date}` : title, file),
+  );
+  const mapped = useRecords('parMap', { tankId }).data?.some(
+    (map) => map.mediaId === mediaId,
+  );
+
+  return (
+    <Screen
+      title={title}
+      eyebrow={date}
+      actions={
+        <>
+          {original && (
+            <IconButton
+              onHeader
+              icon={Share}
+              label={`Share ${kind}`}
+              onPress={() => share.mutate(original)}
+            />
+          )}
+          <DeleteButton
+            label={`Delete ${kind}`}
+            kind="media"
+            id={mediaId}
+            name={`this ${kind}`}
+            consequence={
+              mapped ? 'The PAR map drawn on it goes with it.' : undefined
+            }
+          />
+        </>
+      }
+      footer={
+        !media.expenseId && (
+          <Button
+            label="Correct colour"
+            icon={WandSparkles}
+            onPress={() =>
+              gate('colourCorrection', () =>
+                go.to('ColourCorrection', { mediaId }),
+              )
+            }
+          />
+        )
+      }
+    >
+      <WithOriginal mediaId={mediaId}>
+        {(file) => (
+          <Stage tall>
+            {kind === 'video' ? (
+              <Suspense>
+                <VideoPlayer uri={file.uri} />
+              </Suspense>
+            ) : (
+              <Picture
+                file={file}
+                contentFit="contain"
+                accessibilityLabel={title}
+              />
+            )}
+          </Stage>
+        )}
+      </WithOriginal>
+      {media.correctionStrength !== undefined && (
+        <Pill
+          tone="accent"
+          icon={WandSparkles}
+          label={`Corrected at strength ${media.correctionStrength}`}
+        />
+      )}
+      <UploadNotice mediaId={mediaId} />
+    </Screen>
+  );
+}
+
+export function MediaViewerScreen() {
+  const { mediaId } = useParams<'MediaViewer'>();
+  return (
+    <RecordScreen kind="media" id={mediaId} title="Photo">
+      {(media) => <Viewer key={media.id} media={media} />}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,17 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useGo } from '@/hooks/navigation';
+import { useRemove } from '@/hooks/records';
+import { IconButton } from './IconButton';
+
+type Doomed = Parameters<ReturnType<typeof useRemove>['mutate']>[0];
+
+/** In the header of a screen that shows one record. It leaves that screen. */
+export function DeleteButton({ label, ...doomed }: Doomed & { label: string }) {
+  const go = useGo();
+  const remove = useRemove();
+  // Awaited, since this button is gone by the time the record is.
+  const press = async () => {
+    if (await remove.mutateAsync(doomed).catch(() => false)) go.back();
+  };
+  return <IconButton onHeader icon={Trash} label={label} onPress={press} />;
+}

@@ -1,0 +1,141 @@
+import { lazy, Suspense, useState } from 'react';
+import { View } from 'react-native';
+import { useFileBridge } from '@/hooks/media/useFileBridge';
+import { useAction } from '@/hooks/store';
+import { toast } from '@/lib/feedback/toast';
+import { addMedia } from '@/lib/media/adding';
+import type { MediaFile } from '@/lib/media/mediaFile';
+import { prepareMedia, releasePicked } from '@/lib/media/prepare';
+import type { Saved } from '@/lib/store/recordStore';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Segmented } from '../Choices';
+import { Spinner } from '../Loaded';
+import { Notice } from '../Notice';
+import { Pill } from '../Pill';
+import { ProgressBar } from '../ProgressBar';
+import { Stage } from './Stage';
+import { StrengthSlider } from './StrengthSlider';
+
+const CorrectionCanvas = lazy(() => import('./CorrectionCanvas'));
+
+const USUAL_STRENGTH = 70;
+
+/** The share of the picture that shows the original. */
+const VIEWS = [
+  { value: 1, label: 'Before' },
+  { value: 0.5, label: 'Both' },
+  { value: 0, label: 'After' },
+];
+
+interface CorrectionEditorProps {
+  media: Saved<'media'>;
+  file: MediaFile;
+  onSaved: (mediaId: string) => void;
+}
+
+export function CorrectionEditor({
+  media,
+  file,
+  onSaved,
+}: CorrectionEditorProps) {
+  const [strength, setStrength] = useState(USUAL_STRENGTH);
+  const [beforeShare, setBeforeShare] = useState(0.5);
+  const [ready, setReady] = useState(false);
+  const [problem, setProblem] = useState<string>();
+  /** Set while the copy is being rendered. */
+  const [percent, setPercent] = useState<number>();
+
+  const keep = useAction(async (copy: MediaFile, store) => {
+    setPercent(undefined);
+    const picked = await prepareMedia('The copy', copy, { videos: true });
+    const id = await addMedia(store, picked, {
+      tankId: media.tankId,
+      livestockId: media.livestockId,
+      correctionStrength: strength,
+    }).finally(() => releasePicked(picked));
+    toast.success('Saved as a copy');
+    return id;
+  });
+  const bridge = useFileBridge(file, {
+    onResult: (copy) => keep.mutate(copy, { onSuccess: onSaved }),
+    onFailed(message) {
+      setPercent(undefined);
+      setProblem(message);
+    },
+  });
+  const rendering = percent !== undefined;
+  const busy = rendering || keep.isPending;
+
+  const notice = !!problem && <Notice tone="bad" message={problem} />;
+  if (notice && !ready) return notice;
+  return (
+    <>
+      <Stage>
+        <View pointerEvents="none" className="absolute inset-0">
+          <Suspense>
+            <CorrectionCanvas
+              {...bridge}
+              strength={strength}
+              beforeShare={beforeShare}
+              saving={rendering}
+              onReady={async () => setReady(true)}
+              onProgress={async (now) =>
+                setPercent((last) => (last === undefined ? last : now))
+              }
+              dom={{ scrollEnabled: false, style: { flex: 1 } }}
+            />
+          </Suspense>
+        </View>
+        {ready ? (
+          <View aria-hidden className="flex-row justify-between p-3">
+            <View>{beforeShare > 0 && <Pill raised label="Before" />}</View>
+            <View>{beforeShare < 1 && <Pill raised label="After" />}</View>
+          </View>
+        ) : (
+          <View className="flex-1 justify-center bg-line">
+            <Spinner />
+          </View>
+        )}
+      </Stage>
+      <Card>
+        <Segmented
+          label="Compare"
+          options={VIEWS}
+          value={beforeShare}
+          onChange={setBeforeShare}
+        />
+        <StrengthSlider
+          value={strength}
+          onChange={setStrength}
+          disabled={busy}
+        />
+        {notice}
+        {rendering && media.kind === 'video' ? (
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1 gap-1.5">
+              <AppText variant="label">Correcting… {percent}%</AppText>
+              <ProgressBar label="Correcting" fraction={percent / 100} />
+            </View>
+            <Button
+              label="Cancel"
+              variant="secondary"
+              onPress={() => setPercent(undefined)}
+            />
+          </View>
+        ) : (
+          <Button
+            label="Save as a copy"
+            busy={busy}
+            disabled={!ready}
+            onPress={() => {
+              setProblem(undefined);
+              setPercent(0);
+            }}
+          />
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { Saved } from '@/lib/store/recordStore';
+import { useStoreQuery } from '../store';
+import { newestFirst } from '../media/useAlbum';
+
+const isGone = ({ status }: Saved<'livestock'>) => Number(status !== 'alive');
+
+/** The living first, by name. Without a main photo, the newest stands in. */
+export const useLivestock = (tankId: string) =>
+  useStoreQuery(
+    ['livestock', 'media'],
+    ['livestock', tankId],
+    async (store) => {
+      const album = (await store.list('media', { tankId })).sort(newestFirst);
+      return (await store.list('livestock', { tankId }))
+        .sort((a, b) => isGone(a) - isGone(b) || a.name.localeCompare(b.name))
+        .map((animal) => ({
+          ...animal,
+          coverMediaId:
+            animal.coverMediaId ??
+            album.find((media) => media.livestockId === animal.id)?.id,
+        }));
+    },
+  );

@@ -1,0 +1,7 @@
+import { newestFirst } from '../media/useAlbum';
+import { useStoreQuery } from '../store';
+
+export const useParMaps = (tankId: string) =>
+  useStoreQuery(['parMap'], ['parMaps', tankId], async (store) =>
+    (await store.list('parMap', { tankId })).sort(newestFirst),
+  );
