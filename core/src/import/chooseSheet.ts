@@ -3,6 +3,8 @@ import { ImportRefusal } from './ImportRefusal';
 import { findLayout } from './layout/readLog';
 import { isBlankRow, quoted, type Sheet } from './sheet';
 
+const NOT_A_LOG = /overview|summary|dashboard|calculator|übersicht/i;
+
 const NO_HEADINGS =
   'No row of headings was found. The file needs a date column, and either a column for each parameter (such as Alk or NO3) or columns named Parameter and Value.';
 
@@ -18,7 +20,9 @@ export function chooseSheet(
   const layouts = sheets.flatMap((sheet) => findLayout(sheet, recognise) ?? []);
   const likely = layouts.filter(({ isLikelyLog }) => isLikelyLog);
   const dated = likely.filter(({ header }) => header.dateColumn !== undefined);
-  const best = [dated, likely, layouts].find((list) => list.length > 0) ?? [];
+  const logs = dated.filter(({ sheet }) => !NOT_A_LOG.test(sheet.name));
+  const best =
+    [logs, dated, likely, layouts].find((list) => list.length > 0) ?? [];
   const result = {
     readable: layouts.map(({ sheet }) => sheet.name),
     logs: best.map(({ sheet }) => sheet.name),

@@ -52,10 +52,10 @@ const isKnown = (word: string) =>
   HARMLESS.has(word) ||
   NITROGEN.has(word);
 
-/** Takes apart `TempF` and `alkalinityDkH`, and drops the 2 of `Mg2+`. */
+/** Takes apart `TempF` and `alkalinityDkH`, and drops the 2 of `Mg2+` but not `CO2`. */
 function unglue(word: string) {
   if (isKnown(word)) return [word];
-  const uncharged = word.replace(/\d$/, '');
+  const uncharged = word.replace(/^(i|(?!co|cl)\w{2,})\d$/, '$1');
   if (NAMES.has(uncharged)) return [uncharged];
   for (let cut = word.length - 1; cut >= 2; cut -= 1) {
     const [head, tail] = [word.slice(0, cut), word.slice(cut)];

@@ -14,7 +14,7 @@ const SPELLINGS: Record<string, string> = {
   phosphate:
     'phosphates phos phosphat orthophosphate fosfato fosfatos fosfati fosfaat p04 phosphorous phosphor p',
   salinity:
-    'salinitat salinitaet salzgehalt salinite salinidad salinita saliniteit cond leitwert density dichte densite densidad',
+    'salt salinitat salinitaet salzgehalt salinite salinidad salinita saliniteit cond leitwert density dichte densite densidad',
   temperature: 'tmp temperatur temperatura temperatuur wassertemperatur',
   ammonia: 'amm ammoniak ammoniac amoniaco tan',
   potassium: 'pot kalium potasio potassio',
@@ -80,7 +80,7 @@ export const HARMLESS = new Set(
     test tests tested level levels reading readings result results value wert
     measured actual current total water tank aquarium reef display dt main
     marine in as of t deg degree degrees unit units scale kit probe checker
-    meter refractometer refrac hydrometer ulr lr hr icp nbs ortho
+    meter refractometer refrac hydrometer ulr lr hr icp nbs ortho sump am pm
     hanna salifert red sea redsea pro api nyos aquaforest tropic marin elos
     seachem jbl fauna milwaukee apex trident ghl hi736 hi755 hi758 hi764 hi772
     hi774 hi781 hi782 hi783 hi784 hi713

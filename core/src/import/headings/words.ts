@@ -16,10 +16,11 @@ const PHRASES: [RegExp, string][] = [
   [/\b(deg(rees?)? ?)?fahrenheit\b|\bdeg(rees?)? ?f\b/g, 'f'],
   [/\bmillivolts?\b/g, 'mv'],
   [/\b(spec(ific)? grav(ity)?|s g|relative density|gravity)\b/g, 'sg'],
-  [/\b(d kh|dh)\b/g, 'dkh'],
+  [/\b(d kh|dk h|d k h|dh)\b/g, 'dkh'],
   [/\b(carbonate hardness|(k|c)arbonath(a|ae)rte)\b/g, 'kh'],
   [/\b(oxidation reduction|redox) ?potential\b/g, 'orp'],
-  [/\bcalcium carbonate\b/g, 'caco3'],
+  [/\b(calcium carbonate|ca ?co ?3)\b/g, 'caco3'],
+  [/\b(no|nh|po) ([234])\b/g, '$1$2'],
   [/\bp h\b/g, 'ph'],
 ];
 

@@ -1,5 +1,6 @@
 import { plainWords } from '../headings/words';
 import { columnLetters, isBlank, type Row, type Sheet } from '../sheet';
+import { calculatorColumns, doubtsAbout } from './doubts';
 import { entryReader, timeColumnOf, type TableFacts } from './entries';
 import { holdsDates, indexesOf } from './header';
 import {
@@ -30,7 +31,7 @@ function dateColumnsOf({ dateColumn = -1, roles, meanings, sample }: Table) {
 
 function describeColumns(table: Table, isFromFaunaMarin: boolean) {
   const ids = new Set<string>();
-  const firstWithMeaning = new Map<string, string>();
+  const doubts = doubtsAbout(table);
   const width = Math.max(
     table.headings.length,
     ...table.sample.map((row) =>
@@ -46,19 +47,13 @@ function describeColumns(table: Table, isFromFaunaMarin: boolean) {
     const found = table.meanings[at];
     const other = found ? undefined : otherElement(text, isFromFaunaMarin);
     const meaning = found ?? other?.meaning;
-    const rank = rankOf(text, meaning);
-
-    // A second Alk column may be another tank's, so it is never mixed in.
-    const kind = `${meaning?.paramKey} ${meaning?.unitId} ${rank}`;
-    const twin = meaning && firstWithMeaning.get(kind);
-    if (!twin) firstWithMeaning.set(kind, letters);
     return {
       id,
       heading: id === name ? text : `${text} (column ${letters})`.trim(),
       meaning,
       unlisted: other?.unlisted,
-      rank,
-      doubt: twin && `column ${twin} already holds that parameter`,
+      rank: rankOf(text, meaning),
+      doubt: doubts[at],
       place: { row: table.at + 1, column: at + 1 },
       cells: [],
       entries: [],
@@ -69,11 +64,18 @@ function describeColumns(table: Table, isFromFaunaMarin: boolean) {
 /** Returns the function that adds one row of the table to the log. */
 export function columnPerParameter(
   sheet: Sheet,
-  table: Table,
+  found: Table,
   facts: TableFacts,
   log: Log,
   columnsById: Map<string, Column>,
 ) {
+  const calculator = calculatorColumns(found);
+  const table = {
+    ...found,
+    roles: found.roles.map((role, at) =>
+      calculator.includes(at) ? undefined : role,
+    ),
+  };
   const isFromFaunaMarin = isFaunaMarin(table.headings);
   const origin = isFromFaunaMarin ? lab('Fauna Marin') : facts.origin;
   const columns = describeColumns(table, isFromFaunaMarin).map((column) => {

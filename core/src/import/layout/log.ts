@@ -38,6 +38,8 @@ export interface Column {
   doubt?: string;
   /** Of its heading, from 1. Absent where each value has a row of its own. */
   place?: { row: number; column: number };
+  /** The app's own export wrote it, so its unit is never second-guessed. */
+  isExact?: boolean;
   /** Its values run along the heading's row. */
   runsAcross?: boolean;
   cells: Cell[];

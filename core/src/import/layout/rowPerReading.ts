@@ -97,6 +97,7 @@ export function rowPerReading(
         other?.unlisted ??
         (!found && label && isKept ? { label, unit } : undefined),
       rank: isOwnExport ? 0 : rankOf(heading, found),
+      isExact: isOwnExport,
       cells: [],
       entries: [],
     };

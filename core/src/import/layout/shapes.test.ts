@@ -98,6 +98,20 @@ it('takes nothing from a calculator beside the log', async () => {
   ]);
 });
 
+it("takes neither a parameter nor a tank from a calculator's headings", async () => {
+  const result = await plan(
+    lines('Date,Alk,,Tank,Current Mg,Dose', '2026-03-02,8.2,,300,1300,12'),
+  );
+  expect([valuesOf(result), result.tanks]).toEqual([['alkalinity 8.2'], ['']]);
+});
+
+it('prefers the column that names its unit to one that may be doses', async () => {
+  const result = await plan(
+    lines('Date,Alk,Alk (dKH)', '2026-03-02,12,8.2', '2026-03-03,12,'),
+  );
+  expect(valuesOf(result)).toEqual(['alkalinity 8.2']);
+});
+
 it('never mixes in a second column of the same parameter', async () => {
   const result = await plan(
     lines('Date,Alk,Alk', '2026-03-02,8.2,7.1', '2026-03-03,,7.2'),

@@ -102,7 +102,11 @@ export function readValue(
   if (figure === undefined) return refuse('is not a number');
   if (figures.length > 1) return { kind: 'ambiguous', figures };
 
-  if (parameter.key === 'salinity' && unit.id !== 'µS/cm') {
+  if (
+    parameter.key === 'salinity' &&
+    unit.id !== 'µS/cm' &&
+    !taken.column.isExact
+  ) {
     if (isGravityWithoutPoint(figure)) figure /= 1000;
     unit = salinityUnit(figure, { ...taken, unit });
   }

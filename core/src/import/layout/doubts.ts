@@ -1,0 +1,66 @@
+import { columnLetters, isBlank } from '../sheet';
+import { holdsDates, indexesOf, type Header } from './header';
+import { rankOf } from './labs';
+
+const CALCULATOR_WORD =
+  /calculat|rechner|dos(e|ing)|target|volume|desired|current/i;
+
+/** The runs of columns that empty columns set apart. */
+function groupsOf({ headings, sample }: Header) {
+  const groups: number[][] = [[]];
+  headings.forEach((heading, at) => {
+    if (heading || sample.some((row) => !isBlank(row[at])))
+      groups.at(-1)?.push(at);
+    else groups.push([]);
+  });
+  return groups.filter((group) => group.length > 0);
+}
+
+/** The columns of a calculator beside the log, whose figures are no tests. */
+export function calculatorColumns(header: Header) {
+  const { headings, sample, dateColumn = 0 } = header;
+  const isCalculator = (group: number[]) =>
+    !group.includes(dateColumn) &&
+    !group.some(
+      (at) => header.roles[at] === 'date' && holdsDates(sample, at),
+    ) &&
+    sample.slice(10).every((row) => group.every((at) => isBlank(row[at]))) &&
+    [headings, ...sample].some((row) =>
+      group.some(
+        (at) =>
+          header.roles[at] !== 'note' && CALCULATOR_WORD.test(`${row[at]}`),
+      ),
+    );
+  const isLog = (group: number[]) =>
+    group.includes(dateColumn) && group.some((at) => header.meanings[at]);
+  const groups = groupsOf(header);
+  return groups.some(isLog) ? groups.filter(isCalculator).flat() : [];
+}
+
+/** For each column that names a parameter yet may not be this tank's, why. */
+export function doubtsAbout(header: Header) {
+  const { headings, meanings } = header;
+  const doubts: (string | undefined)[] = [];
+  for (const at of calculatorColumns(header)) {
+    doubts[at] = 'it looks like part of a calculator';
+  }
+  const rank = (at: number) => rankOf(headings[at] ?? '', meanings[at]);
+  const unit = (at: number) => meanings[at]?.unitId;
+  const areTwins = (a: number, b: number) =>
+    meanings[a]?.paramKey === meanings[b]?.paramKey &&
+    rank(a) === rank(b) &&
+    (!unit(a) || !unit(b) || unit(a) === unit(b));
+
+  // A second Alk column may be another tank's, or doses, so it is not mixed in.
+  const trusted: number[] = [];
+  const withUnitFirst = indexesOf(meanings, Boolean).sort(
+    (a, b) => Number(!unit(a)) - Number(!unit(b)),
+  );
+  for (const at of withUnitFirst.filter((each) => !doubts[each])) {
+    const twin = trusted.find((each) => areTwins(each, at));
+    if (twin === undefined) trusted.push(at);
+    else
+      doubts[at] = `column ${columnLetters(twin)} already holds that parameter`;
+  }
+  return doubts;
+}
