@@ -112,6 +112,20 @@ test('what was edited or deleted is gone even for one who has the key', async ()
   expect(opened).not.toMatch(/Old name|Doomed|Removed|Swept/);
 });
 
+test('the sealed bytes of a deleted record leave the files too', async () => {
+  const server = await serverForTest({ embedded: true });
+  const user = await server.signUp();
+  const tank = tankChange();
+  await user.push(tank);
+  const [{ sealed }] = await pagesOf(server, user);
+  const onDisk = () =>
+    filesIn(server.env.DATA_DIR).includes(sealed.toString('latin1'));
+  expect(onDisk()).toBe(true);
+  await user.push(deletion(tank));
+  await server.runJobs();
+  expect(onDisk()).toBe(false);
+});
+
 test("a page opens only under its own account's key and number", async () => {
   const server = await serverForTest();
   const [owner, other] = [await server.signUp(), await server.signUp()];

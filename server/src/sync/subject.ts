@@ -1,7 +1,9 @@
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import { LIMITS } from '@reef/core/limits';
+import { MINUTE } from '@reef/core/time/zoned';
 import type { Subject } from '../app/context';
+import { emptyWriteAheadLog } from '../db/sqlite';
 import { recordMigrations } from '../records/tables';
 import { pull } from './pull';
 import { push } from './push';
@@ -14,6 +16,15 @@ const sendJson = (reply: FastifyReply, json: string | Buffer) =>
 export const syncSubject: Subject = {
   name: 'sync',
   migrations: recordMigrations,
+  jobs: [
+    {
+      name: 'erase replaced pages',
+      everyMs: 10 * MINUTE,
+      async run({ config, db }) {
+        if (!config.databaseUrl) await emptyWriteAheadLog(db);
+      },
+    },
+  ],
   routes(api, context) {
     api.post(
       '/sync/push',
