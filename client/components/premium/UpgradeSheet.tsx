@@ -104,7 +104,7 @@ export function UpgradeSheet({
   return (
     <Sheet
       visible
-      title="Unlock Premium"
+      title={premium ? 'Premium' : 'Unlock Premium'}
       onClose={closeUpgrade}
       footer={
         <Footer flow={flow} inBrowser={Platform.OS === 'web' && !demoStore} />

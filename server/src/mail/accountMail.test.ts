@@ -4,6 +4,7 @@ import { simpleParser } from 'mailparser';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { HOUR } from '@reef/core/time/zoned';
 import { tankChange } from '../testing/changes';
+import { serverForTest } from '../testing/forTest';
 import { startTestServer } from '../testing/testServer';
 import { finishSending } from './mailer';
 import { linkIn, startSmtpServer } from './testing/smtpServer';
@@ -118,8 +119,7 @@ describe('resetting a password', () => {
 
 describe('without SMTP', () => {
   test('the server says that it sends no mail', async () => {
-    const silent = await startTestServer();
-    onTestFinished(silent.close);
+    const silent = await serverForTest();
     expect((await server.get('/health')).body.sendsMail).toBe(true);
     expect((await silent.get('/health')).body.sendsMail).toBe(false);
     const { body } = await forgot('keeper@example.com', silent);
@@ -127,8 +127,7 @@ describe('without SMTP', () => {
   });
 
   test('the demo writes files, whatever SMTP_URL says', async () => {
-    const demo = await startTestServer({ demo: true, env: smtp.env });
-    onTestFinished(demo.close);
+    const demo = await serverForTest({ demo: true, env: smtp.env });
     await forgot('demo@example.com', demo);
     await finishSending(demo.context);
     const folder = join(demo.context.config.dataDir, 'mail');

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { wipeAccount } from '../accounts/accounts';
 import { SUBJECTS } from '../app/subjects';
+import { serverForTest } from '../testing/forTest';
 import { startTestServer } from '../testing/testServer';
 import { requirePremium } from './gate';
 import { grantPremium, revokePremium } from './purchases';
@@ -47,12 +48,6 @@ afterAll(async () => {
   await server.close();
   await rm(folder, { recursive: true });
 });
-
-async function startOwnServer(options) {
-  const own = await startTestServer(options);
-  onTestFinished(own.close);
-  return own;
-}
 
 const claim = async (user, fields) =>
   user.post('/premium/verify', {
@@ -233,7 +228,7 @@ describe("Apple's notices", () => {
 
 describe('settings', () => {
   test('a sandbox purchase is labelled, and counts only while allowed', async () => {
-    const own = await startOwnServer({
+    const own = await serverForTest({
       env: { ...env, APPLE_ROOT_CERT: join(folder, 'root.pem') },
     });
     const user = await own.signUp();
@@ -246,7 +241,7 @@ describe('settings', () => {
   });
 
   test('without them no store is offered or believed', async () => {
-    const user = await (await startOwnServer()).signUp();
+    const user = await (await serverForTest()).signUp();
     expect((await user.get('/premium/offer')).body.stores).toEqual([]);
     expect(refusal(await claim(user, {}))).toBe('422 store_not_set_up');
     const reply = await user.post('/premium/verify', google.purchase());
@@ -273,7 +268,7 @@ describe('settings', () => {
   });
 
   test('the demo sells to everyone', async () => {
-    const demo = await startOwnServer({ demo: true });
+    const demo = await serverForTest({ demo: true });
     for (const user of [await demo.signUp(), await demo.signUp()]) {
       const reply = await user.post('/premium/verify', {
         store: 'local',
