@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { startAtNoon } from './support/fixedDay';
 import { daysAgo } from './support/keeper';
 import { grantPremium } from './support/premium';
 import {
@@ -105,7 +106,7 @@ test('doses, bottles, plans and products are edited and deleted', async ({
   await textbox(page, 'Doses per day').fill('3');
   await page.getByRole('switch', { name: 'Active' }).click();
   await press(page, 'Save plan');
-  await expect(plans).toContainText('3 doses of 10 ml');
+  await expect(plans).toContainText('3 × 10 ml');
   await expect(bottle).toContainText('No active plan');
   await expect(bottle).not.toContainText('Running low');
 
@@ -179,4 +180,24 @@ test('the calculator starts from the latest reading and splits a large rise', as
   await press(page, 'Log 42.5 ml');
   await press(page, 'Save dose');
   await expect(page.getByTestId('bottle')).toContainText('957.5 ml');
+});
+
+test('in a browser a reminded dose shows as due until it is logged', async ({
+  page,
+  keeper,
+}) => {
+  await startAtNoon(page);
+  await keeper.open(page, (await stockTank(keeper)).path);
+  await press(page.getByTestId('plans'), 'Alk mix');
+  await textbox(page, 'Doses per day').fill('2');
+  await page.getByRole('switch', { name: 'Remind me' }).click();
+  await page.getByLabel('First dose').fill('08:30');
+  await expect(page.getByText('Reminds at 08:30, 20:30')).toBeVisible();
+  await press(page, 'Save plan');
+  await expect(page.getByTestId('plans')).toContainText('Dose due');
+
+  await press(page, 'Log dose: Alk mix');
+  await press(page, 'Save dose');
+  await expect(page.getByTestId('plans')).toContainText('15 ml today');
+  await expect(page.getByTestId('plans')).not.toContainText('Dose due');
 });

@@ -1,22 +1,21 @@
 import { expect, test } from './support/fixtures';
-import { daysAgo } from './support/keeper';
+import { inDays, startAtNoon } from './support/fixedDay';
 import { deleteRecord, press, textbox } from './support/screens';
 
 test('equipment is added, serviced, edited and deleted', async ({
   page,
   keeper,
 }) => {
+  await startAtNoon(page);
   await keeper.open(page, `/tanks/${await keeper.addTank()}`);
   await press(page, 'Equipment');
   await press(page, 'Add equipment');
   await textbox(page, 'Name').fill('Return pump');
   await textbox(page, 'Service every').fill('90');
-  await page.getByLabel('Purchase date').fill(daysAgo(-2).slice(0, 10));
+  await page.getByLabel('Purchase date').fill(inDays(2));
   await press(page, 'Save equipment');
   await expect(page.getByText("Can't be in the future")).toBeVisible();
-  await page
-    .getByLabel('Purchase date', { exact: true })
-    .fill(daysAgo(100).slice(0, 10));
+  await page.getByLabel('Purchase date', { exact: true }).fill(inDays(-100));
   await press(page, 'Save equipment');
   await expect(page.getByText('10 days overdue')).toBeVisible();
 
@@ -27,9 +26,7 @@ test('equipment is added, serviced, edited and deleted', async ({
   await press(page, 'Save equipment');
   await expect
     .poll(() => keeper.stored('equipment'))
-    .toMatchObject([
-      { brand: 'Tidal', lastServiceAt: daysAgo(0).slice(0, 10) },
-    ]);
+    .toMatchObject([{ brand: 'Tidal', lastServiceAt: inDays(0) }]);
 
   await press(page, 'Return pump Tidal');
   await deleteRecord(page, 'equipment');

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { daysAgo } from './support/keeper';
+import { inDays, startAtNoon } from './support/fixedDay';
 import {
   choose,
   deleteRecord,
@@ -8,7 +8,7 @@ import {
   textbox,
 } from './support/screens';
 
-const inDays = (days: number) => daysAgo(-days).slice(0, 10);
+test.beforeEach(({ page }) => startAtNoon(page));
 
 const dueTask = (tankId: string, fields = {}) => ({
   tankId,
@@ -49,7 +49,7 @@ for (const [year, lastDay] of [
     page,
     keeper,
   }) => {
-    await page.clock.install({ time: `${year}-01-31T12:00:00Z` });
+    await page.clock.setSystemTime(`${year}-01-31T12:00:00Z`);
     await keeper.addTank();
     await keeper.open(page, '/maintenance');
     await press(page, 'Add task');

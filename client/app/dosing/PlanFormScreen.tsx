@@ -42,7 +42,7 @@ export function PlanFormScreen() {
     >
       {(form) => (
         <>
-          <ProductChooser form={form} products={products} />
+          <ProductChooser detailed form={form} products={products} />
           <PlanFields control={form.control} />
         </>
       )}

@@ -67,7 +67,14 @@ export function DoseResult({
         <AppText variant="caption">
           To raise it by {rise(figures.target - figures.current)}
         </AppText>
-        <AppText variant="hero">{formatMl(ml)}</AppText>
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <AppText variant="hero">{formatMl(ml)}</AppText>
+          {spread && (
+            <AppText variant="heading" colour="warn">
+              over {spread.days} days
+            </AppText>
+          )}
+        </View>
       </View>
       {spread && (
         <Notice

@@ -12,6 +12,8 @@ import { ProductRow } from './ProductRow';
 interface ProductChooserProps<T extends ProductChoice> {
   form: UseFormReturn<T>;
   products: Saved<'product'>[];
+  /** Shows the chosen product's type and linked parameter, to edit them. */
+  detailed?: boolean;
   onChosen?: (productId: string) => void;
 }
 
@@ -19,6 +21,7 @@ interface ProductChooserProps<T extends ProductChoice> {
 export function ProductChooser<T extends ProductChoice>({
   form,
   products,
+  detailed,
   onChosen,
 }: ProductChooserProps<T>) {
   const { value, error, onChange } = useField<string, T>({
@@ -28,7 +31,7 @@ export function ProductChooser<T extends ProductChoice>({
   const chosen = products.find(({ id }) => id === value);
   const isNew = value === NEW_PRODUCT;
   return (
-    <FormGroup title="Product">
+    <FormGroup title="What you dose">
       {(products.length > 0 || !isNew) && (
         <Field label="Product" error={error}>
           <Select
@@ -47,7 +50,7 @@ export function ProductChooser<T extends ProductChoice>({
         </Field>
       )}
       {isNew && <ProductFields form={form} prefix="newProduct." />}
-      {chosen && (
+      {detailed && chosen && (
         <View className="-mx-4 -mb-4 border-t border-line">
           <ProductRow product={chosen} />
         </View>

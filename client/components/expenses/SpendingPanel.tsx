@@ -31,7 +31,7 @@ export function SpendingPanel() {
           icon={Receipt}
           tone="teal"
           title="All expenses"
-          detail="Of every tank, and of none"
+          detail="Including those with no tank"
           onPress={() => go.to('AllExpenses')}
         />
       </ListCard>

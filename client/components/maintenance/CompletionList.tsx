@@ -27,14 +27,16 @@ export function CompletionList({ tankId, nameTanks }: CompletionListProps) {
         {rows.map(({ id, taskId, doneAt, note, sync }) => {
           const task = tasks?.find((each) => each.id === taskId);
           const tank = tanks?.find((each) => each.id === task?.tankId);
-          const facts = [nameTanks && tank?.name, momentText(doneAt), note];
+          const when = [nameTanks && tank?.name, momentText(doneAt)]
+            .filter(Boolean)
+            .join(' · ');
           return (
             <ListRow
               key={id}
               icon={CircleCheck}
               tone="good"
               title={task?.title ?? 'Deleted task'}
-              detail={facts.filter(Boolean).join(' · ')}
+              detail={note ? `${when}\n${note}` : when}
               badges={<SyncBadge state={sync} />}
               onPress={() => go.to('CompletionForm', { completionId: id })}
             />

@@ -3,7 +3,8 @@ import { TASK_CATEGORIES } from '@reef/core/maintenance/wording';
 import type { RecordData } from '@reef/core/records/kinds';
 import { dateText } from '@reef/core/time/dateText';
 import { type Control, useWatch } from 'react-hook-form';
-import { useTanks } from '@/hooks/tanks';
+import { useTaskFilter } from '@/hooks/maintenance/useTaskFilter';
+import { useTank, useTanks } from '@/hooks/tanks';
 import { SelectField, ToggleField } from '../form/ChoiceFields';
 import { DateField } from '../form/DateFields';
 import { FormGroup } from '../form/FormGroup';
@@ -23,7 +24,9 @@ interface TaskFieldsProps {
 export function TaskFields({ control, isNew, dueIfSaved }: TaskFieldsProps) {
   const task = useWatch({ control }) as Task;
   const tanks = useTanks().data ?? [];
+  const shownTank = useTank(useTaskFilter().tankId);
   const categories = [...new Set([...TASK_CATEGORIES, task.category])];
+  // The date can be told before the task has a title.
   const readable = taskFormSchema.safeParse({ ...task, title: 'Any' }).data;
   const due = readable && dueIfSaved(readable);
   return (
@@ -42,7 +45,7 @@ export function TaskFields({ control, isNew, dueIfSaved }: TaskFieldsProps) {
           label="Category"
           options={categories.map((value) => ({ value, label: value }))}
         />
-        {isNew && tanks.length > 1 && (
+        {isNew && !shownTank && tanks.length > 1 && (
           <SelectField
             control={control}
             name="tankId"

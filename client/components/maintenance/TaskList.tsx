@@ -18,16 +18,14 @@ function TaskRow({ item, nameTank }: { item: TaskItem; nameTank?: boolean }) {
   const markDone = useMarkDone();
   const tank = useTank(task.tankId);
   const upcoming = daysAway > 0;
-  const facts = [
-    nameTank && tank?.name,
-    describeSchedule(task),
-    upcoming && dateText(dueOn),
-  ];
+  const summary = [nameTank && tank?.name, describeSchedule(task)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <ListRow
       {...categoryLook(task.category)}
       title={task.title}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={upcoming ? `${summary}\n${dateText(dueOn)}` : summary}
       badges={
         <>
           <DuePill daysAway={daysAway} />

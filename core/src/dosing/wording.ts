@@ -18,7 +18,7 @@ export function describePlan(plan: RecordData<'dosePlan'>) {
   const daily = `${formatMl(plan.mlPerDay)} a day`;
   return plan.splits === 1
     ? daily
-    : `${daily} in ${plan.splits} doses of ${formatMl(splitMl(plan))}`;
+    : `${daily} · ${plan.splits} × ${formatMl(splitMl(plan))}`;
 }
 
 export function describeSupply({ remainingMl, daysLeft }: BottleLevel) {

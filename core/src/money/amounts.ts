@@ -37,9 +37,3 @@ export function totalsByCurrency(items: readonly Money[]): Money[] {
       amount: minor / 10 ** minorDigits(currency),
     }));
 }
-
-/** `€12.50 + $4.00`: different currencies stand side by side. */
-export const formatTotals = (items: readonly Money[], locale?: string) =>
-  totalsByCurrency(items)
-    .map((total) => formatMoney(total, locale))
-    .join(' + ');

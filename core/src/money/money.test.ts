@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { expenseSchema } from '../records/expenses';
-import { formatMoney, formatTotals, totalsByCurrency } from './amounts';
+import { formatMoney, totalsByCurrency } from './amounts';
 import { defaultCurrency } from './currencies';
 import { exactAmount } from './exactAmount';
 import { breakDown, byMonth } from './monthlyTotals';
@@ -54,7 +54,10 @@ test('different currencies are never added', () => {
     { category: 'livestock', amount: 0.9, currency: 'USD' },
     { category: 'food', amount: 0, currency: 'EUR' },
   ];
-  expect(formatTotals(expenses, 'en-US')).toBe('€0.00 + $1.20');
+  expect(totalsByCurrency(expenses)).toEqual([
+    { currency: 'EUR', amount: 0 },
+    { currency: 'USD', amount: 1.2 },
+  ]);
   expect(
     breakDown(expenses).map(({ categories }) =>
       categories.map(({ category, sum, share }) => [
