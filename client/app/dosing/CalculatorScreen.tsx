@@ -10,7 +10,7 @@ import { FormGroup } from '@/components/form/FormGroup';
 import { LoadingScreen } from '@/components/LoadingScreen';
 import { Screen } from '@/components/Screen';
 import { useCatalogue } from '@/hooks/catalogue';
-import { useSupplies } from '@/hooks/dosing/useSupplies';
+import { useFreshSupplies } from '@/hooks/dosing/useSupplies';
 import { useParams } from '@/hooks/navigation';
 import { useIsPremium, usePremiumGate } from '@/hooks/premium';
 import { useVerdicts } from '@/hooks/verdicts';
@@ -19,7 +19,7 @@ const TITLE = 'Dose calculator';
 
 function OpenCalculator({ tankId }: { tankId: string }) {
   const catalogue = useCatalogue();
-  const supplies = useSupplies(tankId);
+  const supplies = useFreshSupplies(tankId);
   const { verdicts, query } = useVerdicts(tankId);
   const [chosenId, setChosenId] = useState<string>();
   const [chosenKey, setChosenKey] = useState('alkalinity');

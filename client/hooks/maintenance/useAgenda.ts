@@ -7,8 +7,9 @@ import { useStoreQuery } from '../store';
 
 export type TaskItem = AgendaItem<Saved<'task'>>;
 
-export const useTasks = () =>
-  useStoreQuery(['task', 'taskCompletion'], ['tasks'], loadTasks);
+/** A form names itself as `reader`, to start from a copy that is not behind. */
+export const useTasks = (reader?: string) =>
+  useStoreQuery(['task', 'taskCompletion'], ['tasks', reader], loadTasks);
 
 /** What is due and upcoming, in one tank or in all. */
 export function useAgenda(tankId?: string) {
