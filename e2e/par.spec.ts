@@ -1,0 +1,141 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { HEAT_OPACITY, HEAT_RAMP } from '@reef/core/par/heat';
+import sharp from 'sharp';
+import { expect, test } from './support/fixtures';
+import {
+  blueChart,
+  chooseFile,
+  colourAt,
+  seedMedia,
+  storedWhen,
+} from './support/media';
+import { grantPremium } from './support/premium';
+
+async function enterPar(page: Page, par: string) {
+  await page.getByRole('textbox', { name: 'PAR' }).fill(par);
+  await page.getByRole('button', { name: 'Done' }).click();
+}
+
+async function tapPhoto(page: Page, x: number, y: number) {
+  const photo = page.getByRole('button', { name: 'Add a reading' });
+  await expect
+    .poll(async () => {
+      const { width, height } = await photo.boundingBox();
+      return width / height;
+    })
+    .toBeCloseTo(2, 1);
+  const { width, height } = await photo.boundingBox();
+  await photo.click({ position: { x: x * width, y: y * height } });
+}
+
+test('a PAR map is saved, edited, shared and deleted', async ({
+  page,
+  server,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  const chart = await blueChart();
+  const button = (name: string | RegExp) => page.getByRole('button', { name });
+  await grantPremium(server, keeper);
+  await keeper.open(page, `/tanks/${tankId}`);
+  await button('PAR map').click();
+  await button('Add PAR map').click();
+  await button('Save PAR map').click();
+  await expect(page.getByText('Add a photo of the tank')).toBeVisible();
+  await chooseFile(page, 'Add tank photo', chart);
+  await expect(page.getByText('at least one reading')).toBeVisible();
+
+  await tapPhoto(page, 0.125, 0.5);
+  await enterPar(page, '-5');
+  await expect(page.getByText("Can't be below 0")).toBeVisible();
+  await enterPar(page, '80');
+  await tapPhoto(page, 0.5, 0.25);
+  await enterPar(page, '200');
+  await tapPhoto(page, 0.875, 0.5);
+  await enterPar(page, '300');
+  await button('Save PAR map').click();
+  await expect(
+    page.getByRole('img', { name: /Legend: from 80 .* to 300/ }),
+  ).toBeVisible();
+  const [map] = await storedWhen(keeper, 'parMap', 1);
+  expect(map.points[1]).toEqual({
+    x: expect.closeTo(0.5, 1),
+    y: expect.closeTo(0.25, 1),
+    par: 200,
+  });
+
+  await button('Edit PAR map').click();
+  await button(/^PAR 200/).click();
+  await button('Remove reading').click();
+  await button(/^PAR 300/).click();
+  await enterPar(page, '400');
+  await button('Save PAR map').click();
+  await expect
+    .poll(async () => (await keeper.stored('parMap'))[0].points)
+    .toEqual([map.points[0], { ...map.points[2], par: 400 }]);
+
+  const shared = page.waitForEvent('download');
+  await button('Share as a picture').click();
+  expect((await shared).suggestedFilename()).toMatch(
+    /^Display.PAR.map.*\.jpg$/,
+  );
+  const picture = await readFile(await (await shared).path());
+  expect(await sharp(picture).metadata()).toMatchObject({
+    width: 1600,
+    height: 1050,
+  });
+  // Just under each reading, the photo is tinted with an end of the legend.
+  for (const [x, heat] of [
+    [50, HEAT_RAMP[0]],
+    [350, HEAT_RAMP[4]],
+  ] as const) {
+    const photo = await colourAt(chart.buffer, x, 112);
+    (await colourAt(picture, x * 4, 450)).forEach((value, channel) => {
+      const blend =
+        heat[channel] * HEAT_OPACITY + photo[channel] * (1 - HEAT_OPACITY);
+      expect(Math.abs(value - blend)).toBeLessThan(6);
+    });
+  }
+
+  await button('Delete PAR map').click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('No PAR maps yet')).toBeVisible();
+  await storedWhen(keeper, 'parMap', 0);
+});
+
+test('without Premium a map can be read but not edited, and goes with its photo', async ({
+  page,
+  server,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  const mediaId = await seedMedia(server, keeper, await blueChart(), {
+    tankId,
+  });
+  await keeper.add('parMap', {
+    tankId,
+    mediaId,
+    points: [{ x: 0.5, y: 0.5, par: 250 }],
+    createdAt: '2026-03-09T12:00:00Z',
+  });
+  const button = (name: string | RegExp) =>
+    page.getByRole('button', { name, exact: true });
+  await keeper.open(page, `/tanks/${tankId}`);
+  await button(/^PAR map/).click();
+  await button(/9 Mar 2026/).click();
+  await expect(page.getByRole('img', { name: /^PAR 250/ })).toBeVisible();
+  await button('Edit PAR map').click();
+  await expect(
+    page.getByRole('dialog', { name: 'Unlock Premium' }),
+  ).toBeVisible();
+
+  await keeper.open(page, `/photos/${mediaId}`);
+  await expect(page.getByRole('img', { name: 'Photo' })).toBeVisible();
+  await button('Delete photo').click();
+  await expect(
+    page.getByText('The PAR map drawn on it goes with it.'),
+  ).toBeVisible();
+  await button('Delete').click();
+  await storedWhen(keeper, 'parMap', 0);
+});

@@ -1,0 +1,175 @@
+import { randomBytes } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { expect, test } from './support/fixtures';
+import { submitSignIn } from './support/keeper';
+import {
+  blueChart,
+  chooseFile,
+  download,
+  filesOnDisk,
+  seedMedia,
+  storedWhen,
+} from './support/media';
+
+const ADD = 'Add photo or video';
+
+/** Runs in the page: every binary value in IndexedDB, end to end. */
+async function storedBytes() {
+  const result = (request) =>
+    new Promise(
+      (resolve) => (request.onsuccess = () => resolve(request.result)),
+    );
+  const bytesIn = (value) =>
+    value instanceof ArrayBuffer || value instanceof Uint8Array
+      ? [...new Uint8Array(value)]
+      : value && typeof value === 'object'
+        ? Object.values(value).flatMap(bytesIn)
+        : [];
+  const values = [];
+  for (const { name } of await indexedDB.databases()) {
+    const database = (await result(indexedDB.open(name))) as IDBDatabase;
+    for (const store of database.objectStoreNames) {
+      values.push(
+        await result(database.transaction(store).objectStore(store).getAll()),
+      );
+    }
+    database.close();
+  }
+  return bytesIn(values);
+}
+
+test('a photo is added untouched, shared and deleted', async ({
+  page,
+  server,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  const chart = await blueChart();
+  await keeper.open(page, `/tanks/${tankId}/photos`);
+  await chooseFile(page, ADD, chart);
+  const [media] = await storedWhen(keeper, 'media', 1);
+  expect(media).toMatchObject({ tankId, kind: 'photo', corrected: false });
+  expect(await download(server, keeper, media.id)).toEqual(chart.buffer);
+
+  await page.getByRole('button', { name: /^Photo, / }).click();
+  await expect(page.getByRole('img', { name: 'Photo' })).toHaveJSProperty(
+    'naturalWidth',
+    400,
+  );
+  const shared = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Share photo' }).click();
+  expect(await readFile(await (await shared).path())).toEqual(chart.buffer);
+
+  await page.getByRole('button', { name: 'Delete photo' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('No photos yet')).toBeVisible();
+  await expect.poll(() => filesOnDisk(server, keeper)).toEqual([]);
+});
+
+test("another device's large photo arrives whole", async ({
+  page,
+  server,
+  keeper,
+}) => {
+  const chart = await blueChart();
+  const buffer = Buffer.concat([chart.buffer, randomBytes(5 * 2 ** 20)]);
+  const id = await seedMedia(server, keeper, { ...chart, buffer }, {});
+  await keeper.open(page, `/photos/${id}`);
+  const shared = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Share photo' }).click();
+  expect((await readFile(await (await shared).path())).equals(buffer)).toBe(
+    true,
+  );
+});
+
+test('a photo added offline is encrypted, survives a reload and uploads', async ({
+  page,
+  context,
+  server,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  const chart = await blueChart();
+  await keeper.open(page, `/tanks/${tankId}/photos`);
+  await expect(page.getByText('No photos yet')).toBeVisible();
+  await context.setOffline(true);
+  await chooseFile(page, ADD, chart);
+  const tile = page.getByRole('button', { name: /^Photo, / });
+  await expect(tile).toHaveAccessibleName(/Pending/);
+
+  const stored = await page.evaluate(storedBytes);
+  expect(stored.length).toBeGreaterThan(chart.buffer.length);
+  expect(Buffer.from(stored).includes(chart.buffer.subarray(0, 32))).toBe(
+    false,
+  );
+
+  await page.goto('about:blank');
+  await context.setOffline(false);
+  expect(await keeper.stored('media')).toEqual([]);
+  await page.goto(`${server.url}/tanks/${tankId}/photos`);
+  await submitSignIn(page, keeper.email);
+  const [media] = await storedWhen(keeper, 'media', 1);
+  expect(await download(server, keeper, media.id)).toEqual(chart.buffer);
+  await expect(tile).not.toHaveAccessibleName(/Pending/);
+});
+
+test('a bad file is refused by name', async ({ page, keeper }) => {
+  const chart = await blueChart();
+  await keeper.open(page, `/tanks/${await keeper.addTank()}/photos`);
+  await chooseFile(page, ADD, {
+    ...chart,
+    name: 'notes.jpg',
+    buffer: Buffer.from('alkalinity 8.2'),
+  });
+  await expect(page.getByRole('alert')).toContainText(
+    "“notes.jpg” isn't a photo or video",
+  );
+  await chooseFile(page, 'Choose a file', {
+    ...chart,
+    name: 'huge.jpg',
+    buffer: Buffer.concat([chart.buffer], 26 * 2 ** 20),
+  });
+  await expect(page.getByRole('alert')).toContainText(
+    '“huge.jpg” is over the limit of 25 MB',
+  );
+  await chooseFile(page, 'Choose a file', {
+    ...chart,
+    name: 'cut.jpg',
+    buffer: chart.buffer.subarray(0, 100),
+  });
+  await expect(page.getByRole('alert')).toContainText(
+    "“cut.jpg” is a JPEG photo that can't be read",
+  );
+
+  await chooseFile(page, 'Choose a file', chart);
+  await expect(page.getByRole('button', { name: /^Photo, / })).toHaveCount(1);
+});
+
+test("a cover photo is kept only if the tank is, and leaves the server's disk with it", async ({
+  page,
+  server,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  await keeper.open(page, `/tanks/${tankId}`);
+  await page.getByRole('button', { name: 'Edit tank' }).click();
+  await chooseFile(page, 'Add cover photo', await blueChart());
+  await expect(page.getByRole('img', { name: 'Cover photo' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Photos' }).click();
+  await expect(page.getByText('No photos yet')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Edit tank' }).click();
+  await page.getByRole('button', { name: 'Save tank' }).click();
+  const [cover] = await storedWhen(keeper, 'media', 1);
+  expect(await keeper.stored('tank')).toMatchObject([
+    { coverMediaId: cover.id },
+  ]);
+  await expect.poll(() => filesOnDisk(server, keeper)).toHaveLength(2);
+
+  await page.getByRole('button', { name: 'Edit tank' }).click();
+  await page.getByRole('button', { name: 'Delete tank' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect.poll(() => filesOnDisk(server, keeper)).toEqual([]);
+});
