@@ -135,7 +135,7 @@ function OpenForm({ title, tankId, compared }: OpenFormProps) {
           />
         </Field>
       </FormGroup>
-      <Notice message="Leave out what was not measured. Type 0 or n for “not detected”. Next or Enter moves down the list." />
+      <Notice message="Leave out what was not measured. Type 0 or n for “not detected”. ppm and mg/L are the same. Next or Enter moves down the list." />
       {form.sections.map((section) => (
         <Section key={section.title} title={section.title}>
           <ListCard>

@@ -3,6 +3,7 @@ import {
   labLines,
   labSectionOf,
 } from '@reef/core/parameters/labReports';
+import { counted } from '@reef/core/verdict/wording';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { AppText } from '@/components/AppText';
@@ -22,7 +23,7 @@ import {
 import { useGo, useParams } from '@/hooks/navigation';
 import { useRemove } from '@/hooks/records';
 import { worstSyncState } from '@/lib/readings/history';
-import { counted, sampleDay } from '@/lib/readings/wording';
+import { sampleDay } from '@/lib/readings/wording';
 
 export function LabReportScreen() {
   const { tankId, reportId } = useParams<'LabReport'>();

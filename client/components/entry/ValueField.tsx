@@ -60,6 +60,8 @@ export function ValueField({
   ...input
 }: ValueFieldProps) {
   const [choosing, setChoosing] = useState(false);
+  // A browser selects a moment after focus, which would eat a quick first digit.
+  const [startedFilled] = useState(!!input.value);
   const colours = useColours();
   const unitLabel = (
     <AppText variant="small" numberOfLines={2} className="shrink">
@@ -76,14 +78,14 @@ export function ValueField({
         aria-label={parameter.label}
         autoComplete="off"
         autoCorrect={false}
-        selectTextOnFocus
+        selectTextOnFocus={startedFilled}
         maxLength={20}
         returnKeyType="next"
         submitBehavior="submit"
         // react-native-web knows only this older name for the line above.
         blurOnSubmit={false}
         placeholderTextColor={colours.muted}
-        className="min-w-0 flex-1 pl-2 pr-1 text-right font-heavy text-[18px] text-ink web:outline-none"
+        className="min-w-0 flex-1 pl-2 pr-1 text-right font-heavy text-[18px] text-ink web:scroll-my-36 web:outline-none"
       />
       {parameter.units.length > 1 ? (
         <Pressable

@@ -1,13 +1,18 @@
 import type { Parameter } from '@reef/core/parameters/catalogue';
 import { exactValue, storedValue } from '@reef/core/parameters/exactValue';
 import {
+  formatBound,
   formatRange,
   formatReading,
   formatTyped,
   NOT_DETECTED,
   withUnit,
 } from '@reef/core/parameters/format';
-import { rangeOf } from '@reef/core/parameters/targets';
+import {
+  rangeOf,
+  type RangeStatus,
+  type Target,
+} from '@reef/core/parameters/targets';
 import { displayUnit, type Unit } from '@reef/core/parameters/units';
 import {
   NOT_DETECTED_TEXT,
@@ -61,6 +66,13 @@ function useTyping() {
   };
 }
 
+const passedBound = (range: RangeStatus, { min, max }: Target, unit: Unit) =>
+  ({
+    low: `min ${formatBound(min, unit)}`,
+    in: undefined,
+    high: `max ${formatBound(max, unit)}`,
+  })[range];
+
 export const ValueLine = memo(function ValueLine({
   tankId,
   row,
@@ -90,7 +102,6 @@ export const ValueLine = memo(function ValueLine({
   const problem = 'offers' in entry && !isTyping ? entry : undefined;
   const problemTone =
     problem && (problem.status === 'unusual' ? 'warn' : 'bad');
-  const band = formatRange(target, unit);
 
   const retype = (text: string, inUnit = unit) => {
     onChange({ ...row, text, unitId: inUnit.id, confirmed: false });
@@ -110,9 +121,14 @@ export const ValueLine = memo(function ValueLine({
             )}
           </AppText>
           {range ? (
-            <RangeMark range={range} detail={band} />
+            <RangeMark
+              range={range}
+              detail={passedBound(range, target, unit)}
+            />
           ) : (
-            <AppText variant="small">Target {band}</AppText>
+            <AppText variant="small">
+              Target {formatRange(target, unit)}
+            </AppText>
           )}
           {previous && (
             <AppText variant="small">

@@ -1,5 +1,6 @@
+import { counted } from '@reef/core/verdict/wording';
 import Cpu from 'lucide-react-native/icons/cpu';
-import { counted, momentOf } from '@/lib/readings/wording';
+import { momentOf } from '@/lib/readings/wording';
 import type { SeriesHead } from '@/lib/store/recordStore';
 import { ListCard } from '../Card';
 import { ListRow } from '../ListRow';

@@ -6,6 +6,7 @@ import { FlatList, View } from 'react-native';
 import { useGo } from '@/hooks/navigation';
 import { useHistory, useSeriesHeads } from '@/hooks/readingHistory';
 import { useRecords } from '@/hooks/records';
+import { useSourceNamer } from '@/hooks/verdicts';
 import type { ReadingGroup } from '@/lib/readings/history';
 import type { Saved } from '@/lib/store/recordStore';
 import { EmptyState } from '../EmptyState';
@@ -33,7 +34,7 @@ export function HistoryList({
     until ? addDays(`${until}T00:00`, 1).getTime() : undefined,
   );
   const heads = useSeriesHeads(tankId).data;
-  const links = useRecords('controllerLink', { tankId }).data;
+  const nameSource = useSourceNamer();
   const reports = useRecords('icpReport', { tankId }).data;
 
   const folded = (heads ?? []).filter(
@@ -47,17 +48,14 @@ export function HistoryList({
     const report = reports?.find(({ id }) => id === group.icpReportId);
     if (report && !filter.paramKey)
       return <LabReportCard report={report} readings={group.readings} />;
-    const origins = {
-      manual: undefined,
-      icp: report ? `Lab: ${report.lab}` : 'Lab',
-      controller:
-        links?.find(({ id }) => id === group.controllerId)?.name ??
-        'Controller',
-    };
+    const origin =
+      group.source === 'manual'
+        ? undefined
+        : (report?.lab ?? nameSource(group));
     return (
       <GroupCard
         group={group}
-        origin={origins[group.source]}
+        origin={origin}
         isFiltered={!!filter.paramKey}
         onOpen={setOpened}
       />

@@ -1,10 +1,11 @@
 import { labLines } from '@reef/core/parameters/labReports';
+import { counted } from '@reef/core/verdict/wording';
 import Microscope from 'lucide-react-native/icons/microscope';
 import { useCatalogue, useTargets } from '@/hooks/catalogue';
 import type { LabReport } from '@/hooks/labReports';
 import { useGo } from '@/hooks/navigation';
 import { worstSyncState } from '@/lib/readings/history';
-import { counted, sampleDay } from '@/lib/readings/wording';
+import { sampleDay } from '@/lib/readings/wording';
 import type { Saved } from '@/lib/store/recordStore';
 import { ListCard } from '../Card';
 import { ListRow } from '../ListRow';

@@ -18,7 +18,6 @@ export function BoundsFields<T extends FieldValues>({
       {names.map((name, index) => (
         <View key={name} className="flex-1">
           <NumberField
-            selectTextOnFocus
             {...field}
             name={name}
             label={index === 0 ? 'Minimum' : 'Maximum'}

@@ -8,6 +8,7 @@ import {
   parameterDefId,
 } from '@reef/core/parameters/customParameters';
 import { parameterDefSchema } from '@reef/core/records/parameters';
+import { counted } from '@reef/core/verdict/wording';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCatalogue } from '@/hooks/catalogue';
 import { useZodForm } from '@/hooks/forms';
@@ -15,7 +16,6 @@ import { useWrite } from '@/hooks/records';
 import { useAction } from '@/hooks/store';
 import { confirm } from '@/lib/feedback/confirm';
 import { planCustomRemoval } from '@/lib/readings/customRemoval';
-import { counted } from '@/lib/readings/wording';
 import type { Saved } from '@/lib/store/recordStore';
 import { Button } from '../Button';
 import { keypadFor } from '../entry/ValueField';

@@ -67,6 +67,7 @@ export function TargetSheet({ tankId, paramKey, onClose }: TargetSheetProps) {
         control={control}
         names={['min', 'max']}
         unit={unit}
+        selectTextOnFocus
         {...keypadFor(parameter)}
         onSubmitEditing={() => void save()}
       />
