@@ -1,11 +1,15 @@
-import { overlayRows, type ValueRow } from '@reef/core/parameters/valueRows';
+import {
+  isFilled,
+  overlayRows,
+  type ValueRow,
+} from '@reef/core/parameters/valueRows';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useLocalValue } from './store';
 
 /** Only what was typed. The form lays it over what it would otherwise show. */
 export interface RowsDraft {
   rows?: ValueRow[];
-  /** When a value was last typed. */
+  /** When the first of its values was typed. */
   typedAt?: number;
 }
 
@@ -33,10 +37,10 @@ export function useReadingDraft<T extends RowsDraft>(
     restored,
     change: (fields: Partial<T>) => setDraft((was) => ({ ...was, ...fields })),
     changeRow: useCallback((row: ValueRow) => {
-      const typedAt = Date.now();
+      const now = Date.now();
       setDraft((was) => ({
         ...was,
-        typedAt,
+        typedAt: was.rows?.some(isFilled) ? was.typedAt : now,
         rows: overlayRows(was.rows ?? [], [row]),
       }));
     }, []),

@@ -14,13 +14,19 @@ interface EntryProblemProps {
 /** Says what is odd about a value, and offers each way out. */
 export function EntryProblem({ entry, onOffer, onConfirm }: EntryProblemProps) {
   const isUnusual = entry.status === 'unusual';
+  const headline = entry.offers[0]?.message ?? entry.message;
   return (
     <View
       className={`gap-2 rounded-xl p-3 ${isUnusual ? 'bg-warn-tint' : 'bg-bad-tint'}`}
     >
       <AppText role="alert" variant="label" colour={isUnusual ? 'warn' : 'bad'}>
-        {entry.offers[0]?.message ?? entry.message}
+        {headline}
       </AppText>
+      {!isUnusual && headline !== entry.message && (
+        <AppText variant="caption" colour="ink">
+          {entry.message}
+        </AppText>
+      )}
       {(isUnusual || entry.offers.length > 0) && (
         <View className="flex-row flex-wrap gap-2">
           {entry.offers.map((offer) => {
