@@ -61,7 +61,13 @@ function requestsFor(path, method, { parameters = [], requestBody }, ids) {
     headers: { 'content-type': 'application/json' },
   }));
   return fc
-    .tuple(url, fc.oneof(json, brokenBody))
+    .tuple(
+      url,
+      fc.oneof(
+        { weight: schema ? 4 : 1, arbitrary: json },
+        { weight: 2, arbitrary: brokenBody },
+      ),
+    )
     .map(([url, content]) => ({ url, ...content }));
 }
 
@@ -88,6 +94,7 @@ test.for([{ demo: false }, { demo: true }])(
   async ({ demo }) => {
     const server = await serverForTest({ demo });
     allowOnly(server.url, POSTGRES_URL);
+    vi.spyOn(console, 'log').mockReturnValue();
     const logged = vi.spyOn(server.context.log, 'error');
     const { paths, components } = await describeApi(server.context);
     const user = await server.signUp();
@@ -113,6 +120,7 @@ test.for([{ demo: false }, { demo: true }])(
     expect([...statuses].sort()).toEqual(['applied', 'rejected', 'stale']);
 
     const failures = [];
+    let { seed } = RUNS;
     for (const [path, operations] of Object.entries(paths)) {
       for (const [method, operation] of Object.entries(operations)) {
         await server.context.db.deleteFrom('rateLimits').execute();
@@ -134,7 +142,10 @@ test.for([{ demo: false }, { demo: true }])(
             }
           },
         );
-        const outcome = await fc.check(property, RUNS);
+        const outcome = await fc.check(property, {
+          ...RUNS,
+          seed: (seed += 1),
+        });
         if (!outcome.failed) continue;
         const sent = fc.stringify(outcome.counterexample).slice(0, 500);
         failures.push(

@@ -37,16 +37,16 @@ export async function findEntries(
     .innerJoin('recordPages', (join) =>
       join
         .onRef('recordPages.account', '=', 'records.account')
-        .onRef('recordPages.sequence', '=', 'records.page'),
+        .onRef('recordPages.number', '=', 'records.page'),
     )
-    .select(['id', 'updatedAt', 'page', 'kind', 'deleted', 'tankId'])
+    .select(['id', 'updatedAt', 'page', 'kind', 'deleted', 'swept', 'tankId'])
     .where('records.account', '=', account.number)
     .where('id', 'in', keys.map(keyToBytes))
     .execute();
   return new Map(
-    rows.map(({ id, kind, updatedAt, deleted, tankId, page }) => [
+    rows.map(({ id, kind, updatedAt, deleted, swept, tankId, page }) => [
       bytesToKey(id),
-      { kind, stamp: updatedAt, deleted: !!deleted, tankId, page },
+      { kind, stamp: updatedAt + swept, deleted: !!deleted, tankId, page },
     ]),
   );
 }
@@ -76,6 +76,34 @@ export async function readChanges(
   return changes;
 }
 
+/** Numbers new changes, and returns the last number. */
+export async function advanceHead(
+  { db, account }: AccountTransaction,
+  changes: number,
+  addedRecords: number,
+) {
+  const { sequence } = await db
+    .updateTable('accounts')
+    .set((row) => ({
+      sequence: row('sequence', '+', changes),
+      recordCount: row('recordCount', '+', addedRecords),
+    }))
+    .where('number', '=', account.number)
+    .returning('sequence')
+    .executeTakeFirstOrThrow();
+  return sequence;
+}
+
+export async function announceDeleted(
+  transaction: AccountTransaction,
+  kind: RecordKind,
+  ids: string[],
+) {
+  for (const subject of transaction.subjects) {
+    await subject.onRecordsDeleted?.(transaction, { kind, ids });
+  }
+}
+
 /** Stores versions of distinct records in place of those in `entries`. */
 export async function storeVersions(
   transaction: AccountTransaction,
@@ -94,17 +122,9 @@ export async function storeVersions(
     if (!change.deleted) growth += 1;
     if (entries.get(key)?.deleted === false) growth -= 1;
   }
-  const head = await db
-    .updateTable('accounts')
-    .set((row) => ({
-      sequence: row('sequence', '+', versions.length),
-      recordCount: row('recordCount', '+', growth),
-    }))
-    .where('number', '=', account.number)
-    .returning('sequence')
-    .executeTakeFirstOrThrow();
+  const head = await advanceHead(transaction, versions.length, growth);
 
-  let last = head.sequence - versions.length;
+  let last = head - versions.length;
   const pages = paginate(versions).map((page) => ({
     page,
     sequence: (last += page.length),
@@ -137,10 +157,11 @@ export async function storeVersions(
 
   for (const { page } of pages) {
     const { type: kind, deleted } = page[0]!.change;
-    if (!deleted) continue;
-    const ids = page.map((version) => version.key);
-    for (const subject of transaction.subjects) {
-      await subject.onRecordsDeleted?.(transaction, { kind, ids });
-    }
+    if (deleted)
+      await announceDeleted(
+        transaction,
+        kind,
+        page.map(({ key }) => key),
+      );
   }
 }

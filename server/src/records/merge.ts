@@ -3,7 +3,13 @@ import type { ApiError, PushResult } from '@reef/core/sync/protocol';
 import type { AccountTransaction } from '../app/context';
 import { findEntries, readChanges, storeVersions, type Entry } from './ledger';
 import { sweepTank } from './sweepTank';
-import { markerAfter, parentOf, restamp, type Version } from './version';
+import {
+  markerAfter,
+  parentOf,
+  restamp,
+  toVersion,
+  type Version,
+} from './version';
 
 type Held = Omit<Entry, 'page'>;
 
@@ -27,7 +33,9 @@ function winner(offered: Version, held?: Held, tank?: Held) {
     const deletesTank = change.type === 'tank' && change.deleted;
     return deletesTank ? restamp(change, held.stamp + 1) : undefined;
   }
-  return isDeletedTank(tank) && !change.deleted ? markerAfter(change) : offered;
+  return isDeletedTank(tank) && !change.deleted
+    ? toVersion(markerAfter(change))
+    : offered;
 }
 
 /** What is stored for these records, their parents and their tanks. */

@@ -15,18 +15,18 @@ const PAGE_CHARACTERS = 64 * 1024;
 export const SEPARATOR = ',\n';
 
 interface Page {
-  sequence: number;
+  number: number;
   sealed: Buffer;
 }
 
 export const openPage = (account: Account, page: Page) =>
-  account.key.unseal(page.sealed, `page ${page.sequence}`);
+  account.key.unseal(page.sealed, `page ${page.number}`);
 
-export const openSpan = (account: Account, sequence: number, span: Buffer) =>
-  account.key.unsealJson<[number, number]>(span, `span ${sequence}`);
+export const openSpan = (account: Account, number: number, span: Buffer) =>
+  account.key.unsealJson<[number, number]>(span, `span ${number}`);
 
-function sealLines(account: Account, sequence: number, lines: string[]) {
-  const sealed = account.key.seal(lines.join(SEPARATOR), `page ${sequence}`);
+export function sealLines(account: Account, number: number, lines: string[]) {
+  const sealed = account.key.seal(lines.join(SEPARATOR), `page ${number}`);
   return { sealed, count: lines.length, size: sealed.length };
 }
 
@@ -54,7 +54,7 @@ export function paginate(versions: Iterable<Version>): Version[][] {
 
 export function sealPage(
   { account, now }: AccountTransaction,
-  sequence: number,
+  number: number,
   page: Version[],
 ): Insertable<Tables['recordPages']> {
   const { change, tankId } = page[0]!;
@@ -62,15 +62,17 @@ export function sealPage(
   const span = [Math.min(...times), Math.max(...times)];
   return {
     account: account.number,
-    sequence,
+    number,
+    sequence: number,
     kind: change.type,
     tankId,
     deleted: change.deleted ? 1 : 0,
+    swept: 0,
     horizon: Math.max(now(), ...times),
-    span: times.length ? account.key.sealJson(span, `span ${sequence}`) : null,
+    span: times.length ? account.key.sealJson(span, `span ${number}`) : null,
     ...sealLines(
       account,
-      sequence,
+      number,
       page.map((version) => version.json),
     ),
   };
@@ -80,13 +82,13 @@ export function sealPage(
 export async function readLines(
   { db }: Context,
   account: Account,
-  sequence: number,
+  number: number,
 ): Promise<string[]> {
   const page = await db
     .selectFrom('recordPages')
-    .select(['sequence', 'sealed'])
+    .select(['number', 'sealed'])
     .where('account', '=', account.number)
-    .where('sequence', '=', sequence)
+    .where('number', '=', number)
     .executeTakeFirst();
   return page ? openPage(account, page).toString().split(SEPARATOR) : [];
 }
@@ -96,17 +98,17 @@ export const parseLine = (line: string) => JSON.parse(line) as Change;
 /** Seals a page again without the versions that were replaced. */
 export async function dropFromPage(
   transaction: AccountTransaction,
-  sequence: number,
+  number: number,
   keys: Set<string>,
 ) {
   const { db, account } = transaction;
-  const lines = await readLines(transaction, account, sequence);
+  const lines = await readLines(transaction, account, number);
   const kept = lines.filter((line) => !keys.has(keyOfJson(line)));
-  const page = { account: account.number, sequence };
+  const page = { account: account.number, number };
   await (kept.length
     ? db
         .updateTable('recordPages')
-        .set(sealLines(account, sequence, kept))
+        .set(sealLines(account, number, kept))
         .where((is) => is.and(page))
         .execute()
     : db

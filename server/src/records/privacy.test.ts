@@ -133,7 +133,7 @@ test("a page opens only under its own account's key and number", async () => {
   const [page] = await pagesOf(server, owner);
   expect(`${openPage(owner.account, page)}`).toContain('Mine');
   expect(() => openPage(other.account, page)).toThrow();
-  expect(() => openPage(owner.account, { ...page, sequence: 2 })).toThrow();
+  expect(() => openPage(owner.account, { ...page, number: 2 })).toThrow();
 });
 
 test('a wipe leaves nothing of the account, and all of the others', async () => {

@@ -25,7 +25,7 @@ export async function findPages(
 ): Promise<number[]> {
   let query = db
     .selectFrom('recordPages')
-    .select(['sequence', 'span'])
+    .select(['number', 'span'])
     .where((is) => is.and({ account: account.number, kind, deleted: 0 }));
   if (tankId !== undefined) {
     query = query.where('tankId', '=', tankId.toLowerCase());
@@ -33,12 +33,12 @@ export async function findPages(
   if (from > 0) query = query.where('horizon', '>=', Math.floor(from));
   const bounded = Number.isFinite(from) || Number.isFinite(to);
   return (await query.execute())
-    .filter(({ sequence, span }) => {
+    .filter(({ number, span }) => {
       if (!bounded || !span) return true;
-      const [first, last] = openSpan(account, sequence, span);
+      const [first, last] = openSpan(account, number, span);
       return last >= from && first < to;
     })
-    .map((page) => page.sequence)
+    .map((page) => page.number)
     .sort((a, b) => a - b);
 }
 
@@ -54,6 +54,8 @@ export async function listRecords<K extends RecordKind>(
   for (const page of await findPages(context, account, kind, query)) {
     for (const line of await readLines(context, account, page)) {
       const change = parseLine(line);
+      // Its tank was deleted after the page was found.
+      if (change.deleted) continue;
       const time = timeOf(change);
       if (time === undefined || (time >= from && time < to)) {
         found.push(identify(change));
@@ -80,7 +82,7 @@ export async function getRecord<K extends RecordKind>(
   const [change] = (
     await readChanges(context, account, keys, entries)
   ).values();
-  if (change) return identify<K>(change);
+  if (change) return change.deleted ? undefined : identify<K>(change);
   // A write moved it to a new page between the two queries.
   const moved = (await findEntry(context, account, id)).entry;
   return moved?.page === entry.page

@@ -7,12 +7,16 @@ declare module '../db/tables' {
     /** Changes of one kind and tank that were written and sealed together. */
     recordPages: {
       account: number;
-      /** The number of the last change that the page was written with. */
+      /** Its first `sequence`, which stays as its name. */
+      number: number;
+      /** Its place in a pull: the number of its last change. */
       sequence: number;
       kind: RecordKind;
       /** Empty for records without a tank. */
       tankId: string;
       deleted: 0 | 1;
+      /** Gone with its tank: each stamp is 1 ms later than `records` says. */
+      swept: 0 | 1;
       count: number;
       size: number;
       /** When it was written, or its latest record's time if that is later. */
@@ -32,21 +36,24 @@ export const recordMigrations: Migrations = {
     await db.schema
       .createTable('recordPages')
       .addColumn('account', 'integer', required)
+      .addColumn('number', 'bigint', required)
       .addColumn('sequence', 'bigint', required)
       .addColumn('kind', 'text', required)
       .addColumn('tankId', 'text', required)
       .addColumn('deleted', 'integer', required)
+      .addColumn('swept', 'integer', required)
       .addColumn('count', 'integer', required)
       .addColumn('size', 'integer', required)
       .addColumn('horizon', 'bigint', required)
       .addColumn('span', binary)
       .addColumn('sealed', binary, required)
-      .addPrimaryKeyConstraint('recordPagesKey', ['account', 'sequence'])
+      .addPrimaryKeyConstraint('recordPagesKey', ['account', 'number'])
+      .addUniqueConstraint('recordPagesOrder', ['account', 'sequence'])
       .execute();
     await db.schema
       .createIndex('recordPagesByKind')
       .on('recordPages')
-      .columns(['account', 'kind', 'deleted', 'tankId', 'horizon', 'sequence'])
+      .columns(['account', 'kind', 'deleted', 'tankId', 'horizon'])
       .execute();
     await db.schema
       .createTable('records')

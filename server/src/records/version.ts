@@ -21,7 +21,7 @@ const textField = (data: Change['data'], name: string) =>
   (data as Record<string, string | undefined> | undefined)?.[name];
 
 export function toVersion({ id, type, updatedAt, deleted, data }: Change) {
-  // `id` comes first, because pages find it by position.
+  // Pages rely on this order: `id` first and `data` last.
   const change: Change = deleted
     ? { id, type, updatedAt, deleted }
     : { id, type, updatedAt, data };
@@ -43,8 +43,18 @@ export const restamp = (change: Change, stamp: number) =>
   toVersion({ ...change, updatedAt: new Date(stamp).toISOString() });
 
 /** The delete marker that just outranks a change. */
-export const markerAfter = (change: Change) =>
-  restamp({ ...change, deleted: true }, Date.parse(change.updatedAt) + 1);
+export const markerAfter = ({ id, type, updatedAt }: Change): Change => ({
+  id,
+  type,
+  updatedAt: new Date(Date.parse(updatedAt) + 1).toISOString(),
+  deleted: true,
+});
+
+/** The same for a stored record, without parsing its data. */
+export function markerJsonAfter(json: string) {
+  const head = `${json.slice(0, json.indexOf(',"data":'))}}`;
+  return JSON.stringify(markerAfter(JSON.parse(head) as Change));
+}
 
 /** The id of the record that this one can't outlive, such as its task. */
 export function parentOf({ type, data }: Change) {

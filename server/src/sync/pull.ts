@@ -3,6 +3,7 @@ import { openPage, SEPARATOR } from '../records/pages';
 import { formatCursor, parseCursor, readEpoch, readHead } from './cursor';
 
 const REPLY_CHANGES = 5_000;
+const REPLY_PAGES = 500;
 const REPLY_BYTES = 2 * 1024 * 1024;
 const separator = Buffer.from(SEPARATOR);
 
@@ -20,7 +21,7 @@ async function replyEnd(
     .where('sequence', '>', since)
     .where('sequence', '<=', head)
     .orderBy('sequence')
-    .limit(REPLY_CHANGES + 1)
+    .limit(REPLY_PAGES)
     .execute();
   let [end, changes, bytes] = [since, 0, 0];
   for (const page of pages) {
@@ -29,7 +30,7 @@ async function replyEnd(
     if (changes > REPLY_CHANGES || bytes > REPLY_BYTES) return end;
     end = page.sequence;
   }
-  return head;
+  return pages.length < REPLY_PAGES ? head : end;
 }
 
 /**
@@ -48,7 +49,7 @@ export async function pull(
   const end = await replyEnd(context, account, since, head);
   const pages = await db
     .selectFrom('recordPages')
-    .select(['sequence', 'sealed'])
+    .select(['number', 'sealed'])
     .where('account', '=', account.number)
     .where('sequence', '>', since)
     .where('sequence', '<=', end)

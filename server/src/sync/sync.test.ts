@@ -133,6 +133,21 @@ test('deleting a tank is final whatever the stamps', async () => {
   expect(live(await user.pull())).toEqual([other, kept]);
 });
 
+test('a record that went with its tank returns only by a later move', async () => {
+  const [other, reading] = [tankChange('Frag'), readingChange(tank.id)];
+  await user.push(other, reading, deletion(tank));
+  const moved = (byMs) => edited(reading, { tankId: other.id }, byMs);
+  expect(await user.push(moved(1))).toMatchObject([
+    { status: 'stale', current: deletion(reading) },
+  ]);
+  await user.push(moved(2));
+  expect((await user.pull()).changes).toEqual([
+    other,
+    deletion(tank),
+    moved(2),
+  ]);
+});
+
 test('a completion that names only its task goes with the tank', async () => {
   const task = change('task', {
     tankId: tank.id,
@@ -171,6 +186,15 @@ test('a long history comes in pages, each change once', async () => {
   const { body } = await user.get('/sync/pull');
   expect(body.hasMore).toBe(true);
   expect(body.changes.length + body.remaining).toBe(5501);
+  expect((await user.pull()).changes).toEqual([tank, ...readings]);
+});
+
+test('a history of many small pages comes whole too', async () => {
+  const readings = Array.from({ length: 600 }, () =>
+    readingChange(crypto.randomUUID()),
+  );
+  await user.push(readings);
+  expect((await user.get('/sync/pull')).body.hasMore).toBe(true);
   expect((await user.pull()).changes).toEqual([tank, ...readings]);
 });
 
