@@ -130,6 +130,22 @@ test('signing out in one tab signs out the other, and a reload stays out', async
   expect(await context.cookies()).toEqual([]);
 });
 
+test('a sign-out made offline clears the cookie once the network is back', async ({
+  page,
+  context,
+  keeper,
+}) => {
+  await keeper.open(page, '/settings', { remember: true });
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await context.setOffline(true);
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect(await context.cookies()).toHaveLength(1);
+
+  await context.setOffline(false);
+  await expect.poll(() => context.cookies()).toEqual([]);
+});
+
 test('a reload asks for a sign-in, and pending entries outlive it', async ({
   page,
   context,

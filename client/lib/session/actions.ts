@@ -10,16 +10,21 @@ import { loadServerAddress } from '../api/serverAddress';
 import { createStore, type DeviceStore } from '../store/createStore';
 import { startSync } from '../sync/scheduler';
 import type { Keyring } from './keyring';
+import { forgetLeftCookie, revoke, revokeLeftCookie } from './revoke';
 import { useSession } from './session';
 import { createTokenSource, SESSION_ENDED } from './tokens';
 import { recall, unlock, vaultProblem } from './vault';
 
 const USER_KEY = 'session/user';
-const SIGN_OUT_TIMEOUT_MS = 5_000;
 
 interface Active {
   keyring: Keyring;
   stopSync(): void;
+}
+
+interface Ending {
+  notice?: string;
+  erase?: boolean;
 }
 
 let active: Active | undefined;
@@ -51,12 +56,12 @@ function begin(
       onRefused: () => void (isCurrent() && end({ notice: SESSION_ENDED })),
     }),
   );
-  keyring.onSignOut?.(() => void (isCurrent() && end({})));
+  keyring.onSignOut?.(() => void (isCurrent() && end()));
   useSession.setState({ status: 'signedIn', user, store }, true);
   active = { keyring, stopSync: startSync(store, http, refreshUser) };
 }
 
-async function end({ notice, erase }: { notice?: string; erase?: boolean }) {
+async function end({ notice, erase }: Ending = {}) {
   if (!active) return;
   const { keyring, stopSync } = active;
   active = undefined;
@@ -71,8 +76,10 @@ async function end({ notice, erase }: { notice?: string; erase?: boolean }) {
 async function enter(path: string, credentials: Credentials) {
   const problem = vaultProblem();
   if (problem) throw new Error(problem);
+  await revokeLeftCookie();
   const session = await requestSession(path, credentials);
-  await end({});
+  await forgetLeftCookie();
+  await end();
   const keyring = await unlock(session, credentials.remember ?? false);
   const store = createStore(keyring.storage);
   await cacheUser(store, session.user);
@@ -89,6 +96,7 @@ export async function resumeSession() {
   let notice = vaultProblem();
   try {
     await loadServerAddress();
+    void revokeLeftCookie();
     const keyring = notice ? undefined : await recall();
     if (keyring) {
       const store = createStore(keyring.storage);
@@ -109,22 +117,13 @@ export const signUp = (credentials: Credentials) =>
   enter('/auth/signup', credentials);
 
 /** Works offline too. The records stay, sealed, unless `erase` is set. */
-export async function signOut(
-  options: { notice?: string; erase?: boolean } = {},
-) {
+export async function signOut(options?: Ending) {
   if (!active) return;
   const { keyring } = active;
-  const refreshToken = await keyring.refreshToken();
-  await Promise.allSettled([
-    http.post(
-      '/auth/logout',
-      { refreshToken },
-      { anonymous: true, timeout: SIGN_OUT_TIMEOUT_MS },
-    ),
-  ]);
+  await revoke(await keyring.refreshToken());
   if (active?.keyring !== keyring) return;
   keyring.announceSignOut?.();
-  await end({ notice: options.notice, erase: options.erase });
+  await end(options);
 }
 
 export async function setUser(user: User) {

@@ -133,6 +133,14 @@ test("signing out works offline, and the next account sees none of the first's r
   expect(await app.state().store.list('tank')).toEqual([]);
 });
 
+test('files restored without their key give way to a new store', async () => {
+  await signedInWithTank();
+  mockSecrets.clear();
+  const app = launch();
+  await app.signIn(CREDENTIALS);
+  expect(await app.state().store.list('tank')).toEqual([]);
+});
+
 test('signing out can erase the store', async () => {
   const app = await signedInWithTank();
   await app.signOut({ erase: true });

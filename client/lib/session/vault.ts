@@ -17,20 +17,23 @@ const load = async (name: string) =>
 const keep = (name: string, value: string) =>
   SecureStore.setItemAsync(name, value, OPTIONS);
 
-async function databaseKey(userId: string) {
-  const name = `storeKey.${userId}`;
-  const known = await load(name);
-  if (known) return known;
-  const key = Array.from(getRandomBytes(32), (byte) =>
+const randomHex = (length: number) =>
+  Array.from(getRandomBytes(length), (byte) =>
     byte.toString(16).padStart(2, '0'),
   ).join('');
-  await keep(name, key);
-  return key;
+
+/** A new key gets a new file: a phone's backup may bring one back without it. */
+async function databaseOf(userId: string) {
+  const name = `database.${userId}`;
+  const known = await load(name);
+  if (known) return JSON.parse(known) as { key: string; file: string };
+  const fresh = { key: randomHex(32), file: `records-${randomHex(8)}.db` };
+  await keep(name, JSON.stringify(fresh));
+  return fresh;
 }
 
 async function open(userId: string): Promise<Keyring> {
-  const key = await databaseKey(userId);
-  const file = `records-${userId}.db`;
+  const { key, file } = await databaseOf(userId);
   const db = await openDatabaseAsync(file, { useNewConnection: true });
   return {
     storage: await openSqliteStorage(db, key, () => deleteDatabaseAsync(file)),
