@@ -9,7 +9,7 @@ import { useClock } from '@/hooks/clock';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useRecord } from '@/hooks/records';
 import { useAction } from '@/hooks/store';
-import { redateTask } from '@/lib/maintenance/tasks';
+import { redateTask } from '@/lib/maintenance/completions';
 import type { Saved } from '@/lib/store/recordStore';
 
 const formSchema = taskCompletionSchema.extend({ doneAt: pastInstant });

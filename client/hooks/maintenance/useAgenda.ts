@@ -1,6 +1,6 @@
 import { type AgendaItem, agendaOf } from '@reef/core/maintenance/agenda';
 import { useMemo } from 'react';
-import { loadTasks } from '@/lib/maintenance/tasks';
+import { loadTasks } from '@/lib/maintenance/loadTasks';
 import type { Saved } from '@/lib/store/recordStore';
 import { useClock } from '../clock';
 import { useStoreQuery } from '../store';

@@ -4,7 +4,7 @@ import { systemClock } from '@reef/core/time/zoned';
 import { describeError } from '@/lib/api/errors';
 import { hapticTick } from '@/lib/feedback/haptics';
 import { toast } from '@/lib/feedback/toast';
-import { completeTask, undoCompletion } from '@/lib/maintenance/tasks';
+import { completeTask, undoCompletion } from '@/lib/maintenance/completions';
 import { useAction } from '../store';
 
 export const useMarkDone = () =>

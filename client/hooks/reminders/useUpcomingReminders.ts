@@ -1,7 +1,7 @@
 import { agendaOf } from '@reef/core/maintenance/agenda';
 import { upcomingReminders } from '@reef/core/reminders/upcoming';
 import { startOfLocalDay } from '@reef/core/time/zoned';
-import { loadTasks } from '@/lib/maintenance/tasks';
+import { loadTasks } from '@/lib/maintenance/loadTasks';
 import { useClock } from '../clock';
 import { useStoreQuery } from '../store';
 

@@ -2,7 +2,7 @@ import { dueDate } from '@reef/core/maintenance/agenda';
 import type { RecordKind } from '@reef/core/records/kinds';
 import { roundTo } from '@reef/core/numbers/formatNumber';
 import { loadSupplies } from '../dosing/supplies';
-import { loadTasks } from '../maintenance/tasks';
+import { loadTasks } from '../maintenance/loadTasks';
 import type { RecordStore } from '../store/recordStore';
 
 const ML_DECIMALS = 6;

@@ -1,21 +1,12 @@
-import {
-  type AgendaItem,
-  completionsMatterFrom,
-} from '@reef/core/maintenance/agenda';
+import type { AgendaItem } from '@reef/core/maintenance/agenda';
 import { dueAfterRevising, markDone } from '@reef/core/maintenance/completing';
 import type { Identified } from '@reef/core/records/kinds';
 import { type Clock, systemClock } from '@reef/core/time/zoned';
 import { newId } from '../store/newId';
 import type { RecordStore, Write } from '../store/recordStore';
+import { loadTasks } from './loadTasks';
 
 type Completion = Identified<'taskCompletion'>;
-
-/** Every task, with only the completions that can bear on its date. */
-export async function loadTasks(store: RecordStore) {
-  const tasks = await store.list('task');
-  const from = completionsMatterFrom(tasks, Date.now());
-  return { tasks, completions: await store.list('taskCompletion', { from }) };
-}
 
 export async function completeTask(
   store: RecordStore,
