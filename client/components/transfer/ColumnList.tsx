@@ -67,7 +67,7 @@ function ColumnFields({
     : (taken?.paramKey ?? LEAVE_OUT);
   return (
     <>
-      <AppText colour="muted">Starts with {examples.join(' · ')}</AppText>
+      <AppText colour="muted">For example: {examples.join(' · ')}</AppText>
       <Field
         label="Parameter"
         hint={whyLeftOut && `Left out because ${whyLeftOut}.`}

@@ -8,15 +8,10 @@ import { ImportRefusal } from './ImportRefusal';
 import type { Log } from './layout/log';
 import { readLog } from './layout/readLog';
 import { flatOut, stepOf, type Pace } from './pace';
-import type { Answers, ImportPlan, Question, Skipped } from './plan';
+import type { Answers, ImportPlan, Question } from './plan';
 import { isBlank, quoted, type Sheet } from './sheet';
 import { summarise, unitOption } from './summaries';
-import { dropRepeats } from './values/dropRepeats';
-import {
-  readColumn,
-  reportLeftColumn,
-  type Findings,
-} from './values/readColumn';
+import { readEntries } from './values/readEntries';
 import { findDecimalMark } from './values/readValue';
 import { isTaken, settleColumn, type TakenColumn } from './values/settleColumn';
 
@@ -27,7 +22,7 @@ export interface ImportContext extends Clock {
 }
 
 function checkReadable(log: Log, taken: TakenColumn[]) {
-  const count = taken.reduce((sum, { column }) => sum + column.cells.length, 0);
+  const count = taken.reduce((sum, { column }) => sum + column.sample.count, 0);
   if (count > LIMITS.importReadings) {
     throw new ImportRefusal(
       `The file holds more than the limit of ${LIMITS.importReadings.toLocaleString('en')} readings. Split it and import the parts.`,
@@ -38,33 +33,6 @@ function checkReadable(log: Log, taken: TakenColumn[]) {
       'No date column was found. Add a column named Date, with a day, month and year in each row.',
     );
   }
-  return count;
-}
-
-/** Rows that gave no value at all, yet hold something that will not be saved. */
-function reportBareRows({ entries, hasDates }: Log, skipped: Skipped[]) {
-  for (const { isAccountedFor, row, date, note, problem } of entries) {
-    if (isAccountedFor) continue;
-    if (note)
-      skipped.push({ row, reason: 'The row has a note but no readings' });
-    else if (
-      hasDates &&
-      problem &&
-      !isBlank(date) &&
-      !/future$/.test(problem)
-    ) {
-      skipped.push({ row, reason: problem });
-    }
-  }
-}
-
-/** The file's order, except that a parameter's columns go by their rank. */
-function preferredFirst(taken: TakenColumn[]) {
-  const keys = taken.map(({ parameter }) => parameter.key);
-  const place = ({ parameter }: TakenColumn) => keys.indexOf(parameter.key);
-  return [...taken].sort(
-    (a, b) => place(a) - place(b) || a.column.rank - b.column.rank,
-  );
 }
 
 const unitQuestion = (
@@ -121,7 +89,7 @@ export async function planImport(
     settleColumn(column, choiceFor(answers, column.id), context.catalogue),
   );
   const taken = columns.filter(isTaken);
-  const cellCount = checkReadable(log, taken);
+  checkReadable(log, taken);
 
   if (dating.orderQuestion) {
     const { options } = dating.orderQuestion;
@@ -143,38 +111,23 @@ export async function planImport(
     ask(unitQuestion(each, options), each.unitFrom === 'keeper');
   }
 
-  const skipped = [...log.skipped, ...dating.skipped];
-  const findings: Findings = { candidates: [], skipped };
-  let done = 0;
-  for (const each of preferredFirst(taken)) {
-    const from = done / cellCount;
-    done += each.column.cells.length;
-    const step = stepOf(stepOf(pace, 0.55, 0.85), from, done / cellCount);
-    await readColumn(each, answers.decimalMark ?? fileMark, findings, step);
-  }
+  const mark = answers.decimalMark ?? fileMark;
+  const findings = await readEntries(log, columns, mark, stepOf(pace, 0.55, 1));
+  const { readings } = findings;
   if (findings.ambiguity || answers.decimalMark) {
     const message =
       findings.ambiguity ?? 'Which decimal mark does the file use?';
     ask({ kind: 'decimalMark', message }, answers.decimalMark);
   }
-  for (const each of columns) {
-    if (!isTaken(each)) reportLeftColumn(each, skipped);
-  }
-  reportBareRows(log, skipped);
-
-  findings.candidates.sort((a, b) => a.takenAt - b.takenAt);
-  const readings = await dropRepeats(
-    findings.candidates,
-    skipped,
-    stepOf(pace, 0.9, 1),
-  );
   const summary = summarise(columns, readings);
   if (summary.tanks.length > MOST_TANK_NAMES) {
     throw new ImportRefusal(
       `The file names more than ${MOST_TANK_NAMES} tanks. Rename its tank or location column if that holds something else.`,
     );
   }
-  skipped.sort((a, b) => a.row - b.row);
+  const skipped = [...log.skipped, ...dating.skipped, ...findings.skipped].sort(
+    (a, b) => a.row - b.row,
+  );
   return { ...base, ...summary, readings, skipped };
 }
 

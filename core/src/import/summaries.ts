@@ -3,18 +3,14 @@ import type { Unit } from '../parameters/unit';
 import type { ColumnSummary, ImportPlan, UnitOption } from './plan';
 import { cellText } from './sheet';
 import { fileUnits } from './values/fileUnits';
-import type { Candidate } from './values/readColumn';
+import type { CellReading } from './values/CellReading';
 import {
   isTaken,
   type LeftColumn,
   type TakenColumn,
 } from './values/settleColumn';
 
-interface Tally {
-  count: number;
-  low: number;
-  high: number;
-}
+const SMALLEST_TARGET = 0.001;
 
 export const unitOption = ({ id, name }: Unit): UnitOption => ({ id, name });
 
@@ -22,8 +18,11 @@ function summaryOf(
   settled: TakenColumn | LeftColumn,
   readings: number,
 ): ColumnSummary {
-  const { id, heading, cells } = settled.column;
-  const examples = cells.slice(0, 3).map((cell) => cellText(cell).slice(0, 20));
+  const { id, heading, sample } = settled.column;
+  const examples = sample
+    .cells()
+    .slice(0, 3)
+    .map((cell) => cellText(cell).slice(0, 20));
   const summary = { id, heading, examples, readings };
   if (!isTaken(settled)) return { ...summary, whyLeftOut: settled.whyLeftOut };
   const { parameter, unit, unitFrom, definition } = settled;
@@ -39,38 +38,42 @@ function summaryOf(
 }
 
 /** A file gives no target, so a new parameter's holds all that was measured. */
-function widened(definition: CustomDefinition, { low, high }: Tally) {
-  const twice = (figure: number) => Number((figure * 2).toPrecision(2));
+function widened(definition: CustomDefinition, value: number) {
+  const twice = Number((value * 2).toPrecision(2));
   return {
     ...definition,
-    defaultMin: Math.min(0, twice(low)),
-    defaultMax: high > 0 ? twice(high) : 0.001,
+    defaultMin: Math.min(definition.defaultMin, twice),
+    defaultMax: Math.max(definition.defaultMax, twice),
   };
 }
 
 export function summarise(
   columns: (TakenColumn | LeftColumn)[],
-  readings: Candidate[],
+  readings: CellReading[],
 ): Pick<ImportPlan, 'columns' | 'tanks' | 'newParameters'> {
-  const tallies = new Map<TakenColumn | LeftColumn, Tally>();
+  const counts = columns.map(() => 0);
   const tanks = new Set<string>();
-  for (const { from, value, tank } of readings) {
-    let tally = tallies.get(from);
-    if (!tally) tallies.set(from, (tally = { count: 0, low: 0, high: 0 }));
-    tally.count += 1;
-    if (value < tally.low) tally.low = value;
-    if (value > tally.high) tally.high = value;
-    tanks.add(tank ?? '');
-  }
   const definitions = new Map<string, CustomDefinition>();
-  for (const [settled, tally] of tallies) {
-    if (!isTaken(settled) || !settled.definition) continue;
-    definitions.set(settled.definition.key, widened(settled.definition, tally));
+  let lastTank: string | undefined | null = null;
+  for (const reading of readings) {
+    const { from, tank } = reading;
+    counts[columns.indexOf(from)]! += 1;
+    if (tank !== lastTank) tanks.add((lastTank = tank) ?? '');
+    if (!from.definition) continue;
+    const { key } = from.definition;
+    definitions.set(
+      key,
+      widened(
+        definitions.get(key) ?? {
+          ...from.definition,
+          defaultMax: SMALLEST_TARGET,
+        },
+        reading.value,
+      ),
+    );
   }
   return {
-    columns: columns.map((each) =>
-      summaryOf(each, tallies.get(each)?.count ?? 0),
-    ),
+    columns: columns.map((each, at) => summaryOf(each, counts[at] ?? 0)),
     tanks: [...tanks],
     newParameters: [...definitions.values()],
   };

@@ -1,3 +1,4 @@
+import { remember } from '../remember';
 import { DAY } from './zoned';
 
 /** No zone changes its clocks and changes them back within this long. */
@@ -12,15 +13,6 @@ export interface ZoneOffsets {
    * is its first passing, and a skipped hour moves forward.
    */
   instantOf(wallTime: number): number;
-}
-
-function memoised(compute: (key: number) => number) {
-  const known = new Map<number, number>();
-  return (key: number) => {
-    let value = known.get(key);
-    if (value === undefined) known.set(key, (value = compute(key)));
-    return value;
-  };
 }
 
 /** Converts times in bulk: Intl is asked once per stretch, not per time. */
@@ -45,9 +37,11 @@ export function zoneOffsets(timeZone: string): ZoneOffsets {
     return dayShift + clock - (((time % DAY) + DAY) % DAY);
   }
 
-  const offsetAtStart = memoised((stretch) => lookUp(stretch * STRETCH));
+  const offsetAtStart = remember((stretch: number) =>
+    lookUp(stretch * STRETCH),
+  );
 
-  const changeWithin = memoised((stretch) => {
+  const changeWithin = remember((stretch: number) => {
     let before = stretch * STRETCH;
     let after = before + STRETCH;
     while (after - before > SECOND) {

@@ -1,3 +1,4 @@
+import { remember } from '../../remember';
 import { DAY, HOUR, MINUTE } from '../../time/zoned';
 import { cellText, type Cell } from '../sheet';
 
@@ -31,7 +32,7 @@ const ZONE_NAMES = new Map(
 );
 
 /** `19:30`, `7:30 PM`, `7pm`, `19.30`, `1930` and `18:30:00.5+01:00`. */
-export function parseClock(text: string): ClockTime | undefined {
+function readClock(text: string): ClockTime | undefined {
   const match = CLOCK.exec(text);
   if (!match) return undefined;
   const [, h, m, s, fraction, half, utc, sign, zoneH, zoneM, zoneName] = match;
@@ -60,12 +61,14 @@ export function parseClock(text: string): ClockTime | undefined {
   return { sinceMidnight, offset: sign === '-' ? -size : size };
 }
 
+export const parseClock = remember(readClock);
+
 /** A spreadsheet keeps a time as a fraction of a day. */
 export const clockOfFraction = (fraction: number): ClockTime => ({
   sinceMidnight: Math.round((fraction * DAY) / 1000) * 1000,
 });
 
-export function parseTimeCell(cell: Cell) {
+function readTimeCell(cell: Cell) {
   const text = cellText(cell);
   if (
     /^0[.,](\d|\d{3,})$/.test(text) ||
@@ -78,3 +81,5 @@ export function parseTimeCell(cell: Cell) {
     isHourAndMinute ? cell.toFixed(2) : text.replace(/\s+/g, ' '),
   );
 }
+
+export const parseTimeCell = remember(readTimeCell);

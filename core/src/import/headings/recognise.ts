@@ -1,4 +1,5 @@
 import type { Catalogue } from '../../parameters/catalogue';
+import { remember } from '../../remember';
 import { builtInMeaning, type Meaning } from './meaning';
 import { plainWords } from './words';
 
@@ -6,7 +7,6 @@ export type Recognise = (heading: string) => Meaning | undefined;
 
 /** Reads headings, the keeper's own parameters included. */
 export function recogniser(catalogue: Catalogue): Recognise {
-  const known = new Map<string, Meaning | undefined>();
   const custom = new Map<string, Meaning>();
   for (const { group, key, label, canonicalUnit } of catalogue.all) {
     if (group !== 'custom') continue;
@@ -16,13 +16,7 @@ export function recogniser(catalogue: Catalogue): Recognise {
   }
   custom.delete('');
 
-  return (heading) => {
-    if (!known.has(heading)) {
-      known.set(
-        heading,
-        custom.get(plainWords(heading)) ?? builtInMeaning(heading),
-      );
-    }
-    return known.get(heading);
-  };
+  return remember(
+    (heading) => custom.get(plainWords(heading)) ?? builtInMeaning(heading),
+  );
 }

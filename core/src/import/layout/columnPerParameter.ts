@@ -1,7 +1,12 @@
 import { plainWords } from '../headings/words';
 import { columnLetters, isBlank, type Row, type Sheet } from '../sheet';
 import { calculatorColumns, doubtsAbout } from './doubts';
-import { entryReader, timeColumnOf, type TableFacts } from './entries';
+import {
+  entryReader,
+  holdsValue,
+  timeColumnOf,
+  type TableFacts,
+} from './entries';
 import { holdsDates, indexesOf } from './header';
 import {
   isFaunaMarin,
@@ -12,6 +17,7 @@ import {
   UNNAMED_LAB,
 } from './labs';
 import type { Column, Log } from './log';
+import { Sample } from './sample';
 import type { Table } from './tables';
 
 /** A row with this many lab-only elements is a lab report. */
@@ -55,8 +61,7 @@ function describeColumns(table: Table, isFromFaunaMarin: boolean) {
       rank: rankOf(text, meaning),
       doubt: doubts[at],
       place: { row: table.at + 1, column: at + 1 },
-      cells: [],
-      entries: [],
+      sample: new Sample(),
     };
   });
 }
@@ -105,15 +110,11 @@ export function columnPerParameter(
 
   return (row: Row, index: number) => {
     for (const { values, read } of blocks) {
-      const entry = read(row, index);
+      const entry = read(row, index, values);
       if (isLabReport(row)) entry.origin ??= UNNAMED_LAB;
       log.entries.push(entry);
       for (const { column, at } of values) {
-        const cell = row[at];
-        // One lab writes "not detected" as three dashes.
-        if (isBlank(cell) && !(entry.origin && cell === '---')) continue;
-        column.cells.push(cell);
-        column.entries.push(entry);
+        if (holdsValue(row[at], entry)) column.sample.add(row[at], entry);
       }
     }
   };

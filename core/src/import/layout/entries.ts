@@ -4,7 +4,7 @@ import type { Origin } from '../plan';
 import { cellText, isBlank, type Cell, type Row, type Sheet } from '../sheet';
 import { shareOf } from './header';
 import { lab, namesPurifiedWater, PURIFIED_WATER, UNNAMED_LAB } from './labs';
-import type { Entry } from './log';
+import type { Entry, Slot } from './log';
 import type { Table } from './tables';
 
 const LONGEST_NOTE = 4000;
@@ -117,8 +117,10 @@ export function entryReader(
     return textOf(note, LONGEST_NOTE);
   }
 
-  return (row: Row, index: number): Entry => ({
+  return (row: Row, index: number, slots: Slot[]): Entry => ({
     row: index + 1,
+    cells: row,
+    slots,
     date: cellAt(row, dateAt),
     time: cellAt(row, timeAt),
     tank: textOf(cellAt(row, tankAt), LONGEST_NAME) ?? facts.tank,
@@ -131,6 +133,11 @@ export function entryReader(
     status: textOf(cellAt(row, statusAt), LONGEST_NAME),
     takenAt: NaN,
     problem: problemWith(row),
-    isAccountedFor: false,
   });
 }
+
+/** One lab writes "not detected" as three dashes, which is elsewhere a blank. */
+export const holdsValue = (cell: Cell, entry: Entry) =>
+  !isBlank(cell) ||
+  entry.notDetected === true ||
+  (cell === '---' && entry.origin !== undefined);

@@ -1,11 +1,20 @@
 import type { DateOrder } from '../dates/parseDate';
 import type { Meaning } from '../headings/meaning';
 import type { Origin, Skipped } from '../plan';
-import type { Cell } from '../sheet';
+import type { Cell, Row } from '../sheet';
+import type { Sample } from './sample';
 
-/** The when and where that the values of one row share. */
+/** Where in a row a column's value is. */
+export interface Slot {
+  column: Column;
+  at: number;
+}
+
+/** One row's values, and the when and where that they share. */
 export interface Entry {
   row: number;
+  cells: Row;
+  slots: Slot[];
   date: Cell;
   time: Cell;
   tank: string | undefined;
@@ -18,8 +27,6 @@ export interface Entry {
   takenAt: number;
   /** Why the whole row is left out. */
   problem: string | undefined;
-  /** Whether any of its cells has been read or reported. */
-  isAccountedFor: boolean;
 }
 
 /**
@@ -42,8 +49,7 @@ export interface Column {
   isExact?: boolean;
   /** Its values run along the heading's row. */
   runsAcross?: boolean;
-  cells: Cell[];
-  entries: Entry[];
+  sample: Sample;
 }
 
 /** A sheet's contents, whatever their shape was. */

@@ -5,10 +5,10 @@ import { forEachPaced, stepOf, type Pace } from '../pace';
 import { isBlankRow, startsWithDigit, type Sheet } from '../sheet';
 import { columnPerParameter } from './columnPerParameter';
 import { turnBack, turnDatesAcross, type Turned } from './datesAcross';
-import type { TableFacts } from './entries';
+import { holdsValue, type TableFacts } from './entries';
 import { findHeader, LIKELY, strengthOf, type Header } from './header';
 import { namesPurifiedWater, PURIFIED_WATER } from './labs';
-import type { Column, Log } from './log';
+import type { Column, Entry, Log } from './log';
 import { rowPerReading } from './rowPerReading';
 import { findTables, type Table } from './tables';
 
@@ -77,17 +77,23 @@ function factsOf(tables: Table[]) {
   });
 }
 
-function isOneSample({ columns, hasDates }: Log) {
-  const taken = columns.filter(({ meaning }) => meaning);
-  const first = taken[0]?.entries[0];
+function isOneSample({ columns, entries, hasDates }: Log) {
+  const holdsReadings = (entry: Entry) =>
+    entry.slots.some(
+      ({ column, at }) => column.meaning && holdsValue(entry.cells[at], entry),
+    );
+  const first = entries.find(holdsReadings);
   if (!first) return false;
   if (first.origin?.source !== 'icp') {
-    return !hasDates && taken.every(({ cells }) => cells.length === 1);
+    return (
+      !hasDates &&
+      columns.every(({ meaning, sample }) => !meaning || sample.count === 1)
+    );
   }
-  return taken.every(({ entries }) =>
-    entries.every(
-      ({ date, origin }) => date === first.date && origin?.source === 'icp',
-    ),
+  return entries.every(
+    (entry) =>
+      (entry.date === first.date && entry.origin?.source === 'icp') ||
+      !holdsReadings(entry),
   );
 }
 
@@ -125,7 +131,7 @@ export async function readLog(
       },
     );
   }
-  log.columns = [...columns.values()].filter(({ cells }) => cells.length > 0);
+  log.columns = [...columns.values()].filter(({ sample }) => sample.count > 0);
   log.isOneSample = isOneSample(log);
   if (turned) turnBack(log, turned);
   return log;

@@ -7,6 +7,7 @@ import { cellText, isBlank, type Cell, type Row, type Sheet } from '../sheet';
 import {
   cellAt,
   entryReader,
+  holdsValue,
   textOf,
   timeColumnOf,
   type TableFacts,
@@ -19,11 +20,13 @@ import {
   rankOf,
   UNNAMED_LAB,
 } from './labs';
-import type { Column, Log } from './log';
+import type { Column, Log, Slot } from './log';
+import { Sample } from './sample';
 import type { Table } from './tables';
 
 const MOST_NAMES = 1000;
 const LONGEST_NAME = 80;
+const NO_SLOTS: Slot[] = [];
 
 /** The columns that name the parameter: Triton has a symbol and a name. */
 function nameColumns({ roles, sample }: Table, recognise: Recognise) {
@@ -98,13 +101,12 @@ export function rowPerReading(
         (!found && label && isKept ? { label, unit } : undefined),
       rank: isOwnExport ? 0 : rankOf(heading, found),
       isExact: isOwnExport,
-      cells: [],
-      entries: [],
+      sample: new Sample(),
     };
   }
 
-  const byName = new Map<Cell, Map<Cell, Column>>();
-  function columnOf(row: Row, isFromLab: boolean) {
+  const byName = new Map<Cell, Map<Cell, Slot[]>>();
+  function slotsOf(row: Row, isFromLab: boolean) {
     const name = cellAt(row, nameAt) || namesAt.map((at) => row[at]).join();
     const unit = cellAt(row, unitAt);
     const known = byName.get(name)?.get(unit);
@@ -118,18 +120,16 @@ export function rowPerReading(
         `The file names more than ${MOST_NAMES} different parameters and units, so it is not a log of tests.`,
       );
     }
-    byName.set(name, (byName.get(name) ?? new Map()).set(unit, column));
-    return column;
+    const slots = [{ column, at: valueColumn }];
+    byName.set(name, (byName.get(name) ?? new Map()).set(unit, slots));
+    return slots;
   }
 
   return (row: Row, index: number) => {
-    const entry = read(row, index);
+    const entry = read(row, index, NO_SLOTS);
     log.entries.push(entry);
-    const cell = row[valueColumn];
-    const isNotDetected = entry.notDetected || (entry.origin && cell === '---');
-    if (isBlank(cell) && !isNotDetected) return;
-    const column = columnOf(row, entry.origin?.source === 'icp');
-    column.cells.push(isNotDetected ? 'not detected' : cell);
-    column.entries.push(entry);
+    if (!holdsValue(row[valueColumn], entry)) return;
+    entry.slots = slotsOf(row, entry.origin?.source === 'icp');
+    entry.slots[0]?.column.sample.add(row[valueColumn], entry);
   };
 }

@@ -8,22 +8,10 @@ import type { Meaning } from '../headings/meaning';
 import type { Column } from '../layout/log';
 import { cellText } from '../sheet';
 
-const CELLS_SAMPLED = 200;
-
-/** Up to 200 cells spread over a column, from sound rows where it has any. */
-export function sampleOf({ cells, entries }: Column) {
-  const step = Math.max(1, cells.length / CELLS_SAMPLED);
-  const spread = Array.from(
-    { length: Math.min(cells.length, CELLS_SAMPLED) },
-    (_, index) => Math.floor(index * step),
-  );
-  const sound = spread.filter((at) => !entries[at]?.problem);
-  return (sound.length > 0 ? sound : spread).map((at) => cells[at]);
-}
-
 /** The middle figure, zeros apart, as they are the same in most units. */
 function typicalFigure(column: Column, parameter: Parameter) {
-  const figures = sampleOf(column)
+  const figures = column.sample
+    .cells()
     .flatMap((cell) => {
       const candidates = numberCandidates(cellText(cell), true);
       const usual = candidates.find((figure) =>

@@ -15,7 +15,7 @@ import type { Column } from '../layout/log';
 import type { DecimalMark } from '../plan';
 import { cellText, quoted, type Cell } from '../sheet';
 import { fileUnits } from './fileUnits';
-import { isGravityWithoutPoint, sampleOf } from './inferUnit';
+import { isGravityWithoutPoint } from './inferUnit';
 import type { TakenColumn } from './settleColumn';
 
 export type CellValue =
@@ -33,7 +33,7 @@ const FIGURE_AND_UNIT = /^([-−+]?[\d.,' ]*\d) ?([a-zµμ°º‰℃℉].*)$/i;
 export function findDecimalMark(columns: Column[]): DecimalMark | undefined {
   const texts = columns
     .filter(({ meaning }) => meaning)
-    .flatMap(sampleOf)
+    .flatMap(({ sample }) => sample.cells())
     .filter((cell) => typeof cell === 'string');
   const marks = new Set(
     texts.flatMap(
