@@ -151,7 +151,7 @@ test('the importer asks what a file cannot settle', async ({
   ]);
 });
 
-test('a workbook is imported offline, sheet by sheet', async ({
+test("a workbook's chosen sheet is saved offline and syncs later", async ({
   page,
   keeper,
   context,

@@ -23,7 +23,12 @@ interface ColumnListProps {
   onChoose: (columnId: string, choice: ColumnChoice) => void;
 }
 
-function ColumnBadges({ taken }: ColumnSummary) {
+function describeUnusual(rows: number[]) {
+  const more = rows.length > 3 ? ` and ${rows.length - 3} more` : '';
+  return `Unusual in ${rows.length > 1 ? 'rows' : 'row'} ${rows.slice(0, 3).join(', ')}${more}`;
+}
+
+function ColumnBadges({ taken, unusualRows }: ColumnSummary) {
   if (!taken) return <Pill label="Left out" />;
   const { label, unit, isUnitInferred, isNew } = taken;
   return (
@@ -34,6 +39,9 @@ function ColumnBadges({ taken }: ColumnSummary) {
       />
       {isUnitInferred && (
         <Pill tone="warn" label="Unit taken from the figures" />
+      )}
+      {unusualRows.length > 0 && (
+        <Pill tone="warn" label={describeUnusual(unusualRows)} />
       )}
       {isNew && (
         <Pill tone="violet" label="New parameter: set its target later" />

@@ -65,6 +65,8 @@ export interface ColumnSummary {
   heading: string;
   examples: string[];
   readings: number;
+  /** Rows whose figures are imported, though far from a reef's. */
+  unusualRows: number[];
   /** Absent when the column is left out. */
   taken?: {
     paramKey: string;

@@ -1,4 +1,5 @@
 import type { CustomDefinition } from '../parameters/catalogue';
+import { isWithin } from '../parameters/targets';
 import type { Unit } from '../parameters/unit';
 import type { ColumnSummary, ImportPlan, UnitOption } from './plan';
 import { cellText } from './sheet';
@@ -10,20 +11,22 @@ import {
   type TakenColumn,
 } from './values/settleColumn';
 
+type Tally = Pick<ColumnSummary, 'readings' | 'unusualRows'>;
+
 const SMALLEST_TARGET = 0.001;
 
 export const unitOption = ({ id, name }: Unit): UnitOption => ({ id, name });
 
 function summaryOf(
   settled: TakenColumn | LeftColumn,
-  readings: number,
+  tally: Tally,
 ): ColumnSummary {
   const { id, heading, sample } = settled.column;
   const examples = sample
     .cells()
     .slice(0, 3)
     .map((cell) => cellText(cell).slice(0, 20));
-  const summary = { id, heading, examples, readings };
+  const summary = { id, heading, examples, ...tally };
   if (!isTaken(settled)) return { ...summary, whyLeftOut: settled.whyLeftOut };
   const { parameter, unit, unitFrom, definition } = settled;
   const taken = {
@@ -51,13 +54,16 @@ export function summarise(
   columns: (TakenColumn | LeftColumn)[],
   readings: CellReading[],
 ): Pick<ImportPlan, 'columns' | 'tanks' | 'newParameters'> {
-  const counts = columns.map(() => 0);
+  const tallies = columns.map((): Tally => ({ readings: 0, unusualRows: [] }));
   const tanks = new Set<string>();
   const definitions = new Map<string, CustomDefinition>();
   let lastTank: string | undefined | null = null;
   for (const reading of readings) {
-    const { from, tank } = reading;
-    counts[columns.indexOf(from)]! += 1;
+    const { from, tank, value } = reading;
+    const tally = tallies[columns.indexOf(from)]!;
+    tally.readings += 1;
+    if (!isWithin(value, from.parameter.usual))
+      tally.unusualRows.push(reading.row);
     if (tank !== lastTank) tanks.add((lastTank = tank) ?? '');
     if (!from.definition) continue;
     const { key } = from.definition;
@@ -68,12 +74,12 @@ export function summarise(
           ...from.definition,
           defaultMax: SMALLEST_TARGET,
         },
-        reading.value,
+        value,
       ),
     );
   }
   return {
-    columns: columns.map((each, at) => summaryOf(each, counts[at] ?? 0)),
+    columns: columns.map((each, at) => summaryOf(each, tallies[at]!)),
     tanks: [...tanks],
     newParameters: [...definitions.values()],
   };

@@ -57,8 +57,10 @@ function openOrders(
     return [log.statedOrder];
   }
   // No country that writes 8,4 and 02.03.2026 puts the month first.
-  const isContinental = hasDecimalCommas && /^\d+\.\d+\.\d{4}/.test(ambiguous);
-  return isContinental && !proof.mdy ? ['dmy'] : open;
+  const isContinental = hasDecimalCommas && /^\d+\.\d+\./.test(ambiguous);
+  return isContinental && !proof.mdy
+    ? open.filter((order) => order !== 'mdy')
+    : open;
 }
 
 /** Gives each entry its instant, or the problem that keeps it from having one. */

@@ -1,5 +1,11 @@
 import { plainWords } from '../headings/words';
-import { columnLetters, isBlank, type Row, type Sheet } from '../sheet';
+import {
+  cellText,
+  columnLetters,
+  isBlank,
+  type Row,
+  type Sheet,
+} from '../sheet';
 import { calculatorColumns, doubtsAbout } from './doubts';
 import {
   entryReader,
@@ -66,6 +72,20 @@ function describeColumns(table: Table, isFromFaunaMarin: boolean) {
   });
 }
 
+/** A `Unit` column beside a parameter's gives the unit row by row. */
+function unitJoiner({ roles, meanings }: Table) {
+  const hasUnit = meanings.map(
+    (meaning, at) => meaning && roles[at + 1] === 'unit',
+  );
+  if (!hasUnit.some(Boolean)) return (row: Row) => row;
+  return (row: Row) =>
+    row.map((cell, at) =>
+      hasUnit[at] && !isBlank(cell) && !isBlank(row[at + 1])
+        ? `${cellText(cell)} ${cellText(row[at + 1])}`
+        : cell,
+    );
+}
+
 /** Returns the function that adds one row of the table to the log. */
 export function columnPerParameter(
   sheet: Sheet,
@@ -108,7 +128,10 @@ export function columnPerParameter(
     return { values, read };
   });
 
-  return (row: Row, index: number) => {
+  const withUnits = unitJoiner(table);
+
+  return (cells: Row, index: number) => {
+    const row = withUnits(cells);
     for (const { values, read } of blocks) {
       const entry = read(row, index, values);
       if (isLabReport(row)) entry.origin ??= UNNAMED_LAB;

@@ -112,6 +112,13 @@ it('prefers the column that names its unit to one that may be doses', async () =
   expect(valuesOf(result)).toEqual(['alkalinity 8.2']);
 });
 
+it("takes each row's unit from the column beside it", async () => {
+  const result = await plan(
+    lines('Date,Alk,Unit', '2026-03-02,3.0,meq/L', '2026-03-03,8.1,dKH'),
+  );
+  expect(valuesOf(result)).toEqual(['alkalinity 8.4', 'alkalinity 8.1']);
+});
+
 it('never mixes in a second column of the same parameter', async () => {
   const result = await plan(
     lines('Date,Alk,Alk', '2026-03-02,8.2,7.1', '2026-03-03,,7.2'),

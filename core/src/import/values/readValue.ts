@@ -75,6 +75,12 @@ function salinityUnit(figure: number, { parameter, unit }: TakenColumn) {
   return unit === gravity && isUsual(figure, parameter, ppt) ? ppt : unit;
 }
 
+/** The same goes for °C and °F, except that a failed probe reports 85. */
+const temperatureUnit = (figure: number, { parameter, unit }: TakenColumn) =>
+  parameter.units.find(
+    (each) => figure !== 85 && isUsual(figure, parameter, each),
+  ) ?? unit;
+
 export function readValue(
   cell: Cell,
   taken: TakenColumn,
@@ -91,6 +97,7 @@ export function readValue(
 
   let figures =
     typeof cell === 'number' ? [cell] : figuresOf(text, parameter, unit, mark);
+  const isUnitOpen = taken.unitFrom === 'figures' && figures.length > 0;
   if (figures.length === 0) {
     const [, digits, suffix = ''] = FIGURE_AND_UNIT.exec(text) ?? [];
     const written = digits && unitWritten(suffix, taken);
@@ -109,6 +116,9 @@ export function readValue(
   ) {
     if (isGravityWithoutPoint(figure)) figure /= 1000;
     unit = salinityUnit(figure, { ...taken, unit });
+  }
+  if (parameter.key === 'temperature' && isUnitOpen) {
+    unit = temperatureUnit(figure, taken);
   }
   // A meter that is out of the water reads 0, which no conversion can take.
   if (

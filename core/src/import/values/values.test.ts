@@ -17,6 +17,11 @@ it.each([
     ['1.026', '35', '1,025', '1026'],
     ['salinity 34.51', 'salinity 35', 'salinity 33.19', 'salinity 34.51'],
   ],
+  [
+    'Temp',
+    ['25.5', '25.4', '78'],
+    ['temperature 25.5', 'temperature 25.4', 'temperature 25.6'],
+  ],
   ['Salinity', ['53'], ['salinity 34.95']],
   ['Salinity (ppt)', ['1.026'], ['salinity 34.51']],
   ['Density (g/cm³)', ['1.02334'], ['salinity 35']],
@@ -60,6 +65,11 @@ it('reports each cell that is not a believable number', async () => {
   );
   expect(valuesOf(result)).toEqual(['alkalinity 8.1', 'alkalinity 8.2']);
   expect(rowsSkipped(result)).toEqual([4, 5, 6, 7, 8, 9, 10]);
+});
+
+it('points out figures that a form would ask to confirm', async () => {
+  const { columns } = await plan(column('PO4', '0.04', '12', '0.05'));
+  expect(columns[0]).toMatchObject({ readings: 3, unusualRows: [3] });
 });
 
 it('leaves out a calcium column that holds doses', async () => {
