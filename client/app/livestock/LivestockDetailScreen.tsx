@@ -10,11 +10,21 @@ import { MediaThumbnail } from '@/components/media/MediaThumbnail';
 import { RecordScreen } from '@/components/RecordScreen';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { useAlbum } from '@/hooks/media/useAlbum';
 import { useGo, useParams } from '@/hooks/navigation';
+
+function Portrait({ mediaId }: { mediaId?: string }) {
+  return (
+    mediaId && (
+      <MediaThumbnail mediaId={mediaId} className="aspect-video rounded-2xl" />
+    )
+  );
+}
 
 export function LivestockDetailScreen() {
   const { tankId, livestockId } = useParams<'LivestockDetail'>();
   const go = useGo();
+  const newestId = useAlbum(tankId, livestockId).data?.[0]?.id;
   return (
     <RecordScreen kind="livestock" id={livestockId} title="Livestock">
       {(animal) => (
@@ -33,12 +43,7 @@ export function LivestockDetailScreen() {
           <Columns
             main={
               <>
-                {animal.coverMediaId && (
-                  <MediaThumbnail
-                    mediaId={animal.coverMediaId}
-                    className="aspect-video rounded-2xl"
-                  />
-                )}
+                <Portrait mediaId={animal.coverMediaId ?? newestId} />
                 <LivestockFacts animal={animal} />
                 {!!animal.careNotes && (
                   <Section title="Care notes">

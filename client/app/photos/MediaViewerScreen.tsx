@@ -1,12 +1,10 @@
 import { dateText } from '@reef/core/time/dateText';
 import Share from 'lucide-react-native/icons/share';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { lazy, Suspense } from 'react';
 import { Button } from '@/components/Button';
 import { DeleteButton } from '@/components/DeleteButton';
 import { IconButton } from '@/components/IconButton';
-import { Picture } from '@/components/media/Picture';
-import { Stage } from '@/components/media/Stage';
+import { FullView } from '@/components/media/FullView';
 import { UploadNotice } from '@/components/media/UploadNotice';
 import { WithOriginal } from '@/components/media/WithOriginal';
 import { Pill } from '@/components/Pill';
@@ -21,8 +19,6 @@ import type { MediaFile } from '@/lib/media/mediaFile';
 import { shareMedia } from '@/lib/media/shareMedia';
 import { mediaTitle } from '@/lib/media/wording';
 import type { Saved } from '@/lib/store/recordStore';
-
-const VideoPlayer = lazy(() => import('@/components/media/VideoPlayer'));
 
 function Viewer({ media }: { media: Saved<'media'> }) {
   const { id: mediaId, kind, tankId } = media;
@@ -78,21 +74,7 @@ function Viewer({ media }: { media: Saved<'media'> }) {
       }
     >
       <WithOriginal mediaId={mediaId}>
-        {(file) => (
-          <Stage tall>
-            {kind === 'video' ? (
-              <Suspense>
-                <VideoPlayer uri={file.uri} />
-              </Suspense>
-            ) : (
-              <Picture
-                file={file}
-                contentFit="contain"
-                accessibilityLabel={title}
-              />
-            )}
-          </Stage>
-        )}
+        {(file) => <FullView file={file} kind={kind} label={title} />}
       </WithOriginal>
       {media.correctionStrength !== undefined && (
         <Pill

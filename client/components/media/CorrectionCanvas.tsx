@@ -11,7 +11,7 @@ interface Props extends FileBridge {
   beforeShare: number;
   /** Turning this on renders the copy, and turning it off cancels. */
   saving: boolean;
-  onReady: () => Promise<void>;
+  onReady: (aspect: number) => Promise<void>;
   onProgress: (percent: number) => Promise<void>;
   dom?: DOMProps;
 }
@@ -22,14 +22,15 @@ export default function CorrectionCanvas(props: Props) {
   const canvas = useRef<HTMLCanvasElement>(null);
   const [correction, setCorrection] = useState<Correction>();
 
-  const open = useEffectEvent(async () => {
-    try {
-      setCorrection(await openCorrection(await receiveFile(props)));
-      await props.onReady();
-    } catch (error) {
-      await props.onFailed((error as Error).message);
-    }
-  });
+  const open = useEffectEvent(() =>
+    receiveFile(props)
+      .then(openCorrection)
+      .then((opened) => {
+        setCorrection(opened);
+        return props.onReady(opened.aspect);
+      })
+      .catch((error: Error) => props.onFailed(error.message)),
+  );
 
   const save = useEffectEvent(async (from: Correction, signal: AbortSignal) => {
     let told = 0;

@@ -42,7 +42,7 @@ export function CorrectionEditor({
 }: CorrectionEditorProps) {
   const [strength, setStrength] = useState(USUAL_STRENGTH);
   const [beforeShare, setBeforeShare] = useState(0.5);
-  const [ready, setReady] = useState(false);
+  const [aspect, setAspect] = useState<number>();
   const [problem, setProblem] = useState<string>();
   /** Set while the copy is being rendered. */
   const [percent, setPercent] = useState<number>();
@@ -65,6 +65,7 @@ export function CorrectionEditor({
       setProblem(message);
     },
   });
+  const ready = aspect !== undefined;
   const rendering = percent !== undefined;
   const busy = rendering || keep.isPending;
 
@@ -72,7 +73,7 @@ export function CorrectionEditor({
   if (notice && !ready) return notice;
   return (
     <>
-      <Stage>
+      <Stage aspect={aspect} reserved={420}>
         <View pointerEvents="none" className="absolute inset-0">
           <Suspense>
             <CorrectionCanvas
@@ -80,7 +81,7 @@ export function CorrectionEditor({
               strength={strength}
               beforeShare={beforeShare}
               saving={rendering}
-              onReady={async () => setReady(true)}
+              onReady={async (found) => setAspect(found)}
               onProgress={async (now) =>
                 setPercent((last) => (last === undefined ? last : now))
               }
@@ -94,7 +95,7 @@ export function CorrectionEditor({
             <View>{beforeShare < 1 && <Pill raised label="After" />}</View>
           </View>
         ) : (
-          <View className="flex-1 justify-center bg-line">
+          <View className="flex-1 justify-center">
             <Spinner />
           </View>
         )}

@@ -2,18 +2,22 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 interface StageProps {
-  /** Without it, room is left for controls below. */
-  tall?: boolean;
+  /** The picture's width over its height. Until it is known, all the room. */
+  aspect?: number;
+  /** The height that the rest of the screen needs. */
+  reserved: number;
   children: ReactNode;
 }
 
-/** A dark ground for one picture. */
-export function Stage({ tall, children }: StageProps) {
-  const { height } = useWindowDimensions();
+/** The largest frame for one picture that leaves the controls in view. */
+export function Stage({ aspect, reserved, children }: StageProps) {
+  const height = Math.max(220, useWindowDimensions().height - reserved);
   return (
     <View
-      style={{ height: Math.max(220, height - (tall ? 290 : 420)) }}
-      className="overflow-hidden rounded-2xl bg-header"
+      style={
+        aspect ? { aspectRatio: aspect, maxWidth: height * aspect } : { height }
+      }
+      className="w-full self-center overflow-hidden rounded-2xl bg-line"
     >
       {children}
     </View>

@@ -6,8 +6,9 @@ function Playing({ uri }: { uri: string }) {
     <VideoView
       nativeControls
       playsInline
+      fullscreenOptions={{ enable: true }}
       player={useVideoPlayer(uri)}
-      style={{ width: '100%', height: '100%' }}
+      style={{ width: '100%', height: '100%', backgroundColor: 'black' }}
     />
   );
 }

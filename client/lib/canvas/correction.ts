@@ -16,6 +16,8 @@ export async function openCorrection(file: Blob) {
   const before = footage.stills[0]!;
 
   return {
+    aspect: before.width / before.height,
+
     /** `beforeShare` of the width, from the left, is left as it was. */
     paint(canvas: HTMLCanvasElement, strength: number, beforeShare: number) {
       const { width, height } = before;

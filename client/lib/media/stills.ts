@@ -16,13 +16,16 @@ export async function jpegStill(
   }
   const context = ImageManipulator.manipulate(file.uri);
   try {
-    const { width, height } = await context.renderAsync();
+    const whole = await context.renderAsync();
+    const { width, height } = whole;
+    whole.release();
     const scale = longestSide / Math.max(width, height);
     if (scale < 1) context.resize({ width: Math.ceil(width * scale) });
     const image = await context.renderAsync();
-    return await adoptAsset(
-      await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.9 }),
-    );
+    const saved = await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: 0.9 })
+      .finally(() => image.release());
+    return await adoptAsset(saved);
   } finally {
     context.release();
   }

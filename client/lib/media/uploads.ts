@@ -5,7 +5,7 @@ import { editHoldings, openHeld, readHoldings } from './holdings';
 import { trimCache } from './cache';
 
 /** Answers that sending the same file again would only repeat. */
-const REFUSALS = [400, 413, 415, 422];
+const REFUSALS = [400, 409, 413, 415, 422];
 
 const GONE = 410;
 

@@ -11,7 +11,7 @@ export const HEAT_RAMP: readonly Rgb[] = [
   [245, 245, 60],
 ];
 
-export const HEAT_OPACITY = 0.62;
+export const HEAT_OPACITY = 0.7;
 
 export interface HeatScale {
   low: number;
