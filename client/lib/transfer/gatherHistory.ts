@@ -9,6 +9,7 @@ import {
 } from '@reef/core/export/history';
 import { createCatalogue } from '@reef/core/parameters/catalogue';
 import type { Identified, RecordKind } from '@reef/core/records/kinds';
+import { listCurrent } from '../records/listCurrent';
 import type { RecordStore } from '../store/recordStore';
 
 /** What other records point at, and so show by name. */
@@ -33,8 +34,13 @@ export async function gatherHistory(
   { tank, range, kinds }: ExportChoice,
   timeZone: string,
 ): Promise<History> {
-  const list = (kind: OtherKind) => store.list(kind) as Promise<AnyRecord[]>;
-  const named = (await Promise.all(NAMED_KINDS.map(list))).flat();
+  const list = (kind: OtherKind) =>
+    listCurrent(store, kind, timeZone) as Promise<AnyRecord[]>;
+  const named = (
+    await Promise.all(
+      NAMED_KINDS.map((kind) => store.list(kind) as Promise<AnyRecord[]>),
+    )
+  ).flat();
   const names = new Map<string, string>();
   for (const record of named) {
     const name = nameOf(record);

@@ -4,18 +4,13 @@ import {
   displayUnit,
   type UnitSettings,
 } from '../parameters/units';
-import type { Identified } from '../records/kinds';
 import { verdictFigures, type Verdict } from '../verdict/verdict';
 import { describeVerdict } from '../verdict/wording';
 import type { History } from './history';
 import { kindLabel } from './labels';
 import { offsetTimeWriter } from './offsetTime';
-import { originName, recordTable, type Table, type Value } from './tables';
-
-export interface ReportSection extends Table {
-  key: string;
-  title: string;
-}
+import { readingSections, tidy, type ReportSection } from './readingSections';
+import { recordTable, type Table, type Value } from './tables';
 
 export interface Report {
   tank: { name: string; volumeLitres: number };
@@ -36,8 +31,6 @@ const ABOUT = [
   'Stability runs from 0 to 100 over 14 days: 90 and up is steady, 80 and up is fair.',
   'Manual tests, each controller and lab (ICP) results are separate series and are never pooled. Controller readings are summarised by day.',
 ];
-
-const tidy = (figure: number) => Number(figure.toPrecision(6));
 
 function statusRow(
   verdict: Verdict,
@@ -65,85 +58,6 @@ function statusRow(
       : tidy(changeInUnit(changePerWeek, middle, unit)),
     stability === null ? undefined : Math.round(stability),
     describeVerdict(verdict, unit),
-  ];
-}
-
-function readingSections(
-  readings: Identified<'reading'>[],
-  { catalogue, names }: History,
-  settings: UnitSettings,
-  writeTime: (instant: string) => string,
-): ReportSection[] {
-  const tests: Value[][] = [];
-  const days = new Map<
-    string,
-    { labels: Value[]; values: number[]; show: (value: number) => number }
-  >();
-  for (const reading of readings) {
-    const parameter = catalogue.get(reading.paramKey);
-    const unit = displayUnit(parameter, settings);
-    const show = (canonical: number) => tidy(unit.fromCanonical(canonical));
-    const time = writeTime(reading.takenAt);
-    const origin = originName(reading, names);
-    if (reading.source !== 'controller') {
-      const { source, belowDetection, note } = reading;
-      const value = show(exactValue(reading));
-      tests.push([
-        time,
-        parameter.label,
-        value,
-        unit.id,
-        source,
-        origin,
-        belowDetection,
-        note,
-      ]);
-      continue;
-    }
-    const labels = [time.slice(0, 10), parameter.label, unit.id, origin];
-    const key = [...labels, reading.controllerId].join();
-    const day = days.get(key) ?? { labels, values: [], show };
-    days.set(key, day);
-    day.values.push(exactValue(reading));
-  }
-  const daily = [...days.values()].map(({ labels, values, show }) => [
-    ...labels,
-    values.length,
-    show(values.reduce((low, value) => Math.min(low, value))),
-    show(values.reduce((sum, value) => sum + value) / values.length),
-    show(values.reduce((high, value) => Math.max(high, value))),
-  ]);
-  return [
-    {
-      key: 'readings',
-      title: 'Tests and lab results',
-      fields: [
-        'date',
-        'parameter',
-        'value',
-        'unit',
-        'source',
-        'lab',
-        'notDetected',
-        'note',
-      ],
-      rows: tests,
-    },
-    {
-      key: 'controllerDays',
-      title: 'Controller readings by day',
-      fields: [
-        'date',
-        'parameter',
-        'unit',
-        'controller',
-        'count',
-        'low',
-        'mean',
-        'high',
-      ],
-      rows: daily,
-    },
   ];
 }
 

@@ -1,5 +1,6 @@
-import type { Report, ReportSection } from './aiReport';
+import type { Report } from './aiReport';
 import { inWords } from './labels';
+import type { ReportSection } from './readingSections';
 import { plainValue, type Value } from './tables';
 
 /** A keeper's text can't break out of its cell or become a link or markup. */

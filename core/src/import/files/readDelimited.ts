@@ -7,7 +7,7 @@ import { MOST_ROWS, type Row, type Sheet } from '../sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK = 256 * 1024;
-const PREVIEW = { characters: 32 * 1024, rows: 40 };
+const PREVIEW = { characters: 16 * 1024, rows: 40 };
 
 const isKnownHeading = (cell: string) =>
   /^\D/.test(cell) && Boolean(roleOf(cell) ?? builtInMeaning(cell));
