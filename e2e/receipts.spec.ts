@@ -1,0 +1,99 @@
+import {
+  renderReceipt,
+  TILL_RECEIPT,
+} from '@reef/server/receipts/testing/renderReceipt';
+import { expect, test } from './support/fixtures';
+import { grantPremium } from './support/premium';
+
+/** A scan starts a thread and loads its model, which is slow on a busy machine. */
+const SCAN = { timeout: 45_000 };
+
+const press = (page, name) => page.getByRole('button', { name }).click();
+
+async function scan(page, buffer) {
+  await press(page, 'Scan receipt');
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Choose a file');
+  const file = { name: 'receipt.jpg', mimeType: 'image/jpeg', buffer };
+  await (await chooser).setFiles(file);
+}
+
+async function expectSavedWithPhoto(keeper, server, expense, photo) {
+  await expect.poll(() => keeper.stored('expense')).toMatchObject([expense]);
+  const [{ receiptMediaId }] = await keeper.stored('expense');
+  await expect
+    .poll(async () => {
+      const reply = await fetch(`${server.url}/media/${receiptMediaId}`, {
+        headers: { authorization: `Bearer ${keeper.token}` },
+      });
+      return photo.equals(Buffer.from(await reply.arrayBuffer()));
+    })
+    .toBe(true);
+}
+
+test.beforeEach(async ({ page, server, keeper }) => {
+  await grantPremium(server, keeper);
+  await keeper.open(page, `/tanks/${await keeper.addTank()}/expenses`);
+});
+
+test('check 9: with no camera, Scan receipt explains and offers a file', async ({
+  page,
+}) => {
+  await press(page, 'Scan receipt');
+  await expect(page.getByText("The camera isn't available")).toBeVisible();
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Choose a file');
+  expect(await (await chooser).element().getAttribute('accept')).toBe(
+    'image/*',
+  );
+});
+
+test('a scanned receipt becomes an expense once it is confirmed', async ({
+  page,
+  server,
+  keeper,
+}) => {
+  const photo = await renderReceipt(TILL_RECEIPT, { tilt: 7, shadow: 0.5 });
+  await scan(page, photo);
+  await expect(page.getByLabel('Amount')).toHaveValue('211.31', SCAN);
+  expect(await keeper.stored('expense')).toEqual([]);
+  await press(page, 'Save expense');
+  const expense = {
+    vendor: 'Blue Lagoon Aquatics',
+    date: '2026-03-04',
+    amount: 211.31,
+    currency: 'USD',
+    category: 'equipment',
+  };
+  await expectSavedWithPhoto(keeper, server, expense, photo);
+});
+
+test('an unreadable receipt leads to manual entry with its photo', async ({
+  page,
+  server,
+  keeper,
+}) => {
+  const photo = await renderReceipt(TILL_RECEIPT, { blur: 12 });
+  const answer = page.waitForResponse('**/receipts/parse', SCAN);
+  await scan(page, photo);
+  expect((await answer).status()).toBe(422);
+  await expect(page.getByText('Enter the expense by hand')).toBeVisible();
+  await expect(page.getByLabel('Amount')).toHaveValue('');
+  await page.getByLabel('Amount').fill('12.50');
+  await page.getByRole('radio', { name: 'Food' }).click();
+  await page.getByLabel('Date').fill('2026-03-04');
+  await press(page, 'Save expense');
+  await expectSavedWithPhoto(keeper, server, { amount: 12.5 }, photo);
+});
+
+test('offline, Scan receipt says that it needs a connection', async ({
+  page,
+  context,
+}) => {
+  await expect(page.getByText('No expenses yet')).toBeVisible();
+  const failed = page.waitForEvent('requestfailed');
+  await context.setOffline(true);
+  await failed;
+  await press(page, 'Scan receipt');
+  await expect(page.getByText('Scanning needs connection')).toBeVisible();
+});
