@@ -10,6 +10,9 @@ const error = { code: 'account_full', message: 'The account is full' };
 const press = async (name) =>
   fireEvent.press(await screen.findByRole('button', { name }));
 
+const reasonGoes = () =>
+  waitFor(() => expect(screen.queryAllByText(error.message).length).toBe(0));
+
 async function showRefused(...writes) {
   const store = signInForTest();
   await store.replica.applyPage({
@@ -32,7 +35,7 @@ test('a refused reading shows its reason, and Retry queues it again', async () =
   const store = await showRefused(reading(display.id));
   expect(await screen.findByText(error.message)).toBeTruthy();
   await press('Retry Alkalinity 8.2 dKH');
-  await waitFor(() => expect(screen.queryByText(error.message)).toBeNull());
+  await reasonGoes();
   expect(await store.replica.counts()).toEqual({ pending: 1, failed: 0 });
 });
 
@@ -42,7 +45,7 @@ test('Discard says what will be left, and does nothing until confirmed', async (
   expect(await screen.findByText(/goes back to the version/)).toBeTruthy();
   expect(await store.failures()).toHaveLength(1);
   fireEvent.press(screen.getAllByText('Discard').at(-1));
-  await waitFor(() => expect(screen.queryByText(error.message)).toBeNull());
+  await reasonGoes();
   expect(await store.list('tank')).toMatchObject([{ name: 'Display 300L' }]);
 });
 

@@ -8,6 +8,7 @@ interface Sealed {
 }
 
 const TABLE = 'entries';
+const GROUP = 256;
 const encoder = new TextEncoder();
 const decoder = new TextDecoder();
 
@@ -17,6 +18,16 @@ const gcm = (key: string, iv: Sealed['iv']) => ({
   iv,
   additionalData: encoder.encode(key),
 });
+
+/** A group at a time, so that a large import does not freeze the page. */
+async function inGroups<T, R>(items: T[], work: (item: T) => Promise<R>) {
+  const results: R[] = [];
+  for (let start = 0; start < items.length; start += GROUP) {
+    const group = items.slice(start, start + GROUP);
+    results.push(...(await Promise.all(group.map(work))));
+  }
+  return results;
+}
 
 export async function openIndexedDbStorage(
   name: string,
@@ -58,14 +69,12 @@ export async function openIndexedDbStorage(
     },
     async commit(entries) {
       // Awaiting WebCrypto would close the transaction, so sealing comes first.
-      const sealed = await Promise.all(
-        [...entries].map(async ([key, value]) => ({
-          key,
-          value: value === undefined ? undefined : await seal(key, value),
-        })),
-      );
+      const sealed = await inGroups([...entries], async ([key, value]) => ({
+        key,
+        value: value === undefined ? undefined : await seal(key, value),
+      }));
       const tx = db.transaction(TABLE, 'readwrite', { durability: 'strict' });
-      const requests = sealed.map(async ({ key, value }) => {
+      const requests = inGroups(sealed, async ({ key, value }) => {
         try {
           await (value ? tx.store.put(value, key) : tx.store.delete(key));
         } catch (error) {
@@ -74,7 +83,7 @@ export async function openIndexedDbStorage(
           throw error;
         }
       });
-      await Promise.all([...requests, tx.done]);
+      await Promise.all([requests, tx.done]);
     },
     lock: async (lock, work) =>
       await navigator.locks.request(`${name}/${lock}`, work),
