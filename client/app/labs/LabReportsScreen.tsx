@@ -58,8 +58,13 @@ export function LabReportsScreen() {
                 onPress={() => setShown(shown + PAGE)}
               />
             )}
+            <Button
+              variant="plain"
+              label="Import a lab's file"
+              onPress={() => go.to('Import', { tankId })}
+            />
           </View>
-        )}
+        )}{' '}
       </Loaded>
     </Screen>
   );

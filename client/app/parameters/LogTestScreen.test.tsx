@@ -5,6 +5,8 @@ import { renderScreen } from '@/testing/renderScreen';
 import { signInForTest } from '@/testing/session';
 import { LogTestScreen } from './LogTestScreen';
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
 const HOUR = 3_600_000;
 
 let store;

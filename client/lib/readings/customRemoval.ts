@@ -1,7 +1,7 @@
 import type { RecordStore, Saved, Write } from '../store/recordStore';
 import { readingRemoval } from './writes';
 
-/** A custom parameter takes its readings and targets with it, in every tank. */
+/** A custom parameter takes its readings and targets, and unlinks its products. */
 export async function planCustomRemoval(store: RecordStore, paramKey: string) {
   const tanks = await store.list('tank');
   const readings = (
@@ -22,6 +22,16 @@ export async function planCustomRemoval(store: RecordStore, paramKey: string) {
   }
   for (const definition of await store.list('parameterDef')) {
     if (definition.key === paramKey) remove('parameterDef', definition);
+  }
+  for (const product of await store.list('product')) {
+    if (product.paramKey !== paramKey) continue;
+    const { id } = product;
+    writes.push({
+      kind: 'product',
+      id,
+      data: { ...product, paramKey: undefined, effectPerMlPer100L: undefined },
+    });
+    undo.push({ kind: 'product', id, data: product });
   }
   return { writes, undo, readingCount: readings.length };
 }

@@ -32,6 +32,10 @@ test("iodine starts in µg/L, then follows the last report's unit", () => {
   expect(labUnit(iodine, { value: 0.07 }).id).toBe('ppm');
 });
 
+test('other traces stay in µg/L however the last one was stored', () => {
+  expect(labUnit(catalogue.get('tin'), { value: 0.002 }).id).toBe('µg/L');
+});
+
 test('a sample is dated at local midday, but never in the future', () => {
   const clock = {
     now: Date.parse('2026-03-09T16:00:00Z'),

@@ -4,7 +4,7 @@ import { type Catalogue, inCatalogueOrder } from './catalogue';
 import { exactValue } from './exactValue';
 import type { Parameter } from './parameter';
 import { rangeOf, type RangeStatus, type Target } from './targets';
-import { findUnit } from './units';
+import { canonicalUnitOf, findUnit } from './units';
 
 type Reading = Identified<'reading'>;
 
@@ -28,14 +28,19 @@ export const labParameters = (catalogue: Catalogue) =>
     ({ key, labSection }) => labSection || ALSO_REPORTED.includes(key),
   );
 
-/** Labs differ, so the unit of the last report is the best guess. */
+const IN_MILLIGRAMS_AT_SOME_LABS = ['iodine', 'silicon'];
+
+/** Where labs differ, the unit of the last report is the best guess. */
 export function labUnit(parameter: Parameter, previous: Reading | undefined) {
-  const usual = parameter.labSection === 'trace' ? 'µg/L' : undefined;
-  const id =
-    previous && !previous.belowDetection
-      ? (previous.entered?.unit ?? parameter.canonicalUnit)
-      : usual;
-  return findUnit(parameter, id) ?? parameter.units[0];
+  const isTrace = ['trace', 'pollutant'].includes(labSectionOf(parameter));
+  const labsDiffer =
+    !isTrace || IN_MILLIGRAMS_AT_SOME_LABS.includes(parameter.key);
+  if (labsDiffer && previous && !previous.belowDetection) {
+    return (
+      findUnit(parameter, previous.entered?.unit) ?? canonicalUnitOf(parameter)
+    );
+  }
+  return (isTrace && findUnit(parameter, 'µg/L')) || parameter.units[0];
 }
 
 /** A sample has only a date: midday, unless that is still to come. */
