@@ -64,7 +64,7 @@ export function LabReportsScreen() {
               onPress={() => go.to('Import', { tankId })}
             />
           </View>
-        )}{' '}
+        )}
       </Loaded>
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { HistoryLink } from '@/components/history/HistoryLink';
 import { TargetsLink } from '@/components/targets/TargetsLink';
 import { UnitsPanel } from '@/components/targets/UnitsPanel';
 import type { Subject } from '@/lib/navigation/screens';
@@ -44,6 +43,6 @@ export const parametersSubject: Subject = {
     },
     Units: { path: 'units', title: 'Parameter units', component: UnitsScreen },
   },
-  tankLinks: [HistoryLink, TargetsLink],
+  tankLinks: [TargetsLink],
   settingsPanels: [UnitsPanel],
 };

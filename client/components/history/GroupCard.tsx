@@ -45,6 +45,8 @@ export const GroupCard = memo(function GroupCard({
   const write = useWrite();
   const when = momentOf(time);
   const note = notesOf(readings);
+  // A daily alkalinity test takes one line, not a card of empty cells.
+  const isLone = readings.length === 1;
   const noun = source === 'manual' ? 'Test' : 'Readings';
 
   const heading = (
@@ -68,7 +70,7 @@ export const GroupCard = memo(function GroupCard({
     return (
       <View
         key={reading.id}
-        className={`p-1 ${isFiltered ? 'w-36' : 'w-1/3 wide:w-[14.28%]'}`}
+        className={`p-1 ${isLone ? 'w-[34%] wide:w-40' : 'w-1/3 wide:w-[14.28%]'}`}
       >
         <ReadingCell
           reading={reading}
@@ -81,27 +83,16 @@ export const GroupCard = memo(function GroupCard({
     );
   });
 
-  if (isFiltered) {
-    return (
-      <Card flush testID="test">
-        <View className="flex-row items-center gap-2 p-1 pl-4">
-          {heading}
-          <View>{cells}</View>
-        </View>
-      </Card>
-    );
-  }
-  return (
-    <Card flush testID="test">
-      <View className="flex-row items-center pl-4 pr-1 pt-1">
-        {heading}
-        {source === 'manual' && (
-          <IconButton
-            icon={Pencil}
-            label={`Edit test of ${when}`}
-            onPress={() => go.to('EditTest', { tankId, time: String(time) })}
-          />
-        )}
+  const actions = (
+    <>
+      {source === 'manual' && (
+        <IconButton
+          icon={Pencil}
+          label={`Edit test of ${when}`}
+          onPress={() => go.to('EditTest', { tankId, time: String(time) })}
+        />
+      )}
+      {!isFiltered && (
         <IconButton
           icon={Trash}
           label={`Delete ${noun.toLowerCase()} of ${when}`}
@@ -112,8 +103,20 @@ export const GroupCard = memo(function GroupCard({
             })
           }
         />
+      )}
+    </>
+  );
+
+  return (
+    <Card flush testID="test">
+      <View className="flex-row items-center p-1 pl-4">
+        {heading}
+        {isLone && cells}
+        {actions}
       </View>
-      <View className="flex-row flex-wrap px-2 pb-2">{cells}</View>
+      {!isLone && (
+        <View className="-mt-1 flex-row flex-wrap px-2 pb-2">{cells}</View>
+      )}
     </Card>
   );
 });
