@@ -1,8 +1,13 @@
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { play } from './simulation/play';
 import { schedules } from './simulation/schedule';
 import { startSimulatedServer } from './simulation/server';
+
+// Every schedule has its own account, and none of them uses its password.
+vi.mock('../server/src/accounts/passwords', () => ({
+  hashPassword: async () => 'unused',
+}));
 
 const numRuns = Number(process.env.SIMULATION_RUNS ?? 60);
 const seed = Number(process.env.SIMULATION_SEED ?? 1);

@@ -14,6 +14,7 @@ export const MARK = {
 export function createHistory() {
   const writes = [];
   const deletedTanks = new Set();
+  let wasRestored = false;
 
   /** A stamp too far ahead is pulled back, to a time the schedule decides. */
   const isAhead = ({ stamp, at }) => stamp > at + CLOCK_TOLERANCE;
@@ -34,13 +35,17 @@ export function createHistory() {
       (later) =>
         write.mark !== undefined && replaces(later, write) && !isAhead(later),
     );
+    // A restored server may pull a stamp back without seeing what it must beat.
+    const isOrderKnown = !(wasRestored ? rivals : [write]).some(isAhead);
     return (
-      !(wasEdited && !isAhead(write)) &&
+      !(wasEdited && isOrderKnown) &&
       standing.every((rival) => latest(write) >= earliest(rival))
     );
   }
 
   return {
+    noteRestore: () => void (wasRestored = true),
+
     add(write) {
       writes.push({ ...write, order: writes.length });
       if (write.kind === 'tank' && write.mark === undefined)

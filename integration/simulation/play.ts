@@ -108,7 +108,7 @@ export async function play(server, schedule, sabotage?) {
     restart: ({ device }) => device.boot(),
     dieAtNextCommit: ({ device, when }) => (device.dies = when),
     backUp: async () => (restore = await server.backUp(account)),
-    restore: () => restore(),
+    restore: () => restore().then(history.noteRestore),
   };
 
   await actions.addTank({ device: devices[0] });
@@ -118,9 +118,9 @@ export async function play(server, schedule, sabotage?) {
     await actions[step.action]({ ...step, device: devices[step.device] });
   }
 
-  // One pass ends the rounds under way, one sends, and one brings all to all.
+  // The passes end the rounds under way, send, send again, and bring all to all.
   for (const device of devices) device.dies = undefined;
-  for (let pass = 0; pass < 3; pass++) {
+  for (let pass = 0; pass < 4; pass++) {
     for (const device of devices) await finishRound(device);
   }
   const newcomer = await newDevice();

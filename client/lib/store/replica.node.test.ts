@@ -58,6 +58,16 @@ test('only a later version from the server replaces a queued one', async () => {
   expect(await shown()).toMatchObject({ name: 'Later', sync: 'synced' });
 });
 
+test('an edit that loses only because its stamp was pulled back is sent again', async () => {
+  await store.replica.noteClockOffset(86_400_000, 10);
+  await store.write([renamed('Mine')]);
+  const current = asChange(display, START + 120_000);
+  await answer(await queue(), { status: 'stale', current });
+  expect(await queue()).toMatchObject([
+    { updatedAt: iso(START + 120_001), data: { name: 'Mine' } },
+  ]);
+});
+
 test('a failed record waits until it is retried or edited', async () => {
   await store.write([renamed('Mine')]);
   await answer(await queue(), REFUSED);

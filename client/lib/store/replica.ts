@@ -39,6 +39,14 @@ function adopt(ledger: Ledger, change: Change, held: Entry | undefined) {
   return undefined;
 }
 
+/**
+ * The server pulls back a stamp from a wrong clock, and it may then lose to the
+ * very version that it edits. Such a write is stamped again and sent again.
+ */
+const lostByClock = (sent: Change, current: Change) =>
+  !deletesTank(current) &&
+  Date.parse(current.updatedAt) < Date.parse(sent.updatedAt);
+
 function settle(
   ledger: Ledger,
   sent: Change,
@@ -53,6 +61,9 @@ function settle(
       ...held.row.queued,
       error: error ?? { code: 'rejected', message: 'The server refused it.' },
     });
+  } else if (status === 'stale' && current && lostByClock(sent, current)) {
+    const updatedAt = new Date(Date.parse(current.updatedAt) + 1).toISOString();
+    ledger.put({ ...sent, updatedAt }, { base: current }, held);
   } else if (current) {
     adopt(ledger, current, held);
   } else {
