@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Keyboard, Platform } from 'react-native';
+import { toast } from '@/lib/feedback/toast';
 import { newId } from '@/lib/store/newId';
 import { renderScreen } from '@/testing/renderScreen';
 import { signInForTest } from '@/testing/session';
@@ -13,6 +14,7 @@ let store;
 let tankId;
 
 beforeEach(async () => {
+  toast.dismiss();
   store = signInForTest();
   tankId = newId();
   const data = {

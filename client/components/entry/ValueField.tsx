@@ -15,6 +15,9 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { PickerSheet } from '../PickerSheet';
 
+/** Any larger, and 1.0264 no longer fits in the box. */
+const MOST_TEXT_GROWTH = 1.2;
+
 const BOXES = {
   plain: 'border-outline bg-card',
   good: 'border-good bg-good-tint',
@@ -64,7 +67,12 @@ export function ValueField({
   const [startedFilled] = useState(!!input.value);
   const colours = useColours();
   const unitLabel = (
-    <AppText variant="small" numberOfLines={2} className="shrink">
+    <AppText
+      variant="small"
+      numberOfLines={2}
+      maxFontSizeMultiplier={MOST_TEXT_GROWTH}
+      className="shrink"
+    >
       {unit.label}
     </AppText>
   );
@@ -80,6 +88,7 @@ export function ValueField({
         autoCorrect={false}
         selectTextOnFocus={startedFilled}
         maxLength={20}
+        maxFontSizeMultiplier={MOST_TEXT_GROWTH}
         returnKeyType="next"
         submitBehavior="submit"
         // react-native-web knows only this older name for the line above.

@@ -24,6 +24,7 @@ import {
 import { memo, useEffect, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useCatalogue, useTargets } from '@/hooks/catalogue';
+import { useIsCramped } from '@/hooks/room';
 import type { RowFocus } from '@/hooks/rowFocus';
 import { useSettings } from '@/hooks/settings';
 import { dayOf } from '@/lib/readings/wording';
@@ -87,6 +88,7 @@ export const ValueLine = memo(function ValueLine({
   const target = useTargets(tankId)(parameter);
   const shownIn = displayUnit(parameter, useSettings());
   const { isTyping, typed, finished } = useTyping();
+  const isCramped = useIsCramped();
 
   const key = rowKey(row);
   const unit = rowUnit(row, parameter);
@@ -112,7 +114,9 @@ export const ValueLine = memo(function ValueLine({
   return (
     <View testID={`value-${parameter.key}`} className="gap-2 px-3 py-2">
       <View className="min-h-14 flex-row items-center gap-2.5">
-        {!fromLab && <IconCircle {...parameterLook(parameter)} size={32} />}
+        {!fromLab && !isCramped && (
+          <IconCircle {...parameterLook(parameter)} size={32} />
+        )}
         <View className="flex-1">
           <AppText variant="strong">
             {parameter.label}
@@ -146,7 +150,7 @@ export const ValueLine = memo(function ValueLine({
             </AppText>
           )}
         </View>
-        {fromLab && (
+        {fromLab && !isCramped && (
           <Pressable
             role="checkbox"
             aria-checked={notDetected}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useCatalogue, useTargets } from '@/hooks/catalogue';
 import { useGo } from '@/hooks/navigation';
 import { useWrite } from '@/hooks/records';
+import { useIsCramped } from '@/hooks/room';
 import { useSettings } from '@/hooks/settings';
 import {
   notesOf,
@@ -43,10 +44,12 @@ export const GroupCard = memo(function GroupCard({
   const settings = useSettings();
   const targetOf = useTargets(tankId);
   const write = useWrite();
+  const isCramped = useIsCramped();
   const when = momentOf(time);
   const note = notesOf(readings);
   // A daily alkalinity test takes one line, not a card of empty cells.
-  const isLone = readings.length === 1;
+  const isLone = readings.length === 1 && !isCramped;
+  const gridCell = `${isCramped ? 'w-1/2' : 'w-1/3'} wide:w-[14.28%]`;
   const noun = source === 'manual' ? 'Test' : 'Readings';
 
   const heading = (
@@ -70,7 +73,7 @@ export const GroupCard = memo(function GroupCard({
     return (
       <View
         key={reading.id}
-        className={`p-1 ${isLone ? 'w-[34%] wide:w-40' : 'w-1/3 wide:w-[14.28%]'}`}
+        className={`p-1 ${isLone ? 'w-[34%] wide:w-40' : gridCell}`}
       >
         <ReadingCell
           reading={reading}

@@ -4,7 +4,7 @@ import {
   withUnit,
 } from '@reef/core/parameters/format';
 import type { LabLine } from '@reef/core/parameters/labReports';
-import { displayUnit } from '@reef/core/parameters/units';
+import { displayUnit, findUnit } from '@reef/core/parameters/units';
 import { Pressable, View } from 'react-native';
 import { useGo } from '@/hooks/navigation';
 import { useSettings } from '@/hooks/settings';
@@ -15,7 +15,7 @@ import { RangeMark } from '../entry/RangeMark';
 import { Section } from '../Section';
 
 const ROW = 'flex-row items-center gap-2 px-4 py-2';
-const COLUMN = 'w-24 items-end wide:w-36';
+const COLUMN = 'w-[28%] items-end wide:w-36';
 
 interface LabTableProps {
   title: string;
@@ -30,7 +30,10 @@ export function LabTable({ title, lines, previousDay }: LabTableProps) {
   if (lines.length === 0) return null;
 
   function row({ parameter, reading, previous, target, range }: LabLine) {
-    const unit = displayUnit(parameter, settings);
+    // In the lab's own unit, so that it can be checked against the printout.
+    const unit =
+      findUnit(parameter, reading.entered?.unit) ??
+      displayUnit(parameter, settings);
     const before = previous ? formatReading(previous, unit) : 'Not tested';
     return (
       <Pressable
@@ -62,7 +65,9 @@ export function LabTable({ title, lines, previousDay }: LabTableProps) {
         </View>
         {!!previousDay && (
           <View className={COLUMN}>
-            <AppText variant="caption">{before}</AppText>
+            <AppText variant="caption" className="text-right">
+              {before}
+            </AppText>
           </View>
         )}
       </Pressable>
