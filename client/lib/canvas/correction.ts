@@ -4,14 +4,16 @@ import { admitFormat } from '@reef/core/media/admission';
 import { SIGNATURE_BYTES } from '@reef/core/media/formats';
 import type { Recolouring } from './footage';
 import { openPhoto } from './photoFootage';
+// Not `import()`: Expo exports a DOM component's chunks under other paths than
+// it loads them from, so the phone would never find this one.
+import { openVideo } from './videoFootage';
 
 /** Measures the cast once, so that the preview and the saved copy agree. */
 export async function openCorrection(file: Blob) {
   const head = await file.slice(0, SIGNATURE_BYTES).arrayBuffer();
   const format = admitFormat('This file', new Uint8Array(head));
-  const footage = await (format.kind === 'photo'
-    ? openPhoto(file, format)
-    : (await import('./videoFootage')).openVideo(file, format));
+  const open = format.kind === 'photo' ? openPhoto : openVideo;
+  const footage = await open(file, format);
   const gains = measureCast(footage.stills.map((still) => still.data));
   const before = footage.stills[0]!;
 
