@@ -155,6 +155,8 @@ test('a reload asks for a sign-in, and pending entries outlive it', async ({
   await openParameters(keeper, page);
   await context.route('**/sync/push', (route) => route.abort());
   await logTest(page, { Alkalinity: '8.2' });
+  await expect(tests(page)).toContainText('Pending sync');
+  await expect(page).toHaveURL(/\/parameters$/);
 
   await page.reload();
   await submitSignIn(page, keeper.email);
