@@ -1,4 +1,3 @@
-import type { AgendaItem } from '@reef/core/maintenance/agenda';
 import { dateText } from '@reef/core/time/dateText';
 import { systemClock } from '@reef/core/time/zoned';
 import { describeError } from '@/lib/api/errors';
@@ -8,8 +7,8 @@ import { completeTask, undoCompletion } from '@/lib/maintenance/completions';
 import { useAction } from '../store';
 
 export const useMarkDone = () =>
-  useAction(async (item: AgendaItem, store) => {
-    const done = await completeTask(store, item, systemClock());
+  useAction(async (taskId: string, store) => {
+    const done = await completeTask(store, taskId, systemClock());
     hapticTick();
     toast.success(`Done. Next due ${dateText(done.nextDue)}`, {
       label: 'Undo',

@@ -1,4 +1,4 @@
-import type { AgendaItem } from '@reef/core/maintenance/agenda';
+import { dueDate } from '@reef/core/maintenance/agenda';
 import { dueAfterRevising, markDone } from '@reef/core/maintenance/completing';
 import type { Identified } from '@reef/core/records/kinds';
 import { type Clock, systemClock } from '@reef/core/time/zoned';
@@ -8,19 +8,27 @@ import { loadTasks } from './loadTasks';
 
 type Completion = Identified<'taskCompletion'>;
 
-export async function completeTask(
+const LOCK = 'completions';
+
+/** Reads the task again, because the row on screen can be a moment behind. */
+export const completeTask = (
   store: RecordStore,
-  item: AgendaItem,
+  taskId: string,
   clock: Clock,
-) {
-  const { completion, nextDue } = markDone(item, clock);
-  const id = newId();
-  await store.write([
-    { kind: 'taskCompletion', id, data: completion },
-    { kind: 'task', id: item.task.id, data: { ...item.task, nextDue } },
-  ]);
-  return { completion: { ...completion, id }, nextDue };
-}
+) =>
+  store.lock(LOCK, async () => {
+    const { tasks, completions } = await loadTasks(store);
+    const task = tasks.find(({ id }) => id === taskId);
+    if (!task) throw new Error('That task was deleted.');
+    const dueOn = dueDate(task, completions, clock.timeZone);
+    const { completion, nextDue } = markDone({ task, dueOn }, clock);
+    const id = newId();
+    await store.write([
+      { kind: 'taskCompletion', id, data: completion },
+      { kind: 'task', id: taskId, data: { ...task, nextDue } },
+    ]);
+    return { completion: { ...completion, id }, nextDue };
+  });
 
 /** Keeps a task's date true when a completion of it is edited or removed. */
 export async function redateTask(
@@ -37,9 +45,10 @@ export async function redateTask(
     : [{ kind: 'task', id: task.id, data: { ...task, nextDue } }];
 }
 
-export async function undoCompletion(store: RecordStore, removed: Completion) {
-  await store.write([
-    { kind: 'taskCompletion', id: removed.id, deleted: true },
-    ...(await redateTask(store, { removed })),
-  ]);
-}
+export const undoCompletion = (store: RecordStore, removed: Completion) =>
+  store.lock(LOCK, async () =>
+    store.write([
+      { kind: 'taskCompletion', id: removed.id, deleted: true },
+      ...(await redateTask(store, { removed })),
+    ]),
+  );
