@@ -1,0 +1,120 @@
+import type { Page } from '@playwright/test';
+import { linkIn, startSmtpServer } from '../server/src/mail/testing/smtpServer';
+import { test as base, expect } from './support/fixtures';
+import { createKeeper, PASSWORD, submitSignIn } from './support/keeper';
+import { choose, press } from './support/screens';
+import { startServer } from './support/server';
+
+const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern
+  mail: async ({}, use) => {
+    const smtp = await startSmtpServer();
+    const server = await startServer('serve', smtp.env);
+    const keeper = await createKeeper(server);
+    async function link(subject: RegExp, count = 1) {
+      await expect
+        .poll(() => smtp.mailTo(keeper.email, subject))
+        .toHaveLength(count);
+      return server.url + linkIn(smtp.mailTo(keeper.email, subject).at(-1));
+    }
+    await use({ server, keeper, link });
+    await server.stop();
+    await smtp.close();
+  },
+});
+
+async function resetAndSignIn(page: Page, link: string, email: string) {
+  await page.goto(link);
+  await page.getByLabel('New password').fill('a brand new password');
+  await press(page, 'Save password');
+  await page.getByRole('link', { name: 'Open the app' }).click();
+  await page.getByLabel('E-mail').fill(email);
+  await page
+    .getByLabel('Password', { exact: true })
+    .fill('a brand new password');
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(page.getByText('Add your first tank')).toBeVisible();
+}
+
+test('summaries are previewed, and wait for a confirmed address', async ({
+  page,
+  mail: { keeper, link },
+}) => {
+  await keeper.addDailyTests(await keeper.addTank(), 'alkalinity', [13]);
+  await keeper.open(page, '/settings');
+  await choose(page, 'Weekly');
+  await press(page, 'Send link');
+  const tab = await page.context().newPage();
+  await tab.goto(await link(/Confirm/, 2));
+  await press(tab, 'Confirm address');
+  await expect(tab.getByText('Your address is confirmed')).toBeVisible();
+  await tab.close();
+
+  await page.context().setOffline(true);
+  await press(page, 'Preview summary');
+  const preview = page.getByRole('dialog', { name: 'Summary preview' });
+  await expect(preview).toContainText('Needs connection');
+  await page.context().setOffline(false);
+  await press(preview, 'Try again');
+  await expect(preview).toContainText('Alkalinity is high');
+  await press(preview, 'Close');
+  await expect(page.getByText('Summaries start once')).toBeHidden();
+  expect(await keeper.api('GET', '/account')).toMatchObject({
+    summaryFrequency: 'weekly',
+    emailConfirmed: true,
+  });
+});
+
+test('a forgotten password is reset by e-mail', async ({
+  page,
+  mail: { server, keeper, link },
+}) => {
+  await page.goto(server.url);
+  await page.getByLabel('E-mail').fill(keeper.email);
+  await press(page, 'Forgot password');
+  await press(page, 'Send link');
+  await expect(page.getByText('Look in your inbox')).toBeVisible();
+  await resetAndSignIn(page, await link(/Reset/), keeper.email);
+  await page.goto(await link(/Reset/));
+  await expect(page.getByText('This link no longer works')).toBeVisible();
+});
+
+test("without mail the app says so, and the operator's link resets the password", async ({
+  page,
+  server,
+  keeper,
+}) => {
+  await page.goto(server.url);
+  await press(page, 'Forgot password');
+  await expect(page.getByText("This server doesn't send e-mail")).toBeVisible();
+  const { stdout } = await server.cli('reset-link', keeper.email);
+  await resetAndSignIn(
+    page,
+    server.url + linkIn({ text: stdout }),
+    keeper.email,
+  );
+});
+
+test('deleting the account signs out, and signing in offers to keep it', async ({
+  page,
+  keeper,
+}) => {
+  await keeper.addTank('Nano');
+  await keeper.open(page, '/settings');
+  await press(page, 'Delete account');
+  await page.getByLabel('Your password').fill('wrong');
+  await press(page, 'Delete my account');
+  await expect(page.getByText('The password is wrong')).toBeVisible();
+  await page.getByLabel('Your password').fill(PASSWORD);
+  await press(page, 'Delete my account');
+  await expect(page.getByText('Your account will be wiped on')).toBeVisible();
+  await expect(keeper.api('GET', '/account')).rejects.toThrow('unauthorized');
+
+  await submitSignIn(page, keeper.email);
+  const offer = page.getByRole('dialog', { name: 'Keep your account?' });
+  await press(offer, 'Keep my account');
+  await expect(offer).toBeHidden();
+  await keeper.open(page);
+  await expect(page.getByRole('button', { name: /Nano/ })).toBeVisible();
+  await expect(offer).toBeHidden();
+});
