@@ -29,7 +29,7 @@ const SOURCES = {
   git: () => `git+${pathToFileURL(fromRoot(''))}`,
 };
 
-async function useServer(url) {
+async function exercise(url) {
   const page = await fetch(`${url}/settings`, {
     headers: { accept: 'text/html' },
   });
@@ -82,7 +82,7 @@ async function check(name, folder) {
     const lines = createInterface(server.stdout)[Symbol.asyncIterator]();
     const address = /http:\S+/.exec((await lines.next()).value);
     assert.ok(address, 'The server printed no address');
-    await useServer(address[0]);
+    await exercise(address[0]);
   } finally {
     server.kill();
     await closed;
