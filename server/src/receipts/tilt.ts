@@ -1,6 +1,8 @@
 const MAX_DEGREES = 25;
 const STEP_DEGREES = 0.25;
 const INK = 160;
+/** This runs on the request thread, so a busy photo must cost no more. */
+const MAX_POINTS = 20_000;
 
 /**
  * The clockwise tilt of the print in a grey image: the angle at which the ink
@@ -12,10 +14,13 @@ export function findTilt(pixels: Uint8Array, width: number) {
     if (shade < INK) ink.push([at % width, Math.floor(at / width)]);
   });
 
+  const stride = Math.ceil(ink.length / MAX_POINTS);
+  const points = ink.filter((_, at) => at % stride === 0);
+
   function sharpness(degrees: number) {
     const slope = Math.tan((degrees * Math.PI) / 180);
     const rows = new Uint32Array(pixels.length / width + 2 * width);
-    for (const [x, y] of ink) {
+    for (const [x, y] of points) {
       const row = Math.round(y - x * slope) + width;
       rows[row] = (rows[row] ?? 0) + 1;
     }
