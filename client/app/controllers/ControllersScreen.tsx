@@ -30,7 +30,7 @@ export function ControllersScreen() {
     <Screen
       eyebrow={useTank(tankId)?.name}
       title="Controllers"
-      footer={hasLinks && <Button {...add} />}
+      footer={hasLinks && <Button {...add} className="wide:self-end" />}
     >
       <OfflineNotice />
       {hasLinks && !isPremium && (

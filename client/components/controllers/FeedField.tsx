@@ -45,7 +45,7 @@ export function FeedField({
       sensor && {
         paramKey: parameter.key,
         sensorId: sensor.id,
-        sensorName: sensor.name,
+        sensorName: sensor.name.slice(0, 255),
         unit: unitOf(sensor)?.id ?? parameter.canonicalUnit,
       },
     );
@@ -63,7 +63,13 @@ export function FeedField({
         />
       </Field>
       {feed && chosen && !unitOf(chosen) && parameter.units.length > 1 && (
-        <Field label={unitQuestion}>
+        <Field
+          label={unitQuestion}
+          hint={
+            chosen.unit &&
+            `The sensor says “${chosen.unit}”, which is none of these. Check that it measures ${parameter.label}.`
+          }
+        >
           <ChipGroup
             label={unitQuestion}
             options={parameter.units.map(({ id, label }) => ({
