@@ -89,15 +89,13 @@ test('a five-parameter test takes two taps and the digits', async ({
   await expect(page.getByTestId('value-nitrate')).toContainText('Low');
   await saveTest(page);
 
-  await expect
-    .poll(storedValues(keeper))
-    .toEqual({
-      alkalinity: 8.2,
-      calcium: 430,
-      magnesium: 1350,
-      nitrate: 0,
-      phosphate: 0.04,
-    });
+  await expect.poll(storedValues(keeper)).toEqual({
+    alkalinity: 8.2,
+    calcium: 430,
+    magnesium: 1350,
+    nitrate: 0,
+    phosphate: 0.04,
+  });
   await expect(page.getByTestId('headline-nitrate')).toContainText('0 ppm');
   await button(page, 'Parameters').click();
   await button(page, 'Nitrate 0 ppm Low').waitFor();
@@ -170,13 +168,11 @@ test('slips get an offer, and an unusual value can be confirmed', async ({
   await button(page, 'Keep as typed').click();
   await fillValues(page, { Nitrate: '' });
   await saveTest(page);
-  await expect
-    .poll(storedValues(keeper))
-    .toEqual({
-      alkalinity: 8.3,
-      calcium: 700,
-      salinity: expect.closeTo(34.51, 2),
-    });
+  await expect.poll(storedValues(keeper)).toEqual({
+    alkalinity: 8.3,
+    calcium: 700,
+    salinity: expect.closeTo(34.51, 2),
+  });
 });
 
 test('a backdated test with a note and a searched parameter survives a reload half-filled', async ({
