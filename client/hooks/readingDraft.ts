@@ -33,6 +33,7 @@ export function useReadingDraft<T extends RowsDraft>(
   }, [draft]);
 
   return {
+    key,
     draft,
     restored,
     change: (fields: Partial<T>) => setDraft((was) => ({ ...was, ...fields })),

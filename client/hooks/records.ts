@@ -30,10 +30,15 @@ interface Edit {
   /** The toast that follows. */
   done?: string;
   undo?: Write[];
+  /** The draft that these writes save. */
+  draftKey?: string;
 }
 
-async function applyEdit({ writes, done, undo }: Edit, store: RecordStore) {
-  await store.write(writes);
+async function applyEdit(
+  { writes, done, undo, draftKey }: Edit,
+  store: RecordStore,
+) {
+  await store.write(writes, draftKey);
   if (!done) return;
   toast.success(
     done,

@@ -69,7 +69,7 @@ function OpenForm({ title, tankId, compared }: OpenFormProps) {
       else go.replace('LabReport', { tankId, reportId: form.id });
     };
     write.mutate(
-      { writes: form.writes(), done: 'Report saved' },
+      { writes: form.writes(), done: 'Report saved', draftKey: typed.key },
       { onSuccess },
     );
   }

@@ -77,7 +77,7 @@ function OpenTest({
 
   const finish = (edit: ReturnType<typeof readingWrites>, done: string) =>
     write.mutate(
-      { ...edit, done },
+      { ...edit, done, draftKey },
       {
         onSuccess: () => {
           typed.forget();

@@ -126,7 +126,7 @@ function OpenLog({
       { ...shared, tankId: tank.id, source: 'manual' },
       catalogue,
     );
-    await store.write(readingWrites(changes).writes);
+    await store.write(readingWrites(changes).writes, typed.key);
     typed.forget();
     setTankId(tank.id);
     hapticTick();

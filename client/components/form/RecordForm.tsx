@@ -128,10 +128,13 @@ function OpenForm<K extends RecordKind>(props: OpenFormProps<K>) {
     const changes = changedFields(opened, { ...form.getValues(), ...typed });
     const merged = latest ? withChanges<RecordData<K>>(latest, changes) : typed;
     const data = finish?.(merged, changes) ?? merged;
-    await store.write([
-      { kind, id, data } as Write,
-      ...((await alsoWrite?.(data, id, store)) ?? []),
-    ]);
+    await store.write(
+      [
+        { kind, id, data } as Write,
+        ...((await alsoWrite?.(data, id, store)) ?? []),
+      ],
+      props.draftKey,
+    );
     dropDraft();
     toast.success('Saved');
     (props.onSaved ?? go.back)(id);

@@ -14,6 +14,8 @@ export interface DeviceStore extends RecordStore {
   storage: Storage;
 }
 
+const localKey = (key: string) => `local/${key}`;
+
 export function createStore(
   storage: Storage,
   now = () => Date.now(),
@@ -55,12 +57,20 @@ export function createStore(
         }).find(({ shared }) => shared?.controllerId === controllerId);
         return shelf ? readDays(ledger.tx, shelf, span) : [];
       }),
-    write: (writes) => change((ledger) => stageWrites(ledger, writes, now())),
+    write(writes, draftKey) {
+      const commit = () =>
+        change((ledger) => {
+          if (draftKey) ledger.tx.set(localKey(draftKey), undefined);
+          return stageWrites(ledger, writes, now());
+        });
+      // The lock puts it after any keystroke that is still being stored.
+      return draftKey ? storage.lock('local', commit) : commit();
+    },
     getLocal: <T>(key: string) =>
       storage.lock('local', () =>
-        new Transaction(storage).get<T>(`local/${key}`),
+        new Transaction(storage).get<T>(localKey(key)),
       ),
-    setLocal: (key, value) => saveOne(`local/${key}`, JSON.stringify(value)),
+    setLocal: (key, value) => saveOne(localKey(key), JSON.stringify(value)),
     getBytes: (key) =>
       storage.lock('local', async () => {
         const [bytes] = await storage.read([`bytes/${key}`]);

@@ -81,8 +81,11 @@ export interface RecordStore {
     series: SeriesKey,
     span?: TimeSpan,
   ): Promise<DaySummary[]>;
-  /** Validates, then saves and queues all the writes or none of them. */
-  write(writes: Write[]): Promise<void>;
+  /**
+   * Validates, then saves and queues all the writes or none of them. The local
+   * value `draftKey` goes in the same step, so what is saved is never offered again.
+   */
+  write(writes: Write[], draftKey?: string): Promise<void>;
   failures(limit?: number): Promise<Failure[]>;
   /** Queues failed records again; without `ids`, all of them. */
   retry(ids?: string[]): Promise<void>;

@@ -70,6 +70,22 @@ describe.each([
     expect(await store.list('tank')).toEqual([]);
   });
 
+  test('drops a draft with the writes that save it, and only then', async () => {
+    await store.setLocal('draft', '8');
+    const invalid = reading(tankId, START, { value: NaN });
+    await expect(store.write([invalid], 'draft')).rejects.toThrow('Not saved');
+    expect(await store.getLocal('draft')).toBe('8');
+
+    await Promise.all([
+      store.setLocal('draft', '8,'),
+      store.setLocal('draft', '8,2'),
+      store.write([reading(tankId)], 'draft'),
+    ]);
+    await reopen();
+    expect(await store.getLocal('draft')).toBeUndefined();
+    expect(await store.readings({ tankId })).toHaveLength(1);
+  });
+
   test('saves none of the writes when one is invalid', async () => {
     await expect(
       store.write([reading(tankId), reading(tankId, START, { value: 'x' })]),
