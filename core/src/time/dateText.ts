@@ -1,11 +1,12 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-/** A calendar date, or an instant on this device's calendar. */
-export const dateText = (date: string) => format(parseISO(date), 'd MMM yyyy');
+/** Takes ISO text or epoch milliseconds. An instant is shown in local time. */
+const showing = (pattern: string) => (when: string | number) =>
+  format(typeof when === 'string' ? parseISO(when) : when, pattern);
 
-export const momentText = (instant: string) =>
-  format(parseISO(instant), 'd MMM yyyy, HH:mm');
+export const dateText = showing('d MMM yyyy');
 
-export const monthText = (month: string) =>
-  format(parseISO(month), 'MMMM yyyy');
+export const momentText = showing('d MMM yyyy, HH:mm');
+
+export const monthText = showing('MMMM yyyy');
