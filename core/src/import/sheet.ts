@@ -15,7 +15,7 @@ export interface Sheet {
 export const MOST_ROWS = 1_048_576;
 
 const NOTHING =
-  /^(?:[\s.\-–—_?/x]*|#?n\/?a|n\.\s?[abg]\.?|null|nan|none|not (?:tested|measured))$/i;
+  /^(?:[\s.\-–—_?/x]*|n\/?a|n\.\s?[abg]\.?|null|nan|none|not (?:tested|measured))$/i;
 
 export const cellText = (cell: Cell) =>
   cell === undefined ? '' : String(cell).trim();

@@ -1,104 +1,11 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
-import { describe, expect, it } from 'vitest';
-import writeXlsxFile from 'write-excel-file/node';
+import { strToU8, zipSync } from 'fflate';
+import { expect, it } from 'vitest';
 import { LIMITS } from '../../limits';
 import { readingSchema } from '../../records/parameters';
 import { ImportRefusal } from '../ImportRefusal';
-import { fixture, kindsOf, linesOf, plan, seeded } from '../testing/importText';
+import { fixture, plan, seeded } from '../testing/importText';
+import { log, workbook } from '../testing/workbooks';
 import { readingFields } from '../toRecords';
-
-const day = (iso) => ({ value: new Date(`${iso}Z`), format: 'dd/mm/yyyy' });
-const workbook = async (sheets) =>
-  new Uint8Array(
-    await writeXlsxFile(
-      Object.entries(sheets).map(([sheet, data]) => ({ sheet, data })),
-    ).toBuffer(),
-  );
-const log = (alk) => [
-  [null, 'Date', 'Alk', 'SG'],
-  [null, day('2026-03-02T00:00'), alk, 1.026],
-];
-const OVERVIEW = [['My tanks'], ['Tank', 'Alk', 'Ca'], ['Display', 8.4, 430]];
-
-async function withSheetXml(change) {
-  const parts = unzipSync(await workbook({ Log: log(8.4) }));
-  const name = 'xl/worksheets/sheet1.xml';
-  return zipSync({
-    ...parts,
-    [name]: change(Buffer.from(parts[name]).toString()),
-  });
-}
-
-describe('workbooks', () => {
-  it('finds the log behind an overview, and dates it at local noon', async () => {
-    const file = await workbook({ Overview: OVERVIEW, Log: log(8.4) });
-    const result = await plan(file, {}, { timeZone: 'America/Los_Angeles' });
-    expect(result.sheet).toBe('Log');
-    expect(linesOf(result)).toEqual([
-      '2026-03-02T20:00 alkalinity 8.4',
-      '2026-03-02T20:00 salinity 34.51',
-    ]);
-  });
-
-  it('asks which sheet when each tank has one', async () => {
-    const file = await workbook({
-      Overview: OVERVIEW,
-      Display: log(8.4),
-      Frag: log(7.7),
-    });
-    expect((await plan(file)).questions).toMatchObject([
-      { kind: 'sheet', options: ['Display', 'Frag'] },
-    ]);
-    const frag = await plan(file, { sheet: 'frag' });
-    expect([kindsOf(frag), frag.readings[0].value]).toEqual([[], 7.7]);
-    await expect(plan(file, { sheet: 'Nano' })).rejects.toThrow(
-      'no sheet named "Nano"',
-    );
-  });
-
-  it('reads time cells, and midnight among times', async () => {
-    const time = { value: 19.5 / 24, format: 'hh:mm' };
-    const apart = await workbook({
-      Log: [
-        ['Date', 'Time', 'pH'],
-        [day('2026-03-02T00:00'), time, 8.1],
-      ],
-    });
-    expect(linesOf(await plan(apart))).toEqual(['2026-03-02T19:30 ph 8.1']);
-    const times = ['2026-03-01T23:45', '2026-03-02T00:00', '2026-03-02T00:15'];
-    const probe = await workbook({
-      Log: [['Date', 'pH'], ...times.map((each) => [day(each), 8.1])],
-    });
-    expect(linesOf(await plan(probe))).toEqual(
-      times.map((each) => `${each} ph 8.1`),
-    );
-  });
-
-  it('refuses one that unpacks too far, whether or not it admits to it', async () => {
-    const bomb = await withSheetXml(() => new Uint8Array(101 * 2 ** 20));
-    await expect(plan(bomb)).rejects.toThrow('limit of 100 MB');
-
-    const lying = Buffer.from(bomb);
-    const size = Buffer.alloc(4);
-    size.writeUInt32LE(101 * 2 ** 20);
-    for (let at; (at = lying.indexOf(size)) >= 0;)
-      lying.writeUInt32LE(1000, at);
-    await expect(plan(lying)).rejects.toThrow('damaged');
-  });
-
-  it.each([
-    [
-      '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>',
-      '10 million cells',
-    ],
-    ['<row r="99999999999"></row>', 'damaged'],
-  ])('refuses the far-off row %s', async (row, message) => {
-    const file = await withSheetXml((xml) =>
-      strToU8(xml.replace('</sheetData>', `${row}</sheetData>`)),
-    );
-    await expect(plan(file)).rejects.toThrow(message);
-  });
-});
 
 it.each([
   ['nothing', '', 'empty'],

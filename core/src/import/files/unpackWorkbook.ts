@@ -1,13 +1,13 @@
-import { strFromU8, Unzip, UnzipInflate, unzipSync, zipSync } from 'fflate';
+import { DecodeUTF8, Unzip, UnzipInflate, unzipSync } from 'fflate';
 import { ImportRefusal } from '../ImportRefusal';
 import type { Pace } from '../pace';
-import { MOST_ROWS } from '../sheet';
 
 const MOST_UNPACKED_MB = 100;
-const MOST_CELLS = 10_000_000;
 const MOST_PARTS = 2000;
 /** Deflate can grow this to 8 MB at most before the size is checked again. */
 const SLICE = 8 * 1024;
+
+export const WORKBOOK_PART = 'xl/workbook.xml';
 
 const isXml = (name: string) => /^xl\/.*\.(xml|rels)$/.test(name);
 
@@ -27,7 +27,7 @@ function checkDirectory(bytes: Uint8Array) {
       if (size > MOST_UNPACKED_MB * 2 ** 20 || parts > MOST_PARTS) {
         throw tooLarge();
       }
-      isWorkbook ||= name === 'xl/workbook.xml';
+      isWorkbook ||= name === WORKBOOK_PART;
       return false;
     },
   });
@@ -39,55 +39,25 @@ function checkDirectory(bytes: Uint8Array) {
   return size;
 }
 
-/** The reader fills in every cell up to the farthest one, so that is capped. */
-function checkExtent(xml: string) {
-  let rows = 0;
-  let letters = 'A';
-  for (const [, column = '', row, end] of xml.matchAll(
-    /\sr\s*=\s*["']([A-Za-z]*)([^"']*)["'][^<>]{0,200}?(\/?)>/g,
-  )) {
-    if (!(Number(row) <= MOST_ROWS)) throw new Error('Not a cell address');
-    if (!column || end) continue;
-    rows = Math.max(rows, Number(row));
-    if (column.padStart(9) > letters.padStart(9)) letters = column;
-  }
-  const columns = [...letters].reduce(
-    (count, letter) => count * 26 + letter.charCodeAt(0) - 64,
-    0,
-  );
-  if (rows * columns > MOST_CELLS) {
-    throw new ImportRefusal(
-      "A sheet spans more than the limit of 10 million cells. Save the log's sheet as CSV UTF-8.",
-    );
-  }
-}
-
-function joined(chunks: Uint8Array[]) {
-  const whole = new Uint8Array(chunks.reduce((n, c) => n + c.length, 0));
-  let at = 0;
-  for (const chunk of chunks) {
-    whole.set(chunk, at);
-    at += chunk.length;
-  }
-  return whole;
-}
-
 /**
- * The workbook as an uncompressed archive of its XML. The reader's own
- * unpacking has no size limit, and needs workers that a phone lacks.
+ * The workbook's XML by path. The reader's own unpacking has no size limit,
+ * and needs workers that a phone lacks.
  */
 export async function unpackWorkbook(bytes: Uint8Array, pace: Pace) {
   let allowance = checkDirectory(bytes);
-  const parts: Record<string, Uint8Array> = {};
+  const parts = new Map<string, string>();
   const archive = new Unzip((file) => {
     if (!isXml(file.name)) return;
-    const chunks: Uint8Array[] = [];
+    let xml = '';
+    const decoder = new DecodeUTF8((text, isLast) => {
+      xml += text;
+      if (isLast) parts.set(file.name, xml);
+    });
     file.ondata = (error, chunk, isLast) => {
       if (error) throw error;
       allowance -= chunk.length;
       if (allowance < 0) throw new Error('Larger than its directory says');
-      chunks.push(chunk);
-      if (isLast) parts[file.name] = joined(chunks);
+      decoder.push(chunk, isLast);
     };
     file.start();
   });
@@ -96,10 +66,5 @@ export async function unpackWorkbook(bytes: Uint8Array, pace: Pace) {
     archive.push(bytes.subarray(at, at + SLICE), at + SLICE >= bytes.length);
     await pace(at / bytes.length);
   }
-  for (const part of Object.values(parts)) {
-    const xml = strFromU8(part);
-    if (xml.includes('sheetData')) checkExtent(xml);
-    await pace(1);
-  }
-  return zipSync(parts, { level: 0 });
+  return parts;
 }

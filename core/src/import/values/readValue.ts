@@ -27,6 +27,7 @@ export type CellValue =
 const LONGEST_VALUE = 60;
 const BELOW_DETECTION =
   /^(<.*|≤.*|n\.? ?[dnu]\.?|bdl|---|not detect(ed|able)|undetect(ed|able))$/i;
+const SPREADSHEET_ERROR = /^(#[A-Z][A-Z/0]*[!?]?|Err:\d+)$/;
 const FIGURE_AND_UNIT = /^([-−+]?[\d.,' ]*\d) ?([a-zµμ°º‰℃℉].*)$/i;
 
 /** The mark that the file's unmistakable figures use, if they agree. */
@@ -93,6 +94,7 @@ export function readValue(
   let { unit } = taken;
   if (text.length > LONGEST_VALUE) return refuse('is not a number');
   if (BELOW_DETECTION.test(text)) return { kind: 'belowDetection' };
+  if (SPREADSHEET_ERROR.test(text)) return refuse('is a spreadsheet error');
   if (/^[>≥]/.test(text)) return refuse("is over the test's range");
 
   let figures =

@@ -1,0 +1,156 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
+import { describe, expect, it } from 'vitest';
+import {
+  kindsOf,
+  linesOf,
+  plan,
+  timesOf,
+  valuesOf,
+} from '../testing/importText';
+import { day, log, workbook } from '../testing/workbooks';
+import { openFile } from './openFile';
+
+const OVERVIEW = [['My tanks'], ['Tank', 'Alk', 'Ca'], ['Display', 8.4, 430]];
+
+const SHEET = 'xl/worksheets/sheet1.xml';
+
+async function withParts(changes) {
+  const parts = unzipSync(await workbook({ Log: log(8.4) }));
+  for (const [name, change] of Object.entries(changes)) {
+    parts[name] = Buffer.from(change(Buffer.from(parts[name]).toString()));
+  }
+  return zipSync(parts);
+}
+const withSheetXml = (change) => withParts({ [SHEET]: change });
+
+describe('workbooks', () => {
+  it('finds the log behind an overview, and dates it at local noon', async () => {
+    const file = await workbook({ Overview: OVERVIEW, Log: log(8.4) });
+    const result = await plan(file, {}, { timeZone: 'America/Los_Angeles' });
+    expect(result.sheet).toBe('Log');
+    expect(linesOf(result)).toEqual([
+      '2026-03-02T20:00 alkalinity 8.4',
+      '2026-03-02T20:00 salinity 34.51',
+    ]);
+  });
+
+  it('asks which sheet when each tank has one', async () => {
+    const file = await workbook({
+      Overview: OVERVIEW,
+      Display: log(8.4),
+      Frag: log(7.7),
+    });
+    expect((await plan(file)).questions).toMatchObject([
+      { kind: 'sheet', options: ['Display', 'Frag'] },
+    ]);
+    const frag = await plan(file, { sheet: 'frag' });
+    expect([kindsOf(frag), frag.readings[0].value]).toEqual([[], 7.7]);
+    await expect(plan(file, { sheet: 'Nano' })).rejects.toThrow(
+      'no sheet named "Nano"',
+    );
+  });
+
+  it('reads time cells, and midnight among times', async () => {
+    const time = { value: 19.5 / 24, format: 'hh:mm' };
+    const apart = await workbook({
+      Log: [
+        ['Date', 'Time', 'pH'],
+        [day('2026-03-02T00:00'), time, 8.1],
+      ],
+    });
+    expect(linesOf(await plan(apart))).toEqual(['2026-03-02T19:30 ph 8.1']);
+    const times = ['2026-03-01T23:45', '2026-03-02T00:00', '2026-03-02T00:15'];
+    const probe = await workbook({
+      Log: [['Date', 'pH'], ...times.map((each) => [day(each), 8.1])],
+    });
+    expect(linesOf(await plan(probe))).toEqual(
+      times.map((each) => `${each} ph 8.1`),
+    );
+  });
+
+  it.each(['#DIV/0!', '#N/A'])(
+    'reports a cell that holds %s',
+    async (error) => {
+      const file = await withSheetXml((xml) =>
+        strToU8(xml.replace('><v>8.4</v>', ` t="e"><f>1/0</f><v>${error}</v>`)),
+      );
+      const result = await plan(file);
+      expect(valuesOf(result)).toEqual(['salinity 34.51']);
+      expect(result.skipped).toEqual([
+        { row: 2, reason: `"Alk": "${error}" is a spreadsheet error` },
+      ]);
+    },
+  );
+
+  it.each(['1', 'true'])(
+    'counts days from 1904 under date1904=%s',
+    async (flag) => {
+      const file = await withParts({
+        'xl/workbook.xml': (xml) =>
+          xml.replace(
+            /<workbookPr[^>]*>|(?=<sheets>)/,
+            `<workbookPr date1904="${flag}"/>`,
+          ),
+        [SHEET]: (xml) => xml.replace('46083', '44621'),
+      });
+      expect(timesOf(await plan(file))[0]).toBe('2026-03-02T12:00');
+    },
+  );
+
+  it('passes over a chart on a sheet of its own', async () => {
+    const file = await withParts({
+      'xl/workbook.xml': (xml) =>
+        xml.replace(
+          '<sheets>',
+          '<sheets><sheet name="Chart" sheetId="9" r:id="chart"/>',
+        ),
+    });
+    expect((await plan(file)).readings).toHaveLength(2);
+  });
+
+  it('reads a long sheet in runs, with a turn for the screen after each', async () => {
+    const tests = Array.from({ length: 8000 }, (_, at) =>
+      at % 100 === 50
+        ? []
+        : [
+            `${new Date(1.7e12 + at * 60_000).toISOString()}`,
+            8.2,
+            `<note r="${at}"> µ`,
+          ],
+    );
+    const file = await workbook({ Log: [['Date', 'Alk', 'Notes'], ...tests] });
+    const turns = [];
+    const [{ rows }] = await openFile(file, (done) => void turns.push(done));
+    expect(rows.slice(1)).toEqual(
+      tests.map((row) => (row.length > 0 ? row : ['', '', ''])),
+    );
+    const steps = turns.map((done, at) => done - (turns[at - 1] ?? 0));
+    expect(Math.max(...steps)).toBeLessThan(0.2);
+    expect(turns.at(-1)).toBeCloseTo(1);
+  });
+
+  it('refuses one that unpacks too far, whether or not it admits to it', async () => {
+    const bomb = await withSheetXml(() => new Uint8Array(101 * 2 ** 20));
+    await expect(plan(bomb)).rejects.toThrow('limit of 100 MB');
+
+    const lying = Buffer.from(bomb);
+    const size = Buffer.alloc(4);
+    size.writeUInt32LE(101 * 2 ** 20);
+    for (let at; (at = lying.indexOf(size)) >= 0;)
+      lying.writeUInt32LE(1000, at);
+    await expect(plan(lying)).rejects.toThrow('damaged');
+  });
+
+  it.each([
+    [
+      '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>',
+      '10 million cells',
+    ],
+    ['<row r="99999999999"></row>', 'damaged'],
+  ])('refuses the far-off row %s', async (row, message) => {
+    const file = await withSheetXml((xml) =>
+      strToU8(xml.replace('</sheetData>', `${row}</sheetData>`)),
+    );
+    await expect(plan(file)).rejects.toThrow(message);
+  });
+});

@@ -1,0 +1,85 @@
+import { MOST_ROWS } from '../sheet';
+
+const ROW_OR_CELL_TAG = /(<(?:\w+:)?(row|c|v)(?=[\s/>])[^<>]*>)(\d*)/g;
+const ADDRESS = /(\sr\s*=\s*["']([A-Z]*))([^"']*)/;
+const TYPE = /(\st\s*=\s*["'])(\w+)/;
+
+/**
+ * What is inside the `parent` element, cut after a `child` into runs of about
+ * `size` characters.
+ */
+export function* childRuns(
+  xml: string,
+  parent: string,
+  child: string,
+  size: number,
+) {
+  const opening = new RegExp(`<((?:\\w+:)?)${parent}\\b[^<>]*>`).exec(xml);
+  if (!opening || opening[0].endsWith('/>')) return;
+  const end = xml.lastIndexOf(`</${opening[1]}${parent}`);
+  if (end < 0) throw new Error(`${parent} is cut short`);
+  const closing = `</${opening[1]}${child}>`;
+  for (let from = opening.index + opening[0].length; from < end;) {
+    const last = xml.indexOf(closing, from + size);
+    const to = last < 0 ? end : last + closing.length;
+    yield xml.slice(from, to);
+    from = to;
+  }
+}
+
+const columnNumber = (letters: string) =>
+  [...letters].reduce((sum, each) => sum * 26 + each.charCodeAt(0) - 64, 0);
+
+/**
+ * Makes a run of rows stand alone: numbered from 1, and with a table of just
+ * the shared strings that it uses.
+ */
+export function standAlone(run: string, rowsBefore: number, shared: string[]) {
+  const newIndexes = new Map<string, number>();
+  let isShared = false;
+  let lastRow = rowsBefore;
+  let lastFilledRow = 0;
+  let lastColumn = '';
+
+  function renumber(tag: string, isEmpty: boolean) {
+    return tag.replace(ADDRESS, (_, start: string, column: string, row) => {
+      if (!(Number(row) <= MOST_ROWS && Number(row) > rowsBefore)) {
+        throw new Error('Not a cell address');
+      }
+      lastRow = Math.max(lastRow, Number(row));
+      if (column && !isEmpty) {
+        lastFilledRow = lastRow;
+        if (column.padStart(9) > lastColumn.padStart(9)) lastColumn = column;
+      }
+      return start + (Number(row) - rowsBefore);
+    });
+  }
+
+  const rows = run.replace(
+    ROW_OR_CELL_TAG,
+    (whole, tag: string, name: string, digits: string) => {
+      if (name === 'v') {
+        if (!isShared || !digits) return whole;
+        if (!newIndexes.has(digits)) newIndexes.set(digits, newIndexes.size);
+        return tag + newIndexes.get(digits);
+      }
+      const type = TYPE.exec(tag)?.[2];
+      isShared = type === 's';
+      // The reader drops a cell that holds an error, but keeps one of text.
+      const typed = type === 'e' ? tag.replace(TYPE, '$1str') : tag;
+      return renumber(typed, tag.endsWith('/>'));
+    },
+  );
+  const strings = [...newIndexes.keys()].map((index) => {
+    const entry = shared[Number(index)];
+    if (entry === undefined) throw new Error('No such shared string');
+    return entry;
+  });
+  return {
+    rows,
+    strings,
+    lastRow,
+    lastFilledRow,
+    width: columnNumber(lastColumn),
+  };
+}
