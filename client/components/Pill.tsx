@@ -4,7 +4,7 @@ import { type Tone, TONES } from '@/lib/theme/tones';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-export interface PillProps {
+interface PillProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;

@@ -8,7 +8,7 @@ import { IconButton } from './IconButton';
 import { KeyboardAvoidingView } from './keyboard';
 import { Overlays } from './overlays/Overlays';
 
-export interface SheetProps {
+interface SheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;

@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { AppText } from './AppText';
 
-export interface ToggleProps {
+interface ToggleProps {
   label: string;
   detail?: string;
   value: boolean;

@@ -25,7 +25,7 @@ const BOXES = {
   bad: 'border-bad bg-bad-tint',
 };
 
-export type FieldTone = keyof typeof BOXES;
+type FieldTone = keyof typeof BOXES;
 
 export const unitOptions = ({ units }: Parameter) =>
   units.map((unit) => ({

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
+import { type ComponentType, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Pressable } from 'react-native';
 import { type BoundField, useField } from '@/hooks/forms';
@@ -16,11 +16,10 @@ type ChoiceFieldProps<T extends FieldValues, V> = BoundField<T> & {
   options: readonly Option<V>[];
 };
 
+type SelectProps<V> = ChoiceProps<V> & { invalid?: boolean };
+
 /** A box that shows the choice and opens the options in a sheet. */
-export function Select<V>({
-  invalid,
-  ...choice
-}: ChoiceProps<V> & { invalid?: boolean }) {
+export function Select<V>({ invalid, ...choice }: SelectProps<V>) {
   const [open, setOpen] = useState(false);
   const chosen = choice.options.find(({ value }) => value === choice.value);
   const shown = chosen?.label ?? 'Choose';
@@ -46,16 +45,17 @@ export function Select<V>({
   );
 }
 
-export function SelectField<T extends FieldValues, V>({
+function ChoiceField<T extends FieldValues, V>({
+  chooser: Chooser,
   label,
   hint,
   options,
   ...binding
-}: ChoiceFieldProps<T, V>) {
+}: ChoiceFieldProps<T, V> & { chooser: ComponentType<SelectProps<V>> }) {
   const { value, error, onChange } = useField<V, T>(binding);
   return (
     <Field label={label} hint={hint} error={error}>
-      <Select
+      <Chooser
         label={label}
         options={options}
         value={value}
@@ -66,24 +66,13 @@ export function SelectField<T extends FieldValues, V>({
   );
 }
 
-export function ChipField<T extends FieldValues, V>({
-  label,
-  hint,
-  options,
-  ...binding
-}: ChoiceFieldProps<T, V>) {
-  const { value, error, onChange } = useField<V, T>(binding);
-  return (
-    <Field label={label} hint={hint} error={error}>
-      <ChipGroup
-        label={label}
-        options={options}
-        value={value}
-        onChange={onChange}
-      />
-    </Field>
-  );
-}
+export const SelectField = <T extends FieldValues, V>(
+  props: ChoiceFieldProps<T, V>,
+) => <ChoiceField {...props} chooser={Select<V>} />;
+
+export const ChipField = <T extends FieldValues, V>(
+  props: ChoiceFieldProps<T, V>,
+) => <ChoiceField {...props} chooser={ChipGroup<V>} />;
 
 export function ToggleField<T extends FieldValues>({
   label,

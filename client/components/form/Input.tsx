@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 export const fieldBox = (invalid?: boolean) =>
   `min-h-12 flex-row items-center rounded-xl border bg-card ${invalid ? 'border-bad' : 'border-outline'}`;
 
-export interface InputProps extends TextInputProps {
+interface InputProps extends TextInputProps {
   'aria-label': string;
   ref?: Ref<TextInput>;
   suffix?: string;

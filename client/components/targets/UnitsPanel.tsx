@@ -10,7 +10,7 @@ import { Segmented } from '../Choices';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
 
-export const UNIT_SYSTEMS = [
+const UNIT_SYSTEMS = [
   { value: 'metric', label: 'Metric' },
   { value: 'imperial', label: 'Imperial' },
 ] as const;

@@ -6,7 +6,7 @@ import { eachYearOfInterval } from 'date-fns/eachYearOfInterval';
 import { format } from 'date-fns/format';
 import type { TimeRange } from './spans';
 
-export interface Tick {
+interface Tick {
   at: number;
   label: string;
 }

@@ -24,7 +24,7 @@ export interface ReadingGroup extends Pick<
   readings: Reading[];
 }
 
-export interface HistoryPage {
+interface HistoryPage {
   groups: ReadingGroup[];
   /** Where the next page starts, if there may be one. */
   before?: number;

@@ -2,7 +2,7 @@ import type { User } from '@reef/core/account/contract';
 import { create } from 'zustand';
 import type { RecordStore } from '../store/recordStore';
 
-export interface SessionState {
+interface SessionState {
   status: 'starting' | 'signedOut' | 'signedIn';
   user?: User;
   store?: RecordStore;

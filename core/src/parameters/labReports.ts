@@ -15,7 +15,7 @@ export const LAB_SECTIONS = {
   other: 'Nutrients and the rest',
 } as const;
 
-export type LabSection = keyof typeof LAB_SECTIONS;
+type LabSection = keyof typeof LAB_SECTIONS;
 
 export const labSectionOf = (parameter: Parameter): LabSection =>
   parameter.labSection ?? 'other';

@@ -10,8 +10,6 @@ export type UnitSettings = Pick<
   'unitSystem' | 'units' | 'entryUnits'
 >;
 
-export const unitsOf = (parameter: Parameter) => parameter.units;
-
 export const findUnit = (parameter: Parameter, id: string | undefined) =>
   parameter.units.find((unit) => unit.id === id);
 

@@ -13,7 +13,7 @@ const HABIT_DAYS = 60;
 const SETTLING_DAYS = 21;
 
 /** When a tank's parameter was first and last tested by hand. */
-export interface Tested {
+interface Tested {
   paramKey: string;
   firstAt: number;
   lastAt: number;

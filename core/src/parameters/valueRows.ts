@@ -19,7 +19,7 @@ export interface ValueRow {
   readingId?: string;
 }
 
-export type RowEntry = Entry | { status: 'notDetected' };
+type RowEntry = Entry | { status: 'notDetected' };
 
 export const NOT_DETECTED_TEXT = 'ND';
 
@@ -73,7 +73,7 @@ export function rowOfReading(reading: Reading, parameter: Parameter): ValueRow {
 }
 
 /** What all the readings of one test or report have in common. */
-export type SharedFields = Pick<
+type SharedFields = Pick<
   RecordData<'reading'>,
   'tankId' | 'takenAt' | 'source' | 'icpReportId' | 'note'
 >;

@@ -52,9 +52,6 @@ export type Identified<K extends RecordKind> = RecordData<K> & { id: string };
 
 export const RECORD_KINDS = Object.keys(RECORD_SCHEMAS) as RecordKind[];
 
-export const isRecordKind = (name: string): name is RecordKind =>
-  Object.hasOwn(RECORD_SCHEMAS, name);
-
 /** Pulled like any record, but changed only by their own routes. */
 export const SERVER_OWNED_KINDS: readonly RecordKind[] = ['controllerLink'];
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { HOUR, MINUTE } from './zoned';
+import { HOUR, localInstant, MINUTE, startOfLocalDay } from './zoned';
 import { zoneOffsets } from './zoneOffsets';
 
 it.each([
@@ -28,4 +28,13 @@ it.each([
       wrong.push(time);
   }
   expect(wrong).toEqual([]);
+});
+
+it('moves a skipped hour forward, also at midnight', () => {
+  expect(localInstant('2026-03-08', '02:30', 'America/Los_Angeles')).toBe(
+    Date.parse('2026-03-08T03:30-07:00'),
+  );
+  expect(
+    startOfLocalDay(Date.parse('2026-09-07T12:00Z'), 1, 'America/Santiago'),
+  ).toBe(Date.parse('2026-09-06T01:00-03:00'));
 });

@@ -1,11 +1,11 @@
+import { millisecondsInDay as DAY } from 'date-fns/constants';
 import { remember } from '../remember';
-import { DAY } from './zoned';
 
 /** No zone changes its clocks and changes them back within this long. */
 const STRETCH = 16 * DAY;
 const SECOND = 1000;
 
-export interface ZoneOffsets {
+interface ZoneOffsets {
   /** Milliseconds by which local clocks are ahead of UTC at an instant. */
   offsetAt(time: number): number;
   /**
@@ -15,8 +15,8 @@ export interface ZoneOffsets {
   instantOf(wallTime: number): number;
 }
 
-/** Converts times in bulk: Intl is asked once per stretch, not per time. */
-export function zoneOffsets(timeZone: string): ZoneOffsets {
+/** Intl is slow, so it is asked once per stretch, not per time. */
+function readZone(timeZone: string): ZoneOffsets {
   const format = new Intl.DateTimeFormat('en-US', {
     timeZone,
     hourCycle: 'h23',
@@ -70,3 +70,5 @@ export function zoneOffsets(timeZone: string): ZoneOffsets {
 
   return { offsetAt, instantOf };
 }
+
+export const zoneOffsets = remember(readZone, 100);

@@ -1,5 +1,4 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { zoneOffsets } from './zoneOffsets';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -25,16 +24,18 @@ export function isTimeZone(timeZone: string) {
   }
 }
 
+const utcDate = (time: number) => new Date(time).toISOString().slice(0, 10);
+
 /** The `YYYY-MM-DD` on the local calendar at an instant. */
 export const localDate = (time: number, timeZone: string) =>
-  formatInTimeZone(time, timeZone, 'yyyy-MM-dd');
+  utcDate(time + zoneOffsets(timeZone).offsetAt(time));
 
 /** The instant at which local clocks show `HH:mm` on a date. */
 export const localInstant = (date: string, time: string, timeZone: string) =>
-  fromZonedTime(`${date}T${time}`, timeZone).getTime();
+  zoneOffsets(timeZone).instantOf(Date.parse(`${date}T${time}Z`));
 
 export const shiftDate = (date: string, days: number) =>
-  new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
+  utcDate(Date.parse(date) + days * DAY);
 
 export const daysBetween = (from: string, to: string) =>
   Math.round((Date.parse(to) - Date.parse(from)) / DAY);
@@ -45,7 +46,5 @@ export function startOfLocalDay(
   timeZone: string,
 ) {
   const date = shiftDate(localDate(time, timeZone), -daysBefore);
-  const midnight = localInstant(date, '00:00', timeZone);
-  // Where clocks jump at midnight, the day begins at 01:00.
-  return localDate(midnight, timeZone) === date ? midnight : midnight + HOUR;
+  return localInstant(date, '00:00', timeZone);
 }

@@ -3,7 +3,7 @@ import { rangeOf, type Target } from '../parameters/targets';
 import { DAY, startOfLocalDay } from '../time/zoned';
 import { mean, type Sample, SLACK } from './sample';
 
-export const DRIFT_DAYS = 7;
+const DRIFT_DAYS = 7;
 export const DRIFT_SHARE = 0.15;
 export const REACH_BACK_DAYS = 35;
 const FORECAST_DAYS = 30;

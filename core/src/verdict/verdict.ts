@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import type { Catalogue, Parameter } from '../parameters/catalogue';
 import { exactValue } from '../parameters/exactValue';
 import { rangeOf, type RangeStatus, type Target } from '../parameters/targets';
@@ -52,18 +53,7 @@ const oldestFirst = (a: Dated, b: Dated) =>
   compareIds(a.reading.id, b.reading.id) ||
   a.value - b.value;
 
-function groupBy<T>(items: readonly T[], keyOf: (item: T) => string) {
-  const groups = new Map<string, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
-export const seriesName = ({
+const seriesName = ({
   source,
   controllerId,
 }: Pick<JudgedReading, 'source' | 'controllerId'>) =>

@@ -4,7 +4,7 @@ import { createLocalLocks } from '../localLocks';
 import type { Storage, StoredValue } from '../storage';
 
 /** The part of expo-sqlite's database that the adapter uses. */
-export interface SqliteConnection {
+interface SqliteConnection {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, params: SQLiteBindValue[]): Promise<unknown>;
   getAllAsync<T>(sql: string, params: SQLiteBindValue[]): Promise<T[]>;

@@ -1,4 +1,4 @@
-import { groupBy } from './groupBy';
+import { groupBy } from '@reef/core/groupBy';
 import {
   byPosition,
   type Position,

@@ -1,3 +1,4 @@
+import { groupBy } from '@reef/core/groupBy';
 import type { RecordKind } from '@reef/core/records/kinds';
 import type { Change } from '@reef/core/sync/protocol';
 import { DAY } from '@reef/core/time/zoned';
@@ -12,7 +13,6 @@ import {
   total,
   type Edit,
 } from './blocks';
-import { groupBy } from './groupBy';
 import { addHints, readHints, type Hint } from './idIndex';
 import {
   dayNumber,

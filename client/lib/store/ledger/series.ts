@@ -1,9 +1,9 @@
+import { groupBy } from '@reef/core/groupBy';
 import { exactValue } from '@reef/core/parameters/exactValue';
 import type { RecordData } from '@reef/core/records/kinds';
 import { DAY } from '@reef/core/time/zoned';
 import type { DaySummary, TimeSpan } from '../recordStore';
 import { blocksBetween, readBlocks, total, type Block } from './blocks';
-import { groupBy } from './groupBy';
 import { dataOf, dayNumber, type Row, type Shelf } from './rows';
 import type { Transaction } from './transaction';
 
