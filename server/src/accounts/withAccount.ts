@@ -1,4 +1,9 @@
-import type { Account, AccountTransaction, Context } from '../app/context';
+import type {
+  Account,
+  AccountTransaction,
+  Context,
+  FollowUp,
+} from '../app/context';
 import { HttpError } from '../http/errors';
 
 /**
@@ -14,7 +19,7 @@ export async function withAccount<T>(
   if ('account' in context && context.account.id === account.id) {
     return action(context);
   }
-  const followUps: (() => Promise<unknown>)[] = [];
+  const followUps: FollowUp[] = [];
   const result = await context.db.transaction().execute(async (db) => {
     const locked = await db
       .updateTable('accounts')
@@ -24,13 +29,13 @@ export async function withAccount<T>(
     if (!locked.numUpdatedRows) {
       throw new HttpError(401, 'unauthorized', 'This account was deleted');
     }
-    const afterCommit = (followUp: () => Promise<unknown>) => {
+    const afterCommit = (followUp: FollowUp) => {
       followUps.push(followUp);
     };
     return action({ ...context, db, account, afterCommit });
   });
   for (const followUp of followUps) {
-    await followUp().catch((err: unknown) =>
+    await followUp(context).catch((err: unknown) =>
       context.log.error({ err }, 'A step after a saved change failed'),
     );
   }

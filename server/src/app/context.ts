@@ -34,11 +34,13 @@ export interface Account {
   key: SealingKey;
 }
 
+export type FollowUp = (context: Context) => Promise<unknown>;
+
 /** A context whose `db` is a transaction that holds one account's lock. */
 export interface AccountTransaction extends Context {
   account: Account;
-  /** For what can't be rolled back, such as removing files. */
-  afterCommit(action: () => Promise<unknown>): void;
+  /** For what can't be rolled back, such as removing files, or takes long. */
+  afterCommit(action: FollowUp): void;
 }
 
 export type Api = FastifyInstance<

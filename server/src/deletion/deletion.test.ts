@@ -1,6 +1,10 @@
+import { existsSync } from 'node:fs';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { DAY, HOUR } from '@reef/core/time/zoned';
 import { findAccount } from '../accounts/accounts';
+import { tankWithPi } from '../controllers/testing/linkedTank';
+import { accountFolder } from '../media/folders';
+import { mediaForm, PHOTO } from '../media/testing/uploads';
 import { listRecords } from '../records/read';
 import { tankChange } from '../testing/changes';
 import { startTestServer } from '../testing/testServer';
@@ -51,6 +55,41 @@ test('the account is wiped after seven days, not before, and no other', async ()
   expect(await tanksOf(user)).toEqual([]);
   expect(await tanksOf(neighbour)).toHaveLength(1);
   expect((await (await server.signUp(user.email)).pull()).changes).toEqual([]);
+});
+
+test('a wipe leaves no media file, credential, key or other row of the account', async () => {
+  const { server, keeper, link } = await tankWithPi();
+  await link();
+  await keeper.post('/media', mediaForm(PHOTO));
+  const { db } = server.context;
+  async function remains() {
+    const found = [];
+    for (const { name, columns } of await db.introspection.getTables()) {
+      const owner = columns.find((column) => /^account/.test(column.name));
+      const rows = await db.selectFrom(name).selectAll().execute();
+      // A purchase stays, without its owner.
+      if (rows.some((row) => name === 'accounts' || row[owner?.name]))
+        found.push(name);
+    }
+    if (existsSync(accountFolder(server.context, keeper.account)))
+      found.push('files');
+    return found;
+  }
+
+  await keeper.delete('/account', { password: keeper.password });
+  expect(await remains()).toEqual(
+    expect.arrayContaining([
+      'accounts',
+      'controllerSecrets',
+      'mediaFiles',
+      'records',
+      'recordPages',
+      'files',
+    ]),
+  );
+  server.advanceClock(7 * DAY);
+  await server.runJobs();
+  expect(await remains()).toEqual([]);
 });
 
 test('keeping the account calls the wipe off', async () => {

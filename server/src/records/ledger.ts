@@ -19,7 +19,7 @@ export interface Entry {
   page: number;
 }
 
-export type Entries = Map<string, Entry>;
+type Entries = Map<string, Entry>;
 
 const keyToBytes = (key: string) => Buffer.from(key.replaceAll('-', ''), 'hex');
 

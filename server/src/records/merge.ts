@@ -2,7 +2,7 @@ import { LIMITS } from '@reef/core/limits';
 import type { ApiError, PushResult } from '@reef/core/sync/protocol';
 import type { AccountTransaction } from '../app/context';
 import { findEntries, readChanges, storeVersions, type Entry } from './ledger';
-import { sweepTank } from './sweepTank';
+import { sweepTanks } from './sweeps';
 import {
   markerAfter,
   parentOf,
@@ -110,9 +110,10 @@ export async function mergeVersions(
   });
 
   await storeVersions(transaction, [...accepted.values()], entries);
-  for (const key of accepted.keys()) {
-    if (isDeletedTank(latest.get(key))) await sweepTank(transaction, key);
-  }
+  await sweepTanks(
+    transaction,
+    [...accepted.keys()].filter((key) => isDeletedTank(latest.get(key))),
+  );
 
   const lost = outranked.map(([, key]) => key);
   const stored = await findEntries(transaction, account, lost);

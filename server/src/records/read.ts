@@ -7,7 +7,7 @@ import { openSpan, parseLine, readLines } from './pages';
 import { timeOf } from './version';
 
 /** The span is in epoch milliseconds, without `to`, for the timed kinds. */
-export interface RecordQuery {
+interface RecordQuery {
   tankId?: string;
   from?: number;
   to?: number;
@@ -17,7 +17,7 @@ const identify = <K extends RecordKind>({ id, data }: Change) =>
   ({ ...data, id }) as Identified<K>;
 
 /** The pages that may hold matching records, oldest first. */
-export async function findPages(
+async function findPages(
   { db }: Context,
   account: Account,
   kind: RecordKind,

@@ -1,6 +1,11 @@
 import { sql } from 'kysely';
 import type { RecordKind } from '@reef/core/records/kinds';
-import { binaryType, required, type Migrations } from '../db/migrate';
+import {
+  binaryType,
+  ownedByAccount,
+  required,
+  type Migrations,
+} from '../db/migrate';
 
 declare module '../db/tables' {
   interface Tables {
@@ -27,6 +32,10 @@ declare module '../db/tables' {
     };
     /** Where the one stored version of each record is. */
     records: { account: number; id: Buffer; updatedAt: number; page: number };
+    /** Deleted tanks that still have pages of records. */
+    tankSweeps: { accountId: string; tankId: string };
+    /** Wiped accounts that still have rows here. */
+    accountSweeps: { account: number };
   }
 }
 
@@ -63,6 +72,18 @@ export const recordMigrations: Migrations = {
       .addColumn('page', 'bigint', required)
       .addPrimaryKeyConstraint('recordsKey', ['account', 'id'])
       .modifyEnd(engine === 'sqlite' ? sql`without rowid` : sql``)
+      .execute();
+  },
+  async '002'(db) {
+    await db.schema
+      .createTable('tankSweeps')
+      .addColumn('accountId', 'text', ownedByAccount)
+      .addColumn('tankId', 'text', required)
+      .addPrimaryKeyConstraint('tankSweepsKey', ['accountId', 'tankId'])
+      .execute();
+    await db.schema
+      .createTable('accountSweeps')
+      .addColumn('account', 'integer', (column) => column.primaryKey())
       .execute();
   },
 };

@@ -4,6 +4,7 @@ import { LIMITS } from '@reef/core/limits';
 import { MINUTE } from '@reef/core/time/zoned';
 import type { Subject } from '../app/context';
 import { emptyWriteAheadLog } from '../db/sqlite';
+import { resumeSweeps, sweepAccount } from '../records/sweeps';
 import { recordMigrations } from '../records/tables';
 import { pull } from './pull';
 import { push } from './push';
@@ -17,6 +18,7 @@ export const syncSubject: Subject = {
   name: 'sync',
   migrations: recordMigrations,
   jobs: [
+    { name: 'resume sweeps', everyMs: MINUTE, run: resumeSweeps },
     {
       name: 'erase replaced pages',
       everyMs: 10 * MINUTE,
@@ -54,12 +56,5 @@ export const syncSubject: Subject = {
         sendJson(reply, await pull(context, account, query.since)),
     );
   },
-  async onAccountWiped({ db, account }) {
-    for (const table of ['records', 'recordPages'] as const) {
-      await db
-        .deleteFrom(table)
-        .where('account', '=', account.number)
-        .execute();
-    }
-  },
+  onAccountWiped: sweepAccount,
 };
