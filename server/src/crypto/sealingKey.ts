@@ -11,7 +11,7 @@ const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
 /** How much longer sealed bytes are than plain ones. */
-export const SEAL_OVERHEAD = NONCE_BYTES + TAG_BYTES;
+const SEAL_OVERHEAD = NONCE_BYTES + TAG_BYTES;
 
 /**
  * AES-256-GCM. The label names where the bytes belong, so that they don't open

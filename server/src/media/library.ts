@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import { mkdir, open, rename, rm } from 'node:fs/promises';
-import { LIMITS } from '@reef/core/limits';
 import { JPEG } from '@reef/core/media/formats';
 import { withAccount } from '../accounts/withAccount';
 import type { Account, AccountTransaction, Context } from '../app/context';
@@ -8,6 +7,7 @@ import { HttpError } from '../http/errors';
 import { wasDeleted } from '../records/read';
 import { accountFolder, mediaPath, VARIANTS, type Variant } from './folders';
 import type { Upload } from './receive';
+import { admitToRoom, roomFor } from './room';
 import { openSealed } from './sealedFile';
 
 /** Each file has its own key, so deleting the row makes it unreadable. */
@@ -24,20 +24,6 @@ async function describe({ db }: Context, account: Account, id: string) {
     .where((is) => is.and({ accountId: account.id, id }))
     .executeTakeFirst();
   return row && account.key.unsealJson<Description>(row.sealed, labelOf(id));
-}
-
-async function requireRoom({ db, account }: AccountTransaction, bytes: number) {
-  const { used } = await db
-    .selectFrom('mediaFiles')
-    .select(({ fn }) => fn.sum('bytes').as('used'))
-    .where('accountId', '=', account.id)
-    .executeTakeFirstOrThrow();
-  if (Number(used) + bytes <= LIMITS.accountMediaBytes) return;
-  throw new HttpError(
-    413,
-    'media_full',
-    `An account holds at most ${LIMITS.accountMediaBytes / 2 ** 30} GB of photos and videos. Delete some to make room.`,
-  );
 }
 
 /** A rename is only safe from a power cut once its folder is flushed. */
@@ -65,7 +51,7 @@ export const storeUpload = (
       throw new HttpError(409, 'id_taken', 'Another file has this id');
     }
     if (stored && existsSync(pathOf('original'))) return;
-    if (!stored) await requireRoom(transaction, bytes);
+    admitToRoom(bytes, await roomFor(transaction, account, id));
 
     const folder = accountFolder(context, account);
     await mkdir(folder, { recursive: true, mode: 0o700 });

@@ -8,6 +8,7 @@ import { recordId } from '@reef/core/records/fields';
 import type { FastifyRequest } from 'fastify';
 import { HttpError } from '../http/errors';
 import type { IncomingFile } from './incoming';
+import { admitToRoom, roomFor } from './room';
 import { openSealed, writeSealed } from './sealedFile';
 import { makeThumbnail } from './thumbnail';
 
@@ -27,6 +28,9 @@ const FORM_LIMITS = {
   fieldSize: 1024,
 };
 
+/** The most that a form holds beside its file: a thumbnail and the fields. */
+const FORM_EXTRA_BYTES = LIMITS.photoBytes + 64 * 1024;
+
 const badForm = (message: string) =>
   new HttpError(400, 'invalid_request', message);
 
@@ -40,7 +44,11 @@ async function* fromSender<T>(source: AsyncIterable<T>) {
 }
 
 /** Seals a file as it arrives, and stops at the first rule that it breaks. */
-async function sealPart(part: MultipartFile, file: IncomingFile) {
+async function sealPart(
+  part: MultipartFile,
+  file: IncomingFile,
+  { leastBytes = 0, room = Infinity } = {},
+) {
   const name = part.filename || 'The file';
   const hash = createHash('sha256');
   let head = Buffer.alloc(0);
@@ -50,7 +58,9 @@ async function sealPart(part: MultipartFile, file: IncomingFile) {
       if (head.length < SIGNATURE_BYTES) head = Buffer.concat([head, piece]);
       bytes += piece.length;
       if (bytes >= SIGNATURE_BYTES) {
-        admitSize(name, admitFormat(name, head).kind, bytes);
+        const size = Math.max(bytes, leastBytes);
+        admitSize(name, admitFormat(name, head).kind, size);
+        admitToRoom(size, room);
       }
       hash.update(piece);
       yield piece;
@@ -71,7 +81,10 @@ async function sealThumbnail({ name, file }: SealedPart, target: IncomingFile) {
   return target;
 }
 
-/** Reads a file under any field name, with an optional `id` and `thumbnail`. */
+/**
+ * Reads a file under any field name, with an optional `id` and `thumbnail`.
+ * Only an `id` that comes first lets a full account repeat an upload.
+ */
 export async function receiveUpload(
   request: FastifyRequest,
   newFile: () => IncomingFile,
@@ -79,13 +92,19 @@ export async function receiveUpload(
   if (!request.isMultipart()) {
     throw badForm('Send the file as multipart/form-data');
   }
+  const { account, headers, server } = request;
+  const leastBytes = Number(headers['content-length'] ?? 0) - FORM_EXTRA_BYTES;
   let id: string = randomUUID();
   const parts: Partial<Record<'main' | 'still', SealedPart>> = {};
   for await (const part of fromSender(request.parts({ limits: FORM_LIMITS }))) {
     if (part.type === 'file') {
       const role = part.fieldname === 'thumbnail' ? 'still' : 'main';
       if (parts[role]) throw badForm('Send one file at a time');
-      parts[role] = await sealPart(part, newFile());
+      const bounds =
+        role === 'main'
+          ? { leastBytes, room: await roomFor(server.context, account, id) }
+          : {};
+      parts[role] = await sealPart(part, newFile(), bounds);
     } else if (part.fieldname === 'id') {
       const given = recordId.safeParse(part.value).data;
       if (!given) throw badForm('id: Must be a UUID');

@@ -79,5 +79,3 @@ export async function openSealed(path: string, key: Uint8Array) {
 
   return { size, read };
 }
-
-export type SealedFile = Awaited<ReturnType<typeof openSealed>>;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-export const PASSWORD = 'correct horse battery';
+const PASSWORD = 'correct horse battery';
 
 /** Plain objects go as JSON; bytes, text and forms go as they are. */
 export function httpClient(url: () => string, token?: () => string) {

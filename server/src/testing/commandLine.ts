@@ -1,7 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { httpClient, signUpAt } from './client';
@@ -55,7 +55,11 @@ export function commandLine(bin = fromRoot('dist/server/cli.js')) {
       return {
         ...httpClient(() => url),
         url,
-        pid: child.pid,
+        /** The most memory that it has held, buffers included. Linux only. */
+        peakMegabytes() {
+          const status = readFileSync(`/proc/${child.pid}/status`, 'utf8');
+          return Math.round(Number(/VmHWM:\s*(\d+)/.exec(status)![1]) / 1024);
+        },
         signUp: () => signUpAt(() => url),
         stop(signal: NodeJS.Signals = 'SIGTERM') {
           child.kill(signal);

@@ -65,5 +65,3 @@ export async function startTestServer({
   };
   return server;
 }
-
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
