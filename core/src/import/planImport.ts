@@ -13,7 +13,12 @@ import { isBlank, quoted, type Sheet } from './sheet';
 import { summarise, unitOption } from './summaries';
 import { readEntries } from './values/readEntries';
 import { findDecimalMark } from './values/readValue';
-import { isTaken, settleColumn, type TakenColumn } from './values/settleColumn';
+import {
+  countValues,
+  isTaken,
+  settleColumn,
+  type TakenColumn,
+} from './values/settleColumn';
 
 const MOST_TANK_NAMES = 100;
 
@@ -22,7 +27,7 @@ export interface ImportContext extends Clock {
 }
 
 function checkReadable(log: Log, taken: TakenColumn[]) {
-  const count = taken.reduce((sum, { column }) => sum + column.sample.count, 0);
+  const count = countValues(taken);
   if (count > LIMITS.importReadings) {
     throw new ImportRefusal(
       `The file holds more than the limit of ${LIMITS.importReadings.toLocaleString('en')} readings. Split it and import the parts.`,
@@ -73,7 +78,12 @@ export async function planImport(
   if (logs.length > 1 && answers.sheet === undefined) {
     const message = `Which sheet holds this tank's log: ${logs.map(quoted).join(', ')}?`;
     questions.push({ kind: 'sheet', message, options: logs });
-    return { ...base, ...summarise([], []), readings: [], skipped: [] };
+    return {
+      ...base,
+      ...(await summarise([], [], pace)),
+      readings: [],
+      skipped: [],
+    };
   }
 
   const log = await readLog(layout, recognise, stepOf(pace, 0, 0.3));
@@ -112,14 +122,19 @@ export async function planImport(
   }
 
   const mark = answers.decimalMark ?? fileMark;
-  const findings = await readEntries(log, columns, mark, stepOf(pace, 0.55, 1));
+  const findings = await readEntries(
+    log,
+    columns,
+    mark,
+    stepOf(pace, 0.55, 0.9),
+  );
   const { readings } = findings;
   if (findings.ambiguity || answers.decimalMark) {
     const message =
       findings.ambiguity ?? 'Which decimal mark does the file use?';
     ask({ kind: 'decimalMark', message }, answers.decimalMark);
   }
-  const summary = summarise(columns, readings);
+  const summary = await summarise(columns, readings, stepOf(pace, 0.9, 1));
   if (summary.tanks.length > MOST_TANK_NAMES) {
     throw new ImportRefusal(
       `The file names more than ${MOST_TANK_NAMES} tanks. Rename its tank or location column if that holds something else.`,

@@ -1,6 +1,6 @@
 import type { CustomDefinition } from '../parameters/catalogue';
-import { isWithin } from '../parameters/targets';
 import type { Unit } from '../parameters/unit';
+import { forEachPaced, type Pace } from './pace';
 import type { ColumnSummary, ImportPlan, UnitOption } from './plan';
 import { cellText } from './sheet';
 import { fileUnits } from './values/fileUnits';
@@ -42,42 +42,39 @@ function summaryOf(
 
 /** A file gives no target, so a new parameter's holds all that was measured. */
 function widened(definition: CustomDefinition, value: number) {
+  const { defaultMin, defaultMax } = definition;
+  if (value * 2 >= defaultMin && value * 2 <= defaultMax) return definition;
   const twice = Number((value * 2).toPrecision(2));
   return {
     ...definition,
-    defaultMin: Math.min(definition.defaultMin, twice),
-    defaultMax: Math.max(definition.defaultMax, twice),
+    defaultMin: Math.min(defaultMin, twice),
+    defaultMax: Math.max(defaultMax, twice),
   };
 }
 
-export function summarise(
+export async function summarise(
   columns: (TakenColumn | LeftColumn)[],
   readings: CellReading[],
-): Pick<ImportPlan, 'columns' | 'tanks' | 'newParameters'> {
+  pace: Pace,
+): Promise<Pick<ImportPlan, 'columns' | 'tanks' | 'newParameters'>> {
   const tallies = columns.map((): Tally => ({ readings: 0, unusualRows: [] }));
   const tanks = new Set<string>();
   const definitions = new Map<string, CustomDefinition>();
   let lastTank: string | undefined | null = null;
-  for (const reading of readings) {
-    const { from, tank, value } = reading;
+  await forEachPaced(readings, pace, (reading) => {
+    const { from, tank } = reading;
     const tally = tallies[columns.indexOf(from)]!;
     tally.readings += 1;
-    if (!isWithin(value, from.parameter.usual))
-      tally.unusualRows.push(reading.row);
+    if (reading.isUnusual) tally.unusualRows.push(reading.row);
     if (tank !== lastTank) tanks.add((lastTank = tank) ?? '');
-    if (!from.definition) continue;
+    if (!from.definition) return;
     const { key } = from.definition;
-    definitions.set(
-      key,
-      widened(
-        definitions.get(key) ?? {
-          ...from.definition,
-          defaultMax: SMALLEST_TARGET,
-        },
-        value,
-      ),
-    );
-  }
+    const soFar = definitions.get(key) ?? {
+      ...from.definition,
+      defaultMax: SMALLEST_TARGET,
+    };
+    definitions.set(key, widened(soFar, reading.value));
+  });
   return {
     columns: columns.map((each, at) => summaryOf(each, tallies[at]!)),
     tanks: [...tanks],

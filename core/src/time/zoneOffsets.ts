@@ -52,10 +52,14 @@ function readZone(timeZone: string): ZoneOffsets {
     return after;
   });
 
+  // Times mostly come in order, so the last stretch is kept at hand.
+  let [stretch, first, last] = [NaN, 0, 0];
   function offsetAt(time: number) {
-    const stretch = Math.floor(time / STRETCH);
-    const first = offsetAtStart(stretch);
-    const last = offsetAtStart(stretch + 1);
+    if (Math.floor(time / STRETCH) !== stretch) {
+      stretch = Math.floor(time / STRETCH);
+      first = offsetAtStart(stretch);
+      last = offsetAtStart(stretch + 1);
+    }
     return first === last || time < changeWithin(stretch) ? first : last;
   }
 

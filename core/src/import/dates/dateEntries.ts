@@ -73,21 +73,6 @@ export async function dateEntries(
 ): Promise<Dating> {
   const { sampleDate } = answers;
   const givenDate = log.isOneSample ? parseDate(sampleDate) : undefined;
-  const evidence = new OrderEvidence();
-  const dates: (WrittenDate | undefined)[] = [];
-  await forEachPaced(log.entries, stepOf(pace, 0, 0.6), ({ date }, index) => {
-    if (givenDate || (index > 0 && date === log.entries[index - 1]?.date)) {
-      dates.push(givenDate ?? dates[index - 1]);
-      return;
-    }
-    const written = parseDate(date, log.countsAreDates);
-    if (written && !written.order) evidence.add(written, cellText(date));
-    dates.push(written);
-  });
-
-  const open = openOrders(evidence, log, hasDecimalCommas, now);
-  const order =
-    open.find((each) => each === answers.dateOrder) ?? open[0] ?? 'dmy';
   const zone = zoneOffsets(timeZone);
   const today = Date.parse(localDate(now, timeZone));
   const skipped: Skipped[] = [];
@@ -102,10 +87,9 @@ export async function dateEntries(
     return clock ?? date.clock;
   }
 
-  function problemDating(entry: Entry, date: WrittenDate | undefined) {
-    if (!date) return unreadable(entry.date);
+  function problemDating(entry: Entry, date: WrittenDate, order: DateOrder) {
     const text = givenDate ? sampleDate : entry.date;
-    const day = dayOf(date, date.order ?? order);
+    const day = dayOf(date, order);
     if (Number.isNaN(day)) return `${quoted(text)} is not a possible date`;
     if (day > today + 2 * DAY) return `${quoted(text)} is in the future`;
 
@@ -118,8 +102,26 @@ export async function dateEntries(
     return isFuture ? `${quoted(text)} is in the future` : undefined;
   }
 
-  await forEachPaced(log.entries, stepOf(pace, 0.6, 1), (entry, index) => {
-    entry.problem ??= problemDating(entry, dates[index]);
+  // A date such as 03/04/2026 waits for what the others say about the order.
+  const evidence = new OrderEvidence();
+  const waiting: { entry: Entry; date: WrittenDate }[] = [];
+  let lastCell: Cell;
+  let date = givenDate;
+  await forEachPaced(log.entries, stepOf(pace, 0, 0.6), (entry) => {
+    if (!givenDate && entry.date !== lastCell) {
+      date = parseDate((lastCell = entry.date), log.countsAreDates);
+      if (date && !date.order) evidence.add(date, cellText(lastCell));
+    }
+    if (!date) entry.problem ??= unreadable(entry.date);
+    else if (!date.order) waiting.push({ entry, date });
+    else entry.problem ??= problemDating(entry, date, date.order);
+  });
+
+  const open = openOrders(evidence, log, hasDecimalCommas, now);
+  const order =
+    open.find((each) => each === answers.dateOrder) ?? open[0] ?? 'dmy';
+  await forEachPaced(waiting, stepOf(pace, 0.6, 1), ({ entry, date }) => {
+    entry.problem ??= problemDating(entry, date, order);
   });
   return {
     orderQuestion: open.length > 1 ? orderQuestion(evidence, open) : undefined,

@@ -14,8 +14,9 @@ export interface WrittenDate {
 const EARLIEST_YEAR = 1970;
 const SPREADSHEET_DAY_OF_1970 = 25569;
 
+/** Ends where the time starts. Captures would cost more than the rest of a row. */
 const NUMERIC =
-  /^(\d{1,4})(?:[-/. ]|\. )(\d\d?)(?:[-/. ]|\. )(\d{1,4})\.?(?:(?:T|,? (?:at |[-•] )?)(.+))?$/i;
+  /\d{1,4}(?:[-/. ]|\. )\d\d?(?:[-/. ]|\. )\d{1,4}\.?(?:$|(?:T|,? (?:at |[-•] )?)(?=.))/iy;
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[T _-]?(\d{4}.*))?$/i;
 const WEEKDAY =
   /^(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|mo|di|mi|do|fr|sa|so|[a-z]+tag|mittwoch)\b\.?,? ?/i;
@@ -52,12 +53,29 @@ function written(
   return time && !clock ? undefined : { parts, order, clock };
 }
 
+/** The first three runs of digits. */
+function numbersOf(text: string) {
+  const parts: [number, number, number] = [0, 0, 0];
+  for (let part = 0, at = 0, isInRun = false; part < 3; at += 1) {
+    const digit = at < text.length ? text.charCodeAt(at) - 48 : -1;
+    const isDigit = digit >= 0 && digit <= 9;
+    if (isDigit) parts[part] = parts[part]! * 10 + digit;
+    else if (isInRun) part += 1;
+    isInRun = isDigit;
+  }
+  return parts;
+}
+
 function parseNumeric(text: string) {
-  const match = NUMERIC.exec(text) ?? COMPACT.exec(text);
-  if (!match) return undefined;
-  const first = Number(match[1]);
-  const parts = [first, Number(match[2]), Number(match[3])] as const;
-  return written(parts, first > 99 ? 'ymd' : undefined, match[4]);
+  NUMERIC.lastIndex = 0;
+  if (NUMERIC.test(text)) {
+    const parts = numbersOf(text);
+    const time = text.slice(NUMERIC.lastIndex);
+    return written(parts, parts[0] > 99 ? 'ymd' : undefined, time);
+  }
+  const [, year, month, day, time] = COMPACT.exec(text) ?? [];
+  if (!year) return undefined;
+  return written([Number(year), Number(month), Number(day)], 'ymd', time);
 }
 
 function parseWorded(text: string) {

@@ -5,11 +5,12 @@ const MOST_KEPT = 128;
 /** Counts a column's values, and keeps some that are spread evenly over it. */
 export class Sample {
   count = 0;
+  /** A power of two. */
   private stride = 1;
   private kept: { cell: Cell; row: { problem?: string } }[] = [];
 
   add(cell: Cell, row: { problem?: string }) {
-    if (this.count++ % this.stride !== 0) return;
+    if ((this.count++ & (this.stride - 1)) !== 0) return;
     if (this.kept.push({ cell, row }) < MOST_KEPT) return;
     this.kept = this.kept.filter((_, at) => at % 2 === 0);
     this.stride *= 2;

@@ -1,6 +1,6 @@
-import type { StoredValue } from '../../parameters/exactValue';
 import type { Column, Entry } from '../layout/log';
 import type { ImportedReading } from '../plan';
+import type { Figure } from './readValue';
 import type { TakenColumn } from './settleColumn';
 
 export const rowOf = ({ runsAcross, place }: Column, entry: Entry) =>
@@ -15,7 +15,7 @@ export class CellReading implements ImportedReading {
     readonly from: TakenColumn,
     private readonly entry: Entry,
     /** Absent for "not detected". */
-    private readonly figure: StoredValue | undefined,
+    private readonly figure: Figure | undefined,
   ) {}
 
   get paramKey() {
@@ -26,6 +26,9 @@ export class CellReading implements ImportedReading {
   }
   get entered() {
     return this.figure?.entered;
+  }
+  get isUnusual() {
+    return this.figure?.isUsual === false;
   }
   get belowDetection() {
     return !this.figure;

@@ -5,9 +5,14 @@ import { forEachPaced, type Pace } from '../pace';
 import type { DecimalMark, Skipped } from '../plan';
 import { isBlank, quoted, type Cell } from '../sheet';
 import { CellReading, rowOf } from './CellReading';
-import { readValue } from './readValue';
 import { repeatFilter } from './repeats';
-import { isTaken, type LeftColumn, type TakenColumn } from './settleColumn';
+import {
+  countValues,
+  isTaken,
+  type LeftColumn,
+  type TakenColumn,
+} from './settleColumn';
+import { valueReader } from './valueReader';
 
 /** A lab's zero for these means that it did not measure them. */
 const NEVER_ABSENT = ['alkalinity', 'salinity', 'temperature', 'ph', 'orp'];
@@ -25,11 +30,10 @@ function takenReader(
   taken: TakenColumn,
   mark: DecimalMark | undefined,
   findings: Findings,
-  keep: (reading: CellReading, takenAt: number) => void,
+  keep: (reading: CellReading) => void,
 ): CellReader {
   const { column, parameter } = taken;
-  // A log repeats few figures, so each spelling is worked out once.
-  const valueOf = remember((cell: Cell) => readValue(cell, taken, mark));
+  const valueOf = valueReader(taken, mark);
 
   function skip(entry: Entry, why: string) {
     const status = entry.status ? ` (${entry.status})` : '';
@@ -39,7 +43,7 @@ function takenReader(
 
   return (cell, entry) => {
     if (entry.notDetected) {
-      return keep(new CellReading(taken, entry, undefined), entry.takenAt);
+      return keep(new CellReading(taken, entry, undefined));
     }
     const read = valueOf(cell);
     if (read.kind === 'refused') return skip(entry, read.reason);
@@ -54,13 +58,13 @@ function takenReader(
     const isFromLab = entry.origin?.source === 'icp';
     const zeroIsAbsence = isFromLab && entry.notDetected === undefined;
     if (read.kind === 'figure' && !(zeroIsAbsence && read.value === 0)) {
-      keep(new CellReading(taken, entry, read), entry.takenAt);
+      keep(new CellReading(taken, entry, read));
     } else if (!isFromLab) {
       skip(entry, `${quoted(cell)} is under the test's range`);
     } else if (NEVER_ABSENT.includes(parameter.key)) {
       skip(entry, 'the lab did not measure it');
     } else {
-      keep(new CellReading(taken, entry, undefined), entry.takenAt);
+      keep(new CellReading(taken, entry, undefined));
     }
   };
 }
@@ -93,15 +97,18 @@ export async function readEntries(
 ) {
   const findings: Findings = { skipped: [] };
   const { skipped } = findings;
-  const { kept, series } = repeatFilter(skipped);
-  const keepers = new Map<string, ReturnType<typeof series>>();
+  const { forParameter, finish } = repeatFilter(
+    skipped,
+    countValues(columns.filter(isTaken)),
+  );
+  const keepers = new Map<string, ReturnType<typeof forParameter>>();
   const readers = new Map<Column, CellReader | undefined>();
   for (const each of columns) {
     if (!isTaken(each)) {
       readers.set(each.column, leftReader(each, skipped));
       continue;
     }
-    const keep = keepers.get(each.parameter.key) ?? series();
+    const keep = keepers.get(each.parameter.key) ?? forParameter();
     keepers.set(each.parameter.key, keep);
     readers.set(each.column, takenReader(each, mark, findings, keep));
   }
@@ -126,5 +133,5 @@ export async function readEntries(
     const reason = rowProblem(entry, hasValues);
     if (reason) skipped.push({ row: entry.row, reason });
   });
-  return { ...findings, readings: kept };
+  return { ...findings, readings: finish() };
 }

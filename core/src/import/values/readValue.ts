@@ -7,6 +7,7 @@ import {
 import { numberCandidates } from '../../numbers/parseNumber';
 import { storedValue, type StoredValue } from '../../parameters/exactValue';
 import type { Parameter } from '../../parameters/parameter';
+import { isWithin } from '../../parameters/targets';
 import type { Unit } from '../../parameters/unit';
 import { canonicalUnitOf, findUnit } from '../../parameters/units';
 import { builtInMeaning } from '../headings/meaning';
@@ -18,8 +19,13 @@ import { fileUnits } from './fileUnits';
 import { isGravityWithoutPoint } from './inferUnit';
 import type { TakenColumn } from './settleColumn';
 
-export type CellValue =
-  | ({ kind: 'figure' } & StoredValue)
+export interface Figure extends StoredValue {
+  kind: 'figure';
+  isUsual: boolean;
+}
+
+type CellValue =
+  | Figure
   | { kind: 'belowDetection' }
   | { kind: 'ambiguous'; figures: number[] }
   | { kind: 'refused'; reason: string };
@@ -82,6 +88,21 @@ const temperatureUnit = (figure: number, { parameter, unit }: TakenColumn) =>
     (each) => figure !== 85 && isUsual(figure, parameter, each),
   ) ?? unit;
 
+export function figureValue(
+  figure: number,
+  parameter: Parameter,
+  unit: Unit,
+): Figure {
+  const { value, entered } = storedValue(figure, parameter, unit);
+  const isShown = entered && parameter.units.includes(unit);
+  return {
+    kind: 'figure',
+    value,
+    entered: isShown ? entered : undefined,
+    isUsual: isWithin(value, parameter.usual),
+  };
+}
+
 export function readValue(
   cell: Cell,
   taken: TakenColumn,
@@ -130,7 +151,5 @@ export function readValue(
     const shown = findUnit(parameter, unit.id) ?? canonicalUnitOf(parameter);
     return refuse(`is impossible: ${refusalMessage(parameter, shown)}`);
   }
-  const { value, entered } = storedValue(figure, parameter, unit);
-  const isOwnUnit = parameter.units.includes(unit);
-  return { kind: 'figure', value, entered: isOwnUnit ? entered : undefined };
+  return figureValue(figure, parameter, unit);
 }

@@ -1,7 +1,19 @@
+import { remember } from '../../remember';
 import type { Skipped } from '../plan';
-import { samenessKey } from '../sameness';
 import { quoted } from '../sheet';
 import type { CellReading } from './CellReading';
+
+/** One parameter in one tank, as far as it has been read. */
+interface Series {
+  time: number;
+  /** Where the first reading of that time is kept. */
+  firstAt: number;
+  /** The latest reading of each value, among those that share their time. */
+  byValue: Map<number, CellReading>;
+}
+
+/** A conversion may blur a value past its ninth decimal. */
+const valueKey = ({ value }: CellReading) => Math.round(value * 1e9);
 
 /** Whether two readings of one parameter and time are one measurement. */
 function areOneMeasurement(a: CellReading, b: CellReading) {
@@ -14,58 +26,58 @@ function areOneMeasurement(a: CellReading, b: CellReading) {
 }
 
 /** Collects readings, which must come oldest first, and drops the repeats. */
-export function repeatFilter(skipped: Skipped[]) {
-  const kept: CellReading[] = [];
-  // These two hold only readings that share a parameter and a time.
-  const firstAt = new Map<string, number>();
-  const rowOfValue = new Map<string, number>();
-  const groupOf = ({ tank, paramKey, takenAt }: CellReading) =>
-    `${tank}\n${paramKey}\n${takenAt}`;
-  const keyOf = (reading: CellReading) =>
-    `${reading.tank}\n${samenessKey(reading)}`;
+export function repeatFilter(skipped: Skipped[], expected: number) {
+  // Made at its full size, as growing it would copy it time and again.
+  const kept = new Array<CellReading>(expected);
+  let count = 0;
 
   function drop({ row, from }: CellReading, why: string) {
     skipped.push({ row, reason: `${quoted(from.column.heading)}: ${why}` });
   }
 
-  function note(reading: CellReading, at: number) {
-    if (!firstAt.has(groupOf(reading))) firstAt.set(groupOf(reading), at);
-    if (!rowOfValue.has(keyOf(reading)))
-      rowOfValue.set(keyOf(reading), reading.row);
+  function keepBetter(at: number, first: CellReading, second: CellReading) {
+    const isBetter = second.from.column.rank < first.from.column.rank;
+    const [winner, loser] = isBetter ? [second, first] : [first, second];
+    kept[at] = winner;
+    drop(
+      loser,
+      `${quoted(winner.from.column.heading)} in row ${winner.row} already gives ${winner.from.parameter.label}`,
+    );
   }
 
-  function isRedundant(reading: CellReading) {
-    const at = firstAt.get(groupOf(reading)) ?? kept.length;
-    const first = kept[at];
-    if (first && areOneMeasurement(first, reading)) {
-      const isBetter = reading.from.column.rank < first.from.column.rank;
-      const [winner, loser] = isBetter ? [reading, first] : [first, reading];
-      kept[at] = winner;
-      drop(
-        loser,
-        `${quoted(winner.from.column.heading)} in row ${winner.row} already gives ${winner.from.parameter.label}`,
-      );
-      return true;
+  function keepIfNew(reading: CellReading, { firstAt, byValue }: Series) {
+    const first = kept[firstAt] ?? reading;
+    if (areOneMeasurement(first, reading)) {
+      return keepBetter(firstAt, first, reading);
     }
-    const repeated = rowOfValue.get(keyOf(reading));
-    if (repeated) drop(reading, `it repeats row ${repeated}`);
-    else note(reading, kept.length);
-    return Boolean(repeated);
+    const key = valueKey(reading);
+    const same = key === valueKey(first) ? first : byValue.get(key);
+    if (same?.takenAt === reading.takenAt) {
+      return drop(reading, `it repeats row ${same.row}`);
+    }
+    byValue.set(key, reading);
+    kept[count++] = reading;
   }
 
   /** Returns the function that takes the readings of one parameter. */
-  function series() {
-    let lastTime = NaN;
-    let lastAt = -1;
-    return (reading: CellReading, takenAt: number) => {
-      if (takenAt === lastTime) {
-        note(kept[lastAt] ?? reading, lastAt);
-        if (isRedundant(reading)) return;
-      }
-      lastTime = takenAt;
-      lastAt = kept.push(reading) - 1;
+  function forParameter() {
+    const start = (): Series => ({ time: NaN, firstAt: 0, byValue: new Map() });
+    const unnamed = start();
+    const ofTank = remember(start, Infinity);
+    return (reading: CellReading) => {
+      const { tank, takenAt } = reading;
+      const series = tank === undefined ? unnamed : ofTank(tank);
+      if (takenAt === series.time) return keepIfNew(reading, series);
+      series.time = takenAt;
+      series.firstAt = count;
+      kept[count++] = reading;
     };
   }
 
-  return { kept, series };
+  function finish() {
+    kept.length = count;
+    return kept;
+  }
+
+  return { forParameter, finish };
 }
