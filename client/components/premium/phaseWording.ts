@@ -5,7 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { Phase } from '@/lib/premium/purchaseFlow';
 import type { Tone } from '@/lib/theme/tones';
 
-export interface PhaseWording {
+interface PhaseWording {
   notice?: { title: string; message: string; tone?: Tone; icon?: LucideIcon };
   /** What the main button does, and its label unless that is the price. */
   next: 'buy' | 'open' | 'restore' | 'close' | 'wait';

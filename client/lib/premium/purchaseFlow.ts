@@ -21,12 +21,12 @@ export type Phase =
   | 'declined'
   | 'nothingToRestore';
 
-export interface FlowState {
+interface FlowState {
   phase: Phase;
   product?: StoreProduct;
 }
 
-export interface FlowPorts extends ReceiptQueuePorts {
+interface FlowPorts extends ReceiptQueuePorts {
   /** Absent where there is no store. */
   billing: Billing | undefined;
   currentUser(): User | undefined;
@@ -40,7 +40,7 @@ interface Shop {
   accountId: string;
 }
 
-export const isBusy = (phase: Phase) =>
+const isBusy = (phase: Phase) =>
   ['loading', 'buying', 'restoring', 'verifying'].includes(phase);
 
 /** The one purchase flow, for one signed-in account and any store. */

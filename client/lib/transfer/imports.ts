@@ -11,7 +11,7 @@ import { newId } from '../store/newId';
 import type { RecordStore, Write } from '../store/recordStore';
 import { findNewReadings, type Destinations } from './newReadings';
 
-export const RECEIPTS_KEY = 'imports';
+const RECEIPTS_KEY = 'imports';
 const RECEIPTS_KEPT = 10;
 
 /** What one import added. It stays on this device, for Undo. */

@@ -1,43 +1,23 @@
-import { LIMITS } from '../limits';
 import type { Catalogue } from '../parameters/catalogue';
 import type { Clock } from '../time/zoned';
 import { chooseSheet } from './chooseSheet';
 import { dateEntries } from './dates/dateEntries';
 import { recogniser } from './headings/recognise';
 import { ImportRefusal } from './ImportRefusal';
-import type { Log } from './layout/log';
 import { readLog } from './layout/readLog';
 import { flatOut, stepOf, type Pace } from './pace';
 import type { Answers, ImportPlan, Question } from './plan';
+import { countWithinLimit } from './readingLimit';
 import { isBlank, quoted, type Sheet } from './sheet';
 import { summarise, unitOption } from './summaries';
 import { readEntries } from './values/readEntries';
 import { findDecimalMark } from './values/readValue';
-import {
-  countValues,
-  isTaken,
-  settleColumn,
-  type TakenColumn,
-} from './values/settleColumn';
+import { isTaken, settleColumn, type TakenColumn } from './values/settleColumn';
 
 const MOST_TANK_NAMES = 100;
 
-export interface ImportContext extends Clock {
+interface ImportContext extends Clock {
   catalogue: Catalogue;
-}
-
-function checkReadable(log: Log, taken: TakenColumn[]) {
-  const count = countValues(taken);
-  if (count > LIMITS.importReadings) {
-    throw new ImportRefusal(
-      `The file holds more than the limit of ${LIMITS.importReadings.toLocaleString('en')} readings. Split it and import the parts.`,
-    );
-  }
-  if (count > 0 && !log.hasDates && !log.isOneSample) {
-    throw new ImportRefusal(
-      'No date column was found. Add a column named Date, with a day, month and year in each row.',
-    );
-  }
 }
 
 const unitQuestion = (
@@ -99,7 +79,12 @@ export async function planImport(
     settleColumn(column, choiceFor(answers, column.id), context.catalogue),
   );
   const taken = columns.filter(isTaken);
-  checkReadable(log, taken);
+  const count = countWithinLimit(taken.map(({ column }) => column));
+  if (count > 0 && !log.hasDates && !log.isOneSample) {
+    throw new ImportRefusal(
+      'No date column was found. Add a column named Date, with a day, month and year in each row.',
+    );
+  }
 
   if (dating.orderQuestion) {
     const { options } = dating.orderQuestion;
@@ -125,6 +110,7 @@ export async function planImport(
   const findings = await readEntries(
     log,
     columns,
+    count,
     mark,
     stepOf(pace, 0.55, 0.9),
   );

@@ -18,7 +18,7 @@ async function refusalOf(text, size?) {
   await writeFile(file, text);
   if (size) await truncate(file, size);
   const { code, stdout, stderr } = await cli.run(['inspect', file], {
-    NODE_OPTIONS: '--max-old-space-size=512',
+    NODE_OPTIONS: '--max-old-space-size=256',
   });
   expect({ code, stdout }).toEqual({ code: 2, stdout: '' });
   return stderr;

@@ -19,7 +19,7 @@ const CLOCK_SLACK = 5 * MINUTE;
 
 type OrderQuestion = Extract<Question, { kind: 'dateOrder' }>;
 
-export interface Dating {
+interface Dating {
   /** Set when the file does not settle the order, answered or not. */
   orderQuestion?: OrderQuestion;
   skipped: Skipped[];

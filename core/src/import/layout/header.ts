@@ -145,7 +145,7 @@ export function readHeader(
   return header;
 }
 
-export const parameterCount = ({ meanings }: Header) =>
+const parameterCount = ({ meanings }: Header) =>
   meanings.filter(Boolean).length;
 
 export const SURE = 2000;

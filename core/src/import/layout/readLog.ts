@@ -2,6 +2,7 @@ import { parseDate, type DateOrder } from '../dates/parseDate';
 import type { Recognise } from '../headings/recognise';
 import { compactHeading } from '../headings/roles';
 import { forEachPaced, stepOf, type Pace } from '../pace';
+import { countWithinLimit } from '../readingLimit';
 import { isBlankRow, startsWithDigit, type Sheet } from '../sheet';
 import { columnPerParameter } from './columnPerParameter';
 import { turnBack, turnDatesAcross, type Turned } from './datesAcross';
@@ -12,7 +13,7 @@ import type { Column, Entry, Log } from './log';
 import { rowPerReading } from './rowPerReading';
 import { findTables, type Table } from './tables';
 
-export interface Layout {
+interface Layout {
   sheet: Sheet;
   header: Header;
   turned?: Turned;
@@ -117,6 +118,13 @@ export async function readLog(
   const tables = findTables(rows, header, recognise);
   const facts = factsOf(tables);
   const columns = new Map<string, Column>();
+  // A file far over the limit is refused before all of it is laid out.
+  const paceWithinLimit: Pace = (fraction) => {
+    countWithinLimit(
+      [...columns.values()].filter(({ meaning, doubt }) => meaning && !doubt),
+    );
+    return pace(fraction);
+  };
   for (const table of tables) {
     const { firstDataRow, end, valueColumn } = table;
     if (firstDataRow >= end) continue;
@@ -125,7 +133,7 @@ export async function readLog(
     const addRow = shape(sheet, table, facts(table), log, columns, recognise);
     await forEachPaced(
       rows.slice(firstDataRow, end),
-      stepOf(pace, firstDataRow / rows.length, end / rows.length),
+      stepOf(paceWithinLimit, firstDataRow / rows.length, end / rows.length),
       (row, index) => {
         if (!isBlankRow(row)) addRow(row, firstDataRow + index);
       },

@@ -6,12 +6,7 @@ import type { DecimalMark, Skipped } from '../plan';
 import { isBlank, quoted, type Cell } from '../sheet';
 import { CellReading, rowOf } from './CellReading';
 import { repeatFilter } from './repeats';
-import {
-  countValues,
-  isTaken,
-  type LeftColumn,
-  type TakenColumn,
-} from './settleColumn';
+import { isTaken, type LeftColumn, type TakenColumn } from './settleColumn';
 import { valueReader } from './valueReader';
 
 /** A lab's zero for these means that it did not measure them. */
@@ -92,15 +87,13 @@ function rowProblem(entry: Entry, hasValues: boolean) {
 export async function readEntries(
   { entries }: Log,
   columns: (TakenColumn | LeftColumn)[],
+  valueCount: number,
   mark: DecimalMark | undefined,
   pace: Pace,
 ) {
   const findings: Findings = { skipped: [] };
   const { skipped } = findings;
-  const { forParameter, finish } = repeatFilter(
-    skipped,
-    countValues(columns.filter(isTaken)),
-  );
+  const { forParameter, finish } = repeatFilter(skipped, valueCount);
   const keepers = new Map<string, ReturnType<typeof forParameter>>();
   const readers = new Map<Column, CellReader | undefined>();
   for (const each of columns) {

@@ -35,9 +35,6 @@ export const isTaken = (
   settled: TakenColumn | LeftColumn,
 ): settled is TakenColumn => 'parameter' in settled;
 
-export const countValues = (taken: TakenColumn[]) =>
-  taken.reduce((sum, { column }) => sum + column.sample.count, 0);
-
 function asNewParameter(column: Column, catalogue: Catalogue) {
   const [, name = column.heading, bracketed = ''] =
     /^(.+?)\s*[([](.*)[)\]]$/.exec(column.heading) ?? [];
