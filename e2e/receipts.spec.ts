@@ -3,32 +3,26 @@ import {
   TILL_RECEIPT,
 } from '@reef/server/receipts/testing/renderReceipt';
 import { expect, test } from './support/fixtures';
+import { submitSignIn } from './support/keeper';
+import { chooseFile, download } from './support/media';
 import { grantPremium } from './support/premium';
+import { press } from './support/screens';
 
 /** A scan starts a thread and loads its model, which is slow on a busy machine. */
 const SCAN = { timeout: 45_000 };
 
-const press = (page, name) => page.getByRole('button', { name }).click();
-
 async function scan(page, buffer) {
   await press(page, 'Scan receipt');
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose a file');
   const file = { name: 'receipt.jpg', mimeType: 'image/jpeg', buffer };
-  await (await chooser).setFiles(file);
+  await chooseFile(page, 'Choose a file', file);
 }
 
 async function expectSavedWithPhoto(keeper, server, expense, photo) {
   await expect.poll(() => keeper.stored('expense')).toMatchObject([expense]);
   const [{ receiptMediaId }] = await keeper.stored('expense');
-  await expect
-    .poll(async () => {
-      const reply = await fetch(`${server.url}/media/${receiptMediaId}`, {
-        headers: { authorization: `Bearer ${keeper.token}` },
-      });
-      return photo.equals(Buffer.from(await reply.arrayBuffer()));
-    })
-    .toBe(true);
+  expect(photo.equals(await download(server, keeper, receiptMediaId))).toBe(
+    true,
+  );
 }
 
 test.beforeEach(async ({ page, server, keeper }) => {
@@ -48,7 +42,7 @@ test('check 9: with no camera, Scan receipt explains and offers a file', async (
   );
 });
 
-test('a scanned receipt becomes an expense once it is confirmed', async ({
+test('a scanned receipt stays out of the URL, and is an expense once confirmed', async ({
   page,
   server,
   keeper,
@@ -56,6 +50,10 @@ test('a scanned receipt becomes an expense once it is confirmed', async ({
   const photo = await renderReceipt(TILL_RECEIPT, { tilt: 7, shadow: 0.5 });
   await scan(page, photo);
   await expect(page.getByLabel('Amount')).toHaveValue('211.31', SCAN);
+  expect(page.url()).not.toMatch(/Lagoon|211\.31|2026-03-04|USD/);
+  await page.reload();
+  await submitSignIn(page, keeper.email);
+  await expect(page.getByLabel('Amount')).toHaveValue('211.31');
   expect(await keeper.stored('expense')).toEqual([]);
   await press(page, 'Save expense');
   const expense = {

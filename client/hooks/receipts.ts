@@ -4,21 +4,25 @@ import { toast } from '@/lib/feedback/toast';
 import { stageMedia } from '@/lib/media/adding';
 import { parseReceipt } from '@/lib/receipts/service';
 import { useMediaPicker } from './media/useMediaPicker';
+import { useLocalValue } from './store';
 
-export type ScannedExpense = ReceiptDraft & { receiptMediaId: string };
+/** It reaches the form through the encrypted store: a browser remembers URLs. */
+export const useLastScan = () =>
+  useLocalValue<{ mediaId: string; draft: ReceiptDraft }>('lastReceiptScan');
 
 /** Whatever stops the scan, the photo is kept and goes on to manual entry. */
-export const useReceiptPicker = (onDraft: (draft: ScannedExpense) => void) =>
-  useMediaPicker({
+export function useReceiptPicker(onScanned: (mediaId: string) => void) {
+  const [, setLastScan] = useLastScan();
+  return useMediaPicker({
     async onPicked(picked, store) {
-      const receiptMediaId = await stageMedia(store, picked);
-      let draft: ReceiptDraft = {};
+      const mediaId = await stageMedia(store, picked);
       try {
-        draft = await parseReceipt(picked.original);
+        setLastScan({ mediaId, draft: await parseReceipt(picked.original) });
         toast.success('Check these details against the receipt');
       } catch (error) {
         toast.error(describeError(error));
       }
-      onDraft({ ...draft, receiptMediaId });
+      onScanned(mediaId);
     },
   });
+}

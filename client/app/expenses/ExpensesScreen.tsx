@@ -35,7 +35,9 @@ export function ExpensesScreen() {
         <View className="flex-row gap-3 wide:justify-end">
           <ScanReceiptButton
             className="flex-1 wide:flex-none"
-            onDraft={(draft) => go.to('ExpenseForm', { ...draft, tankId })}
+            onScanned={(receiptMediaId) =>
+              go.to('ExpenseForm', { tankId, receiptMediaId })
+            }
           />
           <Button
             label="Add expense"

@@ -1,4 +1,3 @@
-import type { RecordData } from '@reef/core/records/kinds';
 import { ExpensesLink } from '@/components/expenses/ExpensesLink';
 import { SpendingPanel } from '@/components/expenses/SpendingPanel';
 import type { Subject } from '@/lib/navigation/screens';
@@ -9,8 +8,11 @@ declare module '@/lib/navigation/screens' {
   interface ScreenParams {
     Expenses: { tankId: string };
     AllExpenses: undefined;
-    /** An expense to edit, or the fields with which a new one starts. */
-    ExpenseForm: { expenseId?: string } & Partial<RecordData<'expense'>>;
+    ExpenseForm: {
+      expenseId?: string;
+      tankId?: string;
+      receiptMediaId?: string;
+    };
   }
 }
 

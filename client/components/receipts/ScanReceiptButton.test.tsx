@@ -16,7 +16,7 @@ jest.mock('expo-document-picker', () => ({
 
 async function pressScan(user) {
   renderScreen(signInForTest(user), () => (
-    <ScanReceiptButton onDraft={jest.fn()} />
+    <ScanReceiptButton onScanned={jest.fn()} />
   ));
   fireEvent.press(await screen.findByText('Scan receipt'));
 }

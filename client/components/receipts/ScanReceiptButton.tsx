@@ -1,22 +1,22 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { usePremiumGate } from '@/hooks/premium';
-import { type ScannedExpense, useReceiptPicker } from '@/hooks/receipts';
+import { useReceiptPicker } from '@/hooks/receipts';
 import { toast } from '@/lib/feedback/toast';
 import { useSyncStatus } from '@/lib/sync/status';
 import { Button } from '../Button';
 import { MediaPickerSheet } from '../media/MediaPickerSheet';
 
 interface ScanReceiptButtonProps {
-  onDraft: (draft: ScannedExpense) => void;
+  onScanned: (mediaId: string) => void;
   className?: string;
 }
 
 export function ScanReceiptButton({
-  onDraft,
+  onScanned,
   className,
 }: ScanReceiptButtonProps) {
   const gate = usePremiumGate();
-  const picker = useReceiptPicker(onDraft);
+  const picker = useReceiptPicker(onScanned);
   const online = useSyncStatus((status) => status.online);
   const scan = () =>
     online
