@@ -5,6 +5,7 @@ import {
 import { test as base, expect } from './support/fixtures';
 import { createKeeper } from './support/keeper';
 import { grantPremium } from './support/premium';
+import { press } from './support/screens';
 import { startServer } from './support/server';
 
 const minutesAgo = (minutes) => Date.now() - minutes * 60_000;
@@ -35,7 +36,6 @@ const test = base.extend({
   },
 });
 
-const press = (page, name) => page.getByRole('button', { name }).click();
 const pick = (page, name) => page.getByRole('radio', { name }).click();
 
 const linkPi = (owner, pi) =>
@@ -104,6 +104,40 @@ test('a reef-pi is added, read, changed and removed', async ({
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
   await expect(card).toBeHidden();
   expect(await owner.stored('reading')).toHaveLength(3);
+});
+
+test('leaving a controller form asks only once something is typed', async ({
+  page,
+  owner,
+  pi,
+}) => {
+  const question = page.getByText('Leave without saving?');
+  const list = page.getByText('Let your probes log for you');
+  await owner.open(page, owner.path);
+  await press(page, 'Add controller');
+  await press(page, 'Back');
+  await expect(list).toBeVisible();
+
+  await press(page, 'Add controller');
+  await page.getByLabel('reef-pi password').fill('coral');
+  for (const leave of [() => press(page, 'Back'), () => page.goBack()]) {
+    await leave();
+    await press(page, 'Stay');
+    await expect(question).toBeHidden();
+    await expect(page.getByLabel('reef-pi password')).toHaveValue('coral');
+    await expect(page).toHaveURL(/controllers\/new$/);
+  }
+  const browserAsks = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await browserAsks).dismiss();
+
+  await findPiSensors(page, pi.address, 'coral');
+  await expect(page.getByText('Step 2 of 2')).toBeVisible();
+  await press(page, 'Back');
+  await press(page, 'Leave');
+  await expect(list).toBeVisible();
+  await press(page, 'Add controller');
+  await expect(page.getByLabel('reef-pi password')).toHaveValue('');
 });
 
 test('Home Assistant asks for the unit that a sensor leaves out', async ({

@@ -16,7 +16,7 @@ import { ServerForm } from '@/components/controllers/ServerForm';
 import { Notice } from '@/components/Notice';
 import { announceRefresh } from '@/hooks/controllers';
 import { useZodForm } from '@/hooks/forms';
-import { useGo, useParams } from '@/hooks/navigation';
+import { useParams } from '@/hooks/navigation';
 import { addLink, findSensors } from '@/lib/controllers/service';
 
 interface Found {
@@ -34,7 +34,7 @@ export function AddControllerScreen() {
   }
   return (
     <ServerForm
-      eyebrow="Step 1 of 2"
+      step={{ number: 1, of: 2 }}
       title={TITLE}
       form={form}
       submitLabel="Find sensors"
@@ -51,7 +51,6 @@ export function AddControllerScreen() {
 
 function SensorsStep({ access, sensors, onBack }: Found & { onBack(): void }) {
   const { tankId } = useParams<'AddController'>();
-  const go = useGo();
   const name = PROVIDER_NAMES[access.provider];
   const form = useZodForm(linkChoicesSchema, {
     name,
@@ -60,14 +59,13 @@ function SensorsStep({ access, sensors, onBack }: Found & { onBack(): void }) {
   });
   return (
     <ServerForm
-      eyebrow="Step 2 of 2"
+      step={{ number: 2, of: 2 }}
       title={TITLE}
       form={form}
       submitLabel="Save controller"
-      onSubmit={async (choices) => {
-        announceRefresh(await addLink({ ...choices, tankId, access }));
-        go.back();
-      }}
+      onSubmit={(choices) =>
+        addLink({ ...choices, tankId, access }).then(announceRefresh)
+      }
     >
       <Notice
         tone={sensors.length > 0 ? 'good' : 'warn'}

@@ -3,9 +3,9 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { ListCard } from '@/components/Card';
 import { ChoicesFields } from '@/components/controllers/ChoicesFields';
 import { ServerForm } from '@/components/controllers/ServerForm';
-import { WithLink } from '@/components/controllers/WithLink';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
+import { RecordScreen } from '@/components/RecordScreen';
 import {
   announceRefresh,
   type Link,
@@ -18,7 +18,11 @@ import { changeLink } from '@/lib/controllers/service';
 
 export function EditControllerScreen() {
   const { linkId } = useParams<'EditController'>();
-  return <WithLink id={linkId}>{(link) => <EditForm link={link} />}</WithLink>;
+  return (
+    <RecordScreen kind="controllerLink" id={linkId} title="Controller">
+      {(link) => <EditForm link={link} />}
+    </RecordScreen>
+  );
 }
 
 function EditForm({ link }: { link: Link }) {
@@ -31,10 +35,7 @@ function EditForm({ link }: { link: Link }) {
       title="Edit controller"
       form={form}
       submitLabel="Save controller"
-      onSubmit={async (choices) => {
-        announceRefresh(await changeLink(id, choices));
-        go.back();
-      }}
+      onSubmit={(choices) => changeLink(id, choices).then(announceRefresh)}
     >
       <ListCard>
         <ListRow
