@@ -121,6 +121,33 @@ test('doses, bottles, plans and products are edited and deleted', async ({
   }
 });
 
+test('an empty bottle stops warning once another takes its place', async ({
+  page,
+  keeper,
+}) => {
+  const { path, ...ids } = await stockTank(keeper);
+  await keeper.add('doseLog', { ...ids, ml: 1000, dosedAt: daysAgo(0.5) });
+  await keeper.open(page, `/tanks/${ids.tankId}`);
+  const bottles = page.getByTestId('bottle').filter({ visible: true });
+  await expect(bottles).toHaveText([/Running low.*Empty/]);
+
+  await press(page, 'Dosing');
+  await press(page, 'Add bottle');
+  await textbox(page, 'Capacity').fill('500');
+  await press(page, 'Save bottle');
+  await expect(bottles).toHaveText([/16 days left/]);
+  await press(page, 'Show 1 empty bottle');
+  await expect(bottles.last()).not.toContainText('Running low');
+  await bottles.last().click();
+  await deleteRecord(page, 'bottle');
+  await expect(bottles).toHaveText([/16 days left/]);
+  await expect
+    .poll(async () =>
+      (await keeper.stored('doseLog')).map((dose) => dose.bottleId),
+    )
+    .toEqual([undefined]);
+});
+
 test('doses from two devices both come off the bottle', async ({
   page,
   keeper,

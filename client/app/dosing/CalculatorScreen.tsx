@@ -1,25 +1,23 @@
 import { dailyMl } from '@reef/core/dosing/bottles';
 import { NEW_PRODUCT } from '@reef/core/dosing/forms';
-import Calculator from 'lucide-react-native/icons/calculator';
 import { useState } from 'react';
 import { DoseCalculator } from '@/components/dosing/DoseCalculator';
-import { EmptyState } from '@/components/EmptyState';
 import { Select } from '@/components/form/ChoiceFields';
 import { Field } from '@/components/form/Field';
 import { FormGroup } from '@/components/form/FormGroup';
 import { LoadingScreen } from '@/components/LoadingScreen';
+import { PremiumOnly } from '@/components/media/PremiumOnly';
 import { Screen } from '@/components/Screen';
 import { useCatalogue } from '@/hooks/catalogue';
 import { useFreshSupplies } from '@/hooks/dosing/useSupplies';
 import { useParams } from '@/hooks/navigation';
-import { useIsPremium, usePremiumGate } from '@/hooks/premium';
 import { useVerdicts } from '@/hooks/verdicts';
 
 const TITLE = 'Dose calculator';
 
 function OpenCalculator({ tankId }: { tankId: string }) {
   const catalogue = useCatalogue();
-  const supplies = useFreshSupplies(tankId);
+  const supplies = useFreshSupplies();
   const { verdicts, query } = useVerdicts(tankId);
   const [chosenId, setChosenId] = useState<string>();
   const [chosenKey, setChosenKey] = useState('alkalinity');
@@ -81,19 +79,9 @@ function OpenCalculator({ tankId }: { tankId: string }) {
 
 export function CalculatorScreen() {
   const { tankId } = useParams<'DoseCalculator'>();
-  const gate = usePremiumGate();
-  if (useIsPremium()) return <OpenCalculator tankId={tankId} />;
   return (
-    <Screen narrow title={TITLE}>
-      <EmptyState
-        icon={Calculator}
-        title="Part of Premium"
-        message="Work out a dose from your latest reading, with a warning when it is too much for one day."
-        action={{
-          label: 'See Premium',
-          onPress: () => gate('dosingCalculator', () => {}),
-        }}
-      />
-    </Screen>
+    <PremiumOnly feature="dosingCalculator">
+      <OpenCalculator tankId={tankId} />
+    </PremiumOnly>
   );
 }

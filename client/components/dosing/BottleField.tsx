@@ -13,7 +13,10 @@ interface BottleFieldProps {
 /** Draws nothing for a product that has no bottle. */
 export function BottleField({ control, bottles }: BottleFieldProps) {
   const { productId, bottleId, dosedAt } = useWatch({ control });
-  const own = bottles.filter(({ product }) => product.id === productId);
+  const own = bottles.filter(
+    ({ bottle, replaced }) =>
+      bottle.productId === productId && (!replaced || bottle.id === bottleId),
+  );
   if (own.length === 0) return null;
   const chosen = own.find(({ bottle }) => bottle.id === bottleId)?.bottle;
   const predates =

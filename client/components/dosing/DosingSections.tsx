@@ -1,4 +1,6 @@
+import { counted } from '@reef/core/verdict/wording';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useGo } from '@/hooks/navigation';
 import { useNewest } from '@/hooks/newest';
 import type { Supplies } from '@/lib/dosing/supplies';
@@ -46,14 +48,24 @@ export function Plans({
 
 export function Bottles({ bottles }: Pick<Supplies, 'bottles'>) {
   const go = useGo();
+  const [showsAll, setShowsAll] = useState(false);
+  const replaced = bottles.filter((item) => item.replaced);
+  const current = bottles.filter((item) => !item.replaced);
   return (
     <Section
       title="Bottles"
       action={adding('Add bottle', () => go.to('BottleForm'))}
     >
-      {bottles.map((item) => (
+      {[...current, ...(showsAll ? replaced : [])].map((item) => (
         <BottleCard key={item.bottle.id} item={item} />
       ))}
+      {!showsAll && replaced.length > 0 && (
+        <Button
+          variant="plain"
+          label={`Show ${counted(replaced.length, 'empty bottle')}`}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
       {bottles.length === 0 && (
         <Blank text="Add a bottle to see what remains and how many days it will last." />
       )}

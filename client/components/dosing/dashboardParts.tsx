@@ -29,7 +29,7 @@ export function DosingLink({ tankId }: TankProps) {
 
 export function DueDosesPanel({ tankId }: TankProps) {
   const progressOf = usePlanProgress(tankId);
-  const due = useSupplies(tankId).data?.plans.filter(
+  const due = useSupplies().data?.plans.filter(
     ({ plan }) => plan.tankId === tankId && progressOf(plan)?.due,
   );
   if (!due?.length) return null;
@@ -41,8 +41,16 @@ export function DueDosesPanel({ tankId }: TankProps) {
 }
 
 export function LowBottlesPanel({ tankId }: TankProps) {
-  const low = useSupplies(tankId).data?.bottles.filter((item) => item.low);
-  if (!low?.length) return null;
+  const { plans = [], bottles = [] } = useSupplies().data ?? {};
+  const dosedHere = plans.filter(
+    ({ plan }) => plan.active && plan.tankId === tankId,
+  );
+  const low = bottles.filter(
+    (item) =>
+      item.low &&
+      dosedHere.some(({ product }) => product.id === item.product.id),
+  );
+  if (low.length === 0) return null;
   return (
     <Section title="Low bottles">
       {low.map((item) => (

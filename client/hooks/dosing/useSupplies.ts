@@ -2,15 +2,12 @@ import { useId } from 'react';
 import { loadSupplies } from '@/lib/dosing/supplies';
 import { useStoreQuery } from '../store';
 
-const useSuppliesQuery = (dosedIn?: string, reader?: string) =>
+export const useSupplies = (reader?: string) =>
   useStoreQuery(
     ['product', 'dosePlan', 'bottle', 'doseLog'],
-    ['supplies', dosedIn, reader],
-    (store) => loadSupplies(store, dosedIn),
+    ['supplies', reader],
+    loadSupplies,
   );
 
-export const useSupplies = (dosedIn?: string) => useSuppliesQuery(dosedIn);
-
 /** For a form's defaults: the shared copy can be a moment behind the last save. */
-export const useFreshSupplies = (dosedIn?: string) =>
-  useSuppliesQuery(dosedIn, useId());
+export const useFreshSupplies = () => useSupplies(useId());

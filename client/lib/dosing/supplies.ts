@@ -1,26 +1,23 @@
-import { bottleLevel, levelSetTime } from '@reef/core/dosing/bottles';
+import {
+  bottleLevel,
+  isReplaced,
+  levelSetTime,
+} from '@reef/core/dosing/bottles';
 import type { RecordStore } from '../store/recordStore';
 
-/**
- * Products and bottles serve every tank. With `dosedIn`, only the bottles of
- * that tank's active plans are read, so one left on a shelf costs nothing.
- */
-export async function loadSupplies(store: RecordStore, dosedIn?: string) {
-  const [products, plans, allBottles] = await Promise.all([
+/** Products and bottles serve every tank. */
+export async function loadSupplies(store: RecordStore) {
+  const [products, plans, bottles] = await Promise.all([
     store.list('product'),
     store.list('dosePlan'),
     store.list('bottle'),
   ]);
-  const inUse = plans.filter((plan) => plan.active && plan.tankId === dosedIn);
-  const bottles = allBottles.filter(
-    ({ productId }) =>
-      !dosedIn || inUse.some((plan) => plan.productId === productId),
+  const draws = await store.draws(
+    new Map(bottles.map((bottle) => [bottle.id, levelSetTime(bottle)])),
   );
-  const doses = bottles.length
-    ? await store.list('doseLog', {
-        from: Math.min(...bottles.map(levelSetTime)),
-      })
-    : [];
+  const levels = bottles
+    .sort((a, b) => a.id.localeCompare(b.id))
+    .map((bottle) => bottleLevel(bottle, draws, plans));
   products.sort((a, b) => a.name.localeCompare(b.name));
   return {
     products,
@@ -30,10 +27,12 @@ export async function loadSupplies(store: RecordStore, dosedIn?: string) {
         .map((plan) => ({ plan, product })),
     ),
     bottles: products.flatMap((product) =>
-      bottles
-        .filter((bottle) => bottle.productId === product.id)
-        .sort((a, b) => a.id.localeCompare(b.id))
-        .map((bottle) => ({ ...bottleLevel(bottle, doses, plans), product })),
+      levels
+        .filter(({ bottle }) => bottle.productId === product.id)
+        .map((level) => {
+          const replaced = isReplaced(level, levels);
+          return { ...level, low: level.low && !replaced, replaced, product };
+        }),
     ),
   };
 }

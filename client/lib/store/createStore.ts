@@ -1,6 +1,7 @@
 import type { RecordKind } from '@reef/core/records/kinds';
 import { createFailures } from './failures';
 import { createLedgerAccess } from './ledger/access';
+import { readDraws } from './ledger/draws';
 import { newestFirst, readHeads, savedOf, shelvesFor } from './ledger/queries';
 import { readDays } from './ledger/series';
 import { save, Transaction } from './ledger/transaction';
@@ -57,6 +58,7 @@ export function createStore(
         }).find(({ shared }) => shared?.controllerId === controllerId);
         return shelf ? readDays(ledger.tx, shelf, span) : [];
       }),
+    draws: (cuts) => read((ledger) => readDraws(ledger, cuts)),
     write(writes, draftKey) {
       const commit = () =>
         change((ledger) => {

@@ -1,3 +1,4 @@
+import type { Draw } from '@reef/core/dosing/bottles';
 import type {
   Identified,
   RecordData,
@@ -81,6 +82,8 @@ export interface RecordStore {
     series: SeriesKey,
     span?: TimeSpan,
   ): Promise<DaySummary[]>;
+  /** What was dosed from each bottle. No sum crosses that bottle's cut time. */
+  draws(cuts: Map<string, number>): Promise<Draw[]>;
   /**
    * Validates, then saves and queues all the writes or none of them. The local
    * value `draftKey` goes in the same step, so what is saved is never offered again.

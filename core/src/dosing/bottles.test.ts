@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { instants, SEEDED } from '../maintenance/testing/arbitraries';
 import { DAY, HOUR } from '../time/zoned';
-import { bottleInUse, bottleLevel } from './bottles';
+import { bottleInUse, bottleLevel, isReplaced } from './bottles';
 import { aBottle, aDose, aPlan } from './testing/builders';
 import { describeSupply } from './wording';
 
@@ -93,4 +93,25 @@ test('doses come from the open bottle, not an empty one or the spare', () => {
   );
   expect(bottleInUse('product', levels).bottle.id).toBe('200 left');
   expect(bottleInUse('other', levels)).toBeUndefined();
+});
+
+test('an empty bottle is replaced by a spare or a later one of its product', () => {
+  const level = (remainingMl, year, productId = 'product') =>
+    bottleLevel(
+      aBottle({
+        productId,
+        remainingMl,
+        levelSetAt: `${year}-01-01T00:00:00Z`,
+      }),
+      [],
+      [],
+    );
+  const replaced = (...levels) =>
+    levels.map((each) => isReplaced(each, levels));
+  expect(replaced(level(0, 2025), level(500, 2024))).toEqual([true, false]);
+  expect(replaced(level(0, 2025), level(0, 2024))).toEqual([false, true]);
+  expect(replaced(level(0, 2024), level(500, 2025, 'other'))).toEqual([
+    false,
+    false,
+  ]);
 });

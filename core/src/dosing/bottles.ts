@@ -3,7 +3,10 @@ import { TOLERANCE } from './amounts';
 
 type Bottle = Identified<'bottle'>;
 
-export const LOW_BOTTLE_DAYS = 7;
+/** One dose, or several from one bottle summed and dated by the first. */
+export type Draw = Pick<RecordData<'doseLog'>, 'bottleId' | 'ml' | 'dosedAt'>;
+
+const LOW_BOTTLE_DAYS = 7;
 
 export interface BottleLevel<B extends Bottle = Bottle> {
   bottle: B;
@@ -31,11 +34,11 @@ export const dailyMl = (
  */
 export function bottleLevel<B extends Bottle>(
   bottle: B,
-  doses: readonly RecordData<'doseLog'>[],
+  draws: readonly Draw[],
   plans: readonly RecordData<'dosePlan'>[],
 ): BottleLevel<B> {
   const since = levelSetTime(bottle);
-  const drawn = doses
+  const drawn = draws
     .filter((d) => d.bottleId === bottle.id && Date.parse(d.dosedAt) >= since)
     .reduce((sum, dose) => sum + dose.ml, 0);
   const left = bottle.remainingMl - drawn;
@@ -53,3 +56,16 @@ export function bottleInUse(productId: string, levels: readonly BottleLevel[]) {
     .sort((a, b) => a.remainingMl - b.remainingMl);
   return emptiestFirst.find((level) => level.remainingMl > 0);
 }
+
+/** An empty bottle asks for attention only until another takes its place. */
+export const isReplaced = (
+  { bottle, remainingMl }: BottleLevel,
+  levels: readonly BottleLevel[],
+) =>
+  remainingMl === 0 &&
+  levels.some(
+    (other) =>
+      other.bottle.productId === bottle.productId &&
+      (other.remainingMl > 0 ||
+        levelSetTime(other.bottle) > levelSetTime(bottle)),
+  );

@@ -31,7 +31,7 @@ export function dailyRiseLimit(
 }
 
 /** Levels are in the parameter's canonical unit. */
-export interface DoseQuestion {
+interface DoseQuestion {
   current: number;
   target: number;
   volumeLiters: number;
@@ -41,7 +41,7 @@ export interface DoseQuestion {
   dailyLimit?: number;
 }
 
-export interface Dose {
+interface Dose {
   outcome: 'dose';
   ml: number;
   /** Over three times the daily plan. */
@@ -50,7 +50,7 @@ export interface Dose {
   spread?: { days: number; mlPerDay: number; dailyLimit: number };
 }
 
-export type DoseAnswer = Dose | { outcome: 'noStrength' | 'notNeeded' };
+type DoseAnswer = Dose | { outcome: 'noStrength' | 'notNeeded' };
 
 export function guidedDose(question: DoseQuestion): DoseAnswer {
   const { effectPerMlPer100L: effect, plannedMlPerDay, dailyLimit } = question;

@@ -32,7 +32,7 @@ export function doseTimes({
   ).sort();
 }
 
-export interface PlanProgress {
+interface PlanProgress {
   loggedMl: number;
   /** The times of today's doses that the log does not cover yet. */
   openTimes: string[];

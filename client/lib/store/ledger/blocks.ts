@@ -1,6 +1,8 @@
+import type { Draw } from '@reef/core/dosing/bottles';
 import { groupBy } from '@reef/core/groupBy';
 import {
   byPosition,
+  drawsOf,
   type Position,
   type QueueCounts,
   type Row,
@@ -15,6 +17,8 @@ export interface Block extends Position, QueueCounts {
   key: string;
   lastAt: number;
   count: number;
+  /** Its doses summed by bottle, so that a level needs none of its rows. */
+  draws?: Draw[];
 }
 
 interface Directory {
@@ -54,13 +58,24 @@ export const blocksBetween = (blocks: Block[], from: number, to: number) =>
     countWhile(blocks, ({ at }) => at < to),
   );
 
+function sumDraws(rows: Row[]) {
+  const byBottle = [...groupBy(drawsOf(rows), ({ bottleId }) => bottleId)];
+  if (byBottle.length === 0) return undefined;
+  return byBottle.map(([bottleId, doses]) => ({
+    bottleId,
+    dosedAt: doses[0]!.dosedAt,
+    ml: doses.reduce((sum, { ml }) => sum + ml, 0),
+  }));
+}
+
 function describe(key: string, rows: Row[]): Block {
   const queued = rows.filter((row) => row.queued);
   const failed = queued.filter((row) => row.queued?.error).length;
   const { at, id } = rows[0]!;
   const lastAt = rows[rows.length - 1]!.at;
   const pending = queued.length - failed;
-  return { key, at, id, lastAt, count: rows.length, pending, failed };
+  const draws = sumDraws(rows);
+  return { key, at, id, lastAt, count: rows.length, pending, failed, draws };
 }
 
 function merge(rows: Row[], edits: Edit[]) {

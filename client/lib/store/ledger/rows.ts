@@ -1,3 +1,4 @@
+import type { Draw } from '@reef/core/dosing/bottles';
 import { TIME_FIELDS, type RecordKind } from '@reef/core/records/kinds';
 import type { ApiError, Change } from '@reef/core/sync/protocol';
 import { DAY } from '@reef/core/time/zoned';
@@ -88,3 +89,7 @@ export function changeOf(entry: Entry): Change {
     ? { id, type, updatedAt, data: dataOf(entry) }
     : { id, type, updatedAt, deleted: true };
 }
+
+/** The rows that are doses from a bottle. */
+export const drawsOf = (rows: Row[]) =>
+  rows.filter(({ own }) => own?.bottleId).map(({ own }) => own as Draw);
