@@ -1,9 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useGo } from '@/hooks/navigation';
-import { useRemove } from '@/hooks/records';
+import { type Doomed, useRemove } from '@/hooks/records';
 import { IconButton } from './IconButton';
-
-type Doomed = Parameters<ReturnType<typeof useRemove>['mutate']>[0];
 
 /** In the header of a screen that shows one record. It leaves that screen. */
 export function DeleteButton({ label, ...doomed }: Doomed & { label: string }) {

@@ -2,7 +2,7 @@ import type { RecordKind } from '@reef/core/records/kinds';
 import { describeError } from '@/lib/api/errors';
 import { confirm } from '@/lib/feedback/confirm';
 import { toast } from '@/lib/feedback/toast';
-import { planRemoval } from '@/lib/records/removal';
+import { planRemoval, type Removal } from '@/lib/records/removal';
 import type { ListQuery, RecordStore, Write } from '@/lib/store/recordStore';
 import { useAction, useStoreQuery } from './store';
 
@@ -54,13 +54,15 @@ async function applyEdit(
 
 export const useWrite = () => useAction(applyEdit);
 
-interface Doomed {
+export interface Doomed {
   kind: RecordKind;
   id: string;
   /** As the keeper knows it, such as “Alkalinity mix” or “this dose”. */
   name: string;
   /** Says what goes with it, in place of a count. */
   consequence?: string;
+  /** Changes to other records that are saved, and undone, with the delete. */
+  alongside?: (store: RecordStore) => Promise<Pick<Removal, 'writes' | 'undo'>>;
 }
 
 // Their files, or their records, are gone for good once the server hears.
@@ -68,38 +70,43 @@ const FINAL_KINDS: RecordKind[] = ['tank', 'media'];
 
 /** Asks, deletes along with what depends on it, and says whether it did. */
 export const useRemove = () =>
-  useAction(async ({ kind, id, name, consequence }: Doomed, store) => {
-    const plan = () => planRemoval(store, kind, id);
-    const { writes, dependants } = await plan();
-    const final = writes.some(
-      (write) => 'deleted' in write && FINAL_KINDS.includes(write.kind),
-    );
-    const counted =
-      dependants === 1
-        ? '1 linked record goes with it.'
-        : `${dependants} linked records go with it.`;
-    const agreed = await confirm({
-      title: `Delete ${name}?`,
-      message: [
-        consequence ??
-          (dependants > 0 ? counted : 'It goes from all your devices.'),
-        final ? "This can't be undone." : '',
-      ]
-        .join(' ')
-        .trim(),
-      confirmLabel: 'Delete',
-      destructive: true,
-    });
-    if (!agreed) return false;
-    // Planned again, as sync may have brought more while the question was up.
-    const removal = await plan();
-    await applyEdit(
-      {
-        writes: removal.writes,
-        done: 'Deleted',
-        undo: final ? undefined : removal.undo,
-      },
-      store,
-    );
-    return true;
-  });
+  useAction(
+    async ({ kind, id, name, consequence, alongside }: Doomed, store) => {
+      const plan = () => planRemoval(store, kind, id);
+      const { writes, dependants } = await plan();
+      const final = writes.some(
+        (write) => 'deleted' in write && FINAL_KINDS.includes(write.kind),
+      );
+      const counted =
+        dependants === 1
+          ? '1 linked record goes with it.'
+          : `${dependants} linked records go with it.`;
+      const agreed = await confirm({
+        title: `Delete ${name}?`,
+        message: [
+          consequence ??
+            (dependants > 0 ? counted : 'It goes from all your devices.'),
+          final ? "This can't be undone." : '',
+        ]
+          .join(' ')
+          .trim(),
+        confirmLabel: 'Delete',
+        destructive: true,
+      });
+      if (!agreed) return false;
+      // Planned again, as sync may have brought more while the question was up.
+      const parts = [
+        await plan(),
+        ...(alongside ? [await alongside(store)] : []),
+      ];
+      await applyEdit(
+        {
+          writes: parts.flatMap((part) => part.writes),
+          done: 'Deleted',
+          undo: final ? undefined : parts.flatMap((part) => part.undo),
+        },
+        store,
+      );
+      return true;
+    },
+  );

@@ -6,23 +6,17 @@ import { FormGroup } from '@/components/form/FormGroup';
 import { RecordForm } from '@/components/form/RecordForm';
 import { TextField } from '@/components/form/TextField';
 import { useClock } from '@/hooks/clock';
-import { useGo, useParams } from '@/hooks/navigation';
+import { useParams } from '@/hooks/navigation';
 import { useRecord } from '@/hooks/records';
-import { useAction } from '@/hooks/store';
 import { redateTask } from '@/lib/maintenance/completions';
-import type { Saved } from '@/lib/store/recordStore';
 
 const formSchema = taskCompletionSchema.extend({ doneAt: pastInstant });
 
 export function CompletionFormScreen() {
   const { completionId } = useParams<'CompletionForm'>();
-  const go = useGo();
   const { timeZone } = useClock();
   const saved = useRecord('taskCompletion', completionId).data;
   const task = useRecord('task', saved?.taskId).data;
-  const redate = useAction(async (removed: Saved<'taskCompletion'>, store) =>
-    store.write(await redateTask(store, { removed })),
-  );
 
   return (
     <RecordForm
@@ -39,16 +33,20 @@ export function CompletionFormScreen() {
             }
           : completion
       }
-      alsoWrite={(edited, id, store) =>
+      alsoWrite={async (edited, id, store) =>
         saved
-          ? redateTask(store, { removed: saved, added: { ...edited, id } })
+          ? (
+              await redateTask(store, {
+                removed: saved,
+                added: { ...edited, id },
+              })
+            ).writes
           : []
       }
+      alongsideDelete={
+        saved ? (store) => redateTask(store, { removed: saved }) : undefined
+      }
       deleteConsequence="If it is the newest, the task goes back to its earlier due date."
-      onDeleted={() => {
-        if (saved) redate.mutate(saved);
-        go.back();
-      }}
     >
       {({ control }) => (
         <FormGroup title={task?.title ?? 'Completion'}>

@@ -16,7 +16,7 @@ import {
 } from '@/hooks/draft';
 import { useZodForm } from '@/hooks/forms';
 import { useGo, useRouteTankId } from '@/hooks/navigation';
-import { useRecord, useRemove } from '@/hooks/records';
+import { type Doomed, useRecord, useRemove } from '@/hooks/records';
 import { useAction, useLocalValue } from '@/hooks/store';
 import { toast } from '@/lib/feedback/toast';
 import { newId } from '@/lib/store/newId';
@@ -53,6 +53,7 @@ interface RecordFormProps<K extends RecordKind> {
   ) => Promise<Write[]> | Write[];
   /** Says in the delete dialog what goes with the record. */
   deleteConsequence?: string;
+  alongsideDelete?: Doomed['alongside'];
   onSaved?: (id: string) => void;
   onDeleted?: () => void;
   children: (form: UseFormReturn<RecordData<K>>, id: string) => ReactNode;
@@ -146,6 +147,7 @@ function OpenForm<K extends RecordKind>(props: OpenFormProps<K>) {
       id,
       name: `this ${noun}`,
       consequence: props.deleteConsequence,
+      alongside: props.alongsideDelete,
     };
     if (!(await remove.mutateAsync(doomed).catch(() => false))) return;
     dropDraft();

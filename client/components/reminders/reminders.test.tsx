@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { useAgenda } from '@/hooks/maintenance/useAgenda';
+import { addOverdueTask } from '@/lib/maintenance/testing/overdueTask';
 import { useSession } from '@/lib/session/session';
-import { newId } from '@/lib/store/newId';
 import { renderScreen } from '@/testing/renderScreen';
 import { signInForTest } from '@/testing/session';
 import { TaskList } from '../maintenance/TaskList';
@@ -29,25 +29,7 @@ function Parts() {
 
 async function storeWithOverdueTask() {
   const store = signInForTest();
-  const tankId = newId();
-  const tank = {
-    name: 'Display',
-    volumeLiters: 300,
-    createdAt: '2020-01-01T00:00:00Z',
-  };
-  const task = {
-    tankId,
-    title: 'Change water',
-    category: 'Water change',
-    scheduleType: 'weekly',
-    anchorDate: '2020-01-01',
-    nextDue: '2020-01-01',
-    remind: true,
-  };
-  await store.write([
-    { kind: 'tank', id: tankId, data: tank },
-    { kind: 'task', id: newId(), data: task },
-  ]);
+  await addOverdueTask(store);
   return store;
 }
 

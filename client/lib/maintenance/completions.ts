@@ -34,21 +34,23 @@ export const completeTask = (
 export async function redateTask(
   store: RecordStore,
   revision: { removed: Completion; added?: Completion },
-): Promise<Write[]> {
+): Promise<{ writes: Write[]; undo: Write[] }> {
   const { tasks, completions } = await loadTasks(store);
   const task = tasks.find(({ id }) => id === revision.removed.taskId);
-  if (!task) return [];
+  if (!task) return { writes: [], undo: [] };
   const { timeZone } = systemClock();
   const nextDue = dueAfterRevising(task, completions, revision, timeZone);
-  return nextDue === task.nextDue
-    ? []
-    : [{ kind: 'task', id: task.id, data: { ...task, nextDue } }];
+  const dated = (date: string): Write[] =>
+    nextDue === task.nextDue
+      ? []
+      : [{ kind: 'task', id: task.id, data: { ...task, nextDue: date } }];
+  return { writes: dated(nextDue), undo: dated(task.nextDue) };
 }
 
 export const undoCompletion = (store: RecordStore, removed: Completion) =>
   store.lock(LOCK, async () =>
     store.write([
       { kind: 'taskCompletion', id: removed.id, deleted: true },
-      ...(await redateTask(store, { removed })),
+      ...(await redateTask(store, { removed })).writes,
     ]),
   );

@@ -4,7 +4,7 @@ import { notifier } from './notifier';
 
 jest.mock('expo-notifications', () => require('./testing/fakeNotifications'));
 
-const { system, resetSystem } = Notifications;
+const { system, resetSystem, tap } = Notifications;
 const LATER = Date.parse('2099-03-03T04:00Z');
 
 const reminder = (title, at = LATER) => ({
@@ -57,7 +57,7 @@ test('a refusal is told apart from a question not yet asked', async () => {
 
 test('the tap that started the app is reported once', () => {
   const data = { about: 'dose', tankId: 'tank' };
-  system.lastResponse = { notification: { request: { content: { data } } } };
+  tap({ content: { data } });
   const listener = jest.fn();
   notifier.onOpened(listener)();
   notifier.onOpened(listener)();

@@ -9,12 +9,21 @@ const resetSystem = (overrides) =>
     answer: { granted: true, canAskAgain: true },
     timesAsked: 0,
     lastResponse: null,
+    listeners: new Set(),
     ...overrides,
   });
+
+/** The keeper taps a notification, whether or not the app is running. */
+function tap(request) {
+  const response = { notification: { request } };
+  system.lastResponse = response;
+  system.listeners.forEach((listener) => listener(response));
+}
 
 module.exports = {
   system,
   resetSystem,
+  tap,
   AndroidImportance: { DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: () => {},
@@ -30,5 +39,8 @@ module.exports = {
   ),
   getLastNotificationResponse: () => system.lastResponse,
   clearLastNotificationResponse: () => (system.lastResponse = null),
-  addNotificationResponseReceivedListener: () => ({ remove: () => {} }),
+  addNotificationResponseReceivedListener: (listener) => {
+    system.listeners.add(listener);
+    return { remove: () => system.listeners.delete(listener) };
+  },
 };
