@@ -1,12 +1,10 @@
-import { isServiceDue } from '@reef/core/equipment/service';
 import Plus from 'lucide-react-native/icons/plus';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { EmptyState } from '@/components/EmptyState';
-import { EquipmentList } from '@/components/equipment/EquipmentList';
+import { ServiceGroups } from '@/components/equipment/ServiceGroups';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
 import { useServiceList } from '@/hooks/equipment/useServiceList';
 import { useGo, useParams } from '@/hooks/navigation';
 
@@ -19,10 +17,6 @@ export function EquipmentScreen() {
     icon: Plus,
     onPress: () => go.to('EquipmentForm', { tankId }),
   };
-  const groups = [
-    { title: 'Service due', items: items.filter(isServiceDue) },
-    { title: 'Up to date', items: items.filter((item) => !isServiceDue(item)) },
-  ].filter((group) => group.items.length > 0);
 
   return (
     <Screen
@@ -40,11 +34,7 @@ export function EquipmentScreen() {
               action={add}
             />
           ) : (
-            groups.map((group) => (
-              <Section key={group.title} title={group.title}>
-                <EquipmentList items={group.items} />
-              </Section>
-            ))
+            <ServiceGroups items={items} />
           )
         }
       </Loaded>

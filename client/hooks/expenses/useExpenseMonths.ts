@@ -2,11 +2,13 @@ import { byMonth, monthOf } from '@reef/core/money/monthlyTotals';
 import { useState } from 'react';
 import { useStoreQuery } from '../store';
 
-const PAGE = 40;
+/** About a screenful; the oldest month among them is then made whole. */
+const FIRST_ROWS = 6;
+const MORE_ROWS = 40;
 
 /** The newest months, each one whole so that its totals are true. */
 export function useExpenseMonths(tankId: string | undefined) {
-  const [limit, setLimit] = useState(PAGE);
+  const [limit, setLimit] = useState(FIRST_ROWS);
   const query = useStoreQuery(
     ['expense'],
     ['expenseMonths', tankId, limit],
@@ -31,6 +33,6 @@ export function useExpenseMonths(tankId: string | undefined) {
   const { count = 0, hasMore } = query.data ?? {};
   return {
     query,
-    showMore: hasMore ? () => setLimit(count + PAGE) : undefined,
+    showMore: hasMore ? () => setLimit(count + MORE_ROWS) : undefined,
   };
 }

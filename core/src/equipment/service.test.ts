@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { clocks, SEEDED, wallClock } from '../maintenance/testing/arbitraries';
-import { isServiceDue, nextService, serviceList } from './service';
+import { isServiceDue, serviceList } from './service';
 
 test('equipment is listed by its next service', () => {
   const every = { serviceEveryDays: 30 };
@@ -38,7 +38,8 @@ test('a service today leaves the whole interval, in any zone', () => {
     fc.property(clocks, fc.integer({ min: 1, max: 3650 }), (clock, days) => {
       const lastServiceAt = wallClock(clock.now, clock.timeZone).slice(0, 10);
       expect(
-        nextService({ lastServiceAt, serviceEveryDays: days }, clock).daysAway,
+        serviceList([{ lastServiceAt, serviceEveryDays: days }], clock)[0]
+          .service.daysAway,
       ).toBe(days);
     }),
     SEEDED,

@@ -4,9 +4,8 @@ import { daysBetween, localDate, shiftDate, type Clock } from '../time/zoned';
 type Equipment = RecordData<'equipment'>;
 
 /** Counted from the last service, or from the purchase; with neither, due now. */
-export function nextService(equipment: Equipment, { now, timeZone }: Clock) {
+function nextService(equipment: Equipment, today: string) {
   if (!equipment.serviceEveryDays) return undefined;
-  const today = localDate(now, timeZone);
   const since = equipment.lastServiceAt ?? equipment.purchasedAt;
   const dueOn = since ? shiftDate(since, equipment.serviceEveryDays) : today;
   return { dueOn, daysAway: daysBetween(today, dueOn) };
@@ -24,14 +23,16 @@ const urgency = ({ service }: ServiceItem) =>
   service?.daysAway ?? Number.MAX_SAFE_INTEGER;
 
 /** Soonest service first, then whatever needs none, by name. */
-export const serviceList = <E extends Equipment>(
+export function serviceList<E extends Equipment>(
   items: readonly E[],
-  clock: Clock,
-): ServiceItem<E>[] =>
-  items
-    .map((equipment) => ({ equipment, service: nextService(equipment, clock) }))
+  { now, timeZone }: Clock,
+): ServiceItem<E>[] {
+  const today = localDate(now, timeZone);
+  return items
+    .map((equipment) => ({ equipment, service: nextService(equipment, today) }))
     .sort(
       (a, b) =>
         urgency(a) - urgency(b) ||
         a.equipment.name.localeCompare(b.equipment.name),
     );
+}
