@@ -5,6 +5,7 @@ import {
   filesOnDisk,
   storedWhen,
 } from './support/media';
+import { choose, deleteRecord, press, textbox } from './support/screens';
 
 test('livestock is added, filtered, edited and deleted with its photos', async ({
   page,
@@ -19,31 +20,29 @@ test('livestock is added, filtered, edited and deleted with its photos', async (
     status: 'alive',
   });
   const button = (name: string | RegExp) => page.getByRole('button', { name });
-  const field = (name: string) =>
-    page.getByRole('textbox', { name, exact: true });
   await keeper.open(page, `/tanks/${tankId}`);
-  await button('Livestock').click();
+  await press(page, 'Livestock');
 
-  await button('Add livestock').click();
-  await field('Price').fill('49.999');
-  await button('Save livestock').click();
+  await press(page, 'Add livestock');
+  await textbox(page, 'Price').fill('49.999');
+  await press(page, 'Save livestock');
   await expect(page.getByText('Enter a name')).toBeVisible();
-  await page.getByRole('radio', { name: 'Coral' }).click();
-  await field('Name').fill('Gold torch');
-  await button('Save livestock').click();
+  await choose(page, 'Coral');
+  await textbox(page, 'Name').fill('Gold torch');
+  await press(page, 'Save livestock');
   await expect(page.getByText('GBP has at most 2 decimals')).toBeVisible();
-  await field('Price').fill('49,50');
-  await field('Species').fill('Euphyllia glabrescens');
-  await field('Zone').fill('Middle right');
-  await field('Care notes').fill('Gentle flow');
-  await field('Source').fill('Frag swap');
+  await textbox(page, 'Price').fill('49,50');
+  await textbox(page, 'Species').fill('Euphyllia glabrescens');
+  await textbox(page, 'Zone').fill('Middle right');
+  await textbox(page, 'Care notes').fill('Gentle flow');
+  await textbox(page, 'Source').fill('Frag swap');
   await page.getByLabel('Acquired on', { exact: true }).fill('2025-03-09');
   await chooseFile(page, 'Add main photo', await blueChart());
   await expect(page.getByRole('img', { name: 'Main photo' })).toBeVisible();
-  await button('Save livestock').click();
+  await press(page, 'Save livestock');
 
   await expect(button(/Yellow tang/)).toBeVisible();
-  await page.getByRole('radio', { name: 'Corals' }).click();
+  await choose(page, 'Corals');
   await expect(button(/Yellow tang/)).toBeHidden();
   await button(/Gold torch/).click();
   for (const fact of [
@@ -59,9 +58,9 @@ test('livestock is added, filtered, edited and deleted with its photos', async (
   await expect(button(/^Photo, /)).toHaveCount(2);
   await expect.poll(() => filesOnDisk(server, keeper)).toHaveLength(4);
 
-  await button('Edit livestock').click();
-  await page.getByRole('radio', { name: 'Rehomed' }).click();
-  await button('Save livestock').click();
+  await press(page, 'Edit livestock');
+  await choose(page, 'Rehomed');
+  await press(page, 'Save livestock');
   await expect(page.getByRole('main').getByText('Rehomed')).toBeVisible();
   await expect
     .poll(() => keeper.stored('livestock'))
@@ -74,9 +73,8 @@ test('livestock is added, filtered, edited and deleted with its photos', async (
       }),
     );
 
-  await button('Edit livestock').click();
-  await button('Delete livestock').click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await press(page, 'Edit livestock');
+  await deleteRecord(page, 'livestock');
   await expect(page.getByText('No corals yet')).toBeVisible();
   expect(await storedWhen(keeper, 'livestock', 1)).toMatchObject([
     { name: 'Yellow tang' },

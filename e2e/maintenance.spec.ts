@@ -21,6 +21,12 @@ const dueTask = (tankId: string, fields = {}) => ({
   ...fields,
 });
 
+async function startTask(page, keeper) {
+  await keeper.addTank();
+  await keeper.open(page, '/maintenance');
+  await press(page, 'Add task');
+}
+
 const nextDues = (keeper) => async () =>
   (await keeper.stored('task')).map(({ nextDue }) => nextDue);
 
@@ -28,9 +34,7 @@ test('check 4: Done takes a weekly task off the due list until today+7', async (
   page,
   keeper,
 }) => {
-  await keeper.addTank();
-  await keeper.open(page, '/maintenance');
-  await press(page, 'Add task');
+  await startTask(page, keeper);
   await textbox(page, 'Title').fill('Change water');
   await press(page, 'Save task');
   await expect(page.getByTestId('due-tasks')).toContainText('Change water');
@@ -50,9 +54,7 @@ for (const [year, lastDay] of [
     keeper,
   }) => {
     await page.clock.setSystemTime(`${year}-01-31T12:00:00Z`);
-    await keeper.addTank();
-    await keeper.open(page, '/maintenance');
-    await press(page, 'Add task');
+    await startTask(page, keeper);
     await textbox(page, 'Title').fill('Swap carbon');
     await choose(page, 'Monthly');
     await expect(page.getByLabel('First due')).toHaveValue(`${year}-01-31`);
@@ -70,9 +72,7 @@ test('a task is added, edited and deleted with its completions', async ({
   page,
   keeper,
 }) => {
-  await keeper.addTank();
-  await keeper.open(page, '/maintenance');
-  await press(page, 'Add task');
+  await startTask(page, keeper);
   await choose(page, 'Chosen weekdays');
   await press(page, 'Save task');
   await expect(page.getByText('Enter a title')).toBeVisible();

@@ -11,10 +11,11 @@ import {
   storedWhen,
 } from './support/media';
 import { grantPremium } from './support/premium';
+import { deleteRecord, press } from './support/screens';
 
 async function enterPar(page: Page, par: string) {
   await page.getByRole('textbox', { name: 'PAR' }).fill(par);
-  await page.getByRole('button', { name: 'Done' }).click();
+  await press(page, 'Done');
 }
 
 async function tapPhoto(page: Page, x: number, y: number) {
@@ -98,8 +99,7 @@ test('a PAR map is saved, edited, shared and deleted', async ({
     });
   }
 
-  await button('Delete PAR map').click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await deleteRecord(page, 'PAR map');
   await expect(page.getByText('No PAR maps yet')).toBeVisible();
   await storedWhen(keeper, 'parMap', 0);
 });

@@ -10,6 +10,7 @@ import {
   seedMedia,
   storedWhen,
 } from './support/media';
+import { deleteRecord, press } from './support/screens';
 
 const ADD = 'Add photo or video';
 
@@ -57,11 +58,10 @@ test('a photo is added untouched, shared and deleted', async ({
     400,
   );
   const shared = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share photo' }).click();
+  await press(page, 'Share photo');
   expect(await readFile(await (await shared).path())).toEqual(chart.buffer);
 
-  await page.getByRole('button', { name: 'Delete photo' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await deleteRecord(page, 'photo');
   await expect(page.getByText('No photos yet')).toBeVisible();
   await expect.poll(() => filesOnDisk(server, keeper)).toEqual([]);
 });
@@ -76,7 +76,7 @@ test("another device's large photo arrives whole", async ({
   const id = await seedMedia(server, keeper, { ...chart, buffer }, {});
   await keeper.open(page, `/photos/${id}`);
   const shared = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share photo' }).click();
+  await press(page, 'Share photo');
   expect((await readFile(await (await shared).path())).equals(buffer)).toBe(
     true,
   );
@@ -152,24 +152,23 @@ test("a cover photo is kept only if the tank is, and leaves the server's disk wi
 }) => {
   const tankId = await keeper.addTank();
   await keeper.open(page, `/tanks/${tankId}`);
-  await page.getByRole('button', { name: 'Edit tank' }).click();
+  await press(page, 'Edit tank');
   await chooseFile(page, 'Add cover photo', await blueChart());
   await expect(page.getByRole('img', { name: 'Cover photo' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Photos' }).click();
+  await press(page, 'Back');
+  await press(page, 'Photos');
   await expect(page.getByText('No photos yet')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Edit tank' }).click();
-  await page.getByRole('button', { name: 'Save tank' }).click();
+  await press(page, 'Back');
+  await press(page, 'Edit tank');
+  await press(page, 'Save tank');
   const [cover] = await storedWhen(keeper, 'media', 1);
   expect(await keeper.stored('tank')).toMatchObject([
     { coverMediaId: cover.id },
   ]);
   await expect.poll(() => filesOnDisk(server, keeper)).toHaveLength(2);
 
-  await page.getByRole('button', { name: 'Edit tank' }).click();
-  await page.getByRole('button', { name: 'Delete tank' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await press(page, 'Edit tank');
+  await deleteRecord(page, 'tank');
   await expect.poll(() => filesOnDisk(server, keeper)).toEqual([]);
 });

@@ -11,13 +11,15 @@ export const useLivestock = (tankId: string) =>
     ['livestock', tankId],
     async (store) => {
       const album = (await store.list('media', { tankId })).sort(newestFirst);
+      // Oldest first, so that each animal's newest is the one that stays.
+      const newestOf = new Map(
+        album.reverse().map(({ id, livestockId }) => [livestockId, id]),
+      );
       return (await store.list('livestock', { tankId }))
         .sort((a, b) => isGone(a) - isGone(b) || a.name.localeCompare(b.name))
         .map((animal) => ({
           ...animal,
-          coverMediaId:
-            animal.coverMediaId ??
-            album.find((media) => media.livestockId === animal.id)?.id,
+          coverMediaId: animal.coverMediaId ?? newestOf.get(animal.id),
         }));
     },
   );

@@ -9,7 +9,7 @@ import {
 } from './holdings';
 
 /** For files that the server has too. Waiting ones are never evicted. */
-export const CACHE_BYTES = 500 * 1024 * 1024;
+const CACHE_BYTES = 500 * 1024 * 1024;
 
 const DOWNLOADS = { original: downloadOriginal, thumbnail: downloadThumbnail };
 

@@ -12,7 +12,7 @@ export interface AgendaItem<T extends Task = Task> {
   daysAway: number;
 }
 
-export const completionDate = (completion: Completion, timeZone: string) =>
+const completionDate = (completion: Completion, timeZone: string) =>
   completion.doneOn ?? localDate(Date.parse(completion.doneAt), timeZone);
 
 /** The completion from which the task's next date follows, if there is one. */

@@ -18,7 +18,7 @@ export const taskFormSchema = z.preprocess(
 );
 
 /** How the task's `nextDue` came to be what it is in the form. */
-export type DateOrigin = 'new' | 'moved' | 'kept';
+type DateOrigin = 'new' | 'moved' | 'kept';
 
 /** The dates to save. A date that was kept follows the newest completion. */
 export function settleDates(

@@ -38,7 +38,7 @@ export const WEEKDAYS = [
 export const dayCount = (days: number) =>
   days === 1 ? '1 day' : `${days} days`;
 
-export const describeInterval = (days: number) =>
+const describeInterval = (days: number) =>
   days === 1 ? 'Every day' : `Every ${days} days`;
 
 export function describeSchedule({ scheduleType, n = 1, weekdays }: Schedule) {

@@ -7,7 +7,7 @@ export const CURRENCIES: readonly string[] = [
 ].sort();
 
 /** Browsers tell a locale's region but not its currency. */
-export interface LocaleHint {
+interface LocaleHint {
   currencyCode?: string | null;
   regionCode?: string | null;
 }

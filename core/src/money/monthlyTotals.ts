@@ -3,7 +3,7 @@ import { totalsByCurrency, type Money } from './amounts';
 
 type Expense = RecordData<'expense'>;
 
-export interface CurrencyBreakdown {
+interface CurrencyBreakdown {
   total: Money;
   /** Largest first. `share` runs from 0 to 1. */
   categories: { category: Expense['category']; sum: Money; share: number }[];

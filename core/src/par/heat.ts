@@ -1,6 +1,6 @@
 import { parAt, summarisePar, type ParPoint } from './interpolate';
 
-export type Rgb = readonly [red: number, green: number, blue: number];
+type Rgb = readonly [red: number, green: number, blue: number];
 
 /** Lightness rises all the way, so the order survives colour blindness. */
 export const HEAT_RAMP: readonly Rgb[] = [
@@ -13,7 +13,7 @@ export const HEAT_RAMP: readonly Rgb[] = [
 
 export const HEAT_OPACITY = 0.7;
 
-export interface HeatScale {
+interface HeatScale {
   low: number;
   high: number;
 }

@@ -9,7 +9,7 @@ import {
 } from './fields';
 import { reminderTime } from './reminderTime';
 
-export const intervalDays = wholeNumberBetween(1, 365);
+const intervalDays = wholeNumberBetween(1, 365);
 
 export const taskSchema = z
   .object({

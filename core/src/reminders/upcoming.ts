@@ -17,7 +17,7 @@ export interface Reminder {
   body: string;
 }
 
-export interface ReminderSources {
+interface ReminderSources {
   tanks: readonly Identified<'tank'>[];
   tasks: readonly AgendaItem[];
   plans: readonly RecordData<'dosePlan'>[];
