@@ -14,10 +14,12 @@ export function run(command, args, options) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-export function expoExport(args) {
+export function expo(args, cwd = fromRoot('client')) {
   const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  run(process.execPath, [cli, 'export', ...args], {
-    cwd: fromRoot('client'),
+  run(process.execPath, [cli, ...args], {
+    cwd,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 }
+
+export const expoExport = (args) => expo(['export', ...args]);
