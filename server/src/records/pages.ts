@@ -78,19 +78,22 @@ export function sealPage(
   };
 }
 
-/** Each change of a page as JSON; none if the page has since gone. */
+/** Each change of these pages as JSON; none for a page that has since gone. */
 export async function readLines(
   { db }: Context,
   account: Account,
-  number: number,
+  ...numbers: number[]
 ): Promise<string[]> {
-  const page = await db
+  const pages = await db
     .selectFrom('recordPages')
     .select(['number', 'sealed'])
     .where('account', '=', account.number)
-    .where('number', '=', number)
-    .executeTakeFirst();
-  return page ? openPage(account, page).toString().split(SEPARATOR) : [];
+    .where('number', 'in', numbers)
+    .orderBy('number')
+    .execute();
+  return pages.flatMap((page) =>
+    openPage(account, page).toString().split(SEPARATOR),
+  );
 }
 
 export const parseLine = (line: string) => JSON.parse(line) as Change;

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Identified, RecordKind } from '@reef/core/records/kinds';
 import type { Change } from '@reef/core/sync/protocol';
 import { recordId } from '@reef/core/records/fields';
@@ -16,13 +17,16 @@ interface RecordQuery {
 const identify = <K extends RecordKind>({ id, data }: Change) =>
   ({ ...data, id }) as Identified<K>;
 
+/** A controller writes a small page at each refresh, so a span has thousands. */
+const PAGES_AT_ONCE = 100;
+
 /** The pages that may hold matching records, oldest first. */
 async function findPages(
   { db }: Context,
   account: Account,
   kind: RecordKind,
-  { tankId, from = -Infinity, to = Infinity }: RecordQuery,
-): Promise<number[]> {
+  { tankId, from = -Infinity }: RecordQuery,
+) {
   let query = db
     .selectFrom('recordPages')
     .select(['number', 'span'])
@@ -31,15 +35,7 @@ async function findPages(
     query = query.where('tankId', '=', tankId.toLowerCase());
   }
   if (from > 0) query = query.where('horizon', '>=', Math.floor(from));
-  const bounded = Number.isFinite(from) || Number.isFinite(to);
-  return (await query.execute())
-    .filter(({ number, span }) => {
-      if (!bounded || !span) return true;
-      const [first, last] = openSpan(account, number, span);
-      return last >= from && first < to;
-    })
-    .map((page) => page.number)
-    .sort((a, b) => a - b);
+  return (await query.execute()).sort((a, b) => a.number - b.number);
 }
 
 /** In the order written. Only pages that overlap the span are unsealed. */
@@ -50,16 +46,26 @@ export async function listRecords<K extends RecordKind>(
   query: RecordQuery = {},
 ): Promise<Identified<K>[]> {
   const { from = -Infinity, to = Infinity } = query;
+  const overlaps = (first: number, last = first) => last >= from && first < to;
+  const pages = await findPages(context, account, kind, query);
   const found: Identified<K>[] = [];
-  for (const page of await findPages(context, account, kind, query)) {
-    for (const line of await readLines(context, account, page)) {
+  for (let at = 0; at < pages.length; at += PAGES_AT_ONCE) {
+    // SQLite answers without a pause, in which other requests would get a turn.
+    if (at > 0) await setImmediate();
+    const wanted = pages
+      .slice(at, at + PAGES_AT_ONCE)
+      .filter(
+        ({ number, span }) =>
+          !span || overlaps(...openSpan(account, number, span)),
+      )
+      .map(({ number }) => number);
+    if (!wanted.length) continue;
+    for (const line of await readLines(context, account, ...wanted)) {
       const change = parseLine(line);
       // Its tank was deleted after the page was found.
       if (change.deleted) continue;
       const time = timeOf(change);
-      if (time === undefined || (time >= from && time < to)) {
-        found.push(identify(change));
-      }
+      if (time === undefined || overlaps(time)) found.push(identify(change));
     }
   }
   return found;

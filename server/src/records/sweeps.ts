@@ -9,7 +9,9 @@ import { advanceHead, announceDeleted } from './ledger';
 import { readLines, sealLines } from './pages';
 import { keyOfJson, markerJsonAfter } from './version';
 
-export const PAGES_AT_ONCE = 10;
+/** One step ends at either of these. */
+export const PAGES_AT_ONCE = 50;
+const RECORDS_AT_ONCE = 2_000;
 const PAUSE_MS = 5;
 
 /** `step` says whether there is more to do. */
@@ -35,8 +37,11 @@ async function sweepSomePages(transaction: AccountTransaction) {
     )
     .limit(PAGES_AT_ONCE)
     .execute();
+  let swept = 0;
   for (const { number, kind } of pages) {
+    if (swept >= RECORDS_AT_ONCE) return true;
     const lines = await readLines(transaction, account, number);
+    swept += lines.length;
     await db
       .updateTable('recordPages')
       .set({
