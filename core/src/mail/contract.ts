@@ -26,4 +26,3 @@ export const summaryPreviewSchema = z.object({
 
 export type SummaryFrequency = z.output<typeof summaryFrequencySchema>;
 export type MailSection = z.output<typeof sectionSchema>;
-export type SummaryPreview = z.output<typeof summaryPreviewSchema>;

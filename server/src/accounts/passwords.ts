@@ -4,20 +4,23 @@ import type { Account, Context } from '../app/context';
 /** Argon2id with OWASP's costs, which are the library's defaults. */
 export const hashPassword = (password: string) => hash(password);
 
+export async function findPasswordHash({ db }: Context, email: string) {
+  const row = await db
+    .selectFrom('accounts')
+    .select('passwordHash')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return row?.passwordHash;
+}
+
 /** Takes as long without an account, so that timing reveals no addresses. */
 export async function checkPassword(
-  { db, config }: Context,
-  account: Account | undefined,
+  context: Context,
+  email: string,
   password: string,
 ): Promise<boolean> {
-  const row =
-    account &&
-    (await db
-      .selectFrom('accounts')
-      .select('passwordHash')
-      .where('id', '=', account.id)
-      .executeTakeFirst());
-  if (row) return config.demo || verify(row.passwordHash, password);
+  const stored = await findPasswordHash(context, email);
+  if (stored) return context.config.demo || verify(stored, password);
   await hashPassword(password);
   return false;
 }

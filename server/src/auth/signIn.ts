@@ -1,7 +1,7 @@
 import type { Credentials } from '@reef/core/account/contract';
 import { MINUTE } from '@reef/core/time/zoned';
 import { createAccount, findAccount } from '../accounts/accounts';
-import { checkPassword } from '../accounts/passwords';
+import { checkPassword, findPasswordHash } from '../accounts/passwords';
 import type { Account, Context } from '../app/context';
 import { perServer } from '../app/perServer';
 import { HttpError } from '../http/errors';
@@ -15,12 +15,20 @@ import {
 
 const QUARTER_HOUR = 15 * MINUTE;
 
-/** One guesser is stopped well before the owner elsewhere is. */
-function failureLimits(email: string, ip: string): RateLimit[] {
+/**
+ * One guesser is stopped well before the owner elsewhere is. Guesses count
+ * against the password, so an owner who resets it can sign in at once.
+ */
+async function failureLimits(
+  context: Context,
+  email: string,
+  ip: string,
+): Promise<RateLimit[]> {
+  const target = `${email} ${await findPasswordHash(context, email)}`;
   const network = publicNetworkOf(ip);
   return [
-    { key: `sign-in ${email} from ${network}`, max: 10 },
-    { key: `sign-in ${email}`, max: 30 },
+    { key: `sign-in ${target} from ${network}`, max: 10 },
+    { key: `sign-in ${target}`, max: 30 },
     ...(network ? [{ key: `sign-in from ${network}`, max: 100 }] : []),
   ].map((limit) => ({ ...limit, windowMs: QUARTER_HOUR }));
 }
@@ -43,13 +51,17 @@ export const signIn = (
   ip: string,
 ): Promise<Account> =>
   inTurn(context, credentials.email, async () => {
-    const limits = failureLimits(credentials.email, ip);
+    const limits = await failureLimits(context, credentials.email, ip);
     for (const limit of limits) await refuseIfSpent(context, limit);
     const account = await findAccount(context, { email: credentials.email });
     if (!account && context.config.demo) {
       return signUp(context, credentials, ip);
     }
-    const right = await checkPassword(context, account, credentials.password);
+    const right = await checkPassword(
+      context,
+      credentials.email,
+      credentials.password,
+    );
     if (account && right) return account;
     for (const limit of limits) await countAttempt(context, limit);
     throw new HttpError(

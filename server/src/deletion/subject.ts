@@ -49,7 +49,7 @@ export const deletionSubject: Subject = {
           windowMs: 15 * MINUTE,
         });
         // Not 401, which would tell the app that its session had ended.
-        if (!(await checkPassword(context, account, body.password)))
+        if (!(await checkPassword(context, account.email, body.password)))
           throw new HttpError(403, 'wrong_password', 'The password is wrong');
         await scheduleWipe(context, account);
         return describeUser(context, account);

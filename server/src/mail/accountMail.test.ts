@@ -72,6 +72,14 @@ describe('resetting a password', () => {
     expect((await user.pull()).changes).toHaveLength(1);
   });
 
+  test('lets in at once an owner whose guesses had run out', async () => {
+    const user = await server.signUp();
+    for (let guess = 0; guess < 10; guess++) await signInStatus(user, 'wrong');
+    expect(await signInStatus(user, user.password)).toBe(429);
+    await choose(await resetLink(user));
+    expect(await signInStatus(user, NEW_PASSWORD)).toBe(200);
+  });
+
   test('works once, also in a race, and ends the earlier links', async () => {
     const user = await server.signUp();
     const [earlier, link] = [await resetLink(user), await resetLink(user)];

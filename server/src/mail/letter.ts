@@ -11,24 +11,17 @@ export interface Letter {
   unsubscribeUrl?: string;
 }
 
-const asText = ({
-  subject,
-  intro,
-  sections = [],
-  link,
-  outro,
-  unsubscribeUrl,
-}: Letter) =>
+const asText = ({ link, unsubscribeUrl, ...letter }: Letter) =>
   [
-    intro ?? subject,
-    ...sections.map(({ heading, lines }) =>
+    letter.intro ?? letter.subject,
+    ...(letter.sections ?? []).map(({ heading, lines }) =>
       [
         heading,
         ...lines.map(({ title, detail }) => `- ${title}: ${detail}`),
       ].join('\n'),
     ),
     `${link.label}: ${link.url}`,
-    outro,
+    letter.outro,
     unsubscribeUrl && `Unsubscribe: ${unsubscribeUrl}`,
   ]
     .filter(Boolean)

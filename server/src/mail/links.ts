@@ -62,7 +62,7 @@ async function findLinkAccount(
   return link && findAccount(context, { id: link.accountId });
 }
 
-export type FormOutcome = { done: string } | { problem: string } | 'spent';
+type FormOutcome = { done: string } | { problem: string } | 'spent';
 
 export interface LinkPage {
   purpose: LinkPurpose;
