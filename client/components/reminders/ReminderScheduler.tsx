@@ -1,11 +1,10 @@
 import type { Reminder } from '@reef/core/reminders/upcoming';
 import { useEffect } from 'react';
-import { useGo } from '@/hooks/navigation';
 import { useNotifierPermission } from '@/hooks/reminders/useNotifierPermission';
+import { useReminderTaps } from '@/hooks/reminders/useReminderTaps';
 import { useUpcomingReminders } from '@/hooks/reminders/useUpcomingReminders';
 import { useSettings } from '@/hooks/settings';
 import { useAction } from '@/hooks/store';
-import { useTaskFilter } from '@/hooks/maintenance/useTaskFilter';
 import { notifier } from '@/lib/reminders/notifier';
 import { useSession } from '@/lib/session/session';
 
@@ -13,7 +12,7 @@ const ASKED_KEY = 'askedForNotifications';
 
 /** Keeps the phone's pending notifications in step with the records. */
 export function ReminderScheduler() {
-  const go = useGo();
+  useReminderTaps();
   const { permission, ask } = useNotifierPermission();
   const wanted = useSettings().reminders !== false;
   const possible = permission === 'granted' || permission === 'askable';
@@ -40,16 +39,6 @@ export function ReminderScheduler() {
       if (useSession.getState().status === 'signedOut') schedule([]);
     },
     [schedule],
-  );
-
-  useEffect(
-    () =>
-      notifier.onOpened(({ about, tankId }) => {
-        if (about === 'dose') return go.to('Dosing', { tankId });
-        useTaskFilter.setState({ tankId });
-        go.to('Maintenance');
-      }),
-    [go],
   );
 
   return null;
