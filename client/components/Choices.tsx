@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { AppText } from './AppText';
+import { Checkable } from './Checkable';
 import { Icon } from './Icon';
 
 export interface Option<T> {
@@ -32,10 +33,10 @@ export function Chip({
   role = 'button',
 }: ChipProps) {
   return (
-    <Pressable
+    <Checkable
       role={role}
-      aria-checked={role === 'button' ? undefined : selected}
-      onPress={() => onPress()}
+      checked={selected}
+      onPress={onPress}
       className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-4 ${selected ? 'border-primary bg-primary' : 'border-line bg-card'} ${PRESSABLE}`}
     >
       {selected && <Icon icon={Check} colour="on-primary" size={14} />}
@@ -47,7 +48,7 @@ export function Chip({
       >
         {label}
       </AppText>
-    </Pressable>
+    </Checkable>
   );
 }
 
@@ -91,10 +92,10 @@ export function Segmented<T>({
       {options.map((option) => {
         const selected = option.value === value;
         return (
-          <Pressable
+          <Checkable
             key={String(option.value)}
             role="radio"
-            aria-checked={selected}
+            checked={selected}
             onPress={() => onChange(option.value)}
             className={`min-h-11 flex-1 items-center justify-center rounded-[10px] px-1 ${selected ? 'bg-primary' : 'bg-card'} ${PRESSABLE}`}
           >
@@ -105,7 +106,7 @@ export function Segmented<T>({
             >
               {option.label}
             </AppText>
-          </Pressable>
+          </Checkable>
         );
       })}
     </View>

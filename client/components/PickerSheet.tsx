@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { AppText } from './AppText';
+import { Checkable } from './Checkable';
 import type { ChoiceProps } from './Choices';
 import { Input } from './form/Input';
 import { Icon } from './Icon';
@@ -56,10 +57,10 @@ function OptionList<T>({ label, options, value, onChange }: ChoiceProps<T>) {
       )}
       <View role="radiogroup" aria-label={label}>
         {matches.map((option) => (
-          <Pressable
+          <Checkable
             key={String(option.value)}
             role="radio"
-            aria-checked={option.value === value}
+            checked={option.value === value}
             onPress={() => onChange(option.value)}
             className={`min-h-12 flex-row items-center gap-3 py-2 ${PRESSABLE}`}
           >
@@ -70,7 +71,7 @@ function OptionList<T>({ label, options, value, onChange }: ChoiceProps<T>) {
               )}
             </View>
             {option.value === value && <Icon icon={Check} colour="primary" />}
-          </Pressable>
+          </Checkable>
         ))}
       </View>
     </>

@@ -1,6 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { AppText } from './AppText';
+import { Checkable } from './Checkable';
 
 interface ToggleProps {
   label: string;
@@ -12,9 +13,9 @@ interface ToggleProps {
 /** The whole row is the switch, so it is easy to hit. */
 export function Toggle({ label, detail, value, onChange }: ToggleProps) {
   return (
-    <Pressable
+    <Checkable
       role="switch"
-      aria-checked={value}
+      checked={value}
       onPress={() => onChange(!value)}
       className={`min-h-11 flex-row items-center gap-3 ${PRESSABLE}`}
     >
@@ -27,6 +28,6 @@ export function Toggle({ label, detail, value, onChange }: ToggleProps) {
       >
         <View className="h-6 w-6 rounded-full bg-card" />
       </View>
-    </Pressable>
+    </Checkable>
   );
 }

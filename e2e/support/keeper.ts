@@ -23,9 +23,9 @@ export async function submitSignIn(
 
 export type Keeper = Awaited<ReturnType<typeof createKeeper>>;
 
-/** A new account, with the API to seed it and to see what the server holds. */
-export async function createKeeper(server: Server) {
-  const email = `${randomUUID().slice(0, 8)}@example.com`;
+/** An account, new by default, with the API to seed it and to see what the server holds. */
+export async function createKeeper(server: Server, existingEmail?: string) {
+  const email = existingEmail ?? `${randomUUID().slice(0, 8)}@example.com`;
   let token = '';
 
   async function api(method: string, path: string, body?: unknown) {
@@ -42,7 +42,8 @@ export async function createKeeper(server: Server) {
     return text && JSON.parse(text);
   }
 
-  token = (await api('POST', '/auth/signup', { email, password: PASSWORD }))
+  const entrance = existingEmail ? '/auth/login' : '/auth/signup';
+  token = (await api('POST', entrance, { email, password: PASSWORD }))
     .accessToken;
 
   async function addMany(type: string, records: Record<string, unknown>[]) {

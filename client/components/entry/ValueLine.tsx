@@ -22,7 +22,7 @@ import {
   type ValueRow,
 } from '@reef/core/parameters/valueRows';
 import { memo, useEffect, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useCatalogue, useTargets } from '@/hooks/catalogue';
 import { useIsCramped } from '@/hooks/room';
 import type { RowFocus } from '@/hooks/rowFocus';
@@ -31,6 +31,7 @@ import { dayOf } from '@/lib/readings/wording';
 import type { Saved } from '@/lib/store/recordStore';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { AppText } from '../AppText';
+import { Checkable } from '../Checkable';
 import { IconCircle } from '../Icon';
 import { parameterLook } from '../verdict/parameterLook';
 import { RANGE_LOOKS } from '../verdict/RangePill';
@@ -151,9 +152,9 @@ export const ValueLine = memo(function ValueLine({
           )}
         </View>
         {fromLab && !isCramped && (
-          <Pressable
+          <Checkable
             role="checkbox"
-            aria-checked={notDetected}
+            checked={notDetected}
             aria-label={`${NOT_DETECTED}: ${parameter.label}`}
             onPress={() => retype(notDetected ? '' : NOT_DETECTED_TEXT)}
             className={`h-11 w-11 items-center justify-center rounded-full ${notDetected ? 'bg-primary' : 'bg-sunken'} ${PRESSABLE}`}
@@ -164,7 +165,7 @@ export const ValueLine = memo(function ValueLine({
             >
               {NOT_DETECTED_TEXT}
             </AppText>
-          </Pressable>
+          </Checkable>
         )}
         <ValueField
           ref={(input) => cursor.register(key, input)}

@@ -113,7 +113,7 @@ export function HistoryList({
           </View>
         }
         ListEmptyComponent={<Loaded query={history}>{() => empty}</Loaded>}
-        ListFooterComponent={history.hasNextPage ? <Spinner /> : null}
+        ListFooterComponent={history.isFetchingNextPage ? <Spinner /> : null}
       />
       {opened && (
         <ReadingSheet reading={opened} onClose={() => setOpened(undefined)} />

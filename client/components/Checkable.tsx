@@ -1,0 +1,25 @@
+import { Platform, Pressable, type PressableProps } from 'react-native';
+
+interface CheckableProps extends Omit<PressableProps, 'onPress'> {
+  role: 'radio' | 'checkbox' | 'switch' | 'button';
+  checked: boolean;
+  onPress: () => void;
+}
+
+/** A choice that Space works too: react-native-web gives that only to buttons. */
+export function Checkable({ checked, onPress, ...props }: CheckableProps) {
+  const isButton = props.role === 'button';
+  const onKeyDown = (event: { key?: string; preventDefault(): void }) => {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress();
+  };
+  return (
+    <Pressable
+      {...props}
+      {...(Platform.OS === 'web' && !isButton && { onKeyDown })}
+      aria-checked={isButton ? undefined : checked}
+      onPress={() => onPress()}
+    />
+  );
+}
