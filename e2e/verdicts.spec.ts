@@ -52,6 +52,9 @@ test('tiles are honest about what is not known, and alerts come by urgency', asy
   await expect(page.getByTestId('headline-nitrate')).toContainText(
     /0 ppm.*Low/,
   );
+  await expect(page.getByTestId('concerns')).toHaveText(
+    'Nitrate is low · Alkalinity is falling · Magnesium was high · 1 more',
+  );
   await page.getByTestId('tank-card').click();
 
   await expect(page.getByTestId('alert')).toHaveText([

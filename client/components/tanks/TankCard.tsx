@@ -22,6 +22,7 @@ import { SyncBadge } from '../SyncBadge';
 import { rangeLook } from '../verdict/RangePill';
 import { ReadingValue } from '../verdict/ReadingValue';
 import { tankStanding } from '../verdict/tankStanding';
+import { Concerns } from './Concerns';
 
 const HEADLINE_KEYS = ['alkalinity', 'nitrate', 'phosphate'];
 
@@ -105,6 +106,7 @@ export function TankCard({ tank }: { tank: Saved<'tank'> }) {
           />
         ))}
       </View>
+      {verdicts && <Concerns verdicts={verdicts} />}
       <View className="flex-row flex-wrap items-center gap-2 border-t border-line pt-3">
         <AppText variant="label" className="grow">
           {withUnit(formatValue(tank.volumeLiters, unit), unit)}

@@ -8,7 +8,10 @@ export const instant = z.iso.datetime({
   error: 'Must be an ISO 8601 time such as 2026-03-09T18:00:00Z',
 });
 
-export const calendarDate = z.iso.date('Enter a date such as 2026-03-09');
+export const calendarDate = z.iso.date({
+  error: ({ input }) =>
+    input ? 'Must be a date such as 2026-03-09' : 'Enter a date',
+});
 
 export const optionalText = (max: number) =>
   z.string().trim().max(max, `Use at most ${max} characters`).optional();
