@@ -12,6 +12,7 @@ import {
   type DateOrder,
   type WrittenDate,
 } from './parseDate';
+import { flagSwappedDates } from './swappedDates';
 
 const NOON = 12 * HOUR;
 /** A meter's clock may run a little ahead. */
@@ -95,7 +96,7 @@ export async function dateEntries(
 
     const clock = clockOf(entry, date);
     const wallTime = day + (clock?.sinceMidnight ?? NOON);
-    const offset = clock && (clock.offset ?? (log.isInUtc ? 0 : undefined));
+    const offset = clock && (clock.offset ?? log.statedOffset);
     entry.takenAt =
       offset === undefined ? zone.instantOf(wallTime) : wallTime - offset;
     const isFuture = clock ? entry.takenAt > now + CLOCK_SLACK : day > today;
@@ -105,12 +106,14 @@ export async function dateEntries(
   // A date such as 03/04/2026 waits for what the others say about the order.
   const evidence = new OrderEvidence();
   const waiting: { entry: Entry; date: WrittenDate }[] = [];
+  let hasSpreadsheetDates = false;
   let lastCell: Cell;
   let date = givenDate;
   await forEachPaced(log.entries, stepOf(pace, 0, 0.6), (entry) => {
     if (!givenDate && entry.date !== lastCell) {
       date = parseDate((lastCell = entry.date), log.countsAreDates);
       if (date && !date.order) evidence.add(date, cellText(lastCell));
+      hasSpreadsheetDates ||= date?.order === 'ymd';
     }
     if (!date) entry.problem ??= unreadable(entry.date);
     else if (!date.order) waiting.push({ entry, date });
@@ -123,6 +126,8 @@ export async function dateEntries(
   await forEachPaced(waiting, stepOf(pace, 0.6, 1), ({ entry, date }) => {
     entry.problem ??= problemDating(entry, date, order);
   });
+  const isMixed = waiting.length > 0 && hasSpreadsheetDates;
+  if (isMixed && !evidence.ambiguous) flagSwappedDates(log.entries, order);
   return {
     orderQuestion: open.length > 1 ? orderQuestion(evidence, open) : undefined,
     skipped,

@@ -63,6 +63,12 @@ function readClock(text: string): ClockTime | undefined {
 
 export const parseClock = remember(readClock);
 
+/** The offset in a heading such as `Time (UTC)` or `Date, GMT-05:00`. */
+export function offsetNamedIn(heading: string) {
+  const [zone] = /(utc|gmt)( ?[+-]\d\d?:?(\d\d)?)?/i.exec(heading) ?? [];
+  return zone ? readClock(`00:00 ${zone}`)?.offset : undefined;
+}
+
 /** A spreadsheet keeps a time as a fraction of a day. */
 export const clockOfFraction = (fraction: number): ClockTime => ({
   sinceMidnight: Math.round((fraction * DAY) / 1000) * 1000,

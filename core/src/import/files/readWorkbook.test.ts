@@ -1,5 +1,5 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import {
   kindsOf,
   linesOf,
@@ -96,6 +96,26 @@ describe('workbooks', () => {
       expect(timesOf(await plan(file))[0]).toBe('2026-03-02T12:00');
     },
   );
+
+  it('reports a formula that was never worked out', async () => {
+    const file = await withSheetXml((xml) =>
+      xml.replace('<v>8.4</v>', '<f>3*2.8</f><v/>'),
+    );
+    expect((await plan(file)).skipped).toEqual([
+      { row: 2, reason: '"Alk": "=3*2.8" is not a number' },
+    ]);
+  });
+
+  it('reads the ISO dates of a strict workbook as local', async () => {
+    const file = await withSheetXml((xml) =>
+      xml.replace('><v>46083</v>', ' t="d"><v>2026-03-02T08:00:00</v>'),
+    );
+    vi.stubEnv('TZ', 'Asia/Tokyo');
+    const result = await plan(file, {}, { timeZone: 'Asia/Tokyo' }).finally(
+      vi.unstubAllEnvs,
+    );
+    expect(timesOf(result)[0]).toBe('2026-03-01T23:00');
+  });
 
   it('passes over a chart on a sheet of its own', async () => {
     const file = await withParts({

@@ -1,6 +1,9 @@
 import { MOST_ROWS } from '../sheet';
 
 const ROW_OR_CELL_TAG = /(<(?:\w+:)?(row|c|v)(?=[\s/>])[^<>]*>)(\d*)/g;
+/** A program wrote this formula, and no spreadsheet has worked it out yet. */
+const UNCALCULATED =
+  /<c r="(\w+)"(?: s="\d+")?(?: t="n")?><f>([^<]*)<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/g;
 const ADDRESS = /(\sr\s*=\s*["']([A-Z]*))([^"']*)/;
 const TYPE = /(\st\s*=\s*["'])(\w+)/;
 
@@ -55,21 +58,24 @@ export function standAlone(run: string, rowsBefore: number, shared: string[]) {
     });
   }
 
-  const rows = run.replace(
-    ROW_OR_CELL_TAG,
-    (whole, tag: string, name: string, digits: string) => {
-      if (name === 'v') {
-        if (!isShared || !digits) return whole;
-        if (!newIndexes.has(digits)) newIndexes.set(digits, newIndexes.size);
-        return tag + newIndexes.get(digits);
-      }
-      const type = TYPE.exec(tag)?.[2];
-      isShared = type === 's';
-      // The reader drops a cell that holds an error, but keeps one of text.
-      const typed = type === 'e' ? tag.replace(TYPE, '$1str') : tag;
-      return renumber(typed, tag.endsWith('/>'));
-    },
-  );
+  const rows = run
+    .replace(UNCALCULATED, '<c r="$1" t="str"><v>=$2</v></c>')
+    .replace(
+      ROW_OR_CELL_TAG,
+      (whole, tag: string, name: string, digits: string) => {
+        if (name === 'v') {
+          if (!isShared || !digits) return whole;
+          if (!newIndexes.has(digits)) newIndexes.set(digits, newIndexes.size);
+          return tag + newIndexes.get(digits);
+        }
+        const type = TYPE.exec(tag)?.[2];
+        isShared = type === 's';
+        // The reader would drop an error, and move an ISO date by the time zone.
+        const isText = type === 'e' || type === 'd';
+        const typed = isText ? tag.replace(TYPE, '$1str') : tag;
+        return renumber(typed, tag.endsWith('/>'));
+      },
+    );
   const strings = [...newIndexes.keys()].map((index) => {
     const entry = shared[Number(index)];
     if (entry === undefined) throw new Error('No such shared string');

@@ -2,9 +2,10 @@ import { plainWords } from './words';
 
 /** What a column holds when it is not a parameter of its own. */
 const ROLES = {
-  date: /^((test(ed|ing)?|sampl(e|ed|ing)|analysis|log(ged)?|reading|measure(d|ment)|entry|record(ed)?|local|mess|probe(nahme)?)?(date|datum)(and)?(time|uhrzeit)?(of(test|sample|reading)|tested|taken|sampled|measured)?|(measured|taken|tested|sampled|recorded|logged|created)(at|on)|timestamp|zeitstempel|zeitpunkt|when|day|tag|fecha|data|dato)(utc|gmt|local|iso|[dmy]{6,8}(hhmm(ss)?)?)?$/,
-  time: /^((test|sample|local)?time(ofday)?|uhrzeit|zeit|heure|hora|ora|tijd|hour)(utc|gmt|local|24h|hhmm(ss)?)?$/,
-  tank: /^((tank|aquarium|system)(name)?|(sample)?location|becken|bac|acuario)$/,
+  date: /^((test(ed|ing)?|sampl(e|ed|ing)|analysis|log(ged)?|reading|measure(d|ment)|entry|record(ed)?|local|mess|probe(nahme)?)?(date|datum)(and)?(time|uhrzeit)?(of(test|sample|reading)|tested|taken|sampled|measured)?|(measured|taken|tested|sampled|recorded|logged|created)(at|on)|timestamp|zeitstempel|zeitpunkt|when|day|tag|fecha|data|dato)(utc\d*|gmt\d*|local|iso|[dmy]{6,8}(hhmm(ss)?)?)?$/,
+  time: /^((test|sample|local)?time(ofday)?|uhrzeit|zeit|heure|hora|ora|tijd|hour)(utc\d*|gmt\d*|local|24h|hhmm(ss)?)?$/,
+  halfOfDay: /^am(or)?pm$/,
+  tank: /^((which|my)?(tank|aquarium|system)(name)?|(sample)?location|becken|bac|acuario)$/,
   note: /^(notes?|comments?|remarks?|observations?|memo|notiz(en)?|bemerkung(en)?|kommentare?|notas?|commentaires?|opmerking(en)?)$/,
   parameter:
     /^((water)?param(eter|etre|etro)?s?(name|key|type)?|elements?|analyte|measure(ment)?(type|name)?|method|test(type|name)?|name|type|metric|symbol|item|probe|sensor|variable)$/,

@@ -3,6 +3,7 @@ import {
   cellText,
   columnLetters,
   isBlank,
+  quoted,
   type Row,
   type Sheet,
 } from '../sheet';
@@ -129,9 +130,18 @@ export function columnPerParameter(
   });
 
   const withUnits = unitJoiner(table);
+  const noteSpills = table.roles.at(-1) === 'note';
 
   return (cells: Row, index: number) => {
     const row = withUnits(cells);
+    const stray =
+      row.length > columns.length &&
+      !noteSpills &&
+      row.slice(columns.length).find((cell) => !isBlank(cell));
+    if (stray) {
+      const reason = `${quoted(stray)} stands under no heading`;
+      log.skipped.push({ row: index + 1, reason });
+    }
     for (const { values, read } of blocks) {
       const entry = read(row, index, values);
       if (isLabReport(row)) entry.origin ??= UNNAMED_LAB;

@@ -1,9 +1,25 @@
-import { columnLetters, isBlank } from '../sheet';
+import { cellText, columnLetters, isBlank, quoted } from '../sheet';
 import { holdsDates, indexesOf, type Header } from './header';
 import { rankOf } from './labs';
 
 const CALCULATOR_WORD =
   /calculat|rechner|dos(e|ing)|target|volume|desired|current/i;
+
+const NOT_TESTS =
+  /\b(dos(e|es|ed|ing|age)|ml|targets?|goals?|consumption|additions?|dosierung)\b/i;
+
+/** The label over each column, where a row has one for each group of columns. */
+function groupLabels({ above, headings, dateColumn = 0 }: Header) {
+  const texts = headings.map((_, at) => cellText(above[at]));
+  const labelled = indexesOf(texts, Boolean);
+  const isTitle = labelled.length === 1 && labelled[0]! <= dateColumn + 1;
+  // `Target 8.5` and `Dosing: kalk` are remarks on the log, not labels.
+  if (isTitle || texts.some((text) => /\d|: /.test(text))) return [];
+  let label = '';
+  return texts.map(
+    (text, at) => (label = at > dateColumn ? text || label : ''),
+  );
+}
 
 /** The runs of columns that empty columns set apart. */
 function groupsOf({ headings, sample }: Header) {
@@ -40,7 +56,11 @@ export function calculatorColumns(header: Header) {
 /** For each column that names a parameter yet may not be this tank's, why. */
 export function doubtsAbout(header: Header) {
   const { headings, meanings } = header;
-  const doubts: (string | undefined)[] = [];
+  const doubts = groupLabels(header).map((label, at) =>
+    meanings[at] && NOT_TESTS.test(label) && !/test|result/i.test(label)
+      ? `it stands under ${quoted(label)}`
+      : undefined,
+  );
   for (const at of calculatorColumns(header)) {
     doubts[at] = 'it looks like part of a calculator';
   }

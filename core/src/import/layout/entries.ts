@@ -3,15 +3,13 @@ import { compactHeading, type Role } from '../headings/roles';
 import type { Origin } from '../plan';
 import { cellText, isBlank, type Cell, type Row, type Sheet } from '../sheet';
 import { shareOf } from './header';
-import { lab, namesPurifiedWater, PURIFIED_WATER, UNNAMED_LAB } from './labs';
+import { lab, UNNAMED_LAB } from './labs';
 import type { Entry, Slot } from './log';
+import { rowChecker } from './rowChecks';
 import type { Table } from './tables';
 
 const LONGEST_NOTE = 4000;
 const LONGEST_NAME = 60;
-
-const SHIFTED =
-  'The row has more cells than there are headings, so its values may be in the wrong columns. Put quotes around numbers that contain a comma';
 
 /** What is true of every row of a table, unless the row says otherwise. */
 export interface TableFacts {
@@ -54,23 +52,6 @@ function originReader(sourceAt: number, nameAt: number, table: Table) {
 /** A negative index would send the engine looking for a property. */
 export const cellAt = (row: Row, at: number) => (at < 0 ? undefined : row[at]);
 
-/** An unquoted `8,4` in a comma-separated file moves every later value along. */
-function shiftCheck({ headings, roles, sample }: Table, delimiter?: string) {
-  const width = headings.length;
-  const endsInNote = roles[width - 1] === 'note';
-  const usualLength = Math.min(...sample.map((row) => row.length));
-  return (row: Row) => {
-    if (row.length <= width || delimiter !== ',') return false;
-    const last = row[width - 1];
-    if (endsInNote && !isBlank(last)) return /^[\d.]+$/.test(cellText(last));
-    const couldBeSplit = row.some(
-      (cell, at) => /^-?\d+$/.test(`${cell}`) && /^\d+$/.test(`${row[at + 1]}`),
-    );
-    const hasExtra = !row.slice(width).every(isBlank);
-    return couldBeSplit && (hasExtra || row.length > usualLength);
-  };
-}
-
 export function timeColumnOf(table: Table, dateAt: number, until: number) {
   const { roles, meanings, sample } = table;
   const isTime = (role: Role | undefined, at: number) =>
@@ -94,19 +75,18 @@ export function entryReader(
   const [tankAt, noteAt, statusAt] = [at('tank'), at('note'), at('status')];
   const [sourceAt, originAt] = [at('source'), at('origin')];
   const notDetectedAt = at('notDetected');
-  const waterAt = table.headings.map(compactHeading).indexOf('watertype');
+  const halfAt = at('halfOfDay');
   const originOf =
     Math.max(sourceAt, originAt) >= 0
       ? originReader(sourceAt, originAt, table)
       : undefined;
-  const isShifted = shiftCheck(table, delimiter);
+  const problemWith = rowChecker(table, delimiter);
   const noteIsLast = delimiter && noteAt === table.headings.length - 1;
 
-  function problemWith(row: Row) {
-    if (isShifted(row)) return SHIFTED;
-    return waterAt >= 0 && namesPurifiedWater(cellText(row[waterAt]))
-      ? PURIFIED_WATER
-      : facts.problem;
+  function timeOf(row: Row) {
+    const time = cellAt(row, timeAt);
+    if (halfAt < 0 || isBlank(time)) return time;
+    return `${cellText(time)} ${cellText(row[halfAt])}`;
   }
 
   function noteOf(row: Row) {
@@ -122,7 +102,7 @@ export function entryReader(
     cells: row,
     slots,
     date: cellAt(row, dateAt),
-    time: cellAt(row, timeAt),
+    time: timeOf(row),
     tank: textOf(cellAt(row, tankAt), LONGEST_NAME) ?? facts.tank,
     note: noteOf(row),
     origin: originOf?.(row) ?? facts.origin,
@@ -132,7 +112,7 @@ export function entryReader(
         : /^(y|yes|true|1|x)$/i.test(cellText(row[notDetectedAt])),
     status: textOf(cellAt(row, statusAt), LONGEST_NAME),
     takenAt: NaN,
-    problem: problemWith(row),
+    problem: problemWith(row) ?? facts.problem,
   });
 }
 

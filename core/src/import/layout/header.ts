@@ -1,5 +1,5 @@
 import { parseDate } from '../dates/parseDate';
-import { isUnitText, type Meaning } from '../headings/meaning';
+import type { Meaning } from '../headings/meaning';
 import type { Recognise } from '../headings/recognise';
 import { compactHeading, roleOf, type Role } from '../headings/roles';
 import {
@@ -11,6 +11,7 @@ import {
   type Row,
 } from '../sheet';
 import { isFaunaMarin, faunaMarinMeaning } from './labs';
+import { withSecondRow } from './secondHeadingRow';
 
 const MOST_COLUMNS = 500;
 const ROWS_SEARCHED = 100;
@@ -23,6 +24,8 @@ export interface Header {
   headings: string[];
   roles: (Role | undefined)[];
   meanings: (Meaning | undefined)[];
+  /** The row over it, which may label groups of columns. */
+  above: Row;
   /** The first rows below it. */
   sample: Row[];
   /** Set when each row holds one reading. */
@@ -58,19 +61,22 @@ function findDateColumn({ headings, roles, meanings, sample }: Header) {
   const named = indexesOf(roles, (role) => role === 'date');
   const timed = indexesOf(roles, (role) => role === 'time');
   const dated = [...named, ...timed].filter((at) => holdsDates(sample, at));
+  const ofTheTest = /sampl|measur|taken|test/i;
+  if (dated.length > 0) {
+    return dated.find((at) => ofTheTest.test(headings[at] ?? '')) ?? dated[0];
+  }
   const width = Math.max(headings.length, sample[0]?.length ?? 0);
-  return (
-    dated.find((at) => /sampl|measur|taken/i.test(headings[at] ?? '')) ??
-    dated[0] ??
-    [...Array(Math.min(width, MOST_COLUMNS)).keys()].find(
-      (at) =>
-        !meanings[at] &&
-        roles[at] !== 'note' &&
-        roles[at] !== 'ignored' &&
-        shareOf(sample, at, parseDate) >= 0.5,
-    ) ??
-    named[0]
+  const datesIn = (at: number) => new Set(sample.map((row) => row[at])).size;
+  const unnamed = [...Array(Math.min(width, MOST_COLUMNS)).keys()].filter(
+    (at) =>
+      !meanings[at] &&
+      roles[at] !== 'note' &&
+      roles[at] !== 'ignored' &&
+      !/expir|due|next/i.test(headings[at] ?? '') &&
+      shareOf(sample, at, parseDate) >= 0.5,
   );
+  // The day of the last water change repeats, and the day of the test moves on.
+  return unnamed.sort((a, b) => datesIn(b) - datesIn(a))[0] ?? named[0];
 }
 
 function findValueColumn(headings: string[], roles: Header['roles']) {
@@ -85,19 +91,6 @@ function findValueColumn(headings: string[], roles: Header['roles']) {
     : undefined;
 }
 
-function isUnitRow(row: Row, headings: string[]) {
-  const texts = row.slice(0, headings.length).map(cellText);
-  return (
-    !row.some((cell) => parseDate(cell, true)) &&
-    !texts.some(startsWithDigit) &&
-    texts.some((text, at) => headings[at] && isUnitText(text)) &&
-    // A title over the real headings has fewer cells than they have.
-    texts.filter((text, at) => !headings[at] && isUnitText(text)).length ===
-      0 &&
-    !texts.some((text) => /[a-z]{3,} *[([]/i.test(text))
-  );
-}
-
 /** Reads a row as headings. `undefined` when it names nothing that we know. */
 export function readHeader(
   rows: Row[],
@@ -110,17 +103,10 @@ export function readHeader(
   if (!headings.some(isKnown)) return undefined;
 
   const below = filledRows(rows, at + 1, ROWS_SAMPLED);
-  const next = rows[below[0] ?? -1] ?? [];
-  let firstDataRow = at + 1;
-  const namesValues = headings.some((each) => roleOf(each) === 'value');
-  if (!namesValues && isUnitRow(next, headings)) {
-    firstDataRow = (below.shift() ?? at) + 1;
-    headings = headings.map((heading, column) => {
-      const unit = isBlank(next[column]) ? '' : cellText(next[column]);
-      const isLabel = roleOf(heading) || roleOf(unit) === 'unit';
-      return isLabel || !unit ? heading : `${heading} ${unit}`.trim();
-    });
-  }
+  const next = (rows[below[0] ?? -1] ?? []).slice(0, MOST_COLUMNS);
+  const joined = withSecondRow(headings, next);
+  const firstDataRow = (joined ? (below.shift() ?? at) : at) + 1;
+  headings = joined ?? headings;
   const roles = headings.map(roleOf);
   const read = isFaunaMarin(headings) ? faunaMarinMeaning : recognise;
   const header: Header = {
@@ -131,6 +117,7 @@ export function readHeader(
     meanings: headings.map((heading, column) =>
       roles[column] || !heading ? undefined : read(heading),
     ),
+    above: rows[at - 1] ?? [],
     sample: below.map((index) => rows[index] ?? []),
   };
   const namesParameters = (column: number) =>

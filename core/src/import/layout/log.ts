@@ -61,7 +61,8 @@ export interface Log {
   /** One lab report or undated test, which the keeper may date. */
   isOneSample: boolean;
   countsAreDates: boolean;
-  isInUtc: boolean;
+  /** Ahead of UTC, from a heading such as `Time (GMT-05:00)`. */
+  statedOffset?: number;
   /** From a heading such as `Date (DD/MM/YYYY)`. */
   statedOrder?: DateOrder;
 }

@@ -1,3 +1,4 @@
+import { offsetNamedIn } from '../dates/parseClock';
 import { parseDate, type DateOrder } from '../dates/parseDate';
 import type { Recognise } from '../headings/recognise';
 import { compactHeading } from '../headings/roles';
@@ -50,8 +51,8 @@ function statedOrder(dateHeading: string): DateOrder | undefined {
 }
 
 function emptyLog({ headings, roles, dateColumn }: Header): Log {
-  const dateHeading = compactHeading(headings[dateColumn ?? -1] ?? '');
-  const timeHeading = compactHeading(headings[roles.indexOf('time')] ?? '');
+  const dateHeading = headings[dateColumn ?? -1] ?? '';
+  const timeHeading = headings[roles.indexOf('time')] ?? '';
   return {
     entries: [],
     columns: [],
@@ -59,8 +60,8 @@ function emptyLog({ headings, roles, dateColumn }: Header): Log {
     hasDates: dateColumn !== undefined,
     isOneSample: false,
     countsAreDates: Boolean(roles[dateColumn ?? -1]),
-    isInUtc: /utc|gmt/.test(dateHeading + timeHeading),
-    statedOrder: statedOrder(dateHeading),
+    statedOffset: offsetNamedIn(`${dateHeading} ${timeHeading}`),
+    statedOrder: statedOrder(compactHeading(dateHeading)),
   };
 }
 
