@@ -8,6 +8,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { toast } from '@/lib/feedback/toast';
 import { shareFile } from '@/lib/files/shareFile';
 import { gatherHistory, type ExportChoice } from '@/lib/transfer/gatherHistory';
+import { loadEngine } from '@/lib/transfer/loadEngine';
 import { screenPace } from '@/lib/transfer/screenPace';
 import { recentReadings } from '@/lib/verdict/recentReadings';
 import { useSettings } from './settings';
@@ -18,7 +19,7 @@ const countRecords = ({ readings = [], records }: History) =>
 
 export const useCsvExport = () =>
   useAction(async (choice: ExportChoice, store) => {
-    const { exportCsv } = await import('@/lib/transfer/engine');
+    const { exportCsv } = await loadEngine();
     const history = await gatherHistory(store, choice, systemClock().timeZone);
     const count = countRecords(history);
     if (count === 0) {
@@ -36,7 +37,7 @@ interface AiOrder extends ExportChoice {
 export function useAiExport() {
   const settings = useSettings();
   return useAction(async ({ format, delivery, ...choice }: AiOrder, store) => {
-    const { buildReport, reportFile } = await import('@/lib/transfer/engine');
+    const { buildReport, reportFile } = await loadEngine();
     const clock = systemClock();
     const tankId = choice.tank.id;
     const history = await gatherHistory(store, choice, clock.timeZone);

@@ -18,6 +18,7 @@ import {
   type ImportOrder,
   type ImportReceipt,
 } from '@/lib/transfer/imports';
+import { loadEngine } from '@/lib/transfer/loadEngine';
 import { findNewReadings, type Destinations } from '@/lib/transfer/newReadings';
 import {
   pickSpreadsheet,
@@ -52,7 +53,7 @@ export function useImportPlan(file: OpenedFile, answers: Answers) {
     ...LARGE_RESULT,
     queryKey: ['importPlan', file.id, answers],
     async queryFn({ signal }) {
-      const { planImport } = await import('@/lib/transfer/engine');
+      const { planImport } = await loadEngine();
       const catalogue = createCatalogue(await store.list('parameterDef'));
       const context = { ...systemClock(), catalogue };
       return planImport(

@@ -1,6 +1,6 @@
 import type { ImportedReading } from '@reef/core/import/plan';
+import { dateText } from '@reef/core/time/dateText';
 import { counted } from '@reef/core/verdict/wording';
-import { format } from 'date-fns/format';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useMemo } from 'react';
@@ -18,7 +18,7 @@ interface ImportSummaryProps {
 }
 
 const day = (placed: Placed | undefined) =>
-  placed ? format(placed.reading.takenAt, 'd MMM yyyy') : '–';
+  placed ? dateText(placed.reading.takenAt) : '–';
 
 function labsOf(fresh: Placed[]) {
   const labs = new Set<string>();

@@ -1,5 +1,5 @@
+import { momentText } from '@reef/core/time/dateText';
 import { counted } from '@reef/core/verdict/wording';
-import { format } from 'date-fns/format';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import { useImportReceipts, useUndoImport } from '@/hooks/importing';
 import { useGo } from '@/hooks/navigation';
@@ -28,7 +28,7 @@ export function RecentImports() {
               icon={FileCheck}
               tone="good"
               title={fileName}
-              detail={`${counted(readings, 'reading')} into ${into.map(({ name }) => name).join(', ')} · ${format(importedAt, 'd MMM, HH:mm')}`}
+              detail={`${counted(readings, 'reading')} into ${into.map(({ name }) => name).join(', ')} · ${momentText(importedAt)}`}
               onPress={
                 tankId ? () => go.to('TankDashboard', { tankId }) : undefined
               }

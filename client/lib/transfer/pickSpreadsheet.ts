@@ -3,6 +3,7 @@ import type { Sheet } from '@reef/core/import/sheet';
 import { getDocumentAsync } from 'expo-document-picker';
 import { adoptAsset } from '../media/scratchFiles';
 import { newId } from '../store/newId';
+import { loadEngine } from './loadEngine';
 
 export interface OpenedFile {
   id: string;
@@ -17,7 +18,7 @@ export async function pickSpreadsheet(pace: Pace): Promise<OpenedFile | null> {
   if (!asset) return null;
   const file = await adoptAsset(asset);
   try {
-    const { checkFileSize, openFile } = await import('./engine');
+    const { checkFileSize, openFile } = await loadEngine();
     checkFileSize(file.size);
     const sheets = await openFile(await file.read(0, file.size), pace);
     return { id: newId(), name: asset.name, sheets };

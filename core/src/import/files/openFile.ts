@@ -3,6 +3,7 @@ import { ImportRefusal } from '../ImportRefusal';
 import { flatOut, type Pace } from '../pace';
 import type { Sheet } from '../sheet';
 import { readDelimited } from './readDelimited';
+import { readWorkbook } from './readWorkbook';
 
 const SAVE_AGAIN = 'Save it as CSV UTF-8 or xlsx.';
 
@@ -41,10 +42,7 @@ export async function openFile(
 ): Promise<Sheet[]> {
   checkFileSize(bytes.length);
   const start = String.fromCharCode(...bytes.subarray(0, 16));
-  if (/^PK[\x03\x05]/.test(start)) {
-    const { readWorkbook } = await import('./readWorkbook');
-    return readWorkbook(bytes, pace);
-  }
+  if (/^PK[\x03\x05]/.test(start)) return readWorkbook(bytes, pace);
   const otherKind = OTHER_KINDS.find(([signature]) => signature.test(start));
   if (otherKind) throw new ImportRefusal(otherKind[1]);
 
