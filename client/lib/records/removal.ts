@@ -4,7 +4,7 @@ import type { RecordStore, Saved, Write } from '../store/recordStore';
 
 type AnyRecord = Saved<RecordKind> & Record<string, unknown>;
 
-interface Removal {
+export interface Removal {
   writes: Write[];
   /** Puts every touched record back as it was. */
   undo: Write[];
