@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
 import { daysAgo } from './support/keeper';
 import { fillValues, saveTest, valueField } from './support/logTest';
-
-const button = (page, name) => page.getByRole('button', { name });
+import { button } from './support/screens';
 
 const testOf = (tankId, takenAt, values, more = {}) =>
   Object.entries(values).map(([paramKey, value]) => ({
@@ -71,6 +70,24 @@ test('a reading and a whole test can be edited and deleted, each with undo', asy
       '2026-03-09 nitrate 5',
       '2026-03-09 ph 8.1',
     ]);
+});
+
+test('a chart leads to its readings, and shows one that was mended', async ({
+  page,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  await keeper.addDailyTests(tankId, 'calcium', [430, 340]);
+  await keeper.addDailyTests(tankId, 'nitrate', [5]);
+  await keeper.open(page, `/tanks/${tankId}/parameters/calcium`);
+
+  await button(page, 'See or mend the readings').click();
+  await expect(page.getByTestId('test')).toHaveText([/340/, /430/]);
+  await button(page, 'Calcium 340').click();
+  await valueField(page, 'Calcium').fill('434');
+  await button(page, 'Save reading').click();
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('chart-readout')).toContainText('434 ppm');
 });
 
 test('controller readings fold into one row, and filters reach everything', async ({

@@ -1,8 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 
+export const button = (within: Page | Locator, name: string | RegExp) =>
+  within.getByRole('button', { name });
+
+export const exactButton = (within: Page | Locator, name: string) =>
+  within.getByRole('button', { name, exact: true });
+
 /** Presses the button whose name starts with `name`. */
 export const press = (within: Page | Locator, name: string) =>
-  within.getByRole('button', { name: new RegExp(`^${name}`) }).click();
+  button(within, new RegExp(`^${name}`)).click();
 
 export const textbox = (page: Page, name: string) =>
   page.getByRole('textbox', { name, exact: true });

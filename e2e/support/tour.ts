@@ -48,6 +48,7 @@ export async function planTour(demo: Server) {
     parameter: [`${tank}/parameters/alkalinity`],
     working: [`${tank}/parameters/alkalinity`, 'How this is worked out'],
     probe: [`${tank}/parameters/ph`],
+    readings: [`${tank}/readings/alkalinity`],
     logTest: [`/log?tankId=${tankId}`],
     history: ['/parameters'],
     editTest: [`${tank}/tests/${testTime}`],

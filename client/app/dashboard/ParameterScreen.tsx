@@ -1,7 +1,9 @@
 import type { Verdict } from '@reef/core/verdict/verdict';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ParameterChart } from '@/components/charts/ParameterChart';
 import { Segmented } from '@/components/Choices';
@@ -74,6 +76,12 @@ export function ParameterScreen() {
             <>
               <VerdictCard tankId={tankId} verdict={verdict} />
               <History tankId={tankId} verdict={verdict} />
+              <Button
+                variant="secondary"
+                icon={List}
+                label="See or mend the readings"
+                onPress={() => go.to('Readings', { tankId, paramKey })}
+              />
             </>
           ) : (
             <EmptyState

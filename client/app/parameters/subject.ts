@@ -5,6 +5,7 @@ import { CustomParametersScreen } from './CustomParametersScreen';
 import { EditTestScreen } from './EditTestScreen';
 import { LogTestScreen } from './LogTestScreen';
 import { ParametersScreen } from './ParametersScreen';
+import { ReadingsScreen } from './ReadingsScreen';
 import { TargetsScreen } from './TargetsScreen';
 import { UnitsScreen } from './UnitsScreen';
 
@@ -12,6 +13,7 @@ declare module '@/lib/navigation/screens' {
   interface ScreenParams {
     /** `time` is the test's, in epoch milliseconds. */
     EditTest: { tankId: string; time: string };
+    Readings: { tankId: string; paramKey: string };
     Targets: { tankId: string };
     CustomParameters: undefined;
     Units: undefined;
@@ -30,6 +32,11 @@ export const parametersSubject: Subject = {
       path: 'tanks/:tankId/tests/:time',
       title: 'Edit test',
       component: EditTestScreen,
+    },
+    Readings: {
+      path: 'tanks/:tankId/readings/:paramKey',
+      title: 'Readings',
+      component: ReadingsScreen,
     },
     Targets: {
       path: 'tanks/:tankId/targets',

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import type { Plot } from '@/lib/charts/plot';
 
-/** The library's plot starts this far below its own top. */
+/** The library's plot starts this far below its own top, less a pixel. */
 const HEADROOM = 10;
 
 interface SeriesLineProps {
@@ -30,7 +30,7 @@ export function SeriesLine({
     <View
       testID="series-line"
       className="absolute"
-      style={{ left: xs[0], top: plot.top - HEADROOM }}
+      style={{ left: xs[0], top: plot.top - HEADROOM + 1 }}
     >
       <LineChart
         data={data}

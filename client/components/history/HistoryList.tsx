@@ -21,12 +21,14 @@ import { ReadingSheet } from './ReadingSheet';
 export function HistoryList({
   tankId,
   header,
+  initialFilters = {},
 }: {
   tankId: string;
-  header: ReactNode;
+  header?: ReactNode;
+  initialFilters?: Filters;
 }) {
   const go = useGo();
-  const [filters, setFilters] = useState<Filters>({});
+  const [filters, setFilters] = useState(initialFilters);
   const [opened, setOpened] = useState<Saved<'reading'>>();
   const { until, ...filter } = filters;
   const history = useHistory(
