@@ -2,9 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { daysAgo } from './support/keeper';
-
-const chooseSpan = (page: Page, name: string) =>
-  page.getByRole('radio', { name, exact: true }).click();
+import { choose } from './support/screens';
 
 /** Where on the page each move or line of a path lands. */
 const corners = (path: Locator) =>
@@ -89,9 +87,9 @@ test('the span changes the figures, and the pointer reads the nearest test and i
     .press('ArrowRight');
   await expect(readout).toContainText(/12\.0 dKH, high.*Lab/);
 
-  await chooseSpan(page, '7 days');
+  await choose(page, '7 days');
   await expect(figures).toContainText(/^2 tests.*100%$/);
-  await chooseSpan(page, '90 days');
+  await choose(page, '90 days');
   await expect(figures).toContainText(/^4 testsLow7\.0.*50%$/);
 });
 
@@ -114,7 +112,7 @@ test("a year of a probe's readings keeps its one spike, apart from the tests", a
   );
   await keeper.addDailyTests(tankId, 'ph', [8.2, 8.2]);
   await keeper.open(page, `/tanks/${tankId}/parameters/ph`);
-  await chooseSpan(page, 'Year');
+  await choose(page, 'Year');
   await expect(page.getByTestId('series-figures')).toHaveText([
     /Controller, 8,000 readingsLow7\.30.*99%/,
     /^2 testsLow8\.20/,
@@ -132,7 +130,7 @@ test('a wide window draws one point and a flat line together, on one span', asyn
   await keeper.addDailyTests(tankId, 'alkalinity', [8]);
   await keeper.addDailyTests(tankId, 'calcium', [420, 420, 420]);
   await keeper.open(page, '/parameters');
-  await chooseSpan(page, 'Charts');
+  await choose(page, 'Charts');
   const marks = (key: string) =>
     corners(page.getByTestId(`chart-${key}`).getByTestId('reading-marks'));
   expect(await marks('alkalinity')).toHaveLength(1);

@@ -1,8 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { daysAgo } from './support/keeper';
 import { fillValues, valueField } from './support/logTest';
-
-const button = (page, name) => page.getByRole('button', { name });
+import { button } from './support/screens';
 
 test('a lab report is typed by keyboard, read beside the last, mended and deleted', async ({
   page,

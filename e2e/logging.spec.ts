@@ -7,8 +7,8 @@ import {
   saveTest,
   valueField,
 } from './support/logTest';
+import { exactButton } from './support/screens';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const choose = (page, name) => page.getByRole('radio', { name }).click();
 const storedValues = (keeper) => async () =>
   Object.fromEntries(
@@ -34,7 +34,7 @@ test('check 2: 10.2 dKH against 7.5–9 is marked out of range and raises a dash
   keeper,
 }) => {
   await openHome(page, keeper);
-  await button(page, 'Parameters').click();
+  await exactButton(page, 'Parameters').click();
   await openLog(page);
   await expect(page.getByTestId('value-alkalinity')).toContainText(
     'Target 7.5–9',
@@ -48,7 +48,7 @@ test('check 2: 10.2 dKH against 7.5–9 is marked out of range and raises a dash
   ).toBeVisible();
 
   await expect(page.getByTestId('toast')).toContainText('Alkalinity is high');
-  await button(page, 'Verdict').click();
+  await exactButton(page, 'Verdict').click();
   await expect(page.getByTestId('alert')).toContainText(
     /Alkalinity.*high.*10\.2/i,
   );
@@ -59,17 +59,17 @@ test('check 3: 78 °F is stored as 25.6 °C and shows as 78 °F in the list', as
   keeper,
 }) => {
   await openHome(page, keeper);
-  await button(page, 'Settings').click();
+  await exactButton(page, 'Settings').click();
   await choose(page, 'Imperial');
-  await button(page, 'Parameters').click();
+  await exactButton(page, 'Parameters').click();
   await logTest(page, { Temperature: '78' });
 
   await expect(page.getByTestId('test')).toContainText('78 °F');
   await expect.poll(storedValues(keeper)).toEqual({ temperature: 25.6 });
 
-  await button(page, 'Settings').click();
+  await exactButton(page, 'Settings').click();
   await choose(page, 'Metric');
-  await button(page, 'Parameters').click();
+  await exactButton(page, 'Parameters').click();
   await expect(page.getByTestId('test')).toContainText('25.6 °C');
 });
 
@@ -81,7 +81,7 @@ test('a five-parameter test takes two taps and the digits', async ({
   await openHome(page, keeper);
   await expect(page.getByTestId('tank-card')).toContainText('8.6');
 
-  await button(page, 'Log test').click();
+  await exactButton(page, 'Log test').click();
   await expect(valueField(page, 'Alkalinity')).toBeFocused();
   await expect(page.getByTestId('value-alkalinity')).toContainText('Last 8.6');
   await page.keyboard.type('8,2\n430\n1,350\n0\n.04\n');
@@ -97,8 +97,8 @@ test('a five-parameter test takes two taps and the digits', async ({
     phosphate: 0.04,
   });
   await expect(page.getByTestId('headline-nitrate')).toContainText('0 ppm');
-  await button(page, 'Parameters').click();
-  await button(page, 'Nitrate 0 ppm Low').waitFor();
+  await exactButton(page, 'Parameters').click();
+  await exactButton(page, 'Nitrate 0 ppm Low').waitFor();
   await choose(page, 'Charts');
   await expect(page.getByTestId('chart-nitrate')).toBeVisible();
 });
@@ -132,7 +132,7 @@ test('10 ppb phosphorus is 0.031 ppm phosphate, and each kit’s unit is remembe
   });
 
   await openLog(page);
-  await expect(button(page, 'Unit of Phosphate: ppb P')).toBeVisible();
+  await expect(exactButton(page, 'Unit of Phosphate: ppb P')).toBeVisible();
   await expect(page.getByTestId('value-salinity')).toContainText(
     /Last 53\.0.*mS\/cm/,
   );
@@ -144,7 +144,7 @@ test('slips get an offer, and an unusual value can be confirmed', async ({
 }) => {
   await openHome(page, keeper);
   await openLog(page);
-  await button(page, 'Save test').click();
+  await exactButton(page, 'Save test').click();
   await expect(page.getByText('Enter at least one value.')).toBeVisible();
 
   await fillValues(page, {
@@ -153,7 +153,7 @@ test('slips get an offer, and an unusual value can be confirmed', async ({
     Nitrate: '900',
     Salinity: '1.026',
   });
-  await button(page, 'Save test').click();
+  await exactButton(page, 'Save test').click();
   await expect(valueField(page, 'Alkalinity')).toBeFocused();
   for (const message of [
     '83: did you mean 8.3?',
@@ -163,9 +163,9 @@ test('slips get an offer, and an unusual value can be confirmed', async ({
   ]) {
     await expect(page.getByText(message)).toBeVisible();
   }
-  await button(page, 'Use 8.3 dKH').click();
-  await button(page, 'Use 1.026 SG').click();
-  await button(page, 'Keep as typed').click();
+  await exactButton(page, 'Use 8.3 dKH').click();
+  await exactButton(page, 'Use 1.026 SG').click();
+  await exactButton(page, 'Keep as typed').click();
   await fillValues(page, { Nitrate: '' });
   await saveTest(page);
   await expect.poll(storedValues(keeper)).toEqual({
@@ -190,13 +190,13 @@ test('a backdated test with a note and a searched parameter survives a reload ha
   await page.getByRole('button', { name: 'Change the time' }).click();
   await page.getByLabel('Time', { exact: true }).fill('18:30');
   await page.getByLabel('Date', { exact: true }).fill(daysAgo(-2).slice(0, 10));
-  await button(page, 'Save test').click();
+  await exactButton(page, 'Save test').click();
   await expect(page.getByText("A test can't be in the future.")).toHaveCount(2);
   const date = daysAgo(3).slice(0, 10);
   await page.getByLabel('Date', { exact: true }).fill(date);
 
-  await button(page, 'Back').click();
-  await button(page, 'Parameters').click();
+  await exactButton(page, 'Back').click();
+  await exactButton(page, 'Parameters').click();
   await expect(page.getByText('No tests yet').last()).toBeVisible();
   await page.reload();
   await openLog(page);

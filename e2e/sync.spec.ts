@@ -5,6 +5,7 @@ import { dumpBrowserStorage, overfill } from './support/browserStorage';
 import { expect, test as base } from './support/fixtures';
 import { submitSignIn } from './support/keeper';
 import { fillValues, logTest, openLog, valueField } from './support/logTest';
+import { exactButton } from './support/screens';
 
 const test = base.extend<{ other: Page }>({
   /** A second device: a browser that shares nothing with the first. */
@@ -15,8 +16,6 @@ const test = base.extend<{ other: Page }>({
   },
 });
 
-const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
 const tests = (page: Page) => page.getByTestId('test');
 const badge = (page: Page) =>
   page.getByTestId('sync-button').filter({ visible: true });
@@ -30,8 +29,8 @@ async function openParameters(keeper, page: Page, options?) {
 
 async function renameTank(page: Page, name: string) {
   await valueField(page, 'Name').fill(name);
-  await button(page, 'Save tank').click();
-  await expect(button(page, 'Save tank')).toBeHidden();
+  await exactButton(page, 'Save tank').click();
+  await expect(exactButton(page, 'Save tank')).toBeHidden();
 }
 
 test('check 8: a reading logged offline is pending, then reaches the other device', async ({
@@ -61,7 +60,7 @@ test("a tank's name is readable neither in the browser nor in the server's files
   server,
 }) => {
   await keeper.open(page, '/', { remember: true });
-  await button(page, 'Add tank').click();
+  await exactButton(page, 'Add tank').click();
   await valueField(page, 'Volume').fill('300');
   await renameTank(page, 'Secret lagoon');
   await expect
@@ -103,7 +102,9 @@ test('two tabs that save at once lose nothing, and see each other', async ({
   await Promise.all([openLog(page), openLog(tab)]);
   await fillValues(page, { Alkalinity: '8.2' });
   await fillValues(tab, { Calcium: '430' });
-  await Promise.all([page, tab].map((one) => button(one, 'Save test').click()));
+  await Promise.all(
+    [page, tab].map((one) => exactButton(one, 'Save test').click()),
+  );
 
   for (const one of [page, tab]) {
     await expect(tests(one).filter({ hasText: '8.2' })).toHaveCount(1);
@@ -122,11 +123,11 @@ test('signing out in one tab signs out the other, and a reload stays out', async
   await keeper.open(page, '/settings', { remember: true });
   const tab = await context.newPage();
   await tab.goto(`${server.url}/settings`);
-  await button(tab, 'Sign out').click();
+  await exactButton(tab, 'Sign out').click();
 
-  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(exactButton(page, 'Sign in')).toBeVisible();
   await page.reload();
-  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(exactButton(page, 'Sign in')).toBeVisible();
   expect(await context.cookies()).toEqual([]);
 });
 
@@ -136,10 +137,10 @@ test('a sign-out made offline clears the cookie once the network is back', async
   keeper,
 }) => {
   await keeper.open(page, '/settings', { remember: true });
-  await expect(button(page, 'Sign out')).toBeVisible();
+  await expect(exactButton(page, 'Sign out')).toBeVisible();
   await context.setOffline(true);
-  await button(page, 'Sign out').click();
-  await expect(button(page, 'Sign in')).toBeVisible();
+  await exactButton(page, 'Sign out').click();
+  await expect(exactButton(page, 'Sign in')).toBeVisible();
   expect(await context.cookies()).toHaveLength(1);
 
   await context.setOffline(false);
@@ -179,7 +180,7 @@ for (const first of ['earlier', 'later']) {
     const devices = [page, other];
     for (const [index, device] of devices.entries()) {
       await keeper.open(device, `/tanks/${tankId}`);
-      await button(device, 'Edit tank').click();
+      await exactButton(device, 'Edit tank').click();
       await expect(valueField(device, 'Name')).toHaveValue('Display');
       await device.context().setOffline(true);
       await renameTank(device, ['Earlier', 'Later'][index]);
@@ -221,17 +222,17 @@ test('a refused record shows its reason and can be fixed or discarded, while the
   await expect(tests(page)).toContainText('Sync failed');
   expect(await keeper.stored('reading')).toMatchObject([{ value: 1350 }]);
 
-  await button(page, '2 failed to sync').click();
+  await exactButton(page, '2 failed to sync').click();
   const failures = page.getByTestId('sync-failure');
   await expect(failures.filter({ hasText: '8.2 dKH' })).toContainText(
     'Alkalinity must be within',
   );
 
-  await button(page, 'Discard Calcium 430 ppm').click();
-  await button(page, 'Discard').click();
+  await exactButton(page, 'Discard Calcium 430 ppm').click();
+  await exactButton(page, 'Discard').click();
   await expect(failures).toHaveCount(1);
 
-  await button(page, 'Fix Alkalinity 8.2 dKH').click();
+  await exactButton(page, 'Fix Alkalinity 8.2 dKH').click();
   await valueField(page, 'Alkalinity').fill('8.3');
   await page.getByRole('button', { name: /^Save/ }).click();
   await expect(
@@ -256,13 +257,13 @@ test('a full browser says so, keeps what was typed, and never says "Saved"', asy
   const ROOM = 2_000_000;
   await setQuota(ROOM);
   await keeper.open(page);
-  await button(page, 'Add tank').click();
+  await exactButton(page, 'Add tank').click();
   await valueField(page, 'Name').fill('Frag tank');
   await valueField(page, 'Volume').fill('80');
 
   await setQuota(1);
   await overfill(page, 2 * ROOM);
-  await button(page, 'Save tank').click();
+  await exactButton(page, 'Save tank').click();
   await expect(
     page.getByText(/Not saved: this device is out of storage/).first(),
   ).toBeVisible();
@@ -270,7 +271,7 @@ test('a full browser says so, keeps what was typed, and never says "Saved"', asy
   await expect(valueField(page, 'Name')).toHaveValue('Frag tank');
 
   await setQuota();
-  await button(page, 'Save tank').click();
+  await exactButton(page, 'Save tank').click();
   await expect.poll(() => keeper.stored('tank')).toHaveLength(1);
 });
 

@@ -2,11 +2,8 @@ import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { PASSWORD, submitSignIn } from './support/keeper';
 import { logTest } from './support/logTest';
+import { exactButton, textbox } from './support/screens';
 
-const press = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
-const field = (page: Page, name: string) =>
-  page.getByRole('textbox', { name, exact: true });
 const title = (page: Page) => page.getByRole('heading', { level: 1 });
 
 test('check 1: a new account is asked for its first tank, and then lists one card', async ({
@@ -14,16 +11,16 @@ test('check 1: a new account is asked for its first tank, and then lists one car
   server,
 }) => {
   await page.goto(server.url);
-  await press(page, 'New here? Create an account');
-  await field(page, 'E-mail').fill(`New.Keeper.${Date.now()}@example.com`);
-  await field(page, 'Password').fill(PASSWORD);
-  await press(page, 'Create account');
+  await exactButton(page, 'New here? Create an account').click();
+  await textbox(page, 'E-mail').fill(`New.Keeper.${Date.now()}@example.com`);
+  await textbox(page, 'Password').fill(PASSWORD);
+  await exactButton(page, 'Create account').click();
 
   await expect(page.getByText('Add your first tank')).toBeVisible();
-  await press(page, 'Add tank');
-  await field(page, 'Name').fill('Display 300L');
-  await field(page, 'Volume').fill('300');
-  await press(page, 'Save tank');
+  await exactButton(page, 'Add tank').click();
+  await textbox(page, 'Name').fill('Display 300L');
+  await textbox(page, 'Volume').fill('300');
+  await exactButton(page, 'Save tank').click();
 
   await expect(page.getByTestId('tank-card')).toHaveCount(1);
   await expect(page.getByTestId('tank-card')).toContainText('Display 300L');
@@ -36,18 +33,22 @@ test('sign-in names what is wrong and keeps what was typed', async ({
   server,
 }) => {
   await page.goto(server.url);
-  await field(page, 'E-mail').fill('not an address');
-  await press(page, 'Sign in');
+  await textbox(page, 'E-mail').fill('not an address');
+  await exactButton(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toHaveText([
     /e-mail address such as/,
     'Enter your password',
   ]);
 
-  await field(page, 'E-mail').fill(keeper.email);
-  await field(page, 'Password').fill('not the password');
-  await press(page, 'Sign in');
+  await textbox(page, 'E-mail').fill(keeper.email);
+  await textbox(page, 'Password').fill('not the password');
+  await exactButton(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toContainText(/password/i);
-  await expect(field(page, 'E-mail')).toHaveValue(keeper.email);
+  await expect(textbox(page, 'E-mail')).toHaveValue(keeper.email);
+
+  await expect(textbox(page, 'Password')).toHaveAttribute('type', 'password');
+  await exactButton(page, 'Show what is typed').click();
+  await expect(textbox(page, 'Password')).toHaveJSProperty('type', 'text');
 });
 
 test('the tank form explains bad input beside the field, and asks about 1,350', async ({
@@ -55,19 +56,19 @@ test('the tank form explains bad input beside the field, and asks about 1,350', 
   keeper,
 }) => {
   await keeper.open(page, '/tank-form');
-  await field(page, 'Volume').fill('lots');
-  await press(page, 'Save tank');
+  await textbox(page, 'Volume').fill('lots');
+  await exactButton(page, 'Save tank').click();
   await expect(page.getByRole('alert')).toHaveText([
     'Enter a name',
     'Enter a number',
   ]);
-  await expect(field(page, 'Volume')).toHaveValue('lots');
+  await expect(textbox(page, 'Volume')).toHaveValue('lots');
 
-  await field(page, 'Name').fill('Lagoon');
-  await field(page, 'Volume').fill('1,350');
+  await textbox(page, 'Name').fill('Lagoon');
+  await textbox(page, 'Volume').fill('1,350');
   await expect(page.getByRole('alert')).toHaveText(/can be read two ways/);
-  await press(page, '1350');
-  await press(page, 'Save tank');
+  await exactButton(page, '1350').click();
+  await exactButton(page, 'Save tank').click();
   await expect
     .poll(() => keeper.stored('tank'))
     .toMatchObject([{ volumeLiters: 1350 }]);
@@ -78,13 +79,13 @@ test('a half-filled form comes back after a reload, until it is discarded', asyn
   keeper,
 }) => {
   await keeper.open(page, '/tank-form');
-  await field(page, 'Name').fill('Quarantine');
-  await press(page, 'Back');
+  await textbox(page, 'Name').fill('Quarantine');
+  await exactButton(page, 'Back').click();
   await expect(page.getByText('Add your first tank')).toBeVisible();
   await keeper.open(page, '/tank-form');
-  await expect(field(page, 'Name')).toHaveValue('Quarantine');
-  await press(page, 'Discard');
-  await expect(field(page, 'Name')).toHaveValue('');
+  await expect(textbox(page, 'Name')).toHaveValue('Quarantine');
+  await exactButton(page, 'Discard').click();
+  await expect(textbox(page, 'Name')).toHaveValue('');
 });
 
 test('a 200 US gallon tank saved five times is 757.08 L and still shows 200', async ({
@@ -92,19 +93,19 @@ test('a 200 US gallon tank saved five times is 757.08 L and still shows 200', as
   keeper,
 }) => {
   await keeper.open(page, '/tank-form');
-  await field(page, 'Name').fill('Big');
-  await field(page, 'Volume').fill('200');
+  await textbox(page, 'Name').fill('Big');
+  await textbox(page, 'Volume').fill('200');
   await page.getByRole('radio', { name: 'Imperial' }).click();
   await expect(page.getByText('US gal')).toBeVisible();
-  await press(page, 'Save tank');
+  await exactButton(page, 'Save tank').click();
   await expect(page.getByTestId('tank-card')).toContainText('200 US gal');
 
   await page.getByTestId('tank-card').click();
   for (let save = 1; save <= 5; save += 1) {
-    await press(page, 'Edit tank');
-    await expect(field(page, 'Volume')).toHaveValue('200');
-    await field(page, 'Name').fill(`Big ${save}`);
-    await press(page, 'Save tank');
+    await exactButton(page, 'Edit tank').click();
+    await expect(textbox(page, 'Volume')).toHaveValue('200');
+    await textbox(page, 'Name').fill(`Big ${save}`);
+    await exactButton(page, 'Save tank').click();
     await expect(title(page)).toHaveText(`Big ${save}`);
   }
   await expect
@@ -124,13 +125,13 @@ test('deleting a tank asks first, then removes its records', async ({
   const tankId = await keeper.addTank();
   await keeper.addDailyTests(tankId, 'alkalinity', [8, 8.1]);
   await keeper.open(page, `/tanks/${tankId}`);
-  await press(page, 'Edit tank');
-  await press(page, 'Delete tank');
-  await press(page, 'Cancel');
+  await exactButton(page, 'Edit tank').click();
+  await exactButton(page, 'Delete tank').click();
+  await exactButton(page, 'Cancel').click();
   await expect(title(page)).toHaveText('Edit tank');
 
-  await press(page, 'Delete tank');
-  await press(page, 'Delete');
+  await exactButton(page, 'Delete tank').click();
+  await exactButton(page, 'Delete').click();
   await expect(page.getByText('Add your first tank')).toBeVisible();
   await expect.poll(() => keeper.stored('reading')).toEqual([]);
   await keeper.open(page, `/tanks/${tankId}`);
@@ -158,9 +159,9 @@ test('screens have URLs that outlive a sign-in, and Back retraces them', async (
   await page.reload();
   await submitSignIn(page, keeper.email);
   await expect(title(page)).toHaveText('Calcium');
-  await press(page, 'Back');
+  await exactButton(page, 'Back').click();
   await expect(title(page)).toHaveText('Your tanks');
-  await press(page, 'Settings');
+  await exactButton(page, 'Settings').click();
   await expect(page).toHaveURL(`${server.url}/settings`);
 });
 
@@ -176,7 +177,7 @@ test('a wide window keeps a side rail beside every screen', async ({
   await expect
     .poll(() => page.getByRole('navigation').boundingBox())
     .toMatchObject({ x: 0, height: 800 });
-  await press(page, 'Settings');
+  await exactButton(page, 'Settings').click();
   await expect(title(page)).toHaveText('Settings');
 });
 
@@ -190,13 +191,13 @@ test('signing out with entries pending asks first, and keeps them', async ({
   await expect(page.getByTestId('tank-card')).toBeVisible();
   await context.setOffline(true);
   await logTest(page, { Alkalinity: '8.2' });
-  await press(page, 'Settings');
-  await press(page, 'Sign out');
+  await exactButton(page, 'Settings').click();
+  await exactButton(page, 'Sign out').click();
   await page
     .getByRole('dialog', { name: 'Sign out before syncing?' })
     .getByRole('button', { name: 'Sign out' })
     .click();
-  await expect(field(page, 'E-mail')).toBeVisible();
+  await expect(textbox(page, 'E-mail')).toBeVisible();
 
   await context.setOffline(false);
   await submitSignIn(page, keeper.email);

@@ -1,7 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { fillValues, openLog, saveTest, valueField } from './support/logTest';
-
-const button = (page, name) => page.getByRole('button', { name });
+import { button } from './support/screens';
 
 test('a target is edited for one tank, set by a preset and reset', async ({
   page,
