@@ -118,3 +118,24 @@ test('deleting the account signs out, and signing in offers to keep it', async (
   await expect(page.getByRole('button', { name: /Nano/ })).toBeVisible();
   await expect(offer).toBeHidden();
 });
+
+test('an entry that had not synced is still there when the account is kept', async ({
+  page,
+  keeper,
+}) => {
+  await keeper.open(page, '/settings');
+  await page
+    .context()
+    .route('**/sync/push', (route) => route.fulfill({ status: 503 }));
+  await choose(page, 'Monthly');
+  await press(page, 'Delete account');
+  await page.getByLabel('Your password').fill(PASSWORD);
+  await page.getByLabel('Your password').press('Enter');
+  await expect(page.getByText('Your account will be wiped on')).toBeVisible();
+
+  await page.context().unrouteAll();
+  await submitSignIn(page, keeper.email);
+  await press(page, 'Keep my account');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByRole('radio', { name: 'Monthly' })).toBeChecked();
+});

@@ -9,7 +9,7 @@ import {
 } from '@/lib/api/account';
 import { toast } from '@/lib/feedback/toast';
 import { setUser, signOut } from '@/lib/session/actions';
-import { syncNow } from '@/lib/sync/status';
+import { syncNow, useSyncStatus } from '@/lib/sync/status';
 import { useAction } from './store';
 
 export const useSummaryPreview = (frequency: SummaryFrequency) =>
@@ -34,11 +34,12 @@ export const useKeepAccount = () =>
   });
 
 export async function deleteAccount(password: string) {
-  // The keeper may yet change their mind, and this device's copy is erased.
   await syncNow();
   const { wipeAt } = await requestDeletion(password);
+  const { pending, failed } = useSyncStatus.getState();
   await signOut({
-    erase: true,
+    // The keeper may yet change their mind, so what is unsent stays, sealed.
+    erase: pending + failed === 0,
     notice: `Your account will be wiped on ${dateText(wipeAt!)}. Sign in before then to keep it.`,
   });
 }

@@ -39,6 +39,7 @@ function DeletionForm() {
         secureTextEntry
         autoCapitalize="none"
         autoComplete="current-password"
+        onSubmitEditing={() => void submit()}
       />
       <Button
         variant="danger"

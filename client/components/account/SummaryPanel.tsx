@@ -40,7 +40,7 @@ function DeliveryProblem() {
   return (
     <Notice
       tone="warn"
-      message={`Summaries start once you confirm ${user.email} by the link that we e-mail you.`}
+      message="Summaries start once you confirm your address."
       action={{
         label: 'Send link',
         busy: sending.isPending,

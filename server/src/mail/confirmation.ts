@@ -35,6 +35,9 @@ const confirmPage: LinkPage = {
   purpose: 'confirm',
   title: 'Confirm your address',
   button: 'Confirm address',
+  doneTitle: 'Your address is confirmed',
+  instead:
+    'If your address still needs confirming, Settings offers a new link.',
   form: ({ email }) => html`<div>Is ${email} yours?</div>`,
   async submit(context, account) {
     await context.db
@@ -44,7 +47,7 @@ const confirmPage: LinkPage = {
       .execute();
     await spendLinks(context, account, 'confirm');
     return {
-      done: 'Your address is confirmed. Choose how often you get a summary in Settings.',
+      done: 'Choose how often you get a summary in Settings.',
     };
   },
 };

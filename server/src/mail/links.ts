@@ -68,6 +68,9 @@ export interface LinkPage {
   purpose: LinkPurpose;
   title: string;
   button: string;
+  doneTitle: string;
+  /** What to do when the link has expired or was used. */
+  instead: string;
   /** What stands above the button. */
   form(account: Account): Html;
   submit(
@@ -80,15 +83,15 @@ export interface LinkPage {
 /** Opening a link only shows a form, because mail scanners open links too. */
 export function serveLinkPage(api: Api, context: Context, page: LinkPage) {
   const appLink = () =>
-    html`<p><a href="${context.config.publicUrl}/">Open the app</a></p>`;
+    html`<p>
+      <a class="button" href="${context.config.publicUrl}/">Open the app</a>
+    </p>`;
 
   const sendSpent = (reply: FastifyReply) =>
     sendPage(
       reply.code(410),
       'This link no longer works',
-      html`<p>
-          It has expired or was used already. You can do the same from the app.
-        </p>
+      html`<p>It has expired or was used already. ${page.instead}</p>
         ${appLink()}`,
     );
 
@@ -121,7 +124,7 @@ export function serveLinkPage(api: Api, context: Context, page: LinkPage) {
         return sendForm(reply.code(400), account, outcome.problem);
       return sendPage(
         reply,
-        'Done',
+        page.doneTitle,
         html`<p>${outcome.done}</p>
           ${appLink()}`,
       );

@@ -21,6 +21,8 @@ const resetPage: LinkPage = {
   purpose: 'reset',
   title: 'Choose a new password',
   button: 'Save password',
+  doneTitle: 'Your password is changed',
+  instead: 'For a new one, choose “Forgot password?” on Sign in.',
   form: ({ email }) =>
     html`<div>For ${email}. Use at least 8 characters.</div>
       <input hidden autocomplete="username" value="${email}" />
@@ -40,7 +42,7 @@ const resetPage: LinkPage = {
       await setPassword(transaction, account, data.password);
       await revokeSessions(transaction, account);
       return {
-        done: 'Your password is changed. Sign in with it on each of your devices.',
+        done: 'Sign in with it on each of your devices.',
       };
     });
   },

@@ -16,9 +16,9 @@ main { margin: 16px max(16px, 50% - 20rem); padding: 4px 20px; border: 1px solid
 a { color: var(--primary) }
 form { display: grid; gap: 8px; margin: 16px 0 20px }
 label { font-weight: 600 }
-input, button { min-height: 48px; padding: 0 16px; border: 1px solid #8492a2; border-radius: 12px; font: inherit }
-button { margin-top: 8px; border: 0; background: var(--primary); color: var(--card); font-weight: 600; cursor: pointer }
-button:active { opacity: .7 }
+input, button, .button { min-height: 48px; padding: 0 16px; border: 1px solid #8492a2; border-radius: 12px; background: none; font: inherit }
+button, .button { display: grid; place-items: center; margin-top: 8px; border: 0; background: var(--primary); color: var(--card); font-weight: 600; text-decoration: none; cursor: pointer }
+button:active, .button:active { opacity: .7 }
 [role=alert] { color: var(--bad) }
 </style>`);
 

@@ -28,6 +28,11 @@ const DAYS_AHEAD: Record<SummaryFrequency, number> = { weekly: 7, monthly: 31 };
 
 type Lines = MailSection['lines'];
 
+const NO_READINGS = {
+  title: 'No readings',
+  detail: `None in the last ${READING_DAYS} days.`,
+};
+
 interface Reader {
   context: Context;
   account: Account;
@@ -44,19 +49,13 @@ export const clockOf = (context: Context, settings: Settings): Clock => ({
 async function waterLines(
   { context, account, settings, clock, catalogue }: Reader,
   tankId: string,
-): Promise<Lines> {
+): Promise<Record<'alerts' | 'others', Lines>> {
   const from = clock.now - READING_DAYS * DAY;
   const readings = await listRecords(context, account, 'reading', {
     tankId,
     from,
   });
-  if (readings.length === 0)
-    return [
-      {
-        title: 'No readings',
-        detail: `None in the last ${READING_DAYS} days.`,
-      },
-    ];
+  if (readings.length === 0) return { alerts: [], others: [NO_READINGS] };
   const targets = await listRecords(context, account, 'tankTarget', { tankId });
   const verdicts = judgeTank(
     readings,
@@ -68,7 +67,7 @@ async function waterLines(
   const unitOf = ({ parameter }: Verdict) => displayUnit(parameter, settings);
 
   const describeCalm = (verdict: Verdict) => ({
-    title: `${verdict.parameter.label}, ${describeAge(verdict.newest.takenAt, clock)}`,
+    title: `${verdict.parameter.label} (${describeAge(verdict.newest.takenAt, clock)})`,
     detail:
       describeVerdict(verdict, unitOf(verdict)) +
       (verdict.stability
@@ -78,23 +77,27 @@ async function waterLines(
   const calm = verdicts.filter(
     (verdict) => !alerts.some((alert) => alert.verdict === verdict),
   );
-  const traces = calm.filter(({ parameter }) => parameter.group === 'lab');
-  return [
-    ...alerts.map((alert) => {
+  const fromLab = calm.filter(
+    ({ newest, range }) => newest.source === 'icp' && range === 'in',
+  );
+  return {
+    alerts: alerts.map((alert) => {
       const { title, detail } = describeAlert(alert, unitOf(alert.verdict));
       const age = describeAge(alert.series.newest.takenAt, clock);
-      return { title: `${title}, ${age}`, detail, urgent: true };
+      return { title: `${title} (${age})`, detail, urgent: true };
     }),
-    ...calm.filter((verdict) => !traces.includes(verdict)).map(describeCalm),
-    ...(traces.length > 0
-      ? [
-          {
-            title: 'Lab results',
-            detail: `${counted(traces.length, 'trace element')} in range.`,
-          },
-        ]
-      : []),
-  ];
+    others: [
+      ...calm.filter((verdict) => !fromLab.includes(verdict)).map(describeCalm),
+      ...(fromLab.length > 0
+        ? [
+            {
+              title: 'Lab results',
+              detail: `${counted(fromLab.length, 'value')} in range.`,
+            },
+          ]
+        : []),
+    ],
+  };
 }
 
 async function upcomingTasks(
@@ -114,7 +117,7 @@ async function upcomingTasks(
 const byName = (a: Identified<'tank'>, b: Identified<'tank'>) =>
   a.name.localeCompare(b.name);
 
-/** Each tank's alerts, other values and tasks, in the app's own words. */
+/** Each tank's alerts, tasks and other values, in the app's own words. */
 export async function composeSummary(
   context: Context,
   account: Account,
@@ -145,8 +148,11 @@ export async function composeSummary(
         detail: `${describeDue(daysAway)}.`,
         urgent: daysAway < 0,
       }));
-    alerts += water.filter(({ urgent }) => urgent).length;
-    sections.push({ heading: tank.name, lines: [...water, ...tasks] });
+    alerts += water.alerts.length;
+    sections.push({
+      heading: tank.name,
+      lines: [...water.alerts, ...tasks, ...water.others],
+    });
   }
   return {
     subject: `Your ${frequency} reef summary${alerts > 0 ? `: ${counted(alerts, 'alert')}` : ''}`,

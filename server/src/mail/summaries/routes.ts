@@ -17,6 +17,8 @@ const unsubscribePage: LinkPage = {
   purpose: 'unsubscribe',
   title: 'Stop tank summaries',
   button: 'Unsubscribe',
+  doneTitle: 'Summaries are off',
+  instead: 'You can turn summaries off in Settings.',
   form: ({ email }) => html`<div>No more summaries will go to ${email}.</div>`,
   submit: (context, account) =>
     withAccount(context, account, async (transaction) => {
@@ -28,7 +30,7 @@ const unsubscribePage: LinkPage = {
           data: { ...settings, summaryFrequency: 'off' },
         },
       ]);
-      return { done: 'Summaries are off. You can turn them on in Settings.' };
+      return { done: 'You can turn them on again in Settings.' };
     }),
 };
 

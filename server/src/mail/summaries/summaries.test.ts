@@ -62,6 +62,12 @@ test("it covers every tank in the keeper's units, with names as text", async () 
     }),
     readingChange(display.id, { paramKey: 'alkalinity', value: 10.2, takenAt }),
     readingChange(frag.id, { paramKey: 'temperature', value: 25, takenAt }),
+    readingChange(frag.id, {
+      paramKey: 'potassium',
+      value: 400,
+      source: 'icp',
+      takenAt,
+    }),
     change('task', {
       tankId: frag.id,
       title: 'Change water',
@@ -80,12 +86,12 @@ test("it covers every tank in the keeper's units, with names as text", async () 
   expect(mail.subject).toBe('Your weekly reef summary: 1 alert');
   expect(mail.text).toContain(preview.text);
   expect(mail.text).toContain(
-    `${name}\n- Alkalinity is high, yesterday: 10.2 dKH`,
+    `${name}\n- Alkalinity is high (yesterday): 10.2 dKH`,
   );
   expect(mail.text).toContain(
-    'Frag\n- Temperature, yesterday: 77 °F, in range.',
+    'Frag\n- Change water: 2 days overdue.\n- Temperature (yesterday): 77 °F, in range.',
   );
-  expect(mail.text).toContain('Change water: 2 days overdue');
+  expect(mail.text).toContain('- Lab results: 1 value in range.');
   expect(mail.html).toContain('&lt;img src=x&gt; &amp; $1');
   expect(mail.html).not.toContain('<img');
 });
