@@ -136,6 +136,6 @@ test('an entry that had not synced is still there when the account is kept', asy
   await page.context().unrouteAll();
   await submitSignIn(page, keeper.email);
   await press(page, 'Keep my account');
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await press(page, 'Settings');
   await expect(page.getByRole('radio', { name: 'Monthly' })).toBeChecked();
 });

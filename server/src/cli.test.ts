@@ -24,6 +24,8 @@ test('the master key is made once, apart from the data, and must match it', asyn
 
   const keyFile = join(env.CONFIG_DIR, 'master.key');
   expect(statSync(keyFile).mode & 0o777).toBe(0o600);
+  for (const name of readdirSync(env.DATA_DIR))
+    expect(statSync(join(env.DATA_DIR, name)).mode & 0o077).toBe(0);
   const MASTER_KEY = readFileSync(keyFile, 'utf8').trim();
   rmSync(keyFile);
   expect(await cli.run(['serve'], env)).toMatchObject({
@@ -52,6 +54,15 @@ test.each([
   const { code, stderr } = await cli.run(['serve'], { ...env, ...setting });
   expect(code).toBe(1);
   expect(stderr.trim().split('\n')).toEqual([expect.stringContaining(message)]);
+});
+
+test("an operator's command on the wrong folder says so, and makes nothing", async () => {
+  const { folder, env } = await storageForTest({ embedded: true });
+  expect(await cli.run(['grant', 'keeper@example.com'], env)).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('Set DATA_DIR as the server has it'),
+  });
+  expect(readdirSync(folder)).toEqual([]);
 });
 
 test('the demo serves, holds its port, and leaves nothing behind', async () => {

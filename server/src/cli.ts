@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -23,6 +24,19 @@ async function withContext<T>(
   }
 }
 
+/** Only `serve` makes a database: an empty one would be in a restore's way. */
+async function withExistingContext<T>(
+  action: (context: Context) => Promise<T>,
+) {
+  const config = readConfig(process.env);
+  if (!config.databaseUrl && !existsSync(config.databaseFile)) {
+    throw new OperatorError(
+      `There is no database at ${config.databaseFile}. Set DATA_DIR as the server has it.`,
+    );
+  }
+  return withContext(action, config);
+}
+
 async function demo() {
   const folder = await mkdtemp(join(tmpdir(), 'reef-demo-'));
   const note = `Demo: sign in as ${SAMPLE_EMAIL} with any password. Nothing is kept.`;
@@ -39,7 +53,13 @@ async function demo() {
   }
 }
 
-const program = new Command(name).description(description).version(version);
+// A data folder that the operator made may be open to other users.
+process.umask(0o077);
+
+const program = new Command(name)
+  .description(description)
+  .version(version)
+  .showHelpAfterError('Add --help to see how it is used.');
 program
   .command('serve', { isDefault: true })
   .description('serve the API and the web app on one port')
@@ -48,7 +68,8 @@ program
   .command('demo')
   .description('serve a sample account on stand-ins, keeping nothing')
   .action(demo);
-for (const subject of SUBJECTS) subject.commands?.(program, withContext);
+for (const subject of SUBJECTS)
+  subject.commands?.(program, withExistingContext);
 
 try {
   await program.parseAsync();

@@ -1,7 +1,5 @@
-import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Subject } from '../app/context';
-import { OperatorError } from '../app/operatorError';
 import { readConfig } from '../config/config';
 import { backUp } from './backup';
 import { readPassphrase } from './passphrase';
@@ -15,23 +13,18 @@ export const backupSubject: Subject = {
       .description(
         'copy the database, the media and the master key to a new folder',
       )
-      .action(async (folder: string) => {
-        const { databaseUrl, databaseFile, env } = readConfig(process.env);
-        if (!databaseUrl && !existsSync(databaseFile)) {
-          throw new OperatorError(
-            `There is no database at ${databaseFile}. Set DATA_DIR as the server has it.`,
+      .action((folder: string) =>
+        withContext(async (context) => {
+          const { databaseUrl, env } = context.config;
+          const passphrase = await readPassphrase(env, { twice: true });
+          await backUp(context, resolve(folder), passphrase);
+          console.log(
+            databaseUrl
+              ? `Backed up the media and the master key to ${folder}. The database is not in it: copy that with pg_dump.`
+              : `Backed up to ${folder}`,
           );
-        }
-        const passphrase = await readPassphrase(env, { twice: true });
-        await withContext((context) =>
-          backUp(context, resolve(folder), passphrase),
-        );
-        console.log(
-          databaseUrl
-            ? `Backed up the media and the master key to ${folder}. The database is not in it: copy that with pg_dump.`
-            : `Backed up to ${folder}`,
-        );
-      });
+        }),
+      );
     program
       .command('restore <dir>')
       .description('bring a backup back on an empty machine')

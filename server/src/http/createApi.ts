@@ -34,6 +34,12 @@ export async function createApi(
   api.setErrorHandler(sendError);
   api.decorate('context', context);
   api.decorateRequest('account');
+  // Many clients label every request as JSON, also one without a body.
+  api.addHook('onRequest', async ({ headers }) => {
+    const hasBody =
+      Number(headers['content-length']) || headers['transfer-encoding'];
+    if (!hasBody) delete headers['content-type'];
+  });
   await prepare?.(api);
   await api.register(helmet, securityHeaders(config.publicUrl));
   await api.register(cookie);
