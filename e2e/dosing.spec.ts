@@ -148,6 +148,25 @@ test('an empty bottle stops warning once another takes its place', async ({
     .toEqual([undefined]);
 });
 
+test('deleting a tank pours nothing back into a shared bottle', async ({
+  page,
+  keeper,
+}) => {
+  const { path, ...ids } = await stockTank(keeper);
+  const frag = await keeper.addTank('Frag');
+  const dose = { ...ids, dosedAt: daysAgo(0.5) };
+  await keeper.addMany('doseLog', [
+    { ...dose, ml: 30 },
+    { ...dose, ml: 200, tankId: frag },
+  ]);
+  await keeper.open(page, `/tanks/${frag}`);
+  await press(page, 'Edit tank');
+  await deleteRecord(page, 'tank');
+  await page.getByTestId('tank-card').filter({ hasText: 'Display' }).click();
+  await press(page, 'Dosing');
+  await expect(page.getByTestId('bottle')).toContainText('770 ml');
+});
+
 test('doses from two devices both come off the bottle', async ({
   page,
   keeper,

@@ -62,7 +62,10 @@ export interface Doomed {
   /** Says what goes with it, in place of a count. */
   consequence?: string;
   /** Changes to other records that are saved, and undone, with the delete. */
-  alongside?: (store: RecordStore) => Promise<Pick<Removal, 'writes' | 'undo'>>;
+  alongside?: (
+    store: RecordStore,
+    id: string,
+  ) => Promise<Pick<Removal, 'writes' | 'undo'>>;
 }
 
 // Their files, or their records, are gone for good once the server hears.
@@ -97,7 +100,7 @@ export const useRemove = () =>
       // Planned again, as sync may have brought more while the question was up.
       const parts = [
         await plan(),
-        ...(alongside ? [await alongside(store)] : []),
+        ...(alongside ? [await alongside(store, id)] : []),
       ];
       await applyEdit(
         {

@@ -10,6 +10,7 @@ import { TextField } from '@/components/form/TextField';
 import { PhotoField } from '@/components/media/PhotoField';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useSettings, useUpdateSettings } from '@/hooks/settings';
+import { bottlesWithoutTank } from '@/lib/dosing/bottlesWithoutTank';
 import { mediaWrites } from '@/lib/media/adding';
 
 const SYSTEMS = [
@@ -34,6 +35,7 @@ export function TankFormScreen() {
       alsoWrite={(tank, id, store) =>
         mediaWrites(store, tank.coverMediaId, { tankId: id })
       }
+      alongsideDelete={bottlesWithoutTank}
       onDeleted={() => go.to('Home')}
     >
       {(form) => {
