@@ -2,6 +2,7 @@ import {
   renderReceipt,
   TILL_RECEIPT,
 } from '@reef/server/receipts/testing/renderReceipt';
+import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
 import { submitSignIn } from './support/keeper';
 import { chooseFile, download } from './support/media';
@@ -77,6 +78,11 @@ test('an unreadable receipt leads to manual entry with its photo', async ({
   expect((await answer).status()).toBe(422);
   await expect(page.getByText('Enter the expense by hand')).toBeVisible();
   await expect(page.getByLabel('Amount')).toHaveValue('');
+  await press(page, 'View receipt');
+  await expect(
+    page.getByRole('dialog').getByRole('img', { name: 'Receipt' }),
+  ).toHaveJSProperty('naturalHeight', (await sharp(photo).metadata()).height);
+  await press(page, 'Close');
   await page.getByLabel('Amount').fill('12.50');
   await page.getByRole('radio', { name: 'Food' }).click();
   await page.getByLabel('Date').fill('2026-03-04');

@@ -60,17 +60,16 @@ function Viewer({ media }: { media: Saved<'media'> }) {
         </>
       }
       footer={
-        !media.expenseId && (
-          <Button
-            label="Correct colour"
-            icon={WandSparkles}
-            onPress={() =>
-              gate('colourCorrection', () =>
-                go.to('ColourCorrection', { mediaId }),
-              )
-            }
-          />
-        )
+        <Button
+          label="Correct colour"
+          icon={WandSparkles}
+          className="wide:self-end"
+          onPress={() =>
+            gate('colourCorrection', () =>
+              go.to('ColourCorrection', { mediaId }),
+            )
+          }
+        />
       }
     >
       <WithOriginal mediaId={mediaId}>

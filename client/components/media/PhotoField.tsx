@@ -8,7 +8,7 @@ import { stageMedia, unstageMedia } from '@/lib/media/adding';
 import { Button } from '../Button';
 import { Field } from '../form/Field';
 import { MediaPickerSheet } from './MediaPickerSheet';
-import { MediaThumbnail } from './MediaThumbnail';
+import { PhotoPreview } from './PhotoPreview';
 
 /**
  * Holds a media id. A new photo stays on the device, with the form's draft,
@@ -34,13 +34,7 @@ export function PhotoField<T extends FieldValues>({
   return (
     <Field label={label} hint={hint} error={error}>
       <View className="flex-row flex-wrap items-center gap-2">
-        {value && (
-          <MediaThumbnail
-            mediaId={value}
-            label={label}
-            className="mr-1 h-20 w-24 rounded-xl"
-          />
-        )}
+        {value && <PhotoPreview mediaId={value} label={label} />}
         <Button
           compact
           variant="secondary"
