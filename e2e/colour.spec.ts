@@ -118,7 +118,7 @@ test('the preview shows before and after, and strength 0 changes nothing', async
   expect(await download(server, keeper, copy.id)).toEqual(chart.buffer);
 });
 
-test('a video is corrected with its sound and orientation kept', async ({
+test('a video is corrected, showing progress, with its sound and orientation kept', async ({
   page,
   server,
   keeper,
@@ -147,7 +147,21 @@ test('a video is corrected with its sound and orientation kept', async ({
     return Buffer.from(png, 'base64');
   };
   const before = await shownFrame();
+  const progress = page.evaluate(
+    () =>
+      new Promise((resolve) =>
+        new MutationObserver(() => {
+          if (/Correcting… [1-9]\d*%/.test(document.body.textContent))
+            resolve(true);
+        }).observe(document.body, {
+          subtree: true,
+          childList: true,
+          characterData: true,
+        }),
+      ),
+  );
   await correct(page, 100);
+  await progress;
   const after = await shownFrame();
 
   // Upright, the chart is tall and its black corner is at the top right.

@@ -3,6 +3,7 @@ import {
   blueChart,
   chooseFile,
   filesOnDisk,
+  seedMedia,
   storedWhen,
 } from './support/media';
 import { choose, deleteRecord, press, textbox } from './support/screens';
@@ -80,4 +81,27 @@ test('livestock is added, filtered, edited and deleted with its photos', async (
     { name: 'Yellow tang' },
   ]);
   await expect.poll(() => filesOnDisk(server, keeper)).toEqual([]);
+});
+
+test("an animal's long album opens a page at a time", async ({
+  page,
+  server,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  const livestockId = await keeper.add('livestock', {
+    tankId,
+    kind: 'coral',
+    name: 'Gold torch',
+    status: 'alive',
+  });
+  const chart = await blueChart();
+  for (let photo = 0; photo < 13; photo += 1) {
+    await seedMedia(server, keeper, chart, { tankId, livestockId });
+  }
+  await keeper.open(page, `/tanks/${tankId}/livestock/${livestockId}`);
+  const tiles = page.getByRole('button', { name: 'Photo', exact: true });
+  await expect(tiles).toHaveCount(12);
+  await press(page, 'Show earlier');
+  await expect(tiles).toHaveCount(13);
 });

@@ -164,7 +164,7 @@ test('a task done offline stays done when another device renames it', async ({
   await expect(upcoming).toContainText('Due in 7 days');
 });
 
-test('the dashboard shows its own tank’s due tasks', async ({
+test('a tank’s card and dashboard show its own due tasks', async ({
   page,
   keeper,
 }) => {
@@ -174,7 +174,10 @@ test('the dashboard shows its own tank’s due tasks', async ({
     dueTask(tankId, { title: 'Later', nextDue: inDays(1) }),
     dueTask(await keeper.addTank('Frag'), { title: 'Scrape glass' }),
   ]);
-  await keeper.open(page, `/tanks/${tankId}`);
+  await keeper.open(page);
+  const card = page.getByTestId('tank-card').filter({ hasText: 'Display' });
+  await expect(card).toContainText('1 due today');
+  await card.click();
   await expect(page.getByTestId('dashboard-due-tasks')).toContainText(
     'Due today (1)',
   );

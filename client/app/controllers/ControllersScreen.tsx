@@ -1,17 +1,16 @@
 import Cpu from 'lucide-react-native/icons/cpu';
 import Plus from 'lucide-react-native/icons/plus';
-import { Button } from '@/components/Button';
 import { ControllerCard } from '@/components/controllers/ControllerCard';
 import { OfflineNotice } from '@/components/controllers/OfflineNotice';
 import { EmptyState } from '@/components/EmptyState';
 import { Grid } from '@/components/Grid';
+import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useIsPremium, usePremiumGate } from '@/hooks/premium';
 import { useRecords } from '@/hooks/records';
-import { useTank } from '@/hooks/tanks';
 
 export function ControllersScreen() {
   const { tankId } = useParams<'Controllers'>();
@@ -28,13 +27,12 @@ export function ControllersScreen() {
   };
   return (
     <Screen
-      eyebrow={useTank(tankId)?.name}
       title="Controllers"
-      footer={hasLinks && <Button {...add} className="wide:self-end" />}
+      actions={hasLinks && <IconButton onHeader {...add} />}
     >
       <OfflineNotice />
       {hasLinks && !isPremium && (
-        <Notice message="Controllers are read only with Premium. The readings that you have stay." />
+        <Notice message="Reading a controller needs Premium. The readings that you have stay." />
       )}
       <Loaded query={query}>
         {(links) =>

@@ -29,7 +29,7 @@ export function EquipmentFormScreen() {
               control={control}
               name="name"
               label="Name"
-              placeholder="Return pump"
+              placeholder="e.g. Return pump"
               autoFocus={!equipmentId}
             />
             <TextField control={control} name="brand" label="Brand" />

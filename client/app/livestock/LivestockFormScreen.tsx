@@ -54,13 +54,13 @@ export function LivestockFormScreen() {
               control={control}
               name="name"
               label="Name"
-              placeholder="Clownfish pair"
+              placeholder="e.g. Clownfish pair"
             />
             <TextField
               control={control}
               name="species"
               label="Species"
-              placeholder="Amphiprion ocellaris"
+              placeholder="e.g. Amphiprion ocellaris"
               autoCorrect={false}
             />
             <PhotoField
@@ -80,7 +80,7 @@ export function LivestockFormScreen() {
               control={control}
               name="zone"
               label="Zone"
-              placeholder="Upper left rock"
+              placeholder="e.g. Upper left rock"
             />
             <TextField
               control={control}

@@ -64,7 +64,7 @@ export function AccessFields({ control }: { control: Control<Access> }) {
         name="address"
         label="Address"
         inputMode="url"
-        placeholder={isPi ? '192.168.1.20' : '192.168.1.20:8123'}
+        placeholder={`e.g. 192.168.1.20${isPi ? '' : ':8123'}`}
         hint="Your server calls this address, so it must be able to reach it."
       />
       {isPi ? (

@@ -40,7 +40,7 @@ export function ProductFields<T extends FieldValues>({
       <TextField
         {...bind('name')}
         label="Product name"
-        placeholder="Alkalinity mix"
+        placeholder="e.g. Alkalinity mix"
       />
       <ChipField
         {...bind('type')}

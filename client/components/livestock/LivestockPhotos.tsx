@@ -1,8 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useAlbum } from '@/hooks/media/useAlbum';
 import { useAlbumPicker } from '@/hooks/media/useAlbumPicker';
 import type { Saved } from '@/lib/store/recordStore';
 import { AppText } from '../AppText';
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { Grid } from '../Grid';
 import { Loaded, Spinner } from '../Loaded';
@@ -10,10 +12,13 @@ import { MediaPickerSheet } from '../media/MediaPickerSheet';
 import { MediaTile } from '../media/MediaTile';
 import { Section } from '../Section';
 
+const PAGE = 12;
+
 export function LivestockPhotos({ animal }: { animal: Saved<'livestock'> }) {
   const { id: livestockId, tankId } = animal;
   const album = useAlbum(tankId, livestockId);
   const picker = useAlbumPicker({ tankId, livestockId });
+  const [count, setCount] = useState(PAGE);
   return (
     <Section
       title="Photos"
@@ -29,7 +34,7 @@ export function LivestockPhotos({ animal }: { animal: Saved<'livestock'> }) {
         {(items) =>
           items.length > 0 ? (
             <Grid columns={[3, 3]}>
-              {items.map((media) => (
+              {items.slice(0, count).map((media) => (
                 <MediaTile key={media.id} media={media} />
               ))}
             </Grid>
@@ -42,6 +47,13 @@ export function LivestockPhotos({ animal }: { animal: Saved<'livestock'> }) {
           )
         }
       </Loaded>
+      {(album.data?.length ?? 0) > count && (
+        <Button
+          variant="plain"
+          label="Show earlier"
+          onPress={() => setCount(count + PAGE)}
+        />
+      )}
       <MediaPickerSheet picker={picker} />
     </Section>
   );

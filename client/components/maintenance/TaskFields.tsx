@@ -36,7 +36,7 @@ export function TaskFields({ control, isNew, dueIfSaved }: TaskFieldsProps) {
           control={control}
           name="title"
           label="Title"
-          placeholder="Change 10% of the water"
+          placeholder="e.g. Change 10% of the water"
           autoFocus={isNew}
         />
         <SelectField
