@@ -1,5 +1,5 @@
 import { forEachPaced, type Pace } from '@reef/core/import/pace';
-import type { ImportedReading } from '@reef/core/import/plan';
+import type { ImportedReading, ImportPlan } from '@reef/core/import/plan';
 import { samenessKey } from '@reef/core/import/sameness';
 import { DAY } from '@reef/core/time/zoned';
 import type { RecordStore } from '../store/recordStore';
@@ -15,20 +15,22 @@ export interface Placed {
   reading: ImportedReading;
 }
 
-function* windowsOf(readings: ImportedReading[]) {
-  let start = 0;
-  for (const [at, { takenAt }] of readings.entries()) {
-    if (takenAt - (readings[start]?.takenAt ?? 0) < WINDOW) continue;
-    yield readings.slice(start, at);
-    start = at;
+function* windowsOf(readings: Iterable<ImportedReading>) {
+  let window: ImportedReading[] = [];
+  for (const reading of readings) {
+    if (window[0] && reading.takenAt - window[0].takenAt >= WINDOW) {
+      yield window;
+      window = [];
+    }
+    window.push(reading);
   }
-  if (start < readings.length) yield readings.slice(start);
+  if (window.length > 0) yield window;
 }
 
 /** Sorts a file's readings, oldest first, by whether their tank has them. */
 export async function findNewReadings(
   store: Pick<RecordStore, 'readings'>,
-  readings: ImportedReading[],
+  readings: ImportPlan['readings'],
   destinations: Destinations,
   pace: Pace,
 ) {

@@ -11,25 +11,24 @@ export const stepOf =
   (fraction) =>
     pace(from + fraction * (to - from));
 
-export async function forEachPaced<T>(
-  items: readonly T[],
+/** Hands `work` the bounds of one slice after another. */
+export async function forEachSlice(
+  length: number,
   pace: Pace,
-  visit: (item: T, index: number) => void,
+  work: (start: number, end: number) => void,
 ) {
-  for (let start = 0; start < items.length; start += SLICE) {
-    const end = Math.min(items.length, start + SLICE);
-    visitSlice(items, start, end, visit);
-    await pace(end / items.length);
+  for (let start = 0; start < length; start += SLICE) {
+    const end = Math.min(length, start + SLICE);
+    work(start, end);
+    await pace(end / length);
   }
 }
 
-function visitSlice<T>(
+export const forEachPaced = <T>(
   items: readonly T[],
-  start: number,
-  end: number,
+  pace: Pace,
   visit: (item: T, index: number) => void,
-) {
-  for (let index = start; index < end; index += 1) {
-    visit(items[index] as T, index);
-  }
-}
+) =>
+  forEachSlice(items.length, pace, (start, end) => {
+    for (let at = start; at < end; at += 1) visit(items[at] as T, at);
+  });

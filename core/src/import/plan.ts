@@ -91,7 +91,7 @@ export interface ImportPlan {
   answered: Question[];
   columns: ColumnSummary[];
   /** Oldest first. */
-  readings: ImportedReading[];
+  readings: Iterable<ImportedReading> & { length: number };
   /** The tank names in the file; `''` stands for readings with none. */
   tanks: string[];
   newParameters: CustomDefinition[];

@@ -16,6 +16,14 @@ import { isTaken, settleColumn, type TakenColumn } from './values/settleColumn';
 
 const MOST_TANK_NAMES = 100;
 
+const NOTHING_READ = {
+  columns: [],
+  readings: [],
+  tanks: [],
+  newParameters: [],
+  skipped: [],
+};
+
 interface ImportContext extends Clock {
   catalogue: Catalogue;
 }
@@ -58,12 +66,7 @@ export async function planImport(
   if (logs.length > 1 && answers.sheet === undefined) {
     const message = `Which sheet holds this tank's log: ${logs.map(quoted).join(', ')}?`;
     questions.push({ kind: 'sheet', message, options: logs });
-    return {
-      ...base,
-      ...(await summarise([], [], pace)),
-      readings: [],
-      skipped: [],
-    };
+    return { ...base, ...NOTHING_READ };
   }
 
   const log = await readLog(layout, recognise, stepOf(pace, 0, 0.3));

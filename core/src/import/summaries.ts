@@ -1,10 +1,11 @@
 import type { CustomDefinition } from '../parameters/catalogue';
 import type { Unit } from '../parameters/unit';
-import { forEachPaced, type Pace } from './pace';
+import { forEachSlice, type Pace } from './pace';
 import type { ColumnSummary, ImportPlan, UnitOption } from './plan';
 import { cellText } from './sheet';
 import { fileUnits } from './values/fileUnits';
 import type { CellReading } from './values/CellReading';
+import type { ReadingList } from './values/ReadingList';
 import {
   isTaken,
   type LeftColumn,
@@ -54,14 +55,14 @@ function widened(definition: CustomDefinition, value: number) {
 
 export async function summarise(
   columns: (TakenColumn | LeftColumn)[],
-  readings: CellReading[],
+  readings: ReadingList,
   pace: Pace,
 ): Promise<Pick<ImportPlan, 'columns' | 'tanks' | 'newParameters'>> {
   const tallies = columns.map((): Tally => ({ readings: 0, unusualRows: [] }));
   const tanks = new Set<string>();
   const definitions = new Map<string, CustomDefinition>();
   let lastTank: string | undefined | null = null;
-  await forEachPaced(readings, pace, (reading) => {
+  function count(reading: CellReading) {
     const { from, tank } = reading;
     const tally = tallies[columns.indexOf(from)]!;
     tally.readings += 1;
@@ -74,6 +75,9 @@ export async function summarise(
       defaultMax: SMALLEST_TARGET,
     };
     definitions.set(key, widened(soFar, reading.value));
+  }
+  await forEachSlice(readings.length, pace, (start, end) => {
+    for (let at = start; at < end; at += 1) count(readings.at(at));
   });
   return {
     columns: columns.map((each, at) => summaryOf(each, tallies[at]!)),

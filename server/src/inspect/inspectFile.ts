@@ -64,7 +64,8 @@ const readStart = (path: string) =>
   );
 
 /** Tanks are never pooled: each parameter is judged where it was last read. */
-function verdictsOf({ readings, newParameters }: ImportPlan, clock: Clock) {
+function verdictsOf(plan: ImportPlan, clock: Clock) {
+  const readings = [...plan.readings];
   const lastTank = new Map(
     readings.map(({ paramKey, tank }) => [paramKey, tank]),
   );
@@ -76,7 +77,7 @@ function verdictsOf({ readings, newParameters }: ImportPlan, clock: Clock) {
     }));
   const verdicts = judgeTank(
     judged,
-    createCatalogue(newParameters),
+    createCatalogue(plan.newParameters),
     (parameter) => targetFor(parameter, []),
     clock,
   );
@@ -114,12 +115,15 @@ export async function inspectFile(path: string, options: InspectOptions) {
   if (plan.readings.length === 0) throw refusal(whyNothingToImport(plan));
 
   return {
-    readings: plan.readings.map(({ paramKey, value, takenAt, tank }) => ({
-      paramKey,
-      value,
-      takenAt: new Date(takenAt).toISOString(),
-      tank,
-    })),
+    readings: Array.from(
+      plan.readings,
+      ({ paramKey, value, takenAt, tank }) => ({
+        paramKey,
+        value,
+        takenAt: new Date(takenAt).toISOString(),
+        tank,
+      }),
+    ),
     skipped: plan.skipped,
     verdicts: verdictsOf(plan, clock),
   };

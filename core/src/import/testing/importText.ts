@@ -15,12 +15,13 @@ export async function plan(
 ) {
   const bytes =
     typeof file === 'string' ? new TextEncoder().encode(file) : file;
-  return planImport(await openFile(bytes), answers, {
+  const result = await planImport(await openFile(bytes), answers, {
     now: NOW,
     timeZone: 'UTC',
     catalogue: createCatalogue(),
     ...context,
   });
+  return { ...result, readings: [...result.readings] };
 }
 
 const short = (value: number) => Number(value.toPrecision(4));

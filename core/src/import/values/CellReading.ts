@@ -1,3 +1,4 @@
+import { isWithin } from '../../parameters/targets';
 import type { Column, Entry } from '../layout/log';
 import type { ImportedReading } from '../plan';
 import type { Figure } from './readValue';
@@ -6,16 +7,13 @@ import type { TakenColumn } from './settleColumn';
 export const rowOf = ({ runsAcross, place }: Column, entry: Entry) =>
   runsAcross && place ? place.row : entry.row;
 
-/**
- * A reading as a view of its row, its column and its figure. Copying their
- * fields into each of a file's readings would double the time of an import.
- */
+/** A reading as a view of its row, its column and its figure. */
 export class CellReading implements ImportedReading {
   constructor(
     readonly from: TakenColumn,
-    private readonly entry: Entry,
+    readonly entry: Entry,
     /** Absent for "not detected". */
-    private readonly figure: Figure | undefined,
+    readonly figure: Figure | undefined,
   ) {}
 
   get paramKey() {
@@ -28,7 +26,7 @@ export class CellReading implements ImportedReading {
     return this.figure?.entered;
   }
   get isUnusual() {
-    return this.figure?.isUsual === false;
+    return !(this.figure?.isUsual ?? isWithin(0, this.from.parameter.usual));
   }
   get belowDetection() {
     return !this.figure;

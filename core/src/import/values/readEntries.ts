@@ -4,8 +4,9 @@ import type { Column, Entry, Log, Slot } from '../layout/log';
 import { forEachPaced, type Pace } from '../pace';
 import type { DecimalMark, Skipped } from '../plan';
 import { isBlank, quoted, type Cell } from '../sheet';
-import { CellReading, rowOf } from './CellReading';
-import { repeatFilter } from './repeats';
+import { rowOf } from './CellReading';
+import { ReadingList } from './ReadingList';
+import { repeatFilter, type Keep } from './repeats';
 import { isTaken, type LeftColumn, type TakenColumn } from './settleColumn';
 import { valueReader } from './valueReader';
 
@@ -25,7 +26,7 @@ function takenReader(
   taken: TakenColumn,
   mark: DecimalMark | undefined,
   findings: Findings,
-  keep: (reading: CellReading) => void,
+  keep: Keep,
 ): CellReader {
   const { column, parameter } = taken;
   const valueOf = valueReader(taken, mark);
@@ -38,7 +39,7 @@ function takenReader(
 
   return (cell, entry) => {
     if (entry.notDetected) {
-      return keep(new CellReading(taken, entry, undefined));
+      return keep(taken, entry);
     }
     const read = valueOf(cell);
     if (read.kind === 'refused') return skip(entry, read.reason);
@@ -53,13 +54,13 @@ function takenReader(
     const isFromLab = entry.origin?.source === 'icp';
     const zeroIsAbsence = isFromLab && entry.notDetected === undefined;
     if (read.kind === 'figure' && !(zeroIsAbsence && read.value === 0)) {
-      keep(new CellReading(taken, entry, read));
+      keep(taken, entry, read);
     } else if (!isFromLab) {
       skip(entry, `${quoted(cell)} is under the test's range`);
     } else if (NEVER_ABSENT.includes(parameter.key)) {
       skip(entry, 'the lab did not measure it');
     } else {
-      keep(new CellReading(taken, entry, undefined));
+      keep(taken, entry);
     }
   };
 }
@@ -93,16 +94,17 @@ export async function readEntries(
 ) {
   const findings: Findings = { skipped: [] };
   const { skipped } = findings;
-  const { forParameter, finish } = repeatFilter(skipped, valueCount);
-  const keepers = new Map<string, ReturnType<typeof forParameter>>();
+  const readings = new ReadingList(valueCount);
+  const keeperOf = remember<string, Keep>(() =>
+    repeatFilter(readings, skipped),
+  );
   const readers = new Map<Column, CellReader | undefined>();
   for (const each of columns) {
     if (!isTaken(each)) {
       readers.set(each.column, leftReader(each, skipped));
       continue;
     }
-    const keep = keepers.get(each.parameter.key) ?? forParameter();
-    keepers.set(each.parameter.key, keep);
+    const keep = keeperOf(each.parameter.key);
     readers.set(each.column, takenReader(each, mark, findings, keep));
   }
 
@@ -126,5 +128,5 @@ export async function readEntries(
     const reason = rowProblem(entry, hasValues);
     if (reason) skipped.push({ row: entry.row, reason });
   });
-  return { ...findings, readings: finish() };
+  return { ...findings, readings };
 }

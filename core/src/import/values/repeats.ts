@@ -1,7 +1,14 @@
 import { remember } from '../../remember';
+import type { Entry } from '../layout/log';
 import type { Skipped } from '../plan';
 import { quoted } from '../sheet';
-import type { CellReading } from './CellReading';
+import { CellReading } from './CellReading';
+import type { ReadingList } from './ReadingList';
+import type { Figure } from './readValue';
+import type { TakenColumn } from './settleColumn';
+
+/** With no figure, the reading is "not detected". */
+export type Keep = (from: TakenColumn, entry: Entry, figure?: Figure) => void;
 
 /** One parameter in one tank, as far as it has been read. */
 interface Series {
@@ -25,12 +32,11 @@ function areOneMeasurement(a: CellReading, b: CellReading) {
     : isOneReport || a.row === b.row || Boolean(a.from.column.runsAcross);
 }
 
-/** Collects readings, which must come oldest first, and drops the repeats. */
-export function repeatFilter(skipped: Skipped[], expected: number) {
-  // Made at its full size, as growing it would copy it time and again.
-  const kept = new Array<CellReading>(expected);
-  let count = 0;
-
+/**
+ * Returns the function that adds one parameter's readings to `kept`, less the
+ * repeats. They must come oldest first.
+ */
+export function repeatFilter(kept: ReadingList, skipped: Skipped[]): Keep {
   function drop({ row, from }: CellReading, why: string) {
     skipped.push({ row, reason: `${quoted(from.column.heading)}: ${why}` });
   }
@@ -38,7 +44,7 @@ export function repeatFilter(skipped: Skipped[], expected: number) {
   function keepBetter(at: number, first: CellReading, second: CellReading) {
     const isBetter = second.from.column.rank < first.from.column.rank;
     const [winner, loser] = isBetter ? [second, first] : [first, second];
-    kept[at] = winner;
+    kept.put(winner.from, winner.entry, winner.figure, at);
     drop(
       loser,
       `${quoted(winner.from.column.heading)} in row ${winner.row} already gives ${winner.from.parameter.label}`,
@@ -46,7 +52,7 @@ export function repeatFilter(skipped: Skipped[], expected: number) {
   }
 
   function keepIfNew(reading: CellReading, { firstAt, byValue }: Series) {
-    const first = kept[firstAt] ?? reading;
+    const first = kept.at(firstAt);
     if (areOneMeasurement(first, reading)) {
       return keepBetter(firstAt, first, reading);
     }
@@ -56,28 +62,20 @@ export function repeatFilter(skipped: Skipped[], expected: number) {
       return drop(reading, `it repeats row ${same.row}`);
     }
     byValue.set(key, reading);
-    kept[count++] = reading;
+    kept.put(reading.from, reading.entry, reading.figure);
   }
 
-  /** Returns the function that takes the readings of one parameter. */
-  function forParameter() {
-    const start = (): Series => ({ time: NaN, firstAt: 0, byValue: new Map() });
-    const unnamed = start();
-    const ofTank = remember(start, Infinity);
-    return (reading: CellReading) => {
-      const { tank, takenAt } = reading;
-      const series = tank === undefined ? unnamed : ofTank(tank);
-      if (takenAt === series.time) return keepIfNew(reading, series);
-      series.time = takenAt;
-      series.firstAt = count;
-      kept[count++] = reading;
-    };
-  }
-
-  function finish() {
-    kept.length = count;
-    return kept;
-  }
-
-  return { forParameter, finish };
+  const start = (): Series => ({ time: NaN, firstAt: 0, byValue: new Map() });
+  const unnamed = start();
+  const ofTank = remember<string, Series>(start, Infinity);
+  return (from, entry, figure) => {
+    const { tank, takenAt } = entry;
+    const series = tank === undefined ? unnamed : ofTank(tank);
+    if (takenAt === series.time) {
+      return keepIfNew(new CellReading(from, entry, figure), series);
+    }
+    series.time = takenAt;
+    series.firstAt = kept.length;
+    kept.put(from, entry, figure);
+  };
 }
