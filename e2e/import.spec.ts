@@ -3,12 +3,9 @@ import writeXlsxFile from 'write-excel-file/node';
 import { appIsSaved } from './support/browserStorage';
 import { expect, test } from './support/fixtures';
 import { createKeeper } from './support/keeper';
-import { press } from './support/screens';
+import { button, press } from './support/screens';
 import { startServer } from './support/server';
 import { download, pickSpreadsheet, reading } from './support/transfer';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name });
 
 async function select(page: Page, field: string, option: string) {
   await button(page, field).click();
@@ -96,6 +93,22 @@ test('the importer asks what a file cannot settle', async ({
   expect(await keeper.stored('icpReport')).toMatchObject([
     { lab: 'Triton', sampledAt: '2026-03-18' },
   ]);
+});
+
+test("a lab's own date is offered, and can be corrected", async ({
+  page,
+  keeper,
+}) => {
+  await keeper.addTank();
+  await keeper.open(page, '/import');
+  await pickSpreadsheet(page, 'lab-by-column.csv');
+  await expect(page.getByLabel('Sample date')).toHaveValue('2026-03-20');
+  await page.getByLabel('Sample date').fill('2026-03-12');
+  await expect(page.getByTestId('import-summary')).toContainText('12 Mar 2026');
+  await press(page, 'Import 8 readings');
+  await expect
+    .poll(() => keeper.stored('icpReport'))
+    .toMatchObject([{ lab: 'Fauna Marin', sampledAt: '2026-03-12' }]);
 });
 
 test("a workbook's chosen sheet is saved offline and syncs later", async ({

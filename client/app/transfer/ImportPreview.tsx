@@ -1,9 +1,8 @@
 import type { Answers } from '@reef/core/import/plan';
 import { useState } from 'react';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { ProgressBar } from '@/components/ProgressBar';
+import { ReadingProgress } from '@/components/transfer/ReadingProgress';
 import { useImportPlan } from '@/hooks/importing';
 import { describeError } from '@/lib/api/errors';
 import { PlanReview } from './PlanReview';
@@ -43,10 +42,7 @@ export function ImportPreview(props: PreviewProps) {
           <Button label="Choose another file" onPress={props.onClose} />
         </>
       ) : (
-        <>
-          <AppText colour="muted">Reading the file…</AppText>
-          <ProgressBar label="Reading the file" fraction={progress} />
-        </>
+        <ReadingProgress fraction={progress} />
       )}
     </PreviewScreen>
   );

@@ -3,9 +3,9 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
-import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 import { NoTanks } from '@/components/tanks/NoTanks';
+import { ReadingProgress } from '@/components/transfer/ReadingProgress';
 import { RecentImports } from '@/components/transfer/RecentImports';
 import { usePickedFile } from '@/hooks/importing';
 import { useParams } from '@/hooks/navigation';
@@ -38,10 +38,9 @@ export function ImportScreen() {
           message={describeError(picked.error)}
         />
       )}
-      {picked.progress > 0 && (
-        <ProgressBar label="Opening the file" fraction={picked.progress} />
-      )}
-      {tank ? (
+      {picked.progress > 0 ? (
+        <ReadingProgress fraction={picked.progress} />
+      ) : tank ? (
         <Card flush>
           <EmptyState
             icon={FileSpreadsheet}

@@ -53,8 +53,14 @@ export function PlanReview({
   const isAsking = plan.questions.length > 0 || unanswered > 0;
   const isBusy = rereading !== undefined || news.isFetching;
   const count = news.data?.fresh.length ?? 0;
-  const label =
-    count > 0 ? `Import ${counted(count, 'reading')}` : 'Nothing new to import';
+  function buttonLabel() {
+    if (isAsking) return 'Answer above to import';
+    if (isBusy) return 'Checking…';
+    if (save.isPending) return 'Importing…';
+    return count > 0
+      ? `Import ${counted(count, 'reading')}`
+      : 'Nothing new to import';
+  }
   const submit = () =>
     save.mutate(
       { fileName: file.name, plan, destinations },
@@ -75,9 +81,7 @@ export function PlanReview({
             <ProgressBar label="Saving" fraction={save.progress} />
           )}
           <Button
-            label={
-              isAsking ? 'Answer above to import' : isBusy ? 'Checking…' : label
-            }
+            label={buttonLabel()}
             disabled={isAsking || count === 0}
             busy={isBusy || save.isPending}
             onPress={submit}

@@ -1,5 +1,5 @@
 import type { Answers, ImportPlan, Question } from '@reef/core/import/plan';
-import { format } from 'date-fns/format';
+import { localDate, systemClock } from '@reef/core/time/zoned';
 import { useState } from 'react';
 import { ChipGroup } from '../Choices';
 import { Select } from '../form/ChoiceFields';
@@ -25,9 +25,9 @@ interface QuestionProps {
 }
 
 function SampleDate({ plan, answers, onAnswer }: QuestionProps) {
-  const fromFile = plan.readings[0]?.takenAt;
+  const [first] = plan.readings;
   const [typed, setTyped] = useState(
-    fromFile ? format(fromFile, 'yyyy-MM-dd') : undefined,
+    first && localDate(first.takenAt, systemClock().timeZone),
   );
   return (
     <MomentInput

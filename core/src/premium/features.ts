@@ -14,7 +14,8 @@ export const PREMIUM_FEATURES = {
   },
   receiptScan: {
     name: 'Receipt scan',
-    benefit: 'Photograph a receipt and get the expense filled in.',
+    benefit:
+      'A photo of a receipt becomes an expense, with its shop, date and total.',
   },
   controllerImport: {
     name: 'Controller imports',

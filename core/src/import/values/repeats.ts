@@ -13,10 +13,11 @@ export type Keep = (from: TakenColumn, entry: Entry, figure?: Figure) => void;
 /** One parameter in one tank, as far as it has been read. */
 interface Series {
   time: number;
-  /** Where the first reading of that time is kept. */
+  /** The first reading of that time, and where it is kept. */
+  first?: CellReading;
   firstAt: number;
-  /** The latest reading of each value, among those that share their time. */
-  byValue: Map<number, CellReading>;
+  /** Where the latest of each value is kept, of those that share their time. */
+  atByValue: Map<number, number>;
 }
 
 /** A conversion may blur a value past its ninth decimal. */
@@ -51,21 +52,30 @@ export function repeatFilter(kept: ReadingList, skipped: Skipped[]): Keep {
     );
   }
 
-  function keepIfNew(reading: CellReading, { firstAt, byValue }: Series) {
-    const first = kept.at(firstAt);
+  function keepIfNew(reading: CellReading, series: Series) {
+    const { firstAt, atByValue } = series;
+    const first = (series.first ??= kept.at(firstAt));
     if (areOneMeasurement(first, reading)) {
+      series.first = undefined;
       return keepBetter(firstAt, first, reading);
     }
     const key = valueKey(reading);
-    const same = key === valueKey(first) ? first : byValue.get(key);
-    if (same?.takenAt === reading.takenAt) {
-      return drop(reading, `it repeats row ${same.row}`);
+    // What is kept before the first reading is of an earlier time.
+    const sameAt =
+      key === valueKey(first) ? firstAt : (atByValue.get(key) ?? -1);
+    if (sameAt >= firstAt) {
+      return drop(reading, `it repeats row ${kept.at(sameAt).row}`);
     }
-    byValue.set(key, reading);
+    atByValue.set(key, kept.length);
     kept.put(reading.from, reading.entry, reading.figure);
   }
 
-  const start = (): Series => ({ time: NaN, firstAt: 0, byValue: new Map() });
+  const start = (): Series => ({
+    time: NaN,
+    first: undefined,
+    firstAt: 0,
+    atByValue: new Map(),
+  });
   const unnamed = start();
   const ofTank = remember<string, Series>(start, Infinity);
   return (from, entry, figure) => {
@@ -75,6 +85,7 @@ export function repeatFilter(kept: ReadingList, skipped: Skipped[]): Keep {
       return keepIfNew(new CellReading(from, entry, figure), series);
     }
     series.time = takenAt;
+    series.first = undefined;
     series.firstAt = kept.length;
     kept.put(from, entry, figure);
   };

@@ -21,7 +21,7 @@ const isInDate = ({ validFrom, validTo }: X509Certificate, time: number) =>
   Date.parse(validFrom) - CLOCK_SLACK <= time &&
   time <= Date.parse(validTo) + CLOCK_SLACK;
 
-export function checkAppleChain(
+function checkAppleChain(
   leaf: X509Certificate,
   intermediate: X509Certificate,
   root: X509Certificate,
