@@ -19,6 +19,8 @@ test('a target is edited for one tank, set by a preset and reset', async ({
     page.getByText('The maximum must be above the minimum'),
   ).toBeVisible();
   await fillValues(page, { Minimum: '9' });
+  await page.keyboard.press('Escape');
+  await button(page, 'Stay').click();
   await button(page, 'Save target').click();
   await expect
     .poll(() => keeper.stored('tankTarget'))

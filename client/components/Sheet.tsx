@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { Animated, Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/theme';
+import { confirmLeaving } from '@/lib/feedback/confirm';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingView } from './keyboard';
@@ -15,6 +16,8 @@ interface SheetProps {
   children: ReactNode;
   /** Stays in view while the children scroll. */
   footer?: ReactNode;
+  /** It holds typed text, so dismissing it asks first. */
+  unsaved?: boolean;
 }
 
 /** Its children are mounted only while it is open, so they start afresh. */
@@ -27,6 +30,7 @@ function OpenSheet({
   onClose,
   children,
   footer,
+  unsaved,
 }: Omit<SheetProps, 'visible'>) {
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
@@ -42,18 +46,22 @@ function OpenSheet({
     return animation.stop;
   }, [rise]);
 
+  const dismiss = async () => {
+    if (!unsaved || (await confirmLeaving())) onClose();
+  };
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={dismiss}
     >
       <View
         className="absolute inset-0 bg-scrim"
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={dismiss}
       />
       <KeyboardAvoidingView
         behavior="padding"
@@ -82,7 +90,7 @@ function OpenSheet({
               <AppText variant="heading" level={2} className="flex-1">
                 {title}
               </AppText>
-              <IconButton icon={X} label="Close" onPress={onClose} />
+              <IconButton icon={X} label="Close" onPress={dismiss} />
             </View>
             <ScrollView
               tabIndex={0}

@@ -29,9 +29,10 @@ export function ReadingSheet({ reading, onClose }: ReadingSheetProps) {
   const catalogue = useCatalogue();
   const write = useWrite();
   const fromLab = source === 'icp';
-  const [row, setRow] = useState(
+  const [opened] = useState(() =>
     rowOfReading(reading, catalogue.get(paramKey)),
   );
+  const [row, setRow] = useState(opened);
   const { cursor, saveButton, firstProblem } = useRowFocus([row], fromLab);
 
   const finish = (edit: ReturnType<typeof readingWrites>, done: string) =>
@@ -60,6 +61,7 @@ export function ReadingSheet({ reading, onClose }: ReadingSheetProps) {
     <Sheet
       visible
       title={momentOf(takenAt)}
+      unsaved={row.text !== opened.text}
       onClose={onClose}
       footer={
         <SaveFooter

@@ -45,7 +45,7 @@ export function CustomParameterSheet({
         each.key === definition?.key ||
         each.label.toLowerCase() !== name.toLowerCase(),
     );
-  const { control, handleSubmit } = useZodForm(
+  const { control, handleSubmit, formState } = useZodForm(
     parameterDefSchema.refine((typed) => isFree(typed.label), {
       path: ['label'],
       error: 'There is already a parameter of this name',
@@ -90,6 +90,7 @@ export function CustomParameterSheet({
     <Sheet
       visible
       title={definition ? 'Edit parameter' : 'New custom parameter'}
+      unsaved={formState.isDirty}
       onClose={onClose}
       footer={
         <Button label="Save parameter" busy={write.isPending} onPress={save} />

@@ -40,7 +40,7 @@ export function TargetSheet({ tankId, paramKey, onClose }: TargetSheetProps) {
       });
     }
   });
-  const { control, handleSubmit, reset } = useZodForm(schema, {
+  const { control, handleSubmit, reset, formState } = useZodForm(schema, {
     tankId,
     paramKey,
     ...useTargets(tankId)(parameter),
@@ -52,7 +52,9 @@ export function TargetSheet({ tankId, paramKey, onClose }: TargetSheetProps) {
   const suggestion = (name: string, target: Target) => (
     <Chip
       label={`${name} ${withUnit(formatRange(target, unit), unit)}`}
-      onPress={() => reset({ tankId, paramKey, ...target })}
+      onPress={() =>
+        reset({ tankId, paramKey, ...target }, { keepDefaultValues: true })
+      }
     />
   );
 
@@ -60,6 +62,7 @@ export function TargetSheet({ tankId, paramKey, onClose }: TargetSheetProps) {
     <Sheet
       visible
       title={`${parameter.label} target`}
+      unsaved={formState.isDirty}
       onClose={onClose}
       footer={<Button label="Save target" onPress={save} />}
     >

@@ -22,3 +22,12 @@ export function confirm(question: Question) {
     useQuestion.setState({ open: { ...question, answer } });
   });
 }
+
+export const confirmLeaving = () =>
+  confirm({
+    title: 'Leave without saving?',
+    message: 'What you have entered here will be lost.',
+    confirmLabel: 'Leave',
+    cancelLabel: 'Stay',
+    destructive: true,
+  });
