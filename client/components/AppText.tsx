@@ -31,7 +31,7 @@ export function AppText({
   return (
     <Text
       {...(level && { role: 'heading', 'aria-level': level })}
-      className={`${type} ${textClass(colour ?? usualColour)} ${className}`}
+      className={`min-w-0 ${type} ${textClass(colour ?? usualColour)} ${className}`}
       {...props}
     />
   );

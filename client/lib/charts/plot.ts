@@ -7,6 +7,7 @@ import { timeTicks, valueTicks } from './ticks';
 
 const MARGIN = { left: 42, right: 10, top: 10, bottom: 26 };
 const PIXELS_PER_DATE = 64;
+const PIXELS_PER_DIGIT = 7;
 
 export type Plot = ReturnType<typeof createPlot>;
 
@@ -28,7 +29,12 @@ export function createPlot(
   const floor = least - padding;
   const ceiling = most + padding;
 
-  const { left, top } = MARGIN;
+  const ticks = valueTicks(least >= 0 ? Math.max(0, floor) : floor, ceiling);
+  const { top } = MARGIN;
+  const left = Math.max(
+    MARGIN.left,
+    ...ticks.map(({ label }) => (label.length + 2) * PIXELS_PER_DIGIT),
+  );
   const right = size.width - MARGIN.right;
   const bottom = size.height - MARGIN.bottom;
   const x = (time: number) =>
@@ -45,9 +51,7 @@ export function createPlot(
     x,
     y: (value: number) => yOfFigure(unit.fromCanonical(value)),
     timePerPixel: (range.to - range.from) / (right - left),
-    rows: valueTicks(least >= 0 ? Math.max(0, floor) : floor, ceiling).map(
-      ({ at, label }) => ({ y: yOfFigure(at), label }),
-    ),
+    rows: ticks.map(({ at, label }) => ({ y: yOfFigure(at), label })),
     dates: timeTicks(
       range,
       Math.max(2, Math.floor((right - left) / PIXELS_PER_DATE)),
