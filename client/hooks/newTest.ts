@@ -27,8 +27,9 @@ export function useNewTest(heads: SeriesHead[], askedKey?: string) {
       .filter(({ source }) => source === 'manual')
       .map((head) => ({ ...head, lastAt: lastAt(head) }));
     const keys = new Set(usualParameterKeys(tested));
-    if (catalogue.all.some(({ key }) => key === askedKey)) keys.add(askedKey!);
-    const blanks = [...keys].map((paramKey): ValueRow => ({
+    if (askedKey) keys.add(askedKey);
+    const known = [...keys].filter((key) => !catalogue.get(key).isUnknown);
+    const blanks = known.map((paramKey): ValueRow => ({
       paramKey,
       text: '',
       unitId: entryUnit(catalogue.get(paramKey), settings).id,

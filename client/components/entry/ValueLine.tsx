@@ -101,7 +101,10 @@ export const ValueLine = memo(function ValueLine({
       : notDetected
         ? { value: 0 }
         : undefined;
-  const range = stored && rangeOf(exactValue(stored), target);
+  const range =
+    stored && !parameter.isUnknown
+      ? rangeOf(exactValue(stored), target)
+      : undefined;
   const problem = 'offers' in entry && !isTyping ? entry : undefined;
   const problemTone =
     problem && (problem.status === 'unusual' ? 'warn' : 'bad');
@@ -131,9 +134,11 @@ export const ValueLine = memo(function ValueLine({
               detail={passedBound(range, target, unit)}
             />
           ) : (
-            <AppText variant="small">
-              Target {formatRange(target, unit)}
-            </AppText>
+            !parameter.isUnknown && (
+              <AppText variant="small">
+                Target {formatRange(target, unit)}
+              </AppText>
+            )
           )}
           {previous && (
             <AppText variant="small">

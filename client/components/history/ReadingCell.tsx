@@ -24,13 +24,15 @@ export function ReadingCell({
   target,
   onPress,
 }: ReadingCellProps) {
-  const range = rangeOf(exactValue(reading), target);
+  const range = parameter.isUnknown
+    ? undefined
+    : rangeOf(exactValue(reading), target);
   const figure = formatReading(reading, unit);
   return (
     <Pressable
       role="button"
       onPress={onPress}
-      className={`grow rounded-xl px-2.5 py-2 ${range === 'in' ? 'bg-sunken' : 'bg-bad-tint'} ${PRESSABLE}`}
+      className={`grow rounded-xl px-2.5 py-2 ${range && range !== 'in' ? 'bg-bad-tint' : 'bg-sunken'} ${PRESSABLE}`}
     >
       <AppText variant="small" numberOfLines={1}>
         {parameter.label}
@@ -41,7 +43,7 @@ export function ReadingCell({
           {withUnit(figure, unit).slice(figure.length)}
         </AppText>
       </AppText>
-      <RangeMark range={range} />
+      {range && <RangeMark range={range} />}
     </Pressable>
   );
 }

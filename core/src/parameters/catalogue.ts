@@ -55,14 +55,16 @@ function customParameter(definition: CustomDefinition): Parameter {
 }
 
 /** Stands in while a custom parameter's definition has yet to sync. */
-const unknownParameter = (key: string) =>
-  customParameter({
+const unknownParameter = (key: string): Parameter => ({
+  ...customParameter({
     key,
     label: key.replace(CUSTOM_KEY_PREFIX, ''),
     canonicalUnit: '',
     defaultMin: 0,
     defaultMax: 1,
-  });
+  }),
+  isUnknown: true,
+});
 
 export function createCatalogue(
   customDefs: readonly CustomDefinition[] = [],

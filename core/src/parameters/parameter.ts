@@ -31,6 +31,8 @@ export interface Parameter extends Bounds {
   /** The smallest change between hobby tests that is worth an alert. */
   noiseFloor: number;
   staleDays: number;
+  /** Its definition is missing, so its range is made up and judges nothing. */
+  isUnknown?: boolean;
 }
 
 export const bounds = (min: number, max: number): Bounds => ({ min, max });

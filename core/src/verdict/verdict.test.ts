@@ -243,3 +243,7 @@ describe('alerts', () => {
     ]);
   });
 });
+
+test('a reading whose custom parameter is missing gets no verdict', () => {
+  expect(judge([reading('custom:rubidium', 8, 0)])).toEqual([]);
+});

@@ -119,7 +119,7 @@ export function judgeParameter(
   };
 }
 
-/** A verdict for each parameter that has readings, in the catalogue's order. */
+/** A verdict for each of the catalogue's parameters that has readings, in its order. */
 export function judgeTank(
   readings: readonly JudgedReading[],
   catalogue: Catalogue,
@@ -127,21 +127,15 @@ export function judgeTank(
   clock: Clock,
 ) {
   const byKey = groupBy(readings, ({ paramKey }) => paramKey);
-  const keys = new Set([
-    ...catalogue.all.map(({ key }) => key),
-    ...byKey.keys(),
-  ]);
-  return [...keys].flatMap((key) => {
-    const parameter = catalogue.get(key);
-    return (
+  return catalogue.all.flatMap(
+    (parameter) =>
       judgeParameter(
-        byKey.get(key) ?? [],
+        byKey.get(parameter.key) ?? [],
         parameter,
         targetOf(parameter),
         clock,
-      ) ?? []
-    );
-  });
+      ) ?? [],
+  );
 }
 
 /** The verdict as plain, unrounded figures, with null for an unknown one. */
