@@ -6,7 +6,13 @@ import {
   seedMedia,
   storedWhen,
 } from './support/media';
-import { choose, deleteRecord, press, textbox } from './support/screens';
+import {
+  button,
+  choose,
+  deleteRecord,
+  press,
+  textbox,
+} from './support/screens';
 
 test('livestock is added, filtered, edited and deleted with its photos', async ({
   page,
@@ -20,7 +26,6 @@ test('livestock is added, filtered, edited and deleted with its photos', async (
     name: 'Yellow tang',
     status: 'alive',
   });
-  const button = (name: string | RegExp) => page.getByRole('button', { name });
   await keeper.open(page, `/tanks/${tankId}`);
   await press(page, 'Livestock');
 
@@ -42,10 +47,10 @@ test('livestock is added, filtered, edited and deleted with its photos', async (
   await expect(page.getByRole('img', { name: 'Main photo' })).toBeVisible();
   await press(page, 'Save livestock');
 
-  await expect(button(/Yellow tang/)).toBeVisible();
+  await expect(button(page, /Yellow tang/)).toBeVisible();
   await choose(page, 'Corals');
-  await expect(button(/Yellow tang/)).toBeHidden();
-  await button(/Gold torch/).click();
+  await expect(button(page, /Yellow tang/)).toBeHidden();
+  await button(page, /Gold torch/).click();
   for (const fact of [
     'Middle right',
     '9 Mar 2025',
@@ -56,7 +61,7 @@ test('livestock is added, filtered, edited and deleted with its photos', async (
     await expect(page.getByText(fact)).toBeVisible();
   }
   await chooseFile(page, 'Add photo or video', await blueChart());
-  await expect(button(/^Photo, /)).toHaveCount(2);
+  await expect(button(page, /^Photo, /)).toHaveCount(2);
   await expect.poll(() => filesOnDisk(server, keeper)).toHaveLength(4);
 
   await press(page, 'Edit livestock');

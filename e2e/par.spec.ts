@@ -11,7 +11,7 @@ import {
   storedWhen,
 } from './support/media';
 import { grantPremium } from './support/premium';
-import { deleteRecord, press } from './support/screens';
+import { button, deleteRecord, exactButton, press } from './support/screens';
 
 async function enterPar(page: Page, par: string) {
   await page.getByRole('textbox', { name: 'PAR' }).fill(par);
@@ -37,12 +37,11 @@ test('a PAR map is saved, edited, shared and deleted', async ({
 }) => {
   const tankId = await keeper.addTank();
   const chart = await blueChart();
-  const button = (name: string | RegExp) => page.getByRole('button', { name });
   await grantPremium(server, keeper);
   await keeper.open(page, `/tanks/${tankId}`);
-  await button('PAR map').click();
-  await button('Add PAR map').click();
-  await button('Save PAR map').click();
+  await press(page, 'PAR map');
+  await press(page, 'Add PAR map');
+  await press(page, 'Save PAR map');
   await expect(page.getByText('Add a photo of the tank')).toBeVisible();
   await chooseFile(page, 'Add tank photo', chart);
   await expect(page.getByText('at least one reading')).toBeVisible();
@@ -55,7 +54,7 @@ test('a PAR map is saved, edited, shared and deleted', async ({
   await enterPar(page, '200');
   await tapPhoto(page, 0.875, 0.5);
   await enterPar(page, '300');
-  await button('Save PAR map').click();
+  await press(page, 'Save PAR map');
   await expect(
     page.getByRole('img', { name: /Legend: from 80 .* to 300/ }),
   ).toBeVisible();
@@ -66,18 +65,18 @@ test('a PAR map is saved, edited, shared and deleted', async ({
     par: 200,
   });
 
-  await button('Edit PAR map').click();
-  await button(/^PAR 200/).click();
-  await button('Remove reading').click();
-  await button(/^PAR 300/).click();
+  await press(page, 'Edit PAR map');
+  await button(page, /^PAR 200/).click();
+  await press(page, 'Remove reading');
+  await button(page, /^PAR 300/).click();
   await enterPar(page, '400');
-  await button('Save PAR map').click();
+  await press(page, 'Save PAR map');
   await expect
     .poll(async () => (await keeper.stored('parMap'))[0].points)
     .toEqual([map.points[0], { ...map.points[2], par: 400 }]);
 
   const shared = page.waitForEvent('download');
-  await button('Share as a picture').click();
+  await press(page, 'Share as a picture');
   expect((await shared).suggestedFilename()).toMatch(
     /^Display.PAR.map.*\.jpg$/,
   );
@@ -119,23 +118,21 @@ test('without Premium a map can be read but not edited, and goes with its photo'
     points: [{ x: 0.5, y: 0.5, par: 250 }],
     createdAt: '2026-03-09T12:00:00Z',
   });
-  const button = (name: string | RegExp) =>
-    page.getByRole('button', { name, exact: true });
   await keeper.open(page, `/tanks/${tankId}`);
-  await button(/^PAR map/).click();
-  await button(/9 Mar 2026/).click();
+  await button(page, /^PAR map/).click();
+  await button(page, /9 Mar 2026/).click();
   await expect(page.getByRole('img', { name: /^PAR 250/ })).toBeVisible();
-  await button('Edit PAR map').click();
+  await press(page, 'Edit PAR map');
   await expect(
     page.getByRole('dialog', { name: 'Unlock Premium' }),
   ).toBeVisible();
 
   await keeper.open(page, `/photos/${mediaId}`);
   await expect(page.getByRole('img', { name: 'Photo' })).toBeVisible();
-  await button('Delete photo').click();
+  await press(page, 'Delete photo');
   await expect(
     page.getByText('The PAR map drawn on it goes with it.'),
   ).toBeVisible();
-  await button('Delete').click();
+  await exactButton(page, 'Delete').click();
   await storedWhen(keeper, 'parMap', 0);
 });

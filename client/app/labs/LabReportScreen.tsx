@@ -3,6 +3,7 @@ import {
   labLines,
   labSectionOf,
 } from '@reef/core/parameters/labReports';
+import { dateText } from '@reef/core/time/dateText';
 import { counted } from '@reef/core/verdict/wording';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -23,7 +24,6 @@ import {
 import { useGo, useParams } from '@/hooks/navigation';
 import { useRemove } from '@/hooks/records';
 import { worstSyncState } from '@/lib/readings/history';
-import { sampleDay } from '@/lib/readings/wording';
 
 export function LabReportScreen() {
   const { tankId, reportId } = useParams<'LabReport'>();
@@ -82,7 +82,7 @@ function Results({
     useTargets(report.tankId),
   );
   const outside = lines.filter(({ range }) => range !== 'in');
-  const previousDay = previous && sampleDay(previous.sampledAt);
+  const previousDay = previous && dateText(previous.sampledAt);
   const tone = outside.length > 0 ? 'bad' : 'good';
   const total = counted(lines.length, 'result');
   const summary = (
@@ -100,7 +100,7 @@ function Results({
     <>
       <Card strip={{ tone, content: summary }}>
         <AppText variant="heading">
-          {report.lab}, {sampleDay(report.sampledAt)}
+          {report.lab}, {dateText(report.sampledAt)}
         </AppText>
         {previous && (
           <AppText variant="caption">

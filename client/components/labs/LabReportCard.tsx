@@ -1,11 +1,11 @@
 import { labLines } from '@reef/core/parameters/labReports';
+import { dateText } from '@reef/core/time/dateText';
 import { counted } from '@reef/core/verdict/wording';
 import Microscope from 'lucide-react-native/icons/microscope';
 import { useCatalogue, useTargets } from '@/hooks/catalogue';
 import type { LabReport } from '@/hooks/labReports';
 import { useGo } from '@/hooks/navigation';
 import { worstSyncState } from '@/lib/readings/history';
-import { sampleDay } from '@/lib/readings/wording';
 import type { Saved } from '@/lib/store/recordStore';
 import { ListCard } from '../Card';
 import { ListRow } from '../ListRow';
@@ -54,7 +54,7 @@ export function LabReportCard({ report, readings }: LabReportCardProps) {
       <ListRow
         icon={Microscope}
         tone="violet"
-        title={`${lab}, ${sampleDay(sampledAt)}`}
+        title={`${lab}, ${dateText(sampledAt)}`}
         detail={readings && counted(readings.length, 'lab result')}
         badges={badges}
         onPress={() => go.to('LabReport', { tankId, reportId })}

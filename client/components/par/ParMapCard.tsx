@@ -1,4 +1,5 @@
 import { dateText } from '@reef/core/time/dateText';
+import { counted } from '@reef/core/verdict/wording';
 import { View } from 'react-native';
 import { useGo } from '@/hooks/navigation';
 import type { Saved } from '@/lib/store/recordStore';
@@ -21,7 +22,7 @@ export function ParMapCard({ map }: { map: Saved<'parMap'> }) {
         <View className="flex-1">
           <AppText variant="heading">{dateText(map.createdAt)}</AppText>
           <AppText variant="caption">
-            {points.length === 1 ? '1 reading' : `${points.length} readings`}
+            {counted(points.length, 'reading')}
           </AppText>
           <SyncBadge state={map.sync} />
         </View>

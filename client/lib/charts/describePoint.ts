@@ -6,8 +6,8 @@ import {
 } from '@reef/core/parameters/format';
 import { rangeOf, type Target } from '@reef/core/parameters/targets';
 import type { Unit } from '@reef/core/parameters/units';
+import { dateText, momentText } from '@reef/core/time/dateText';
 import { counted } from '@reef/core/verdict/wording';
-import { format } from 'date-fns/format';
 
 export function describePoint(
   { time, value, low, high, count, reading }: ChartPoint,
@@ -18,14 +18,11 @@ export function describePoint(
   if (!reading) {
     return {
       value: `${withUnit(`${formatValue(low, unit)} to ${formatValue(high, unit)}`, unit)}, mean ${formatValue(value, unit)}`,
-      context: `${format(time, 'd MMM yyyy')} · ${source} · ${counted(count, 'reading')}`,
+      context: `${dateText(time)} · ${source} · ${counted(count, 'reading')}`,
     };
   }
   const range = rangeOf(value, target);
-  const when = format(
-    time,
-    reading.source === 'icp' ? 'd MMM yyyy' : 'd MMM yyyy, HH:mm',
-  );
+  const when = reading.source === 'icp' ? dateText(time) : momentText(time);
   return {
     value: `${withUnit(formatReading(reading, unit), unit)}${range === 'in' ? '' : `, ${range}`}`,
     context: [when, source, reading.note].filter(Boolean).join(' · '),

@@ -1,3 +1,4 @@
+import { DAY } from '@reef/core/time/zoned';
 import { describeError, errorStatus } from '../api/errors';
 import { uploadMedia } from '../api/media';
 import type { RecordStore } from '../store/recordStore';
@@ -10,7 +11,7 @@ const REFUSALS = [400, 409, 413, 415, 422];
 const GONE = 410;
 
 /** How long a form's draft keeps its photo. */
-const STAGED_MS = 7 * 86_400_000;
+const STAGED_MS = 7 * DAY;
 
 /** Brings the held files in line with the media records. */
 export const tidyHoldings = (store: RecordStore) =>

@@ -3,7 +3,7 @@ import { formatReading, withUnit } from '@reef/core/parameters/format';
 import { displayUnit, type UnitSettings } from '@reef/core/parameters/units';
 import type { RecordData, RecordKind } from '@reef/core/records/kinds';
 import type { Change } from '@reef/core/sync/protocol';
-import { format } from 'date-fns/format';
+import { momentText } from '@reef/core/time/dateText';
 
 const NOUNS: Record<RecordKind, string> = {
   settings: 'Settings',
@@ -35,15 +35,14 @@ export function describeChange(
   settings: UnitSettings,
 ) {
   const noun = NOUNS[type];
-  const when = (time: string) => format(time, 'd MMM yyyy, HH:mm');
-  if (!data) return { title: noun, detail: `Deleted ${when(updatedAt)}` };
+  if (!data) return { title: noun, detail: `Deleted ${momentText(updatedAt)}` };
   if (type === 'reading') {
     const reading = data as RecordData<'reading'>;
     const parameter = catalogue.get(reading.paramKey);
     const unit = displayUnit(parameter, settings);
     return {
       title: `${parameter.label} ${withUnit(formatReading(reading, unit), unit)}`,
-      detail: `${noun} of ${when(reading.takenAt)}`,
+      detail: `${noun} of ${momentText(reading.takenAt)}`,
     };
   }
   const fields = data as Record<string, string | undefined>;
@@ -51,5 +50,8 @@ export function describeChange(
     fields.paramKey && type === 'tankTarget'
       ? catalogue.get(fields.paramKey).label
       : NAME_FIELDS.map((field) => fields[field]).find(Boolean);
-  return { title: name ?? noun, detail: `${noun} saved ${when(updatedAt)}` };
+  return {
+    title: name ?? noun,
+    detail: `${noun} saved ${momentText(updatedAt)}`,
+  };
 }

@@ -1,5 +1,5 @@
-import { dayCount } from '../maintenance/wording';
 import type { RecordData } from '../records/kinds';
+import { counted } from '../verdict/wording';
 import { formatMl } from './amounts';
 import type { BottleLevel } from './bottles';
 import { splitMl } from './plans';
@@ -24,5 +24,7 @@ export function describePlan(plan: RecordData<'dosePlan'>) {
 export function describeSupply({ remainingMl, daysLeft }: BottleLevel) {
   if (remainingMl === 0) return 'Empty';
   if (daysLeft === undefined) return 'No active plan';
-  return daysLeft === 0 ? 'Under a day left' : `${dayCount(daysLeft)} left`;
+  return daysLeft === 0
+    ? 'Under a day left'
+    : `${counted(daysLeft, 'day')} left`;
 }

@@ -1,4 +1,5 @@
 import type { Schedule } from './schedule';
+import { counted } from '../verdict/wording';
 
 export const WATER_CHANGE = 'Water change';
 
@@ -35,9 +36,6 @@ export const WEEKDAYS = [
   { day: 0, name: 'Sun' },
 ] as const;
 
-export const dayCount = (days: number) =>
-  days === 1 ? '1 day' : `${days} days`;
-
 const describeInterval = (days: number) =>
   days === 1 ? 'Every day' : `Every ${days} days`;
 
@@ -51,7 +49,7 @@ export function describeSchedule({ scheduleType, n = 1, weekdays }: Schedule) {
 }
 
 export function describeDue(daysAway: number) {
-  if (daysAway < 0) return `${dayCount(-daysAway)} overdue`;
+  if (daysAway < 0) return `${counted(-daysAway, 'day')} overdue`;
   if (daysAway === 0) return 'Due today';
   return daysAway === 1 ? 'Due tomorrow' : `Due in ${daysAway} days`;
 }
