@@ -5,9 +5,11 @@ import {
   statSync,
   mkdirSync,
 } from 'node:fs';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { tankChange } from './testing/changes';
+import { manyReadings, tankChange } from './testing/changes';
 import { buildCommandLine } from './testing/commandLine';
 import { storageForTest } from './testing/forTest';
 
@@ -54,6 +56,27 @@ test.each([
   const { code, stderr } = await cli.run(['serve'], { ...env, ...setting });
   expect(code).toBe(1);
   expect(stderr.trim().split('\n')).toEqual([expect.stringContaining(message)]);
+});
+
+test('a client that hangs up is not logged as an error', async () => {
+  const server = await cli.serve((await storageForTest()).env);
+  const user = await server.signUp();
+  // Each time the hang-up races the compressed answer.
+  for (let time = 0; time < 20; time++) {
+    const sending = request(`${server.url}/sync/push`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${user.session.accessToken}`,
+        'content-type': 'application/json',
+        'accept-encoding': 'gzip',
+      },
+    }).on('error', () => {});
+    const changes = manyReadings(tankChange().id, 50);
+    await once(sending.end(JSON.stringify({ changes })), 'finish');
+    sending.destroy();
+    await user.push(changes);
+  }
+  expect(await server.stop()).toMatchObject({ code: 0, stderr: '' });
 });
 
 test("an operator's command on the wrong folder says so, and makes nothing", async () => {

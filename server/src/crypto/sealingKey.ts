@@ -10,9 +10,6 @@ const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
-/** How much longer sealed bytes are than plain ones. */
-const SEAL_OVERHEAD = NONCE_BYTES + TAG_BYTES;
-
 /**
  * AES-256-GCM. The label names where the bytes belong, so that they don't open
  * when moved to another row or file.
