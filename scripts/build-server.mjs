@@ -1,13 +1,17 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import { build } from 'esbuild';
 import { fromRoot } from './run.mjs';
 
 const { dependencies } = JSON.parse(readFileSync(fromRoot('package.json')));
 
+const outdir = process.argv[2] ?? fromRoot('dist/server');
+if (!process.argv[2]) rmSync(outdir, { recursive: true, force: true });
+
 await build({
   entryPoints: [fromRoot('server/src/cli.ts')],
-  outfile: process.argv[2] ?? fromRoot('dist/server/cli.js'),
+  outdir,
   bundle: true,
+  splitting: true,
   platform: 'node',
   target: 'node20',
   format: 'esm',

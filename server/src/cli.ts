@@ -1,57 +1,7 @@
-import { existsSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { Command } from 'commander';
 import { description, name, version } from '../../package.json';
-import type { Context } from './app/context';
-import { closeContext, openContext } from './app/openContext';
 import { OperatorError } from './app/operatorError';
-import { serve } from './app/serve';
-import { SUBJECTS } from './app/subjects';
-import { readConfig } from './config/config';
-import { demoConfig, SAMPLE_EMAIL, seedDemo } from './demo/demo';
-
-async function withContext<T>(
-  action: (context: Context) => Promise<T>,
-  config = readConfig(process.env),
-): Promise<T> {
-  const context = await openContext(config, SUBJECTS);
-  try {
-    return await action(context);
-  } finally {
-    await closeContext(context);
-  }
-}
-
-/** Only `serve` makes a database: an empty one would be in a restore's way. */
-async function withExistingContext<T>(
-  action: (context: Context) => Promise<T>,
-) {
-  const config = readConfig(process.env);
-  if (!config.databaseUrl && !existsSync(config.databaseFile)) {
-    throw new OperatorError(
-      `There is no database at ${config.databaseFile}. Set DATA_DIR as the server has it.`,
-    );
-  }
-  return withContext(action, config);
-}
-
-async function demo() {
-  const folder = await mkdtemp(join(tmpdir(), 'reef-demo-'));
-  const note = `Demo: sign in as ${SAMPLE_EMAIL} with any password. Nothing is kept.`;
-  try {
-    await withContext(
-      async (context) => {
-        await seedDemo(context);
-        await serve(context, note);
-      },
-      demoConfig(process.env, folder),
-    );
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
-}
+import { addInspectCommand } from './inspect/command';
 
 // A data folder that the operator made may be open to other users.
 process.umask(0o077);
@@ -60,16 +10,11 @@ const program = new Command(name)
   .description(description)
   .version(version)
   .showHelpAfterError('Add --help to see how it is used.');
-program
-  .command('serve', { isDefault: true })
-  .description('serve the API and the web app on one port')
-  .action(() => withContext(serve));
-program
-  .command('demo')
-  .description('serve a sample account on stand-ins, keeping nothing')
-  .action(demo);
-for (const subject of SUBJECTS)
-  subject.commands?.(program, withExistingContext);
+// Loading the server takes longer than `inspect` needs for most files.
+if (process.argv[2] !== 'inspect') {
+  (await import('./app/commands')).addServerCommands(program);
+}
+addInspectCommand(program);
 
 try {
   await program.parseAsync();

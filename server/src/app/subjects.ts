@@ -4,7 +4,6 @@ import { backupSubject } from '../backup/subject';
 import { controllersSubject } from '../controllers/subject';
 import { deletionSubject } from '../deletion/subject';
 import { demoSubject } from '../demo/subject';
-import { inspectSubject } from '../inspect/subject';
 import { mailSubject } from '../mail/subject';
 import { mediaSubject } from '../media/subject';
 import { premiumSubject } from '../premium/subject';
@@ -24,6 +23,5 @@ export const SUBJECTS: readonly Subject[] = [
   mediaSubject,
   controllersSubject,
   receiptsSubject,
-  inspectSubject,
   backupSubject,
 ];

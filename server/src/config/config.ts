@@ -84,7 +84,7 @@ export function readConfig(env: Env): Config {
     databaseUrl: given.DATABASE_URL,
     masterKey: given.MASTER_KEY,
     masterKeyFile: join(given.CONFIG_DIR, 'master.key'),
-    // The bundle is dist/server/cli.js, beside dist/web.
+    // The bundle is in dist/server, beside dist/web.
     webDir: resolve(
       given.WEB_DIR ?? fileURLToPath(new URL('../web', import.meta.url)),
     ),

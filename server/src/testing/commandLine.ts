@@ -1,8 +1,8 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync, rmSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { httpClient, signUpAt } from './client';
 
@@ -12,14 +12,18 @@ const fromRoot = (path: string) =>
 /** Builds the bin as it ships, and runs it in processes of its own. */
 export function buildCommandLine() {
   // Under node_modules, where the bundle finds the packages that it leaves out.
-  const bin = fromRoot(`node_modules/.cache/reef-${randomUUID()}/cli.mjs`);
-  execFileSync(process.execPath, [fromRoot('scripts/build-server.mjs'), bin]);
-  const { killAll, ...commands } = commandLine(bin);
+  const folder = fromRoot(`node_modules/.cache/reef-${randomUUID()}`);
+  execFileSync(process.execPath, [
+    fromRoot('scripts/build-server.mjs'),
+    folder,
+  ]);
+  writeFileSync(join(folder, 'package.json'), '{"type":"module"}');
+  const { killAll, ...commands } = commandLine(join(folder, 'cli.js'));
   return {
     ...commands,
     remove() {
       killAll();
-      rmSync(dirname(bin), { recursive: true, force: true });
+      rmSync(folder, { recursive: true, force: true });
     },
   };
 }

@@ -1,0 +1,66 @@
+import { existsSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Command } from 'commander';
+import type { Context } from './context';
+import { closeContext, openContext } from './openContext';
+import { OperatorError } from './operatorError';
+import { serve } from './serve';
+import { SUBJECTS } from './subjects';
+import { readConfig } from '../config/config';
+import { demoConfig, SAMPLE_EMAIL, seedDemo } from '../demo/demo';
+
+async function withContext<T>(
+  action: (context: Context) => Promise<T>,
+  config = readConfig(process.env),
+): Promise<T> {
+  const context = await openContext(config, SUBJECTS);
+  try {
+    return await action(context);
+  } finally {
+    await closeContext(context);
+  }
+}
+
+/** Only `serve` makes a database: an empty one would be in a restore's way. */
+async function withExistingContext<T>(
+  action: (context: Context) => Promise<T>,
+) {
+  const config = readConfig(process.env);
+  if (!config.databaseUrl && !existsSync(config.databaseFile)) {
+    throw new OperatorError(
+      `There is no database at ${config.databaseFile}. Set DATA_DIR as the server has it.`,
+    );
+  }
+  return withContext(action, config);
+}
+
+async function demo() {
+  const folder = await mkdtemp(join(tmpdir(), 'reef-demo-'));
+  const note = `Demo: sign in as ${SAMPLE_EMAIL} with any password. Nothing is kept.`;
+  try {
+    await withContext(
+      async (context) => {
+        await seedDemo(context);
+        await serve(context, note);
+      },
+      demoConfig(process.env, folder),
+    );
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}
+
+export function addServerCommands(program: Command) {
+  program
+    .command('serve', { isDefault: true })
+    .description('serve the API and the web app on one port')
+    .action(() => withContext(serve));
+  program
+    .command('demo')
+    .description('serve a sample account on stand-ins, keeping nothing')
+    .action(demo);
+  for (const subject of SUBJECTS)
+    subject.commands?.(program, withExistingContext);
+}
