@@ -42,7 +42,8 @@ export function ImportPreview(props: PreviewProps) {
           <Button label="Choose another file" onPress={props.onClose} />
         </>
       ) : (
-        <ReadingProgress fraction={progress} />
+        // Opening the file was the first half.
+        <ReadingProgress fraction={0.5 + progress / 2} />
       )}
     </PreviewScreen>
   );

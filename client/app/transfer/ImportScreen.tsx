@@ -39,7 +39,7 @@ export function ImportScreen() {
         />
       )}
       {picked.progress > 0 ? (
-        <ReadingProgress fraction={picked.progress} />
+        <ReadingProgress fraction={picked.progress / 2} />
       ) : tank ? (
         <Card flush>
           <EmptyState

@@ -117,6 +117,18 @@ describe('workbooks', () => {
     expect(timesOf(result)[0]).toBe('2026-03-01T23:00');
   });
 
+  it('reads elements with a namespace prefix', async () => {
+    const prefixed = (xml) => xml.replace(/<(\/?)(?=\w)/g, '<$1x:');
+    const file = await withParts({
+      [SHEET]: prefixed,
+      'xl/sharedStrings.xml': prefixed,
+    });
+    expect(valuesOf(await plan(file))).toEqual([
+      'alkalinity 8.4',
+      'salinity 34.51',
+    ]);
+  });
+
   it('passes over a chart on a sheet of its own', async () => {
     const file = await withParts({
       'xl/workbook.xml': (xml) =>

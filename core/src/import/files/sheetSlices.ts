@@ -8,7 +8,7 @@ const ADDRESS = /(\sr\s*=\s*["']([A-Z]*))([^"']*)/;
 const TYPE = /(\st\s*=\s*["'])(\w+)/;
 
 /**
- * What is inside the `parent` element, cut after a `child` into runs of about
+ * What is inside the `parent` element, cut before a `child` into runs of about
  * `size` characters.
  */
 export function* childRuns(
@@ -21,10 +21,10 @@ export function* childRuns(
   if (!opening || opening[0].endsWith('/>')) return;
   const end = xml.lastIndexOf(`</${opening[1]}${parent}`);
   if (end < 0) throw new Error(`${parent} is cut short`);
-  const closing = `</${opening[1]}${child}>`;
+  const childTag = `<${opening[1]}${child}`;
   for (let from = opening.index + opening[0].length; from < end;) {
-    const last = xml.indexOf(closing, from + size);
-    const to = last < 0 ? end : last + closing.length;
+    const next = xml.indexOf(childTag, from + size);
+    const to = next < 0 ? end : Math.min(next, end);
     yield xml.slice(from, to);
     from = to;
   }
