@@ -6,7 +6,11 @@ const CALCULATOR_WORD =
   /calculat|rechner|dos(e|ing)|target|volume|desired|current/i;
 
 const NOT_TESTS =
-  /\b(dos(e|es|ed|ing|age)|ml|targets?|goals?|consumption|additions?|dosierung)\b/i;
+  /^([a-z-]+ )?(dos(e|es|ed|ing|age|ierung)|targets?|goals?|consumption|additions?)\b|\bml\b/i;
+
+/** Whether a title says that the figures under it are doses or targets. */
+export const namesNoTests = (title: string) =>
+  NOT_TESTS.test(title) && !/test|result|param/i.test(title);
 
 /** The label over each column, where a row has one for each group of columns. */
 function groupLabels({ above, headings, dateColumn = 0 }: Header) {
@@ -57,7 +61,7 @@ export function calculatorColumns(header: Header) {
 export function doubtsAbout(header: Header) {
   const { headings, meanings } = header;
   const doubts = groupLabels(header).map((label, at) =>
-    meanings[at] && NOT_TESTS.test(label) && !/test|result/i.test(label)
+    meanings[at] && namesNoTests(label)
       ? `it stands under ${quoted(label)}`
       : undefined,
   );

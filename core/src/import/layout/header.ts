@@ -81,11 +81,15 @@ function findDateColumn({ headings, roles, meanings, sample }: Header) {
 
 function findValueColumn(headings: string[], roles: Header['roles']) {
   // `Value (ppm)` is a value column, and so is `Measurement` beside a name.
-  const value = headings.findIndex(
+  const values = indexesOf(
+    headings,
     (heading) => roleOf(heading.replace(/\(.*\)/, '')) === 'value',
   );
+  // Beside a result, an amount is a dose and a level is a word such as "low".
+  const value =
+    values.find((at) => !/amount|level/i.test(headings[at] ?? '')) ?? values[0];
   const names = indexesOf(roles, (role) => role === 'parameter');
-  if (value >= 0) return names.length > 0 ? value : undefined;
+  if (value !== undefined) return names.length > 0 ? value : undefined;
   return names.length > 1
     ? names.find((at) => compactHeading(headings[at] ?? '') === 'measurement')
     : undefined;

@@ -44,6 +44,32 @@ it.each([
   expect(rowsSkipped(result)).toEqual([3, 4]);
 });
 
+it('takes the result and not the amount dosed', async () => {
+  const result = await plan(
+    'Date,Parameter,Amount,Result\n2026-01-15,Alk,10,8.2',
+  );
+  expect(valuesOf(result)).toEqual(['alkalinity 8.2']);
+});
+
+it('reports a table of doses under the tests', async () => {
+  const result = await plan(
+    'Tests\nDate,Alk\n2026-01-15,8.2\n\nDosing (ml)\nDate,Alk\n2026-01-15,10',
+  );
+  expect([valuesOf(result), result.tanks]).toEqual([['alkalinity 8.2'], ['']]);
+  expect(rowsSkipped(result)).toEqual([7]);
+});
+
+it('keeps apart the tanks that lines name under one row of headings', async () => {
+  const { readings } = await plan(
+    'Date,Alk\nDisplay tank,\n2026-01-15,8.2\nTank moved,\n2026-01-16,8.3\nFrag tank,\n2026-01-15,7.1',
+  );
+  expect(readings.map(({ tank, value }) => `${tank} ${value}`)).toEqual([
+    'Display tank 8.2',
+    'Frag tank 7.1',
+    'Display tank 8.3',
+  ]);
+});
+
 it('reports a cell beyond the last heading', async () => {
   const { skipped } = await plan('Date;Alk\n2026-01-15;8,2;;;;;430');
   expect(skipped).toEqual([

@@ -4,9 +4,10 @@ import type { Recognise } from '../headings/recognise';
 import { compactHeading } from '../headings/roles';
 import { forEachPaced, stepOf, type Pace } from '../pace';
 import { countWithinLimit } from '../readingLimit';
-import { isBlankRow, startsWithDigit, type Sheet } from '../sheet';
+import { isBlankRow, quoted, startsWithDigit, type Sheet } from '../sheet';
 import { columnPerParameter } from './columnPerParameter';
 import { turnBack, turnDatesAcross, type Turned } from './datesAcross';
+import { namesNoTests } from './doubts';
 import { holdsValue, type TableFacts } from './entries';
 import { findHeader, LIKELY, strengthOf, type Header } from './header';
 import { namesPurifiedWater, PURIFIED_WATER } from './labs';
@@ -65,17 +66,24 @@ function emptyLog({ headings, roles, dateColumn }: Header): Log {
   };
 }
 
-/** Stacked tables under different titles may be different tanks. */
+/** Stacked tables under different titles may be different tanks, or no tests. */
 function factsOf(tables: Table[]) {
-  const isPurified = (title = '') =>
-    tables.length > 1 && namesPurifiedWater(title);
+  function problemUnder(title = '') {
+    if (tables.length === 1) return undefined;
+    if (namesPurifiedWater(title)) return PURIFIED_WATER;
+    return namesNoTests(title)
+      ? `The row stands under ${quoted(title)}, so it is not a test`
+      : undefined;
+  }
   const titles = new Set(
-    tables.flatMap(({ title }) => (title && !isPurified(title) ? [title] : [])),
+    tables.flatMap(({ title }) =>
+      title && !problemUnder(title) ? [title] : [],
+    ),
   );
   const areTanks = titles.size > 1 && tables[0]?.dateColumn !== undefined;
   return ({ title }: Table): TableFacts => ({
     tank: areTanks ? title : undefined,
-    problem: isPurified(title) ? PURIFIED_WATER : undefined,
+    problem: problemUnder(title),
   });
 }
 

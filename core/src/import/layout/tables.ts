@@ -2,6 +2,7 @@ import type { Recognise } from '../headings/recognise';
 import { compactHeading } from '../headings/roles';
 import { cellText, isBlank, startsWithDigit, type Row } from '../sheet';
 import {
+  filledRows,
   indexesOf,
   LIKELY,
   readHeader,
@@ -14,6 +15,9 @@ import {
 const MOST_ROWS_TRIED = 2000;
 const MONTH_OR_YEAR =
   /\d{4}|^(january|february|march|april|may|june|july|august|september|october|november|december)\b/i;
+
+const TANK_LABEL =
+  /^(\S+ ){0,2}(tank|display|frag|nano|reef|quarantine|qt|aquarium)( \w)?:?$/i;
 
 /** Headings and the rows under them. A sheet may stack several. */
 export interface Table extends Header {
@@ -52,6 +56,27 @@ function readPreamble(rows: Row[], headerAt: number) {
   return { start, title: location ?? (isPeriod ? undefined : title) };
 }
 
+function sectionLabel(row: Row = []) {
+  if (row.some(startsWithDigit)) return undefined;
+  const [label, other] = row.filter((cell) => !isBlank(cell)).map(cellText);
+  return label && !other && TANK_LABEL.test(label) ? label : undefined;
+}
+
+/** Under one row of headings, each tank's rows may follow a line with its name. */
+function bySection(rows: Row[], table: Table): Table[] {
+  const [first = table.end] = filledRows(rows, table.firstDataRow, 1);
+  if (first >= table.end || !sectionLabel(rows[first])) return [table];
+  const sections: Table[] = [];
+  for (let at = first; at < table.end; at += 1) {
+    const title = sectionLabel(rows[at]);
+    if (!title) continue;
+    const previous = sections.at(-1);
+    if (previous) previous.end = at;
+    sections.push({ ...table, title, firstDataRow: at + 1 });
+  }
+  return sections;
+}
+
 export function findTables(rows: Row[], first: Header, recognise: Recognise) {
   const { title } = readPreamble(rows, first.at);
   let current: Table = { ...first, title, end: rows.length };
@@ -74,5 +99,5 @@ export function findTables(rows: Row[], first: Header, recognise: Recognise) {
     tables.push(current);
     at = header.firstDataRow - 1;
   }
-  return tables;
+  return tables.flatMap((table) => bySection(rows, table));
 }
