@@ -45,9 +45,11 @@ test('a chart marks its tank’s linked doses and water changes', async () => {
     await add('taskCompletion', { taskId, doneAt: march(13) });
   }
 
-  const span = { from: Date.parse(march(12)) };
+  const span = { from: Date.parse(march(12)), to: Date.parse(march(20)) };
   expect(await loadCareMarks(store, display, 'alkalinity', span)).toEqual([
     { time: Date.parse(march(13)), kind: 'waterChange', label: 'Sunday job' },
     { time: Date.parse(march(15)), kind: 'dose', label: 'Alk mix, 30 ml' },
   ]);
+  const years = { ...span, from: Date.parse('2020-01-01') };
+  expect(await loadCareMarks(store, display, 'alkalinity', years)).toEqual([]);
 });

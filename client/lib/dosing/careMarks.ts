@@ -1,5 +1,6 @@
 import { formatMl } from '@reef/core/dosing/amounts';
 import { isWaterChange } from '@reef/core/maintenance/wording';
+import { DAY } from '@reef/core/time/zoned';
 import type { RecordStore, TimeSpan } from '../store/recordStore';
 
 export interface CareMark {
@@ -51,14 +52,19 @@ async function waterChangeMarks(
   );
 }
 
+/** Over longer, the marks would run together into a bar. */
+const LONGEST_SPAN = 370 * DAY;
+
 /** Oldest first. A water change bears on every parameter. */
-export const loadCareMarks = async (
+export async function loadCareMarks(
   store: RecordStore,
   tankId: string,
   paramKey: string,
-  span: TimeSpan,
-) =>
-  [
+  span: Required<TimeSpan>,
+) {
+  if (span.to - span.from > LONGEST_SPAN) return [];
+  return [
     ...(await doseMarks(store, tankId, paramKey, span)),
     ...(await waterChangeMarks(store, tankId, span)),
   ].sort((a, b) => a.time - b.time);
+}
