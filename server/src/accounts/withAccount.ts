@@ -34,10 +34,13 @@ export async function withAccount<T>(
     };
     return action({ ...context, db, account, afterCommit });
   });
-  for (const followUp of followUps) {
-    await followUp(context).catch((err: unknown) =>
-      context.log.error({ err }, 'A step after a saved change failed'),
-    );
-  }
+  // Together, so that files don't outstay a long sweep that may be cut short.
+  await Promise.all(
+    followUps.map((followUp) =>
+      followUp(context).catch((err: unknown) =>
+        context.log.error({ err }, 'A step after a saved change failed'),
+      ),
+    ),
+  );
   return result;
 }
