@@ -1,6 +1,6 @@
 // What a deleted tank or a wiped account leaves is cleared in short
 // transactions, because on SQLite every other request waits for each one.
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import { RECORD_KINDS } from '@reef/core/records/kinds';
 import { findAccount } from '../accounts/accounts';
 import { withAccount } from '../accounts/withAccount';
@@ -16,7 +16,11 @@ const PAUSE_MS = 5;
 
 /** `step` says whether there is more to do. */
 async function inSteps(step: () => Promise<boolean>) {
-  while (await step()) await setTimeout(PAUSE_MS);
+  while (await step()) {
+    await setTimeout(PAUSE_MS);
+    // Node reads no socket while timers are due, as two sweeps' always are.
+    await setImmediate();
+  }
 }
 
 /** Turns some pages of deleted tanks into delete markers, where they lie. */
