@@ -1,3 +1,4 @@
+import '@/testing/wholeAppMocks';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { useTaskFilter } from '@/hooks/maintenance/useTaskFilter';
@@ -5,15 +6,6 @@ import { addOverdueTask } from '@/lib/maintenance/testing/overdueTask';
 import { newId } from '@/lib/store/newId';
 import { signInForTest } from '@/testing/session';
 import SignedInApp from '../SignedInApp';
-
-jest.mock('expo-notifications', () =>
-  require('@/lib/reminders/testing/fakeNotifications'),
-);
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('country-to-currency', () => ({}));
-jest.mock('expo-network', () => ({
-  addNetworkStateListener: () => ({ remove() {} }),
-}));
 
 const { system, resetSystem, tap } = Notifications;
 

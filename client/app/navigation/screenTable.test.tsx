@@ -1,3 +1,4 @@
+import '@/testing/wholeAppMocks';
 import { act, screen } from '@testing-library/react-native';
 import { pullOneOfEverything } from '@/testing/oneOfEverything';
 import { renderScreen } from '@/testing/renderScreen';
@@ -5,14 +6,6 @@ import { signInForTest } from '@/testing/session';
 import { STACK_SCREENS, TAB_SCREENS } from './screenTable';
 
 jest.useFakeTimers();
-jest.mock('expo-notifications', () =>
-  require('@/lib/reminders/testing/fakeNotifications'),
-);
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('country-to-currency', () => ({}));
-jest.mock('expo-network', () => ({
-  addNetworkStateListener: () => ({ remove() {} }),
-}));
 
 beforeEach(() => require('expo-notifications').resetSystem());
 
