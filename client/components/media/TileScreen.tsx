@@ -47,7 +47,7 @@ export function TileScreen<T extends { id: string }>(
             data={items}
             numColumns={count}
             initialNumToRender={6}
-            windowSize={5}
+            windowSize={3}
             contentContainerStyle={{
               padding: wide ? 26 : 10,
               paddingBottom: bottom + 48,
