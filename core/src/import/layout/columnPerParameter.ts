@@ -1,3 +1,4 @@
+import { groupBy } from '../../groupBy';
 import { plainWords } from '../headings/words';
 import {
   cellText,
@@ -23,8 +24,9 @@ import {
   rankOf,
   UNNAMED_LAB,
 } from './labs';
-import type { Column, Log } from './log';
+import type { Column, Log, Slot } from './log';
 import { Sample } from './sample';
+import { laterTimeColumns, timeBeside } from './severalTimes';
 import type { Table } from './tables';
 
 /** A row with this many lab-only elements is a lab report. */
@@ -113,7 +115,7 @@ export function columnPerParameter(
     elements.length >= ELEMENTS_OF_A_REPORT &&
     elements.filter((at) => !isBlank(row[at])).length >= ELEMENTS_OF_A_REPORT;
 
-  const blocks = dateColumnsOf(table).map((dateAt, index, starts) => {
+  const blocks = dateColumnsOf(table).flatMap((dateAt, index, starts) => {
     const from = index === 0 ? 0 : dateAt;
     const until = starts[index + 1] ?? columns.length;
     const timeAt = timeColumnOf(table, dateAt, until);
@@ -122,11 +124,12 @@ export function columnPerParameter(
       .slice(from, until)
       .filter(({ at }) => at !== dateAt && at !== timeAt)
       .filter(({ at }) => [undefined, 'value'].includes(table.roles[at]));
-    const read = entryReader(sheet, table, dateAt, timeAt, {
-      ...facts,
-      origin,
-    });
-    return { values, read };
+    const times = laterTimeColumns(table, timeAt, until);
+    const timeOf = ({ at }: Slot) => timeBeside(table, at, [timeAt, ...times]);
+    return [...groupBy(values, timeOf)].map(([at, values]) => ({
+      values,
+      read: entryReader(sheet, table, dateAt, at, { ...facts, origin }),
+    }));
   });
 
   const withUnits = unitJoiner(table);

@@ -75,7 +75,10 @@ export function entryReader(
   const [tankAt, noteAt, statusAt] = [at('tank'), at('note'), at('status')];
   const [sourceAt, originAt] = [at('source'), at('origin')];
   const notDetectedAt = at('notDetected');
-  const halfAt = at('halfOfDay');
+  const halfAt = Math.max(
+    at('halfOfDay'),
+    table.roles.indexOf('halfOfDay', timeAt),
+  );
   const originOf =
     Math.max(sourceAt, originAt) >= 0
       ? originReader(sourceAt, originAt, table)

@@ -51,6 +51,25 @@ it('takes the result and not the amount dosed', async () => {
   expect(valuesOf(result)).toEqual(['alkalinity 8.2']);
 });
 
+it('leaves out amounts of items, unless their unit makes them tests', async () => {
+  const result = await plan(
+    'Date,Item,Amount,Unit\n2026-01-15,Alk,10,\n2026-01-16,Alk,8.2,dKH',
+  );
+  expect(valuesOf(result)).toEqual(['alkalinity 8.2']);
+  expect(result.skipped[0].reason).toMatch(/may be a dose/);
+});
+
+it.each([
+  'Date,Time,pH,Time,Alk\n2026-01-15,07:00,7.9,19:00,8.3',
+  'Date,pH,Time,Alk,Time\n2026-01-15,7.9,07:00,8.3,19:00',
+  'Date,Time,AM/PM,pH,Time,AM/PM,Alk\n2026-01-15,7:00,AM,7.9,7:00,PM,8.3',
+])('dates each value by the time column beside it', async (file) => {
+  const result = await plan(file);
+  expect(valuesOf(result)).toEqual(['ph 7.9', 'alkalinity 8.3']);
+  const [ph, alkalinity] = result.readings;
+  expect(alkalinity.takenAt - ph.takenAt).toBe(12 * 3_600_000);
+});
+
 it('reports a table of doses under the tests', async () => {
   const result = await plan(
     'Tests\nDate,Alk\n2026-01-15,8.2\n\nDosing (ml)\nDate,Alk\n2026-01-15,10',

@@ -72,6 +72,9 @@ export function rowPerReading(
   const isOwnExport = READING_HEADINGS.every((heading) =>
     headings.map(compactHeading).includes(compactHeading(heading)),
   );
+  const mayBeDoses =
+    `${compactHeading(headings[nameAt] ?? '')} ${compactHeading(headings[valueColumn] ?? '')}` ===
+    'item amount';
   const timeAt = timeColumnOf(table, dateColumn, headings.length);
   const read = entryReader(sheet, table, dateColumn, timeAt, {
     ...facts,
@@ -100,6 +103,10 @@ export function rowPerReading(
         other?.unlisted ??
         (!found && label && isKept ? { label, unit } : undefined),
       rank: isOwnExport ? 0 : rankOf(heading, found),
+      doubt:
+        mayBeDoses && !unit
+          ? 'an amount of an item, with no unit, may be a dose'
+          : undefined,
       isExact: isOwnExport,
       sample: new Sample(),
     };
