@@ -24,9 +24,9 @@ import {
   rankOf,
   UNNAMED_LAB,
 } from './labs';
-import type { Column, Log, Slot } from './log';
+import type { Column, Log } from './log';
 import { Sample } from './sample';
-import { laterTimeColumns, timeBeside } from './severalTimes';
+import { timeColumnFinder } from './severalTimes';
 import type { Table } from './tables';
 
 /** A row with this many lab-only elements is a lab report. */
@@ -124,8 +124,7 @@ export function columnPerParameter(
       .slice(from, until)
       .filter(({ at }) => at !== dateAt && at !== timeAt)
       .filter(({ at }) => [undefined, 'value'].includes(table.roles[at]));
-    const times = laterTimeColumns(table, timeAt, until);
-    const timeOf = ({ at }: Slot) => timeBeside(table, at, [timeAt, ...times]);
+    const timeOf = timeColumnFinder(table, timeAt, until);
     return [...groupBy(values, timeOf)].map(([at, values]) => ({
       values,
       read: entryReader(sheet, table, dateAt, at, { ...facts, origin }),

@@ -69,12 +69,12 @@ export function rowPerReading(
   const unitAt = roles.indexOf('unit');
   const headingUnit = /\((.*)\)/.exec(headings[valueColumn] ?? '')?.[1] ?? '';
   const origin = labOf(table, nameAt, recognise);
+  const compact = headings.map(compactHeading);
   const isOwnExport = READING_HEADINGS.every((heading) =>
-    headings.map(compactHeading).includes(compactHeading(heading)),
+    compact.includes(compactHeading(heading)),
   );
   const mayBeDoses =
-    `${compactHeading(headings[nameAt] ?? '')} ${compactHeading(headings[valueColumn] ?? '')}` ===
-    'item amount';
+    compact[nameAt] === 'item' && compact[valueColumn] === 'amount';
   const timeAt = timeColumnOf(table, dateColumn, headings.length);
   const read = entryReader(sheet, table, dateColumn, timeAt, {
     ...facts,

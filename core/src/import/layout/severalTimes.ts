@@ -1,9 +1,10 @@
 // Rows such as `Date, Time, Alk, Time, pH`, whose values were not taken together.
 import { indexesOf } from './header';
+import type { Slot } from './log';
 import type { Table } from './tables';
 
 /** Further time columns, each with a parameter between it and the last. */
-export function laterTimeColumns(table: Table, first: number, until: number) {
+function laterTimeColumns(table: Table, first: number, until: number) {
   const times = indexesOf(table.roles, (role) => role === 'time').filter(
     (at) => at >= first && at < until,
   );
@@ -13,11 +14,13 @@ export function laterTimeColumns(table: Table, first: number, until: number) {
   );
 }
 
-/** Times lead their values, unless the last one has no value after it. */
-export function timeBeside({ meanings }: Table, at: number, times: number[]) {
-  const lead = meanings.slice(times.at(-1)).some(Boolean);
-  const beside = lead
-    ? times.filter((time) => time < at).at(-1)
-    : times.find((time) => time > at);
-  return beside ?? times[0]!;
+/** Returns the function that finds the time column for a column of values. */
+export function timeColumnFinder(table: Table, first: number, until: number) {
+  const times = [first, ...laterTimeColumns(table, first, until)];
+  // Times lead their values, unless the last one has no value after it.
+  const lead = table.meanings.slice(times.at(-1)).some(Boolean);
+  return ({ at }: Slot) =>
+    (lead
+      ? times.filter((time) => time < at).at(-1)
+      : times.find((time) => time > at)) ?? first;
 }
