@@ -3,7 +3,7 @@ import { describeError } from '@/lib/api/errors';
 import { toast } from '@/lib/feedback/toast';
 import { stageMedia } from '@/lib/media/adding';
 import { parseReceipt } from '@/lib/receipts/service';
-import { useMediaPicker } from './media/useMediaPicker';
+import { useMediaPicker } from './media';
 import { useLocalValue } from './store';
 
 /** It reaches the form through the encrypted store: a browser remembers URLs. */

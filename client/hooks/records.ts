@@ -1,4 +1,5 @@
 import type { RecordKind } from '@reef/core/records/kinds';
+import { useState } from 'react';
 import { describeError } from '@/lib/api/errors';
 import { confirm } from '@/lib/feedback/confirm';
 import { toast } from '@/lib/feedback/toast';
@@ -113,3 +114,25 @@ export const useRemove = () =>
       return true;
     },
   );
+
+const FIRST_ROWS = 5;
+const MORE_ROWS = 30;
+
+/** The head of a log, with a way to lengthen it while there is more. */
+export function useNewest<K extends 'taskCompletion' | 'doseLog'>(
+  kind: K,
+  tankId: string | undefined,
+) {
+  const [count, setCount] = useState(FIRST_ROWS);
+  const { data = [] } = useStoreQuery(
+    [kind],
+    ['newest', kind, tankId, count],
+    (store) => store.list(kind, { tankId, limit: count + 1 }),
+    { keepPrevious: true },
+  );
+  return {
+    rows: data.slice(0, count),
+    showMore:
+      data.length > count ? () => setCount(count + MORE_ROWS) : undefined,
+  };
+}

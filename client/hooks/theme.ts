@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { Appearance, Dimensions } from 'react-native';
+import { Appearance, Dimensions, useWindowDimensions } from 'react-native';
 import palette from '@/lib/theme/palette.json';
 import type { Colours } from '@/lib/theme/tones';
 
@@ -29,3 +29,11 @@ export const useIsWide = () =>
     followWindow,
     () => Dimensions.get('window').width >= WIDE_FROM,
   );
+
+const ROOMY_FROM = 375;
+
+/** True on a small phone, and wherever large text makes a phone small. */
+export function useIsCramped() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < ROOMY_FROM;
+}

@@ -4,7 +4,7 @@ import { type JudgedReading, judgeTank } from '@reef/core/verdict/verdict';
 import { SOURCE_NAMES } from '@reef/core/verdict/wording';
 import { useCallback, useMemo } from 'react';
 import { recentReadings } from '@/lib/verdict/recentReadings';
-import { useCatalogue, useTargets } from './catalogue';
+import { useCatalogue, useTargets } from './parameters';
 import { useClock } from './clock';
 import { useRecords } from './records';
 import { useSettings } from './settings';

@@ -5,7 +5,7 @@ import { FormGroup } from '@/components/form/FormGroup';
 import { NumberField } from '@/components/form/NumberField';
 import { RecordForm } from '@/components/form/RecordForm';
 import { LoadingScreen } from '@/components/LoadingScreen';
-import { useFreshSupplies } from '@/hooks/dosing/useSupplies';
+import { useFreshSupplies } from '@/hooks/dosing';
 import { useParams } from '@/hooks/navigation';
 import {
   firstChoice,

@@ -8,8 +8,8 @@ import { FormGroup } from '@/components/form/FormGroup';
 import { LoadingScreen } from '@/components/LoadingScreen';
 import { PremiumOnly } from '@/components/media/PremiumOnly';
 import { Screen } from '@/components/Screen';
-import { useCatalogue } from '@/hooks/catalogue';
-import { useFreshSupplies } from '@/hooks/dosing/useSupplies';
+import { useCatalogue } from '@/hooks/parameters';
+import { useFreshSupplies } from '@/hooks/dosing';
 import { useParams } from '@/hooks/navigation';
 import { useVerdicts } from '@/hooks/verdicts';
 

@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ListRow';
 import { Loaded } from '@/components/Loaded';
 import { PremiumPill } from '@/components/premium/PremiumPill';
 import { Screen } from '@/components/Screen';
-import { useSupplies } from '@/hooks/dosing/useSupplies';
+import { useSupplies } from '@/hooks/dosing';
 import { useGo, useParams } from '@/hooks/navigation';
 import { usePremiumGate } from '@/hooks/premium';
 

@@ -3,7 +3,7 @@ import { PlanFields } from '@/components/dosing/PlanFields';
 import { ProductChooser } from '@/components/dosing/ProductChooser';
 import { RecordForm } from '@/components/form/RecordForm';
 import { LoadingScreen } from '@/components/LoadingScreen';
-import { useFreshSupplies } from '@/hooks/dosing/useSupplies';
+import { useFreshSupplies } from '@/hooks/dosing';
 import { useParams } from '@/hooks/navigation';
 import {
   firstChoice,

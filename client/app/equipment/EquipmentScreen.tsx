@@ -5,7 +5,7 @@ import { ServiceGroups } from '@/components/equipment/ServiceGroups';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
-import { useServiceList } from '@/hooks/equipment/useServiceList';
+import { useServiceList } from '@/hooks/equipment';
 import { useGo, useParams } from '@/hooks/navigation';
 
 export function EquipmentScreen() {

@@ -13,7 +13,7 @@ import { TextField } from '@/components/form/TextField';
 import { LoadingScreen } from '@/components/LoadingScreen';
 import { PhotoField } from '@/components/media/PhotoField';
 import { useClock } from '@/hooks/clock';
-import { useDefaultCurrency } from '@/hooks/expenses/useDefaultCurrency';
+import { useDefaultCurrency } from '@/hooks/expenses';
 import { useParams } from '@/hooks/navigation';
 import { useLastScan } from '@/hooks/receipts';
 import { useTanks } from '@/hooks/tanks';

@@ -13,7 +13,7 @@ import { Loaded } from '@/components/Loaded';
 import { ScanReceiptButton } from '@/components/receipts/ScanReceiptButton';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { useExpenseMonths } from '@/hooks/expenses/useExpenseMonths';
+import { useExpenseMonths } from '@/hooks/expenses';
 import { useGo, useRouteTankId } from '@/hooks/navigation';
 
 const SCOPES = [

@@ -14,11 +14,11 @@ import { Loaded, Spinner } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { labDraftKey, useLabForm } from '@/hooks/labForm';
-import { type ComparedReport, useLabReport } from '@/hooks/labReports';
+import { labDraftKey, useLabForm } from '@/hooks/labs';
+import { type ComparedReport, useLabReport } from '@/hooks/labs';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useWrite } from '@/hooks/records';
-import { useRowFocus } from '@/hooks/rowFocus';
+import { useRowFocus } from '@/hooks/readings';
 import { useLocalValue } from '@/hooks/store';
 
 export function LabReportFormScreen() {

@@ -15,12 +15,12 @@ import { MissingReport } from '@/components/labs/MissingReport';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { SyncBadge } from '@/components/SyncBadge';
-import { useCatalogue, useTargets } from '@/hooks/catalogue';
+import { useCatalogue, useTargets } from '@/hooks/parameters';
 import {
   type ComparedReport,
   type LabReport,
   useLabReport,
-} from '@/hooks/labReports';
+} from '@/hooks/labs';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useRemove } from '@/hooks/records';
 import { worstSyncState } from '@/lib/readings/history';

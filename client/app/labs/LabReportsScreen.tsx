@@ -7,11 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { LabReportCard } from '@/components/labs/LabReportCard';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
-import {
-  type LabReport,
-  useLabReports,
-  useLabResults,
-} from '@/hooks/labReports';
+import { type LabReport, useLabReports, useLabResults } from '@/hooks/labs';
 import { useGo, useParams } from '@/hooks/navigation';
 
 const PAGE = 12;

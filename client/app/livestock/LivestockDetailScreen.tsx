@@ -10,7 +10,7 @@ import { MediaThumbnail } from '@/components/media/MediaThumbnail';
 import { RecordScreen } from '@/components/RecordScreen';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { useAlbum } from '@/hooks/media/useAlbum';
+import { useAlbum } from '@/hooks/media';
 import { useGo, useParams } from '@/hooks/navigation';
 
 function Portrait({ mediaId }: { mediaId?: string }) {

@@ -13,7 +13,7 @@ import {
   STATUS_LOOKS,
 } from '@/components/livestock/looks';
 import { PhotoField } from '@/components/media/PhotoField';
-import { useDefaultCurrency } from '@/hooks/expenses/useDefaultCurrency';
+import { useDefaultCurrency } from '@/hooks/expenses';
 import { useGo, useParams } from '@/hooks/navigation';
 import { mediaWrites } from '@/lib/media/adding';
 

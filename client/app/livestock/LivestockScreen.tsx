@@ -8,7 +8,7 @@ import {
   type LivestockKind,
 } from '@/components/livestock/looks';
 import { TileScreen } from '@/components/media/TileScreen';
-import { useLivestock } from '@/hooks/livestock/useLivestock';
+import { useLivestock } from '@/hooks/livestock';
 import { useGo, useParams } from '@/hooks/navigation';
 
 const FILTERS = [

@@ -11,8 +11,7 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { NoTanks } from '@/components/tanks/NoTanks';
-import { useAgenda } from '@/hooks/maintenance/useAgenda';
-import { useTaskFilter } from '@/hooks/maintenance/useTaskFilter';
+import { useAgenda, useTaskFilter } from '@/hooks/maintenance';
 import { useGo } from '@/hooks/navigation';
 import { useCurrentTank, useTank } from '@/hooks/tanks';
 

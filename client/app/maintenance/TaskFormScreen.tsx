@@ -8,7 +8,7 @@ import { RecordForm } from '@/components/form/RecordForm';
 import { LoadingScreen } from '@/components/LoadingScreen';
 import { TaskFields } from '@/components/maintenance/TaskFields';
 import { useClock } from '@/hooks/clock';
-import { useTasks } from '@/hooks/maintenance/useAgenda';
+import { useTasks } from '@/hooks/maintenance';
 import { useParams } from '@/hooks/navigation';
 
 export function TaskFormScreen() {

@@ -1,7 +1,7 @@
 import '@/testing/wholeAppMocks';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { useTaskFilter } from '@/hooks/maintenance/useTaskFilter';
+import { useTaskFilter } from '@/hooks/maintenance';
 import { addOverdueTask } from '@/lib/maintenance/testing/overdueTask';
 import { newId } from '@/lib/store/newId';
 import { signInForTest } from '@/testing/session';

@@ -2,7 +2,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { TileScreen } from '@/components/media/TileScreen';
 import { ParMapCard } from '@/components/par/ParMapCard';
 import { useGo, useParams } from '@/hooks/navigation';
-import { useParMaps } from '@/hooks/par/useParMaps';
+import { useParMaps } from '@/hooks/par';
 import { usePremiumGate } from '@/hooks/premium';
 
 export function ParMapsScreen() {

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { CustomParameterSheet } from '@/components/targets/CustomParameterSheet';
-import { useCatalogue } from '@/hooks/catalogue';
+import { useCatalogue } from '@/hooks/parameters';
 import { useRecords } from '@/hooks/records';
 
 export function CustomParametersScreen() {

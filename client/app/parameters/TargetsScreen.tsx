@@ -18,10 +18,9 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TargetSheet } from '@/components/targets/TargetSheet';
 import { parameterLook } from '@/components/verdict/parameterLook';
-import { useCatalogue, useTargets } from '@/hooks/catalogue';
+import { useCatalogue, useTargets, useSetTargets } from '@/hooks/parameters';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useSettings } from '@/hooks/settings';
-import { useSetTargets } from '@/hooks/targetEdits';
 
 const PRESETS = [
   { value: 'mixed', label: 'Mixed reef' },

@@ -13,7 +13,7 @@ import { PickerSheet } from '@/components/PickerSheet';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { parameterLook } from '@/components/verdict/parameterLook';
-import { useCatalogue } from '@/hooks/catalogue';
+import { useCatalogue } from '@/hooks/parameters';
 import { useSettings, useUpdateSettings } from '@/hooks/settings';
 
 const GROUPS = [

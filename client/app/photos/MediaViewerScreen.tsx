@@ -10,7 +10,7 @@ import { WithOriginal } from '@/components/media/WithOriginal';
 import { Pill } from '@/components/Pill';
 import { RecordScreen } from '@/components/RecordScreen';
 import { Screen } from '@/components/Screen';
-import { useMediaFile } from '@/hooks/media/useMediaFile';
+import { useMediaFile } from '@/hooks/media';
 import { useGo, useParams } from '@/hooks/navigation';
 import { usePremiumGate } from '@/hooks/premium';
 import { useRecords } from '@/hooks/records';

@@ -3,8 +3,7 @@ import { Spinner } from '@/components/Loaded';
 import { MediaPickerSheet } from '@/components/media/MediaPickerSheet';
 import { MediaTile } from '@/components/media/MediaTile';
 import { TileScreen } from '@/components/media/TileScreen';
-import { useAlbum } from '@/hooks/media/useAlbum';
-import { useAlbumPicker } from '@/hooks/media/useAlbumPicker';
+import { useAlbum, useAlbumPicker } from '@/hooks/media';
 import { useParams } from '@/hooks/navigation';
 
 export function PhotosScreen() {

@@ -7,7 +7,7 @@ import { describeInterval } from '@reef/core/controllers/wording';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import type { Control } from 'react-hook-form';
-import { useCatalogue } from '@/hooks/catalogue';
+import { useCatalogue } from '@/hooks/parameters';
 import { useField } from '@/hooks/forms';
 import { Button } from '../Button';
 import { SelectField } from '../form/ChoiceFields';

@@ -9,7 +9,7 @@ import Plug from 'lucide-react-native/icons/plug';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
-import { useCatalogue } from '@/hooks/catalogue';
+import { useCatalogue } from '@/hooks/parameters';
 import { useClock } from '@/hooks/clock';
 import { type Link, useRefreshLink, useRemoveLink } from '@/hooks/controllers';
 import { useGo } from '@/hooks/navigation';

@@ -5,8 +5,7 @@ import {
   type UseFormReturn,
   useWatch,
 } from 'react-hook-form';
-import { changedFields } from '@/hooks/draft';
-import { useLeaveGuard } from '@/hooks/leaveGuard';
+import { changedFields, useLeaveGuard } from '@/hooks/drafts';
 import { useGo } from '@/hooks/navigation';
 import { describeError } from '@/lib/api/errors';
 import { Button } from '../Button';

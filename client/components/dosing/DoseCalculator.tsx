@@ -7,7 +7,7 @@ import { momentText } from '@reef/core/time/dateText';
 import type { Verdict } from '@reef/core/verdict/verdict';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTargets } from '@/hooks/catalogue';
+import { useTargets } from '@/hooks/parameters';
 import { useZodForm } from '@/hooks/forms';
 import { useSettings } from '@/hooks/settings';
 import { useTank } from '@/hooks/tanks';

@@ -6,7 +6,7 @@ import type { Parameter } from '@reef/core/parameters/catalogue';
 import { withUnit } from '@reef/core/parameters/format';
 import { changeInUnit } from '@reef/core/parameters/units';
 import { View } from 'react-native';
-import { useTargets } from '@/hooks/catalogue';
+import { useTargets } from '@/hooks/parameters';
 import { useGo } from '@/hooks/navigation';
 import { useUnit } from '@/hooks/verdicts';
 import { AppText } from '../AppText';

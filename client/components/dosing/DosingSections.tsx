@@ -2,7 +2,7 @@ import { counted } from '@reef/core/verdict/wording';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useGo } from '@/hooks/navigation';
-import { useNewest } from '@/hooks/newest';
+import { useNewest } from '@/hooks/records';
 import type { Supplies } from '@/lib/dosing/supplies';
 import { AppText } from '../AppText';
 import { Button } from '../Button';

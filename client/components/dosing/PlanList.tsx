@@ -5,7 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Pause from 'lucide-react-native/icons/pause';
 import Pipette from 'lucide-react-native/icons/pipette';
-import { usePlanProgress } from '@/hooks/dosing/usePlanProgress';
+import { usePlanProgress } from '@/hooks/dosing';
 import { useGo } from '@/hooks/navigation';
 import type { PlanItem } from '@/lib/dosing/supplies';
 import { Button } from '../Button';

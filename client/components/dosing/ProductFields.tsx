@@ -4,7 +4,7 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { useCatalogue } from '@/hooks/catalogue';
+import { useCatalogue } from '@/hooks/parameters';
 import { useField } from '@/hooks/forms';
 import { ChipField, Select } from '../form/ChoiceFields';
 import { Field } from '../form/Field';

@@ -1,6 +1,6 @@
 import { PRODUCT_TYPE_NAMES } from '@reef/core/dosing/wording';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import { useCatalogue } from '@/hooks/catalogue';
+import { useCatalogue } from '@/hooks/parameters';
 import { useGo } from '@/hooks/navigation';
 import type { Saved } from '@/lib/store/recordStore';
 import { ListRow } from '../ListRow';

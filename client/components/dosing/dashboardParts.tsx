@@ -1,6 +1,5 @@
 import Pipette from 'lucide-react-native/icons/pipette';
-import { usePlanProgress } from '@/hooks/dosing/usePlanProgress';
-import { useSupplies } from '@/hooks/dosing/useSupplies';
+import { usePlanProgress, useSupplies } from '@/hooks/dosing';
 import { useGo } from '@/hooks/navigation';
 import { useRecords } from '@/hooks/records';
 import { Section } from '../Section';

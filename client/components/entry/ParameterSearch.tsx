@@ -2,7 +2,7 @@ import type { Parameter } from '@reef/core/parameters/catalogue';
 import { searchParameters } from '@reef/core/parameters/search';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import { useCatalogue } from '@/hooks/catalogue';
+import { useCatalogue } from '@/hooks/parameters';
 import { Chip } from '../Choices';
 import { Input } from '../form/Input';
 import { Section } from '../Section';

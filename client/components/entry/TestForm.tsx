@@ -9,8 +9,8 @@ import {
 import { MINUTE } from '@reef/core/time/zoned';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
-import type { RowsDraft, useReadingDraft } from '@/hooks/readingDraft';
-import { useRowFocus } from '@/hooks/rowFocus';
+import type { RowsDraft, useReadingDraft } from '@/hooks/drafts';
+import { useRowFocus } from '@/hooks/readings';
 import { useSettings } from '@/hooks/settings';
 import type { Saved } from '@/lib/store/recordStore';
 import { ListCard } from '../Card';

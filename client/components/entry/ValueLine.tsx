@@ -23,9 +23,9 @@ import {
 } from '@reef/core/parameters/valueRows';
 import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { useCatalogue, useTargets } from '@/hooks/catalogue';
-import { useIsCramped } from '@/hooks/room';
-import type { RowFocus } from '@/hooks/rowFocus';
+import { useCatalogue, useTargets } from '@/hooks/parameters';
+import { useIsCramped } from '@/hooks/theme';
+import type { RowFocus } from '@/hooks/readings';
 import { useSettings } from '@/hooks/settings';
 import { dayOf } from '@/lib/readings/wording';
 import type { Saved } from '@/lib/store/recordStore';

@@ -1,6 +1,6 @@
 import { isServiceDue } from '@reef/core/equipment/service';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useServiceList } from '@/hooks/equipment/useServiceList';
+import { useServiceList } from '@/hooks/equipment';
 import { useGo } from '@/hooks/navigation';
 import { SectionLink } from '../SectionLink';
 

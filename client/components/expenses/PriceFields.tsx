@@ -1,6 +1,6 @@
 import { type FieldPath, type FieldValues, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { useDefaultCurrency } from '@/hooks/expenses/useDefaultCurrency';
+import { useDefaultCurrency } from '@/hooks/expenses';
 import type { BoundField } from '@/hooks/forms';
 import { SelectField } from '../form/ChoiceFields';
 import { NumberField } from '../form/NumberField';

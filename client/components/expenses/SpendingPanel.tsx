@@ -1,6 +1,6 @@
 import Receipt from 'lucide-react-native/icons/receipt';
 import { View } from 'react-native';
-import { useDefaultCurrency } from '@/hooks/expenses/useDefaultCurrency';
+import { useDefaultCurrency } from '@/hooks/expenses';
 import { useGo } from '@/hooks/navigation';
 import { useUpdateSettings } from '@/hooks/settings';
 import { ListCard } from '../Card';

@@ -13,7 +13,7 @@ import {
   type Draft,
   useDraftKeeper,
   withChanges,
-} from '@/hooks/draft';
+} from '@/hooks/drafts';
 import { useZodForm } from '@/hooks/forms';
 import { useGo, useRouteTankId } from '@/hooks/navigation';
 import { type Doomed, useRecord, useRemove } from '@/hooks/records';

@@ -4,10 +4,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useCatalogue, useTargets } from '@/hooks/catalogue';
+import { useCatalogue, useTargets } from '@/hooks/parameters';
 import { useGo } from '@/hooks/navigation';
 import { useWrite } from '@/hooks/records';
-import { useIsCramped } from '@/hooks/room';
+import { useIsCramped } from '@/hooks/theme';
 import { useSettings } from '@/hooks/settings';
 import {
   notesOf,

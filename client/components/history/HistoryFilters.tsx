@@ -3,7 +3,7 @@ import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useCatalogue } from '@/hooks/catalogue';
+import { useCatalogue } from '@/hooks/parameters';
 import type { HistoryFilter } from '@/lib/readings/history';
 import type { SeriesHead } from '@/lib/store/recordStore';
 import { Select } from '../form/ChoiceFields';

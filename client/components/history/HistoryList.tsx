@@ -4,7 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useGo } from '@/hooks/navigation';
-import { useHistory, useSeriesHeads } from '@/hooks/readingHistory';
+import { useHistory, useSeriesHeads } from '@/hooks/readings';
 import { useRecords } from '@/hooks/records';
 import { useSourceNamer } from '@/hooks/verdicts';
 import type { ReadingGroup } from '@/lib/readings/history';

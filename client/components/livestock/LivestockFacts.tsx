@@ -1,6 +1,6 @@
 import { formatMoney } from '@reef/core/money/amounts';
 import { dateText } from '@reef/core/time/dateText';
-import { useDefaultCurrency } from '@/hooks/expenses/useDefaultCurrency';
+import { useDefaultCurrency } from '@/hooks/expenses';
 import type { Saved } from '@/lib/store/recordStore';
 import { AppText } from '../AppText';
 import { Card } from '../Card';

@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useAlbum } from '@/hooks/media/useAlbum';
-import { useAlbumPicker } from '@/hooks/media/useAlbumPicker';
+import { useAlbum, useAlbumPicker } from '@/hooks/media';
 import type { Saved } from '@/lib/store/recordStore';
 import { AppText } from '../AppText';
 import { Button } from '../Button';

@@ -1,8 +1,8 @@
 import { momentText } from '@reef/core/time/dateText';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useTasks } from '@/hooks/maintenance/useAgenda';
+import { useTasks } from '@/hooks/maintenance';
 import { useGo } from '@/hooks/navigation';
-import { useNewest } from '@/hooks/newest';
+import { useNewest } from '@/hooks/records';
 import { useTanks } from '@/hooks/tanks';
 import { Button } from '../Button';
 import { ListCard } from '../Card';

@@ -3,7 +3,7 @@ import { TASK_CATEGORIES } from '@reef/core/maintenance/wording';
 import type { RecordData } from '@reef/core/records/kinds';
 import { dateText } from '@reef/core/time/dateText';
 import { type Control, useWatch } from 'react-hook-form';
-import { useTaskFilter } from '@/hooks/maintenance/useTaskFilter';
+import { useTaskFilter } from '@/hooks/maintenance';
 import { useTank, useTanks } from '@/hooks/tanks';
 import { SelectField, ToggleField } from '../form/ChoiceFields';
 import { DateField } from '../form/DateFields';

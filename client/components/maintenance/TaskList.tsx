@@ -1,8 +1,8 @@
 import { describeSchedule } from '@reef/core/maintenance/wording';
 import { dateText } from '@reef/core/time/dateText';
 import Check from 'lucide-react-native/icons/check';
-import type { TaskItem } from '@/hooks/maintenance/useAgenda';
-import { useMarkDone } from '@/hooks/maintenance/useMarkDone';
+import type { TaskItem } from '@/hooks/maintenance';
+import { useMarkDone } from '@/hooks/maintenance';
 import { useGo } from '@/hooks/navigation';
 import { useTank } from '@/hooks/tanks';
 import { Button } from '../Button';

@@ -1,7 +1,5 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useAgenda } from '@/hooks/maintenance/useAgenda';
-import { useDueCount } from '@/hooks/maintenance/useDueCount';
-import { useTaskFilter } from '@/hooks/maintenance/useTaskFilter';
+import { useAgenda, useDueCount, useTaskFilter } from '@/hooks/maintenance';
 import { useGo } from '@/hooks/navigation';
 import { Section } from '../Section';
 import { SectionLink } from '../SectionLink';

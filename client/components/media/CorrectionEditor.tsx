@@ -1,6 +1,6 @@
 import { lazy, Suspense, useState } from 'react';
 import { View } from 'react-native';
-import { useFileBridge } from '@/hooks/media/useFileBridge';
+import { useFileBridge } from '@/hooks/media';
 import { useAction } from '@/hooks/store';
 import { toast } from '@/lib/feedback/toast';
 import { addMedia } from '@/lib/media/adding';

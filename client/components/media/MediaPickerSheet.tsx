@@ -3,7 +3,7 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
 import { Linking } from 'react-native';
-import type { MediaPicker } from '@/hooks/media/useMediaPicker';
+import type { MediaPicker } from '@/hooks/media';
 import { HAS_DEVICE_SOURCES } from '@/lib/media/pickFromDevice';
 import { Button } from '../Button';
 import { Spinner } from '../Loaded';

@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Film from 'lucide-react-native/icons/film';
 import { View } from 'react-native';
-import { useMediaFile } from '@/hooks/media/useMediaFile';
+import { useMediaFile } from '@/hooks/media';
 import { Icon } from '../Icon';
 import { Picture } from './Picture';
 

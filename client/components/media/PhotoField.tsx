@@ -2,7 +2,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { type BoundField, useField } from '@/hooks/forms';
-import { useMediaPicker } from '@/hooks/media/useMediaPicker';
+import { useMediaPicker } from '@/hooks/media';
 import { useAction } from '@/hooks/store';
 import { stageMedia, unstageMedia } from '@/lib/media/adding';
 import { Button } from '../Button';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useMediaFile } from '@/hooks/media/useMediaFile';
+import { useMediaFile } from '@/hooks/media';
 import { describeError, errorStatus } from '@/lib/api/errors';
 import type { MediaFile } from '@/lib/media/mediaFile';
 import { Spinner } from '../Loaded';

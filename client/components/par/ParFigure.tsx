@@ -7,7 +7,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { useMediaFile } from '@/hooks/media/useMediaFile';
+import { useMediaFile } from '@/hooks/media';
 import { Picture } from '../media/Picture';
 import { HeatOverlay } from './HeatOverlay';
 import { ParLegend } from './ParLegend';

@@ -1,6 +1,6 @@
 import Sun from 'lucide-react-native/icons/sun';
 import { useGo } from '@/hooks/navigation';
-import { useParMaps } from '@/hooks/par/useParMaps';
+import { useParMaps } from '@/hooks/par';
 import { useIsPremium, usePremiumGate } from '@/hooks/premium';
 import { SectionLink } from '../SectionLink';
 

@@ -2,7 +2,7 @@ import { dateText } from '@reef/core/time/dateText';
 import Share from 'lucide-react-native/icons/share';
 import { lazy, Suspense, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { useFileBridge } from '@/hooks/media/useFileBridge';
+import { useFileBridge } from '@/hooks/media';
 import { useAction } from '@/hooks/store';
 import { useTank } from '@/hooks/tanks';
 import { toast } from '@/lib/feedback/toast';

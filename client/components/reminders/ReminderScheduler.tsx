@@ -1,8 +1,10 @@
 import type { Reminder } from '@reef/core/reminders/upcoming';
 import { useEffect } from 'react';
-import { useNotifierPermission } from '@/hooks/reminders/useNotifierPermission';
-import { useReminderTaps } from '@/hooks/reminders/useReminderTaps';
-import { useUpcomingReminders } from '@/hooks/reminders/useUpcomingReminders';
+import {
+  useNotifierPermission,
+  useReminderTaps,
+  useUpcomingReminders,
+} from '@/hooks/reminders';
 import { useSettings } from '@/hooks/settings';
 import { useAction } from '@/hooks/store';
 import { notifier } from '@/lib/reminders/notifier';

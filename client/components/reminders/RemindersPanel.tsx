@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { useNotifierPermission } from '@/hooks/reminders/useNotifierPermission';
+import { useNotifierPermission } from '@/hooks/reminders';
 import { useSettings, useUpdateSettings } from '@/hooks/settings';
 import { Card } from '../Card';
 import { Notice } from '../Notice';

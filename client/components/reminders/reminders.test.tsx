@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { useAgenda } from '@/hooks/maintenance/useAgenda';
+import { useAgenda } from '@/hooks/maintenance';
 import { addOverdueTask } from '@/lib/maintenance/testing/overdueTask';
 import { useSession } from '@/lib/session/session';
 import { renderScreen } from '@/testing/renderScreen';

@@ -1,6 +1,6 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { View } from 'react-native';
-import { useCatalogue } from '@/hooks/catalogue';
+import { useCatalogue } from '@/hooks/parameters';
 import { useSettings } from '@/hooks/settings';
 import { useDiscard, useRetry } from '@/hooks/sync';
 import type { Failure } from '@/lib/store/recordStore';

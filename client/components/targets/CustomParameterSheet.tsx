@@ -10,7 +10,7 @@ import {
 import { parameterDefSchema } from '@reef/core/records/parameters';
 import { counted } from '@reef/core/verdict/wording';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCatalogue } from '@/hooks/catalogue';
+import { useCatalogue } from '@/hooks/parameters';
 import { useZodForm } from '@/hooks/forms';
 import { useWrite } from '@/hooks/records';
 import { useAction } from '@/hooks/store';

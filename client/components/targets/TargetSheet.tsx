@@ -8,10 +8,9 @@ import {
 import { displayUnit } from '@reef/core/parameters/units';
 import { tankTargetSchema } from '@reef/core/records/parameters';
 import { View } from 'react-native';
-import { useCatalogue, useTargets } from '@/hooks/catalogue';
+import { useCatalogue, useTargets, useSetTargets } from '@/hooks/parameters';
 import { useZodForm } from '@/hooks/forms';
 import { useSettings } from '@/hooks/settings';
-import { useSetTargets } from '@/hooks/targetEdits';
 import { Button } from '../Button';
 import { Chip } from '../Choices';
 import { keypadFor } from '../entry/ValueField';

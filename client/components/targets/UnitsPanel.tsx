@@ -2,7 +2,7 @@ import { displayUnit, forgetUnit } from '@reef/core/parameters/units';
 import Ruler from 'lucide-react-native/icons/ruler';
 import TestTube from 'lucide-react-native/icons/test-tube';
 import { View } from 'react-native';
-import { useCatalogue } from '@/hooks/catalogue';
+import { useCatalogue } from '@/hooks/parameters';
 import { useGo } from '@/hooks/navigation';
 import { useSettings, useUpdateSettings } from '@/hooks/settings';
 import { ListCard } from '../Card';

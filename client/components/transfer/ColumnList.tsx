@@ -6,7 +6,7 @@ import {
 } from '@reef/core/import/plan';
 import { counted } from '@reef/core/verdict/wording';
 import { useState } from 'react';
-import { useCatalogue } from '@/hooks/catalogue';
+import { useCatalogue } from '@/hooks/parameters';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ListCard } from '../Card';

@@ -1,6 +1,6 @@
 import type { ImportedReading, Skipped } from '@reef/core/import/plan';
 import { useState } from 'react';
-import { useCatalogue } from '@/hooks/catalogue';
+import { useCatalogue } from '@/hooks/parameters';
 import { Button } from '../Button';
 import { ListCard } from '../Card';
 import { ListRow } from '../ListRow';

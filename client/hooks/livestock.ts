@@ -1,6 +1,6 @@
 import type { Saved } from '@/lib/store/recordStore';
-import { useStoreQuery } from '../store';
-import { newestFirst } from '../media/useAlbum';
+import { newestFirst } from './media';
+import { useStoreQuery } from './store';
 
 const isGone = ({ status }: Saved<'livestock'>) => Number(status !== 'alive');
 

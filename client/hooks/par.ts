@@ -1,5 +1,5 @@
-import { newestFirst } from '../media/useAlbum';
-import { useStoreQuery } from '../store';
+import { newestFirst } from './media';
+import { useStoreQuery } from './store';
 
 export const useParMaps = (tankId: string) =>
   useStoreQuery(['parMap'], ['parMaps', tankId], async (store) =>

@@ -1,6 +1,12 @@
+import { defaultCurrency } from '@reef/core/money/currencies';
 import { byMonth, monthOf } from '@reef/core/money/monthlyTotals';
+import { getLocales } from 'expo-localization';
 import { useState } from 'react';
-import { useStoreQuery } from '../store';
+import { useSettings } from './settings';
+import { useStoreQuery } from './store';
+
+export const useDefaultCurrency = () =>
+  defaultCurrency(useSettings().currency, getLocales()[0]);
 
 /** About a screenful; the oldest month among them is then made whole. */
 const FIRST_ROWS = 6;

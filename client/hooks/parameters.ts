@@ -1,9 +1,31 @@
-import type { Parameter } from '@reef/core/parameters/catalogue';
-import { isSameTarget, type Target } from '@reef/core/parameters/targets';
+import {
+  createCatalogue,
+  type Parameter,
+} from '@reef/core/parameters/catalogue';
+import {
+  isSameTarget,
+  type Target,
+  targetFor,
+} from '@reef/core/parameters/targets';
 import { targetId } from '@reef/core/records/ids';
+import { useMemo } from 'react';
 import { toast } from '@/lib/feedback/toast';
 import type { Write } from '@/lib/store/recordStore';
 import { useRecords, useWrite } from './records';
+
+export function useCatalogue() {
+  const { data } = useRecords('parameterDef');
+  return useMemo(() => createCatalogue(data), [data]);
+}
+
+/** Every tank's targets are few, and the shell loads them before any screen. */
+export function useTargets(tankId: string | undefined) {
+  const { data } = useRecords('tankTarget');
+  return useMemo(() => {
+    const records = data?.filter((target) => target.tankId === tankId) ?? [];
+    return (parameter: Parameter) => targetFor(parameter, records);
+  }, [data, tankId]);
+}
 
 /** Sets a tank's targets, with an undo. The default needs no record. */
 export function useSetTargets(tankId: string) {

@@ -1,4 +1,0 @@
-import { create } from 'zustand';
-
-/** The one tank that the Maintenance tab shows; without it, all of them. */
-export const useTaskFilter = create<{ tankId?: string }>(() => ({}));

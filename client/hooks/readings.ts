@@ -1,0 +1,149 @@
+import {
+  inCatalogueOrder,
+  type Parameter,
+} from '@reef/core/parameters/catalogue';
+import {
+  chooseEntryUnit,
+  entryUnit,
+  type Unit,
+} from '@reef/core/parameters/units';
+import { usualParameterKeys } from '@reef/core/parameters/usualParameters';
+import {
+  needsAttention,
+  readRow,
+  rowKey,
+  type ValueRow,
+} from '@reef/core/parameters/valueRows';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard, Platform, type TextInput, type View } from 'react-native';
+import {
+  atInstant,
+  type HistoryFilter,
+  loadHistoryPage,
+} from '@/lib/readings/history';
+import type { SeriesHead } from '@/lib/store/recordStore';
+import { useCatalogue } from './parameters';
+import { useSettings, useUpdateSettings } from './settings';
+import { useStore, useStoreQuery } from './store';
+
+export const useSeriesHeads = (tankId: string) =>
+  useStoreQuery(['reading'], ['seriesHeads', tankId], (store) =>
+    store.seriesHeads(tankId),
+  );
+
+/** The readings of the test taken at `time`. */
+export const useTest = (tankId: string, time: number) =>
+  useStoreQuery(['reading'], ['test', tankId, time], (store) =>
+    store.readings({ tankId, source: 'manual', ...atInstant(time) }),
+  );
+
+/** Pages of history, from the newest that is earlier than `before`. */
+export function useHistory(filter: HistoryFilter, before?: number) {
+  const store = useStore();
+  return useInfiniteQuery({
+    queryKey: ['store', 'history', filter, before],
+    queryFn: ({ pageParam }) => loadHistoryPage(store, filter, pageParam),
+    initialPageParam: before,
+    getNextPageParam: (page) => page.before,
+    meta: { kinds: ['reading'] },
+    staleTime: Infinity,
+    // A change rereads every page held, so a list that is left holds none.
+    gcTime: 0,
+  });
+}
+
+const lastAt = ({ newest }: SeriesHead) => Date.parse(newest.takenAt);
+
+/** The blank rows of a new test, from what a tank's history shows of the keeper. */
+export function useNewTest(heads: SeriesHead[], askedKey?: string) {
+  const catalogue = useCatalogue();
+  const settings = useSettings();
+  const { mutate: updateSettings } = useUpdateSettings();
+
+  const rows = useMemo(() => {
+    const tested = heads
+      .filter(({ source }) => source === 'manual')
+      .map((head) => ({ ...head, lastAt: lastAt(head) }));
+    const keys = new Set(usualParameterKeys(tested));
+    if (askedKey) keys.add(askedKey);
+    const known = [...keys].filter((key) => !catalogue.get(key).isUnknown);
+    const blanks = known.map((paramKey): ValueRow => ({
+      paramKey,
+      text: '',
+      unitId: entryUnit(catalogue.get(paramKey), settings).id,
+    }));
+    return inCatalogueOrder(blanks, catalogue);
+  }, [heads, askedKey, catalogue, settings]);
+
+  return {
+    rows,
+    /** The last test by hand, as that is what the same kit is compared with. */
+    previousOf(paramKey: string) {
+      const series = heads
+        .filter((head) => head.paramKey === paramKey)
+        .sort((a, b) => lastAt(b) - lastAt(a));
+      return (series.find(({ source }) => source === 'manual') ?? series[0])
+        ?.newest;
+    },
+    rememberUnit: useCallback(
+      (parameter: Parameter, unit: Unit) =>
+        updateSettings(chooseEntryUnit(parameter, unit, settings)),
+      [settings, updateSettings],
+    ),
+  };
+}
+
+export interface RowFocus {
+  register(key: string, input: TextInput | null): void;
+  /** Focuses a row now, or as soon as it is on screen. */
+  focus(key: string): void;
+  moveOnFrom(key: string): void;
+}
+
+/** Moves the cursor through a form's rows, which are given as they are shown. */
+export function useRowFocus(rows: ValueRow[], fromLab = false) {
+  const catalogue = useCatalogue();
+  const saveButton = useRef<View>(null);
+  const inputs = useRef(new Map<string, TextInput>());
+  const order = useRef<string[]>([]);
+  const awaited = useRef<string>(undefined);
+
+  useEffect(() => {
+    order.current = rows.map(rowKey);
+    const input = awaited.current && inputs.current.get(awaited.current);
+    if (!input) return;
+    awaited.current = undefined;
+    input.focus();
+  });
+
+  const [cursor] = useState<RowFocus>(() => ({
+    register(key, input) {
+      if (input) inputs.current.set(key, input);
+      else inputs.current.delete(key);
+    },
+    focus(key) {
+      const input = inputs.current.get(key);
+      if (input) input.focus();
+      else awaited.current = key;
+    },
+    moveOnFrom(key) {
+      const next = order.current[order.current.indexOf(key) + 1];
+      if (next) inputs.current.get(next)?.focus();
+      else if (Platform.OS === 'web') saveButton.current?.focus();
+      else Keyboard.dismiss();
+    },
+  }));
+
+  /** Takes the cursor to the first row that can't be saved, and names it. */
+  function firstProblem() {
+    const row = rows.find((each) =>
+      needsAttention(readRow(each, catalogue.get(each.paramKey), fromLab)),
+    );
+    if (!row) return undefined;
+    cursor.focus(rowKey(row));
+    return `Check ${catalogue.get(row.paramKey).label} before saving.`;
+  }
+
+  return { cursor, saveButton, firstProblem };
+}
