@@ -33,16 +33,16 @@ const shell: Subject = {
   },
 };
 
-type Entry = [name: string, screen: ScreenDefinition];
+type NamedScreen = [name: string, screen: ScreenDefinition];
 
-const all: Entry[] = [shell, ...SUBJECTS].flatMap(({ screens }) =>
+const all: NamedScreen[] = [shell, ...SUBJECTS].flatMap(({ screens }) =>
   Object.entries(screens ?? {}),
 );
 
 export const TAB_SCREENS = all.filter(([name]) => isTab(name));
 export const STACK_SCREENS = all.filter(([name]) => !isTab(name));
 
-const paths = (entries: Entry[]) =>
+const paths = (entries: NamedScreen[]) =>
   Object.fromEntries(entries.map(([name, { path }]) => [name, path]));
 
 export const LINKING = {

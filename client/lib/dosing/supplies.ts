@@ -12,9 +12,15 @@ export async function loadSupplies(store: RecordStore) {
     store.list('dosePlan'),
     store.list('bottle'),
   ]);
-  const draws = await store.draws(
+  const sums = await store.sums(
+    'doseLog',
     new Map(bottles.map((bottle) => [bottle.id, levelSetTime(bottle)])),
   );
+  const draws = sums.map(({ group, at, total }) => ({
+    bottleId: group,
+    dosedAt: new Date(at).toISOString(),
+    ml: total,
+  }));
   const levels = bottles
     .sort((a, b) => a.id.localeCompare(b.id))
     .map((bottle) => bottleLevel(bottle, draws, plans));

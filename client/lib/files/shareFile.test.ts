@@ -5,7 +5,7 @@ const mockDisk = new Map();
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
-  class Entry {
+  class FileOrFolder {
     constructor(parent, name) {
       this.uri = `${parent.uri}/${name}`;
     }
@@ -25,7 +25,11 @@ jest.mock('expo-file-system', () => {
       }
     }
   }
-  return { File: Entry, Directory: Entry, Paths: { cache: { uri: 'cache' } } };
+  return {
+    File: FileOrFolder,
+    Directory: FileOrFolder,
+    Paths: { cache: { uri: 'cache' } },
+  };
 });
 
 it('shares a file whose name cannot leave the outbox', async () => {

@@ -1,10 +1,15 @@
 import type { RecordKind } from '@reef/core/records/kinds';
 import { createFailures } from './failures';
-import { createLedgerAccess } from './ledger/access';
-import { readDraws } from './ledger/draws';
-import { newestFirst, readHeads, savedOf, shelvesFor } from './ledger/queries';
-import { readDays } from './ledger/series';
-import { save, Transaction } from './ledger/transaction';
+import { createTableAccess } from './table/access';
+import { readSums } from './table/sums';
+import {
+  newestFirst,
+  readHeads,
+  savedOf,
+  partitionsFor,
+} from './table/queries';
+import { readDays } from './table/series';
+import { save, Transaction } from './table/transaction';
 import { stageWrites } from './localWrites';
 import type { ListQuery, RecordStore } from './recordStore';
 import { createReplica, type Replica } from './replica';
@@ -21,13 +26,13 @@ export function createStore(
   storage: Storage,
   now = () => Date.now(),
 ): DeviceStore {
-  const access = createLedgerAccess(storage);
+  const access = createTableAccess(storage);
   const { read, change, subscribe } = access;
 
   const list = <K extends RecordKind>(kind: K, query: ListQuery = {}) =>
-    read(async (ledger) => {
-      const shelves = shelvesFor(ledger, kind, query);
-      return (await newestFirst(ledger, shelves, query)).map(savedOf<K>);
+    read(async (table) => {
+      const partitions = partitionsFor(table, kind, query);
+      return (await newestFirst(table, partitions, query)).map(savedOf<K>);
     });
 
   const saveOne = (key: string, value: StoredValue | undefined) =>
@@ -42,28 +47,29 @@ export function createStore(
     list,
     readings: (query) => list('reading', query),
     get: <K extends RecordKind>(kind: K, id: string) =>
-      read(async (ledger) => {
-        const entry = (await ledger.find([id])).get(id);
-        return entry?.shelf.kind === kind && entry.row.own
-          ? savedOf<K>(entry)
+      read(async (table) => {
+        const record = (await table.find([id])).get(id);
+        return record?.partition.kind === kind && record.row.own
+          ? savedOf<K>(record)
           : undefined;
       }),
-    seriesHeads: (tankId) => read((ledger) => readHeads(ledger, tankId)),
+    seriesHeads: (tankId) => read((table) => readHeads(table, tankId)),
     daySummaries: (tankId, { paramKey, source, controllerId }, span = {}) =>
-      read((ledger) => {
-        const shelf = shelvesFor(ledger, 'reading', {
+      read((table) => {
+        const partition = partitionsFor(table, 'reading', {
           tankId,
           paramKey,
           source,
         }).find(({ shared }) => shared?.controllerId === controllerId);
-        return shelf ? readDays(ledger.tx, shelf, span) : [];
+        return partition ? readDays(table.tx, partition, span) : [];
       }),
-    draws: (cuts) => read((ledger) => readDraws(ledger, cuts)),
+    sums: (kind, splitTimes) =>
+      read((table) => readSums(table, kind, splitTimes)),
     write(writes, draftKey) {
       const commit = () =>
-        change((ledger) => {
-          if (draftKey) ledger.tx.set(localKey(draftKey), undefined);
-          return stageWrites(ledger, writes, now());
+        change((table) => {
+          if (draftKey) table.tx.set(localKey(draftKey), undefined);
+          return stageWrites(table, writes, now());
         });
       // The lock puts it after any keystroke that is still being stored.
       return draftKey ? storage.lock('local', commit) : commit();

@@ -1,64 +1,64 @@
-import type { LedgerAccess } from './ledger/access';
-import type { Ledger } from './ledger/ledger';
-import { queuedEntries } from './ledger/queries';
-import { changeOf, type Entry } from './ledger/rows';
-import { deletesTank } from './ledger/tanks';
+import type { TableAccess } from './table/access';
+import type { RecordTable } from './table/recordTable';
+import { queuedRecords } from './table/queries';
+import { changeOf, type StoredRecord } from './table/rows';
+import { deletesTank } from './table/tanks';
 import { StoreError } from './errors';
 import type { RecordStore } from './recordStore';
 
-async function failedEntries(ledger: Ledger, limit = Infinity) {
-  const entries: Entry[][] = [];
+async function failedRecords(table: RecordTable, limit = Infinity) {
+  const records: StoredRecord[][] = [];
   let wanted = limit;
-  for (const shelf of ledger.shelves.filter(({ failed }) => failed > 0)) {
-    const queued = await queuedEntries(ledger, shelf, ({ failed }) => {
+  for (const partition of table.partitions.filter(({ failed }) => failed > 0)) {
+    const queued = await queuedRecords(table, partition, ({ failed }) => {
       if (failed === 0 || wanted <= 0) return false;
       wanted -= failed;
       return true;
     });
-    entries.push(queued.filter(({ row }) => row.queued?.error));
+    records.push(queued.filter(({ row }) => row.queued?.error));
   }
-  return entries.flat().slice(0, limit);
+  return records.flat().slice(0, limit);
 }
 
-function discard(ledger: Ledger, entry: Entry) {
-  if (deletesTank(changeOf(entry))) {
+function discard(table: RecordTable, record: StoredRecord) {
+  if (deletesTank(changeOf(record))) {
     throw new StoreError("Deleting a tank can't be undone. Retry it instead.");
   }
-  const base = entry.row.queued?.base;
-  if (base) ledger.put(base, undefined, entry);
-  else ledger.remove(entry);
+  const base = record.row.queued?.base;
+  if (base) table.put(base, undefined, record);
+  else table.remove(record);
 }
 
 /** The records that the server refused, and what the keeper can do with them. */
 export function createFailures({
   read,
   change,
-}: LedgerAccess): Pick<RecordStore, 'failures' | 'retry' | 'discard'> {
+}: TableAccess): Pick<RecordStore, 'failures' | 'retry' | 'discard'> {
   const forFailed = (
     ids: string[] | undefined,
-    act: (ledger: Ledger, entry: Entry) => void,
+    act: (table: RecordTable, record: StoredRecord) => void,
   ) =>
-    change(async (ledger) => {
-      const entries = ids
-        ? (await ledger.find(ids)).values()
-        : await failedEntries(ledger);
-      for (const entry of entries) {
-        if (entry.row.queued?.error) act(ledger, entry);
+    change(async (table) => {
+      const records = ids
+        ? (await table.find(ids)).values()
+        : await failedRecords(table);
+      for (const record of records) {
+        if (record.row.queued?.error) act(table, record);
       }
     });
 
   return {
     failures: (limit) =>
-      read(async (ledger) =>
-        (await failedEntries(ledger, limit)).map((entry) => ({
-          change: changeOf(entry),
-          error: entry.row.queued!.error!,
-          isOnServer: Boolean(entry.row.queued?.base),
+      read(async (table) =>
+        (await failedRecords(table, limit)).map((record) => ({
+          change: changeOf(record),
+          error: record.row.queued!.error!,
+          isOnServer: Boolean(record.row.queued?.base),
         })),
       ),
     retry: (ids) =>
-      forFailed(ids, (ledger, entry) =>
-        ledger.mark(entry, { base: entry.row.queued?.base }),
+      forFailed(ids, (table, record) =>
+        table.mark(record, { base: record.row.queued?.base }),
       ),
     discard: (ids) => forFailed(ids, discard),
   };

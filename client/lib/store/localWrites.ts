@@ -3,9 +3,9 @@ import { recordId } from '@reef/core/records/fields';
 import { RECORD_SCHEMAS, SERVER_OWNED_KINDS } from '@reef/core/records/kinds';
 import type { Change } from '@reef/core/sync/protocol';
 import { StoreError } from './errors';
-import type { Ledger } from './ledger/ledger';
-import { changeOf, type Entry } from './ledger/rows';
-import { deletesTank, isInDeletedTank, noteTankDeleted } from './ledger/tanks';
+import type { RecordTable } from './table/recordTable';
+import { changeOf, type StoredRecord } from './table/rows';
+import { deletesTank, isInDeletedTank, noteTankDeleted } from './table/tanks';
 import { inSlices } from './pace';
 import type { Write } from './recordStore';
 
@@ -39,36 +39,36 @@ const byteLength = (data: unknown) =>
 
 /** Validates, stamps and queues what the keeper has entered. */
 export async function stageWrites(
-  ledger: Ledger,
+  table: RecordTable,
   writes: Write[],
   now: number,
 ) {
-  const time = now + ((await ledger.tx.get<number>(CLOCK_OFFSET_KEY)) ?? 0);
+  const time = now + ((await table.tx.get<number>(CLOCK_OFFSET_KEY)) ?? 0);
   const timeText = new Date(time).toISOString();
-  const stampAfter = (previous?: Entry) => {
+  const stampAfter = (previous?: StoredRecord) => {
     const last = previous ? Date.parse(previous.row.updatedAt) : -Infinity;
     return last < time ? timeText : new Date(last + 1).toISOString();
   };
 
   await inSlices(writes, async (slice) => {
-    const entries = await ledger.find(slice.map(({ id }) => id));
+    const records = await table.find(slice.map(({ id }) => id));
     const deletedTanks = [];
     for (const write of slice) {
       const { id, kind: type } = write;
       const data = checkedData(write);
-      const previous = entries.get(id);
+      const previous = records.get(id);
       const updatedAt = stampAfter(previous);
       const change: Change = { id, type, updatedAt, data, deleted: !data };
-      if (previous && previous.shelf.kind !== type) {
-        refuse(`the id ${id} belongs to a ${previous.shelf.kind}.`);
+      if (previous && previous.partition.kind !== type) {
+        refuse(`the id ${id} belongs to a ${previous.partition.kind}.`);
       }
-      if (isInDeletedTank(ledger, change)) refuse('that tank was deleted.');
+      if (isInDeletedTank(table, change)) refuse('that tank was deleted.');
       if (deletesTank(change)) deletedTanks.push(id);
       const queued = previous?.row.queued;
       const base = queued ? queued.base : previous && changeOf(previous);
-      entries.set(id, ledger.put(change, { base }, previous));
+      records.set(id, table.put(change, { base }, previous));
     }
-    for (const id of deletedTanks) noteTankDeleted(ledger, id);
-    await ledger.flush();
+    for (const id of deletedTanks) noteTankDeleted(table, id);
+    await table.flush();
   });
 }

@@ -1,8 +1,8 @@
-import type { Draw } from '@reef/core/dosing/bottles';
 import type {
   Identified,
   RecordData,
   RecordKind,
+  SummedKind,
 } from '@reef/core/records/kinds';
 import type { ApiError, Change } from '@reef/core/sync/protocol';
 
@@ -57,6 +57,13 @@ export interface DaySummary {
   high: number;
 }
 
+/** Some records of one group, added up and dated by the first. */
+export interface Sum {
+  group: string;
+  at: number;
+  total: number;
+}
+
 /** A change that the server refused. It stays until fixed or discarded. */
 export interface Failure {
   change: Change;
@@ -82,8 +89,8 @@ export interface RecordStore {
     series: SeriesKey,
     span?: TimeSpan,
   ): Promise<DaySummary[]>;
-  /** What was dosed from each bottle. No sum crosses that bottle's cut time. */
-  draws(cuts: Map<string, number>): Promise<Draw[]>;
+  /** Partial sums of a kind's `SUMMED_FIELDS`. None crosses its group's split time. */
+  sums(kind: SummedKind, splitTimes: Map<string, number>): Promise<Sum[]>;
   /**
    * Validates, then saves and queues all the writes or none of them. The local
    * value `draftKey` goes in the same step, so what is saved is never offered again.

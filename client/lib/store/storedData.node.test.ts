@@ -69,7 +69,7 @@ test.each([
 });
 
 test('a store in a later format is refused, not misread', async () => {
-  const values = new Map([['catalogue', '{"format":2}']]);
+  const values = new Map([['catalogue', '{"format":3}']]);
   const store = createStore(createMemoryStorage(values));
   await expect(store.list('tank')).rejects.toThrow('newer version');
 });

@@ -64,3 +64,20 @@ export const TIME_FIELDS = {
 } as const satisfies { [K in RecordKind]?: keyof RecordData<K> };
 
 export type TimedKind = keyof typeof TIME_FIELDS;
+
+export const timeFieldOf = (kind: string) =>
+  (TIME_FIELDS as Record<string, string | undefined>)[kind];
+
+/** Timed kinds whose totals by group a device keeps, to spare reading them all. */
+export const SUMMED_FIELDS = {
+  doseLog: { field: 'ml', by: 'bottleId' },
+} as const satisfies {
+  [K in TimedKind]?: Record<'field' | 'by', keyof RecordData<K>>;
+};
+
+export type SummedKind = keyof typeof SUMMED_FIELDS;
+
+export const summedFieldOf = (kind: string) =>
+  (SUMMED_FIELDS as Record<string, Record<'field' | 'by', string> | undefined>)[
+    kind
+  ];

@@ -1,7 +1,12 @@
 import { LIMITS } from '@reef/core/limits';
 import type { ApiError, PushResult } from '@reef/core/sync/protocol';
 import type { AccountTransaction } from '../app/context';
-import { findEntries, readChanges, storeVersions, type Entry } from './ledger';
+import {
+  findHeaders,
+  readChanges,
+  storeVersions,
+  type Header,
+} from './recordTable';
 import { sweepTanks } from './sweeps';
 import {
   markerAfter,
@@ -11,7 +16,7 @@ import {
   type Version,
 } from './version';
 
-type Held = Omit<Entry, 'page'>;
+type Held = Omit<Header, 'page'>;
 
 const ACCOUNT_FULL: ApiError = {
   code: 'account_full',
@@ -45,18 +50,18 @@ async function findRelated(transaction: AccountTransaction, offers: Version[]) {
   for (const { key, tankId, change } of offers) {
     keys.add(key).add(tankId || (parentOf(change) ?? key));
   }
-  const entries = await findEntries(transaction, account, [...keys]);
+  const headers = await findHeaders(transaction, account, [...keys]);
   const tanksOfParents = new Set(
-    [...entries.values()]
+    [...headers.values()]
       .map(({ tankId }) => tankId)
       .filter((tankId) => tankId && !keys.has(tankId)),
   );
-  for (const [key, entry] of await findEntries(transaction, account, [
+  for (const [key, header] of await findHeaders(transaction, account, [
     ...tanksOfParents,
   ])) {
-    entries.set(key, entry);
+    headers.set(key, header);
   }
-  return entries;
+  return headers;
 }
 
 /**
@@ -68,14 +73,14 @@ export async function mergeVersions(
   offers: Version[],
 ): Promise<PushResult[]> {
   const { db, account } = transaction;
-  const entries = await findRelated(transaction, offers);
+  const headers = await findRelated(transaction, offers);
   let { recordCount } = await db
     .selectFrom('accounts')
     .select('recordCount')
     .where('number', '=', account.number)
     .executeTakeFirstOrThrow();
 
-  const latest = new Map<string, Held>(entries);
+  const latest = new Map<string, Held>(headers);
   const accepted = new Map<string, Version>();
   const outranked: [PushResult, string][] = [];
   const results = offers.map((offered): PushResult => {
@@ -109,14 +114,14 @@ export async function mergeVersions(
     return { id, status, current: version.change };
   });
 
-  await storeVersions(transaction, [...accepted.values()], entries);
+  await storeVersions(transaction, [...accepted.values()], headers);
   await sweepTanks(
     transaction,
     [...accepted.keys()].filter((key) => isDeletedTank(latest.get(key))),
   );
 
   const lost = outranked.map(([, key]) => key);
-  const stored = await findEntries(transaction, account, lost);
+  const stored = await findHeaders(transaction, account, lost);
   const winners = await readChanges(transaction, account, lost, stored);
   for (const [result, key] of outranked) result.current = winners.get(key);
   return results;

@@ -3,7 +3,7 @@ import type { Identified, RecordKind } from '@reef/core/records/kinds';
 import type { Change } from '@reef/core/sync/protocol';
 import { recordId } from '@reef/core/records/fields';
 import type { Account, Context } from '../app/context';
-import { findEntries, readChanges } from './ledger';
+import { findHeaders, readChanges } from './recordTable';
 import { openSpan, parseLine, readLines } from './pages';
 import { timeOf } from './version';
 
@@ -71,10 +71,10 @@ export async function listRecords<K extends RecordKind>(
   return found;
 }
 
-async function findEntry(context: Context, account: Account, id: string) {
+async function findHeader(context: Context, account: Account, id: string) {
   const keys = recordId.safeParse(id).success ? [id.toLowerCase()] : [];
-  const entries = await findEntries(context, account, keys);
-  return { keys, entries, entry: entries.get(id.toLowerCase()) };
+  const headers = await findHeaders(context, account, keys);
+  return { keys, headers, header: headers.get(id.toLowerCase()) };
 }
 
 export async function getRecord<K extends RecordKind>(
@@ -83,15 +83,15 @@ export async function getRecord<K extends RecordKind>(
   kind: K,
   id: string,
 ): Promise<Identified<K> | undefined> {
-  const { keys, entries, entry } = await findEntry(context, account, id);
-  if (entry?.kind !== kind || entry.deleted) return undefined;
+  const { keys, headers, header } = await findHeader(context, account, id);
+  if (header?.kind !== kind || header.deleted) return undefined;
   const [change] = (
-    await readChanges(context, account, keys, entries)
+    await readChanges(context, account, keys, headers)
   ).values();
   if (change) return change.deleted ? undefined : identify<K>(change);
   // A write moved it to a new page between the two queries.
-  const moved = (await findEntry(context, account, id)).entry;
-  return moved?.page === entry.page
+  const moved = (await findHeader(context, account, id)).header;
+  return moved?.page === header.page
     ? undefined
     : getRecord(context, account, kind, id);
 }
@@ -102,5 +102,5 @@ export async function wasDeleted(
   account: Account,
   id: string,
 ) {
-  return (await findEntry(context, account, id)).entry?.deleted ?? false;
+  return (await findHeader(context, account, id)).header?.deleted ?? false;
 }

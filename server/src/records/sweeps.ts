@@ -5,7 +5,7 @@ import { RECORD_KINDS } from '@reef/core/records/kinds';
 import { findAccount } from '../accounts/accounts';
 import { withAccount } from '../accounts/withAccount';
 import type { Account, AccountTransaction, Context } from '../app/context';
-import { advanceHead, announceDeleted } from './ledger';
+import { advanceHead, announceDeleted } from './recordTable';
 import { readLines, sealLines } from './pages';
 import { keyOfJson, markerJsonAfter } from './version';
 

@@ -7,7 +7,7 @@ import {
 import { withAccount } from '../accounts/withAccount';
 import type { Account, Context } from '../app/context';
 import { HttpError } from '../http/errors';
-import { findEntries } from './ledger';
+import { findHeaders } from './recordTable';
 import { mergeVersions } from './merge';
 import { toVersion } from './version';
 
@@ -46,11 +46,11 @@ export const writeRecords = (
           .slice(at, at + LIMITS.pushChanges)
           .map((write) => [write.id.toLowerCase(), write]),
       );
-      const entries = await findEntries(transaction, account, [
+      const headers = await findHeaders(transaction, account, [
         ...batch.keys(),
       ]);
       const versions = [...batch].flatMap(([key, write]) => {
-        const held = entries.get(key);
+        const held = headers.get(key);
         if (held && onlyNew) return [];
         return versionOf(
           write,

@@ -1,24 +1,28 @@
 import type { RecordKind } from '@reef/core/records/kinds';
 import type { ListQuery, Saved, SeriesHead, SeriesKey } from '../recordStore';
 import { blocksBetween, blocksOf, readBlocks, type Block } from './blocks';
-import type { Ledger } from './ledger';
-import { byPosition, dataOf, type Entry, type Shelf } from './rows';
+import type { RecordTable } from './recordTable';
+import { byPosition, dataOf, type StoredRecord, type Partition } from './rows';
 import { headKey, type Head } from './series';
 
 const SHARED_FIELDS = ['tankId', 'paramKey', 'source', 'controllerId'] as const;
 
 type Filter = ListQuery & Partial<SeriesKey>;
 
-export function savedOf<K extends RecordKind>(entry: Entry) {
-  const { id, queued } = entry.row;
+export function savedOf<K extends RecordKind>(record: StoredRecord) {
+  const { id, queued } = record.row;
   const sync = queued ? (queued.error ? 'failed' : 'pending') : 'synced';
-  return Object.assign(dataOf(entry), { id, sync }) as unknown as Saved<K>;
+  return Object.assign(dataOf(record), { id, sync }) as unknown as Saved<K>;
 }
 
-export const shelvesFor = (ledger: Ledger, kind: RecordKind, filter: Filter) =>
-  ledger.shelves.filter(
-    ({ shared, ...shelf }) =>
-      shelf.kind === kind &&
+export const partitionsFor = (
+  table: RecordTable,
+  kind: RecordKind,
+  filter: Filter,
+) =>
+  table.partitions.filter(
+    ({ shared, ...partition }) =>
+      partition.kind === kind &&
       shared &&
       SHARED_FIELDS.every(
         (field) =>
@@ -28,16 +32,16 @@ export const shelvesFor = (ledger: Ledger, kind: RecordKind, filter: Filter) =>
 
 /** Reads blocks from the newest back, and only as far as the limit needs. */
 export async function newestFirst(
-  ledger: Ledger,
-  shelves: Shelf[],
+  table: RecordTable,
+  partitions: Partition[],
   { from = -Infinity, to = Infinity, limit = Infinity }: ListQuery,
 ) {
   const directories = await Promise.all(
-    shelves.map((shelf) => blocksOf(ledger.tx, shelf)),
+    partitions.map((partition) => blocksOf(table.tx, partition)),
   );
-  const candidates = shelves.flatMap((shelf, index) =>
+  const candidates = partitions.flatMap((partition, index) =>
     blocksBetween(directories[index]!, from, to).map((block) => ({
-      shelf,
+      partition,
       block,
     })),
   );
@@ -47,14 +51,14 @@ export async function newestFirst(
   );
   const needed = candidates.filter(({ block }) => block.lastAt >= horizon);
   const contents = await readBlocks(
-    ledger.tx,
+    table.tx,
     needed.map(({ block }) => block),
   );
   const earliest = Math.max(from, horizon);
   return needed
-    .flatMap(({ shelf }, index) =>
+    .flatMap(({ partition }, index) =>
       contents[index]!.filter(({ at }) => at >= earliest && at < to).map(
-        (row): Entry => ({ shelf, row }),
+        (row): StoredRecord => ({ partition, row }),
       ),
     )
     .sort((a, b) => byPosition(b.row, a.row))
@@ -71,27 +75,27 @@ function timeCovering(blocks: Block[], count: number) {
   return -Infinity;
 }
 
-export async function readHeads(ledger: Ledger, tankId: string) {
-  const shelves = shelvesFor(ledger, 'reading', { tankId });
-  const heads = await ledger.tx.getMany<Head>(shelves.map(headKey));
-  return shelves.flatMap((shelf, index): SeriesHead[] => {
+export async function readHeads(table: RecordTable, tankId: string) {
+  const partitions = partitionsFor(table, 'reading', { tankId });
+  const heads = await table.tx.getMany<Head>(partitions.map(headKey));
+  return partitions.flatMap((partition, index): SeriesHead[] => {
     const head = heads[index];
     if (!head) return [];
-    const { tankId: _, ...series } = shelf.shared!;
-    const newest = savedOf<'reading'>({ shelf, row: head.newest });
+    const { tankId: _, ...series } = partition.shared!;
+    const newest = savedOf<'reading'>({ partition, row: head.newest });
     return [{ ...(series as SeriesKey), ...head, newest }];
   });
 }
 
-/** The shelf's rows that the server has yet to accept. */
-export async function queuedEntries(
-  ledger: Ledger,
-  shelf: Shelf,
+/** The partition's rows that the server has yet to accept. */
+export async function queuedRecords(
+  table: RecordTable,
+  partition: Partition,
   isWanted: (block: Block) => boolean,
 ) {
-  const blocks = (await blocksOf(ledger.tx, shelf)).filter(isWanted);
-  return (await readBlocks(ledger.tx, blocks))
+  const blocks = (await blocksOf(table.tx, partition)).filter(isWanted);
+  return (await readBlocks(table.tx, blocks))
     .flat()
     .filter((row) => row.queued)
-    .map((row): Entry => ({ shelf, row }));
+    .map((row): StoredRecord => ({ partition, row }));
 }

@@ -2,13 +2,13 @@ import { groupBy } from '@reef/core/groupBy';
 import type { Transaction } from './transaction';
 
 /**
- * Says where an id has been shelved. A hint is some 13 characters and is never
+ * Says where an id has been stored. A pointer is some 13 characters and is never
  * removed, so the caller checks it. A key for each id would make a large import
  * take minutes in IndexedDB.
  */
-export interface Hint {
+export interface Pointer {
   id: string;
-  shelf: number;
+  partition: number;
   day: number;
 }
 
@@ -27,10 +27,10 @@ const bucketOf = (id: string) => BUCKETS[hashId(id, 1) % BUCKETS.length]!;
 
 const tagOf = (id: string) => `${hashId(id, 2).toString(36).padStart(6, '0')}:`;
 
-export async function readHints(tx: Transaction, ids: string[]) {
+export async function readPointers(tx: Transaction, ids: string[]) {
   const buckets = [...groupBy(ids, bucketOf)];
   const texts = await tx.getMany<string>(buckets.map(([key]) => key));
-  const hints: Hint[] = [];
+  const pointers: Pointer[] = [];
   buckets.forEach(([, members], index) => {
     const text = texts[index];
     if (!text) return;
@@ -39,26 +39,26 @@ export async function readHints(tx: Transaction, ids: string[]) {
       let start = text.indexOf(tag);
       while (start >= 0) {
         const end = text.indexOf(' ', start);
-        const [shelf, day] = text.slice(start + tag.length, end).split('.');
-        hints.push({
+        const [partition, day] = text.slice(start + tag.length, end).split('.');
+        pointers.push({
           id,
-          shelf: parseInt(shelf!, 36),
+          partition: parseInt(partition!, 36),
           day: parseInt(day!, 36),
         });
         start = text.indexOf(tag, end);
       }
     }
   });
-  return hints;
+  return pointers;
 }
 
-export async function addHints(tx: Transaction, hints: Hint[]) {
-  const buckets = [...groupBy(hints, ({ id }) => bucketOf(id))];
+export async function addPointers(tx: Transaction, pointers: Pointer[]) {
+  const buckets = [...groupBy(pointers, ({ id }) => bucketOf(id))];
   const texts = await tx.getMany<string>(buckets.map(([key]) => key));
   buckets.forEach(([key, members], index) => {
     const added = members.map(
-      ({ id, shelf, day }) =>
-        `${tagOf(id)}${shelf.toString(36)}.${day.toString(36)} `,
+      ({ id, partition, day }) =>
+        `${tagOf(id)}${partition.toString(36)}.${day.toString(36)} `,
     );
     tx.set(key, (texts[index] ?? '') + added.join(''));
   });

@@ -11,7 +11,7 @@ import {
 import { keyOfJson, type Version } from './version';
 
 /** What is known of a stored record without unsealing it. */
-export interface Entry {
+export interface Header {
   kind: RecordKind;
   stamp: number;
   deleted: boolean;
@@ -19,18 +19,18 @@ export interface Entry {
   page: number;
 }
 
-type Entries = Map<string, Entry>;
+type HeadersByKey = Map<string, Header>;
 
 const keyToBytes = (key: string) => Buffer.from(key.replaceAll('-', ''), 'hex');
 
 const bytesToKey = (bytes: Buffer) =>
   bytes.toString('hex').replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 
-export async function findEntries(
+export async function findHeaders(
   { db }: Context,
   account: Account,
   keys: string[],
-): Promise<Entries> {
+): Promise<HeadersByKey> {
   if (!keys.length) return new Map();
   const rows = await db
     .selectFrom('records')
@@ -51,10 +51,10 @@ export async function findEntries(
   );
 }
 
-function keysByPage(keys: Iterable<string>, entries: Entries) {
+function keysByPage(keys: Iterable<string>, headers: HeadersByKey) {
   const pages = new Map<number, Set<string>>();
   for (const key of keys) {
-    const page = entries.get(key)?.page;
+    const page = headers.get(key)?.page;
     if (page) pages.set(page, (pages.get(page) ?? new Set<string>()).add(key));
   }
   return pages;
@@ -64,10 +64,10 @@ export async function readChanges(
   context: Context,
   account: Account,
   keys: Iterable<string>,
-  entries: Entries,
+  headers: HeadersByKey,
 ): Promise<Map<string, Change>> {
   const changes = new Map<string, Change>();
-  for (const [page, wanted] of keysByPage(keys, entries)) {
+  for (const [page, wanted] of keysByPage(keys, headers)) {
     for (const line of await readLines(context, account, page)) {
       const key = keyOfJson(line);
       if (wanted.has(key)) changes.set(key, parseLine(line));
@@ -104,23 +104,23 @@ export async function announceDeleted(
   }
 }
 
-/** Stores versions of distinct records in place of those in `entries`. */
+/** Stores versions of distinct records in place of those in `headers`. */
 export async function storeVersions(
   transaction: AccountTransaction,
   versions: Version[],
-  entries: Entries,
+  headers: HeadersByKey,
 ) {
   if (!versions.length) return;
   const { db, account } = transaction;
   const keys = versions.map((version) => version.key);
-  for (const [page, replaced] of keysByPage(keys, entries)) {
+  for (const [page, replaced] of keysByPage(keys, headers)) {
     await dropFromPage(transaction, page, replaced);
   }
 
   let growth = 0;
   for (const { key, change } of versions) {
     if (!change.deleted) growth += 1;
-    if (entries.get(key)?.deleted === false) growth -= 1;
+    if (headers.get(key)?.deleted === false) growth -= 1;
   }
   const head = await advanceHead(transaction, versions.length, growth);
 

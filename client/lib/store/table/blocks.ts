@@ -1,24 +1,24 @@
-import type { Draw } from '@reef/core/dosing/bottles';
 import { groupBy } from '@reef/core/groupBy';
+import type { Sum } from '../recordStore';
 import {
   byPosition,
-  drawsOf,
+  termsOf,
   type Position,
   type QueueCounts,
   type Row,
-  type Shelf,
+  type Partition,
 } from './rows';
 import type { Transaction } from './transaction';
 
 const BLOCK_ROWS = 256;
 
-/** A shelf's directory lists these in order. The position is the first row's. */
+/** A partition's directory lists these in order. The position is the first row's. */
 export interface Block extends Position, QueueCounts {
   key: string;
   lastAt: number;
   count: number;
-  /** Its doses summed by bottle, so that a level needs none of its rows. */
-  draws?: Draw[];
+  /** By group, so that a total needs none of its rows. */
+  sums?: Sum[];
 }
 
 interface Directory {
@@ -31,10 +31,10 @@ export interface Edit extends Position {
   row?: Row;
 }
 
-const directoryKey = (shelf: Shelf) => `directory/${shelf.number}`;
+const directoryKey = (partition: Partition) => `directory/${partition.number}`;
 
-export async function blocksOf(tx: Transaction, shelf: Shelf) {
-  return (await tx.get<Directory>(directoryKey(shelf)))?.blocks ?? [];
+export async function blocksOf(tx: Transaction, partition: Partition) {
+  return (await tx.get<Directory>(directoryKey(partition)))?.blocks ?? [];
 }
 
 export async function readBlocks(tx: Transaction, blocks: Block[]) {
@@ -58,24 +58,23 @@ export const blocksBetween = (blocks: Block[], from: number, to: number) =>
     countWhile(blocks, ({ at }) => at < to),
   );
 
-function sumDraws(rows: Row[]) {
-  const byBottle = [...groupBy(drawsOf(rows), ({ bottleId }) => bottleId)];
-  if (byBottle.length === 0) return undefined;
-  return byBottle.map(([bottleId, doses]) => ({
-    bottleId,
-    dosedAt: doses[0]!.dosedAt,
-    ml: doses.reduce((sum, { ml }) => sum + ml, 0),
+function sumsOf(partition: Partition, rows: Row[]) {
+  const groups = [...groupBy(termsOf(partition, rows), ({ group }) => group)];
+  if (groups.length === 0) return undefined;
+  return groups.map(([, terms]) => ({
+    ...terms[0]!,
+    total: terms.reduce((sum, { total }) => sum + total, 0),
   }));
 }
 
-function describe(key: string, rows: Row[]): Block {
+function describe(partition: Partition, key: string, rows: Row[]): Block {
   const queued = rows.filter((row) => row.queued);
   const failed = queued.filter((row) => row.queued?.error).length;
   const { at, id } = rows[0]!;
   const lastAt = rows[rows.length - 1]!.at;
   const pending = queued.length - failed;
-  const draws = sumDraws(rows);
-  return { key, at, id, lastAt, count: rows.length, pending, failed, draws };
+  const sums = sumsOf(partition, rows);
+  return { key, at, id, lastAt, count: rows.length, pending, failed, sums };
 }
 
 function merge(rows: Row[], edits: Edit[]) {
@@ -96,8 +95,12 @@ function evenPieces(rows: Row[]) {
 }
 
 /** Applies the edits in order, rewriting only the blocks that they touch. */
-export async function editBlocks(tx: Transaction, shelf: Shelf, edits: Edit[]) {
-  const directory = await tx.get<Directory>(directoryKey(shelf));
+export async function editBlocks(
+  tx: Transaction,
+  partition: Partition,
+  edits: Edit[],
+) {
+  const directory = await tx.get<Directory>(directoryKey(partition));
   const before = directory?.blocks ?? [];
   let blocksMade = directory?.blocksMade ?? 0;
   const homeOf = (edit: Edit) =>
@@ -105,7 +108,7 @@ export async function editBlocks(tx: Transaction, shelf: Shelf, edits: Edit[]) {
     before[0];
   const touched = [...groupBy(edits, homeOf)];
   const keys = touched.map(
-    ([block]) => block?.key ?? `block/${shelf.number}/${blocksMade++}`,
+    ([block]) => block?.key ?? `block/${partition.number}/${blocksMade++}`,
   );
   const contents = await tx.getMany<Row[]>(keys);
   const blocks = new Map(before.map((block) => [block.key, block]));
@@ -115,20 +118,21 @@ export async function editBlocks(tx: Transaction, shelf: Shelf, edits: Edit[]) {
     blocks.delete(oldKey);
     tx.set(oldKey, undefined);
     evenPieces(merge(contents[index] ?? [], blockEdits)).forEach((rows, n) => {
-      const key = n === 0 ? oldKey : `block/${shelf.number}/${blocksMade++}`;
+      const key =
+        n === 0 ? oldKey : `block/${partition.number}/${blocksMade++}`;
       tx.set(key, rows);
-      blocks.set(key, describe(key, rows));
+      blocks.set(key, describe(partition, key, rows));
     });
   });
 
   const after = [...blocks.values()].sort(byPosition);
-  tx.set(directoryKey(shelf), { blocksMade, blocks: after });
+  tx.set(directoryKey(partition), { blocksMade, blocks: after });
   return after;
 }
 
-export async function dropBlocks(tx: Transaction, shelf: Shelf) {
-  for (const { key } of await blocksOf(tx, shelf)) tx.set(key, undefined);
-  tx.set(directoryKey(shelf), undefined);
+export async function dropBlocks(tx: Transaction, partition: Partition) {
+  for (const { key } of await blocksOf(tx, partition)) tx.set(key, undefined);
+  tx.set(directoryKey(partition), undefined);
 }
 
 export const total = (blocks: Block[], field: 'count' | keyof QueueCounts) =>

@@ -4,10 +4,10 @@ import type { RecordData } from '@reef/core/records/kinds';
 import { DAY } from '@reef/core/time/zoned';
 import type { DaySummary, TimeSpan } from '../recordStore';
 import { blocksBetween, readBlocks, total, type Block } from './blocks';
-import { dataOf, dayNumber, type Row, type Shelf } from './rows';
+import { dataOf, dayNumber, type Row, type Partition } from './rows';
 import type { Transaction } from './transaction';
 
-/** What is derived from a shelf of readings, and saved with every change to it. */
+/** What is derived from a partition of readings, and saved with every change to it. */
 export interface Head {
   count: number;
   firstAt: number;
@@ -16,27 +16,33 @@ export interface Head {
 
 const PAGE_SPAN = 128 * DAY;
 
-export const headKey = (shelf: Shelf) => `head/${shelf.number}`;
+export const headKey = (partition: Partition) => `head/${partition.number}`;
 
-const pageKey = (shelf: Shelf, time: number) =>
-  `days/${shelf.number}/${Math.floor(time / PAGE_SPAN)}`;
+const pageKey = (partition: Partition, time: number) =>
+  `days/${partition.number}/${Math.floor(time / PAGE_SPAN)}`;
 
-function pageKeys(shelf: Shelf, head: Head | undefined, span: TimeSpan = {}) {
+function pageKeys(
+  partition: Partition,
+  head: Head | undefined,
+  span: TimeSpan = {},
+) {
   if (!head) return [];
   const first = Math.max(head.firstAt, span.from ?? -Infinity);
   const last = Math.min(head.newest.at, span.to ?? Infinity);
   const keys = [];
   const start = Math.floor(first / PAGE_SPAN) * PAGE_SPAN;
   for (let time = start; time <= last; time += PAGE_SPAN) {
-    keys.push(pageKey(shelf, time));
+    keys.push(pageKey(partition, time));
   }
   return keys;
 }
 
-function summarise(day: number, shelf: Shelf, rows: Row[]): DaySummary {
+function summarise(day: number, partition: Partition, rows: Row[]): DaySummary {
   let [low, sum, high] = [Infinity, 0, -Infinity];
   for (const row of rows) {
-    const value = exactValue(dataOf({ shelf, row }) as RecordData<'reading'>);
+    const value = exactValue(
+      dataOf({ partition, row }) as RecordData<'reading'>,
+    );
     low = Math.min(low, value);
     high = Math.max(high, value);
     sum += value;
@@ -46,7 +52,7 @@ function summarise(day: number, shelf: Shelf, rows: Row[]): DaySummary {
 
 export async function updateHead(
   tx: Transaction,
-  shelf: Shelf,
+  partition: Partition,
   blocks: Block[],
 ) {
   const [rows] = await readBlocks(tx, blocks.slice(-1));
@@ -55,13 +61,13 @@ export async function updateHead(
     firstAt: blocks[0]!.at,
     newest: rows[rows.length - 1]!,
   };
-  tx.set(headKey(shelf), head);
+  tx.set(headKey(partition), head);
 }
 
 /** Rebuilds the summaries of the days that begin at the given times. */
 export async function updateDays(
   tx: Transaction,
-  shelf: Shelf,
+  partition: Partition,
   blocks: Block[],
   days: Set<number>,
 ) {
@@ -70,14 +76,14 @@ export async function updateDays(
   );
   const rows = (await readBlocks(tx, [...holders])).flat();
   const rowsByDay = groupBy(rows, ({ at }) => dayNumber(at) * DAY);
-  const pages = [...groupBy(days, (day) => pageKey(shelf, day))];
+  const pages = [...groupBy(days, (day) => pageKey(partition, day))];
   const stored = await tx.getMany<DaySummary[]>(pages.map(([key]) => key));
 
   pages.forEach(([key, pageDays], index) => {
     const page = (stored[index] ?? []).filter(({ day }) => !days.has(day));
     for (const day of pageDays) {
       const dayRows = rowsByDay.get(day);
-      if (dayRows) page.push(summarise(day, shelf, dayRows));
+      if (dayRows) page.push(summarise(day, partition, dayRows));
     }
     page.sort((a, b) => a.day - b.day);
     tx.set(key, page.length > 0 ? page : undefined);
@@ -85,18 +91,22 @@ export async function updateDays(
 }
 
 /** Every day that overlaps the span, oldest first. */
-export async function readDays(tx: Transaction, shelf: Shelf, span: TimeSpan) {
+export async function readDays(
+  tx: Transaction,
+  partition: Partition,
+  span: TimeSpan,
+) {
   const { from = -Infinity, to = Infinity } = span;
-  const head = await tx.get<Head>(headKey(shelf));
+  const head = await tx.get<Head>(headKey(partition));
   const start = dayNumber(from) * DAY;
-  const keys = pageKeys(shelf, head, { from: start, to });
+  const keys = pageKeys(partition, head, { from: start, to });
   return (await tx.getMany<DaySummary[]>(keys))
     .flatMap((page) => page ?? [])
     .filter(({ day }) => day >= start && day < to);
 }
 
-export async function dropSeries(tx: Transaction, shelf: Shelf) {
-  const head = await tx.get<Head>(headKey(shelf));
-  for (const key of pageKeys(shelf, head)) tx.set(key, undefined);
-  tx.set(headKey(shelf), undefined);
+export async function dropSeries(tx: Transaction, partition: Partition) {
+  const head = await tx.get<Head>(headKey(partition));
+  for (const key of pageKeys(partition, head)) tx.set(key, undefined);
+  tx.set(headKey(partition), undefined);
 }

@@ -1,0 +1,48 @@
+import type { RecordKind } from '@reef/core/records/kinds';
+import type { Storage } from '../storage';
+import { RecordTable } from './recordTable';
+import { sweepDeletedTanks } from './tanks';
+import { Transaction } from './transaction';
+
+type Listener = (kinds: RecordKind[]) => void;
+
+export type TableAccess = ReturnType<typeof createTableAccess>;
+
+export function createTableAccess(storage: Storage) {
+  const listeners = new Set<Listener>();
+  const notify: Listener = (kinds) =>
+    listeners.forEach((listener) => listener(kinds));
+  storage.listen?.(notify);
+
+  async function open(): Promise<RecordTable> {
+    const table = await RecordTable.open(new Transaction(storage));
+    if (!(await table.reindex())) return table;
+    await table.flush();
+    await table.tx.commit();
+    return open();
+  }
+
+  const read = <T>(work: (table: RecordTable) => T | Promise<T>) =>
+    storage.lock('records', async () => work(await open()));
+
+  /** Saves all that `work` stages, or nothing if it throws. */
+  async function change(work: (table: RecordTable) => void | Promise<void>) {
+    const kinds = await read(async (table) => {
+      await work(table);
+      await sweepDeletedTanks(table);
+      await table.flush();
+      await table.tx.commit();
+      return [...table.changedKinds];
+    });
+    if (kinds.length === 0) return;
+    storage.announce?.(kinds);
+    notify(kinds);
+  }
+
+  function subscribe(listener: Listener) {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  }
+
+  return { read, change, subscribe };
+}
