@@ -77,13 +77,15 @@ export const feedSchema = z.object({
 /** One sensor, read as one parameter. */
 export type Feed = z.output<typeof feedSchema>;
 
+export const MOST_FEEDS = 20;
+
 export const linkChoicesSchema = z.object({
   name: requiredText('a name', 60),
   intervalMinutes: wholeNumberBetween(15, 1440),
   feeds: z
     .array(feedSchema)
     .min(1, 'Choose a sensor for at least one parameter')
-    .max(20, 'Choose at most 20 sensors')
+    .max(MOST_FEEDS, `Choose at most ${MOST_FEEDS} sensors`)
     .refine(
       (feeds) => new Set(feeds.map((f) => f.paramKey)).size === feeds.length,
       'Choose one sensor for each parameter',

@@ -2,11 +2,20 @@ import * as z from 'zod';
 
 export const recordId = z.guid('Must be a UUID');
 
-/** Spellings differ (`…00Z`, `…00.000Z`), so compare with `Date.parse`. */
-export const instant = z.iso.datetime({
-  offset: true,
-  error: 'Must be an ISO 8601 time such as 2026-03-09T18:00:00Z',
-});
+const LONGEST_INSTANT = '2026-03-09T18:00:00.123456789+01:00'.length;
+
+/**
+ * Spellings differ (`…00Z`, `…00.000Z`), so compare with `Date.parse`. Digits
+ * past the nanosecond are dropped.
+ */
+export const instant = z.iso
+  .datetime({
+    offset: true,
+    abort: true,
+    error: 'Must be an ISO 8601 time such as 2026-03-09T18:00:00Z',
+  })
+  .overwrite((time) => time.replace(/(\.\d{9})\d+/, '$1'))
+  .max(LONGEST_INSTANT);
 
 export const calendarDate = z.iso.date({
   error: ({ input }) =>

@@ -20,11 +20,14 @@ export const mediaSchema = z.object({
 
 const fraction = z.number().min(0).max(1);
 
+/** More than fit in one record, so that no map that was ever stored fails. */
+const MOST_POINTS = 3_000;
+
 export const parMapSchema = z.object({
   tankId: recordId,
   mediaId: recordId,
-  points: z.array(
-    z.object({ x: fraction, y: fraction, par: nonNegativeNumber }),
-  ),
+  points: z
+    .array(z.object({ x: fraction, y: fraction, par: nonNegativeNumber }))
+    .max(MOST_POINTS, 'A map holds at most 3,000 points'),
   createdAt: instant,
 });

@@ -6,7 +6,15 @@ import { derivedId } from './ids';
 /** An account has one settings record, under this id on every device. */
 export const SETTINGS_ID = derivedId('settings');
 
-const unitIds = z.record(parameterKey, z.string().max(32));
+const MOST_UNITS = 1_000;
+
+const unitIds = z
+  .record(parameterKey, z.string().max(32))
+  .refine(
+    (ids) => Object.keys(ids).length <= MOST_UNITS,
+    'Choose units for at most 1,000 parameters',
+  )
+  .meta({ maxProperties: MOST_UNITS });
 
 export const settingsSchema = z.object({
   unitSystem: z.enum(['metric', 'imperial']),
@@ -20,7 +28,11 @@ export const settingsSchema = z.object({
   reminders: z.boolean().optional(),
   currency: currencyCode.optional(),
   /** Lets the server date summaries as the keeper's devices do. */
-  timeZone: z.string().refine(isTimeZone, 'Unknown time zone').optional(),
+  timeZone: z
+    .string()
+    .max(64)
+    .refine(isTimeZone, 'Unknown time zone')
+    .optional(),
 });
 
 export type Settings = z.output<typeof settingsSchema>;
