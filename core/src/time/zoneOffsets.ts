@@ -1,4 +1,8 @@
-import { millisecondsInDay as DAY } from 'date-fns/constants';
+import { tzOffset } from '@date-fns/tz/tzOffset';
+import {
+  millisecondsInDay as DAY,
+  millisecondsInMinute as MINUTE,
+} from 'date-fns/constants';
 import { remember } from '../remember';
 
 /** No zone changes its clocks and changes them back within this long. */
@@ -15,27 +19,13 @@ interface ZoneOffsets {
   instantOf(wallTime: number): number;
 }
 
-/** Intl is slow, so it is asked once per stretch, not per time. */
+/**
+ * The library asks Intl for a `longOffset`, which Hermes has on both phones.
+ * That is slow, so it is asked once per stretch, not per time.
+ */
 function readZone(timeZone: string): ZoneOffsets {
-  const format = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    hourCycle: 'h23',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-    second: 'numeric',
-  });
-
-  function lookUp(time: number) {
-    const [day = 0, hour = 0, minute = 0, second = 0] = (
-      format.format(time).match(/\d+/g) ?? []
-    ).map(Number);
-    const dayShift =
-      [0, DAY, -DAY].find((by) => new Date(time + by).getUTCDate() === day) ??
-      0;
-    const clock = (((hour % 24) * 60 + minute) * 60 + second) * SECOND;
-    return dayShift + clock - (((time % DAY) + DAY) % DAY);
-  }
+  const lookUp = (time: number) =>
+    Math.round(tzOffset(timeZone, new Date(time)) * MINUTE);
 
   const offsetAtStart = remember((stretch: number) =>
     lookUp(stretch * STRETCH),

@@ -10,7 +10,8 @@ const postpone = ({ db, now }: Context, job: Job, byMs: number) =>
     .set({ dueAt: now() + byMs })
     .where('name', '=', job.name);
 
-async function runIfDue(context: Context, job: Job) {
+/** A job that fails is logged, and tried again when its claim runs out. */
+export async function runIfDue(context: Context, job: Job) {
   const report = (err: unknown) =>
     context.log.error({ err, job: job.name }, 'A timed job failed');
   try {
@@ -38,13 +39,8 @@ async function runIfDue(context: Context, job: Job) {
   }
 }
 
-const jobsOf = (context: Context) =>
+export const jobsOf = (context: Context) =>
   context.subjects.flatMap((subject) => subject.jobs ?? []);
-
-/** A job that fails is logged, and tried again when its claim runs out. */
-export async function runDueJobs(context: Context) {
-  for (const job of jobsOf(context)) await runIfDue(context, job);
-}
 
 /** Returns the function that stops them and waits for those under way. */
 export function startJobs(context: Context) {

@@ -112,6 +112,10 @@ describe('storing media', () => {
       expect(bytes.equals(VIDEO.subarray(start, end + 1))).toBe(true);
     }
     expect((await get(`${VIDEO.length}-`)).status).toBe(416);
+    for (const range of ['-999999', '0-1,5-6', 'some']) {
+      const { status, bytes } = await get(range);
+      expect([status, bytes.length]).toEqual([200, VIDEO.length]);
+    }
   });
 });
 

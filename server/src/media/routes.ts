@@ -2,10 +2,10 @@ import { Readable } from 'node:stream';
 import multipart from '@fastify/multipart';
 import { MediaRefusal, storagePathOf } from '@reef/core/media/admission';
 import { recordId } from '@reef/core/records/fields';
+import parseRange from 'range-parser';
 import * as z from 'zod';
 import type { Api, Context } from '../app/context';
 import { HttpError } from '../http/errors';
-import { byteRange } from './byteRange';
 import type { Variant } from './folders';
 import { withIncomingFiles } from './incoming';
 import { openMedia, storeUpload } from './library';
@@ -25,6 +25,20 @@ const DOWNLOADS: { url: string; variant: Variant; summary: string }[] = [
     summary: 'Get its JPEG thumbnail; 204 for a video that has none',
   },
 ];
+
+/** Undefined means the whole file, which HTTP allows for any form of range. */
+function byteRange(header = '', size: number) {
+  const ranges = parseRange(size, header);
+  if (typeof ranges !== 'number')
+    return ranges.type === 'bytes' && ranges.length === 1
+      ? ranges[0]
+      : undefined;
+  // The library finds no room for more final bytes than the file has.
+  if (ranges === -2 || /^bytes=-[1-9]/.test(header)) return undefined;
+  throw new HttpError(416, 'bad_range', `The file has ${size} bytes`, {
+    'content-range': `bytes */${size}`,
+  });
+}
 
 export async function mediaRoutes(api: Api, context: Context) {
   await api.register(multipart);

@@ -4,7 +4,7 @@ import { closeContext, openContext } from '../app/openContext';
 import { SUBJECTS } from '../app/subjects';
 import { readConfig } from '../config/config';
 import { demoConfig, seedDemo } from '../demo/demo';
-import { runDueJobs } from '../jobs/jobs';
+import { jobsOf, runIfDue } from '../jobs/jobs';
 import { httpClient, signUpAt } from './client';
 import { createStorage } from './storage';
 
@@ -46,7 +46,10 @@ export async function startTestServer({
     env,
     now,
     advanceClock: (ms: number) => void (offset += ms),
-    runJobs: () => runDueJobs(server.context),
+    async runJobs() {
+      for (const job of jobsOf(server.context))
+        await runIfDue(server.context, job);
+    },
     async signUp(email?: string) {
       const user = await signUpAt(() => server.url, { email });
       const account = await findAccount(server.context, { id: user.id });
