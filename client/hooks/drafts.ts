@@ -1,26 +1,18 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import {
-  isFilled,
-  overlayRows,
-  type ValueRow,
-} from '@reef/core/parameters/valueRows';
-import {
   useCallback,
   useEffect,
   useEffectEvent,
   useRef,
   useState,
 } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { confirmLeaving } from '@/lib/feedback/confirm';
 import { useLocalValue } from './store';
 
-export interface Draft {
-  id: string;
-  /** Only the fields that were changed; null where one was cleared. */
-  changes: Record<string, unknown>;
-}
+/** Only the fields that were changed; null where one was cleared. */
+export type FieldChanges = Record<string, unknown>;
 
 const same = (a: unknown, b: unknown) =>
   JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
@@ -37,7 +29,7 @@ export const changedFields = (before: FieldValues, after: FieldValues) =>
 
 export const withChanges = <T extends FieldValues>(
   values: T,
-  changes: Draft['changes'] = {},
+  changes: FieldChanges = {},
 ): T => ({
   ...values,
   ...Object.fromEntries(
@@ -45,78 +37,76 @@ export const withChanges = <T extends FieldValues>(
   ),
 });
 
-/** Keeps what is typed in the encrypted store. Returns a way to drop it. */
-export function useDraftKeeper<T extends FieldValues>(
-  key: string,
-  id: string,
-  form: UseFormReturn<T>,
-  opened: FieldValues,
-) {
-  const [, setDraft] = useLocalValue<Draft>(key);
-  const dropped = useRef(false);
-
-  useEffect(() =>
-    form.subscribe({
-      formState: { values: true },
-      callback: ({ values }) => {
-        if (dropped.current) return;
-        const changes = changedFields(opened, values);
-        setDraft(Object.keys(changes).length > 0 ? { id, changes } : undefined);
-      },
-    }),
-  );
-
-  return () => {
-    dropped.current = true;
-    setDraft(undefined);
-  };
+export interface Draft<T> {
+  /** Give it to the write that saves the form, which drops the draft. */
+  key: string;
+  typed: Partial<T>;
+  /** The draft that was waiting when the form opened. */
+  restored?: Partial<T>;
+  /** Counts discards, for a form that must start again on each. */
+  attempt: number;
+  change(fields: Partial<T> | ((typed: Partial<T>) => Partial<T>)): void;
+  /** Stops keeping it, and leaves the values on screen while the form closes. */
+  forget(): void;
+  discard(): void;
 }
 
-/** Only what was typed. The form lays it over what it would otherwise show. */
-export interface RowsDraft {
-  rows?: ValueRow[];
-  /** When the first of its values was typed. */
-  typedAt?: number;
+interface DraftOptions<T> {
+  /** A draft that fails this is neither stored nor offered back. */
+  isWorthKeeping?: (typed: Partial<T>) => boolean;
+  /** What the form starts with, in place of a stored draft. */
+  carried?: Partial<T>;
 }
+
+type DraftState<T> = Pick<Draft<T>, 'key' | 'typed' | 'restored' | 'attempt'>;
+
+const hasFields = (typed: object) => Object.keys(typed).length > 0;
 
 /**
- * Form state that outlives the screen, in the encrypted store. `restored` is
- * the draft that was there on opening; the caller waits for it to load.
+ * What was typed in a form, kept in the encrypted store so that it outlives
+ * the screen. It is undefined until the store has answered.
  */
-export function useReadingDraft<T extends RowsDraft>(
+export function useDraft<T extends object>(
   key: string,
-  carried?: Partial<T>,
-) {
+  { isWorthKeeping = hasFields, carried }: DraftOptions<T> = {},
+): Draft<T> | undefined {
   const [stored, store] = useLocalValue<Partial<T>>(key);
-  const [restored, setRestored] = useState(
-    (!carried && stored.data) || undefined,
+  const [state, setState] = useState<DraftState<T>>();
+  const forgotten = useRef<string>(undefined);
+
+  if (!stored.isPending && state?.key !== key) {
+    const waiting = !carried && stored.data;
+    const restored = waiting && isWorthKeeping(waiting) ? waiting : undefined;
+    setState({ key, typed: carried ?? restored ?? {}, restored, attempt: 0 });
+  }
+
+  const keep = useEffectEvent((draft: DraftState<T>) => {
+    if (forgotten.current === draft.key) return;
+    const kept = isWorthKeeping(draft.typed) ? draft.typed : undefined;
+    store(kept);
+  });
+  useEffect(() => state && keep(state), [state]);
+
+  const change = useCallback<Draft<T>['change']>(
+    (fields) =>
+      setState((was) => {
+        if (!was) return was;
+        const changed =
+          typeof fields === 'function' ? fields(was.typed) : fields;
+        return { ...was, typed: { ...was.typed, ...changed } };
+      }),
+    [],
   );
-  const [draft, setDraft] = useState<Partial<T>>(carried ?? restored ?? {});
 
-  const keep = useEffectEvent(store);
-  useEffect(() => {
-    keep(Object.keys(draft).length > 0 ? draft : undefined);
-  }, [draft]);
-
+  if (state?.key !== key) return undefined;
   return {
-    key,
-    draft,
-    restored,
-    change: (fields: Partial<T>) => setDraft((was) => ({ ...was, ...fields })),
-    changeRow: useCallback((row: ValueRow) => {
-      const now = Date.now();
-      setDraft((was) => ({
-        ...was,
-        typedAt: was.rows?.some(isFilled) ? was.typedAt : now,
-        rows: overlayRows(was.rows ?? [], [row]),
-      }));
-    }, []),
-    /** Leaves the values on screen while it closes. */
-    forget: () => store(undefined),
-    discard: () => {
-      setRestored(undefined);
-      setDraft({});
+    ...state,
+    change,
+    forget() {
+      forgotten.current = key;
+      store(undefined);
     },
+    discard: () => setState({ key, typed: {}, attempt: state.attempt + 1 }),
   };
 }
 

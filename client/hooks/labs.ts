@@ -24,8 +24,9 @@ import * as z from 'zod';
 import { readingWrites } from '@/lib/readings/writes';
 import { newId } from '@/lib/store/newId';
 import type { RecordStore, Saved, Write } from '@/lib/store/recordStore';
-import { type RowsDraft, useReadingDraft } from './drafts';
+import { type Draft, useDraft } from './drafts';
 import { useCatalogue } from './parameters';
+import type { RowsDraft } from './readings';
 import { useStoreQuery } from './store';
 
 export type LabReport = Saved<'icpReport'>;
@@ -85,7 +86,7 @@ export type ComparedReport = NonNullable<
 
 type ReportData = RecordData<'icpReport'>;
 
-interface LabDraft
+export interface LabDraft
   extends RowsDraft, Pick<ReportData, 'lab' | 'sampledAt' | 'notes'> {}
 
 function today() {
@@ -101,18 +102,17 @@ const formSchema = icpReportSchema.refine(
   },
 );
 
-export const labDraftKey = (tankId: string, reportId = 'new') =>
-  `draft:lab:${tankId}:${reportId}`;
+export const useLabDraft = (tankId: string, reportId = 'new') =>
+  useDraft<LabDraft>(`draft:lab:${tankId}:${reportId}`);
 
 /** The state of the form that adds or edits a lab report. */
 export function useLabForm(
   tankId: string,
   { report, results, previous, previousResults }: ComparedReport,
+  { typed }: Draft<LabDraft>,
 ) {
   const catalogue = useCatalogue();
-  const typed = useReadingDraft<LabDraft>(labDraftKey(tankId, report?.id));
   const [id] = useState(() => report?.id ?? newId());
-  const { draft } = typed;
 
   const { base, previousOf, blankRow } = useMemo(() => {
     const previousOf = (key: string) =>
@@ -136,7 +136,7 @@ export function useLabForm(
     return { base: inCatalogueOrder(rows, catalogue), previousOf, blankRow };
   }, [catalogue, results, previousResults]);
 
-  const unsorted = overlayRows(base, draft.rows ?? []);
+  const unsorted = overlayRows(base, typed.rows ?? []);
   const sections = Object.entries(LAB_SECTIONS).map(([section, title]) => ({
     title,
     rows: unsorted.filter(
@@ -147,10 +147,10 @@ export function useLabForm(
 
   const details = {
     tankId,
-    lab: draft.lab ?? (report ?? previous)?.lab ?? '',
+    lab: typed.lab ?? (report ?? previous)?.lab ?? '',
     // The day a report arrives is seldom the day of its sample: no default.
-    sampledAt: draft.sampledAt ?? report?.sampledAt ?? '',
-    notes: draft.notes ?? report?.notes ?? '',
+    sampledAt: typed.sampledAt ?? report?.sampledAt ?? '',
+    notes: typed.notes ?? report?.notes ?? '',
   };
   const checked = formSchema.safeParse(details);
 
@@ -167,7 +167,6 @@ export function useLabForm(
 
   return {
     id,
-    typed,
     details,
     errors: checked.error && z.flattenError(checked.error).fieldErrors,
     sections,

@@ -9,11 +9,14 @@ import {
 } from '@reef/core/parameters/units';
 import { usualParameterKeys } from '@reef/core/parameters/usualParameters';
 import {
+  isFilled,
   needsAttention,
+  overlayRows,
   readRow,
   rowKey,
   type ValueRow,
 } from '@reef/core/parameters/valueRows';
+import { systemClock } from '@reef/core/time/zoned';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, Platform, type TextInput, type View } from 'react-native';
@@ -23,6 +26,7 @@ import {
   loadHistoryPage,
 } from '@/lib/readings/history';
 import type { SeriesHead } from '@/lib/store/recordStore';
+import type { Draft } from './drafts';
 import { useCatalogue } from './parameters';
 import { useSettings, useUpdateSettings } from './settings';
 import { useStore, useStoreQuery } from './store';
@@ -93,6 +97,26 @@ export function useNewTest(heads: SeriesHead[], askedKey?: string) {
     ),
   };
 }
+
+/** Only what was typed. The form lays it over what it would otherwise show. */
+export interface RowsDraft {
+  rows?: ValueRow[];
+  /** When the first of its values was typed. */
+  typedAt?: number;
+}
+
+/** Keeps its identity, so that a keystroke draws only its own row again. */
+export const useRowChange = ({ change }: Pick<Draft<RowsDraft>, 'change'>) =>
+  useCallback(
+    (...changed: ValueRow[]) => {
+      const { now } = systemClock();
+      change(({ rows = [], typedAt }) => ({
+        typedAt: rows.some(isFilled) ? typedAt : now,
+        rows: overlayRows(rows, changed),
+      }));
+    },
+    [change],
+  );
 
 export interface RowFocus {
   register(key: string, input: TextInput | null): void;

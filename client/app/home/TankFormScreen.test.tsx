@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { newId } from '@/lib/store/newId';
 import { renderScreen } from '@/testing/renderScreen';
 import { signInForTest } from '@/testing/session';
@@ -51,4 +51,20 @@ test('a failed save is shown, and what was typed stays', async () => {
   save();
   await screen.findByText('Not saved: the disk is full.');
   expect(screen.getByDisplayValue('Lagoon')).toBeOnTheScreen();
+});
+
+test('a draft comes back, and can be discarded', async () => {
+  const { store, id } = await openTank();
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Lagoon');
+  const draft = () => store.getLocal(`draft:tank:${id}`);
+  await waitFor(async () =>
+    expect(await draft()).toEqual({ id, changes: { name: 'Lagoon' } }),
+  );
+  screen.unmount();
+  renderScreen(store, TankFormScreen, { tankId: id });
+  await screen.findByDisplayValue('Lagoon');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await screen.findByDisplayValue('Display');
+  await waitFor(async () => expect(await draft()).toBeUndefined());
 });

@@ -5,6 +5,7 @@ import { ListCard } from '@/components/Card';
 import { ParameterSearch } from '@/components/entry/ParameterSearch';
 import { SaveFooter } from '@/components/entry/SaveFooter';
 import { ValueLine } from '@/components/entry/ValueLine';
+import { DraftNotice } from '@/components/form/DraftNotice';
 import { Field } from '@/components/form/Field';
 import { FormGroup } from '@/components/form/FormGroup';
 import { Input } from '@/components/form/Input';
@@ -14,22 +15,34 @@ import { Loaded, Spinner } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { labDraftKey, useLabForm } from '@/hooks/labs';
-import { type ComparedReport, useLabReport } from '@/hooks/labs';
+import type { Draft } from '@/hooks/drafts';
+import {
+  type ComparedReport,
+  type LabDraft,
+  useLabDraft,
+  useLabForm,
+  useLabReport,
+} from '@/hooks/labs';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useWrite } from '@/hooks/records';
-import { useRowFocus } from '@/hooks/readings';
-import { useLocalValue } from '@/hooks/store';
+import { useRowChange, useRowFocus } from '@/hooks/readings';
 
 export function LabReportFormScreen() {
   const { tankId, reportId } = useParams<'LabReportForm'>();
   const query = useLabReport(tankId, reportId);
-  const [draft] = useLocalValue(labDraftKey(tankId, reportId));
+  const draft = useLabDraft(tankId, reportId);
   const title = reportId ? 'Edit lab report' : 'Add lab report';
   const isMissing = !!reportId && !query.data?.report;
 
-  if (query.data && !draft.isPending && !isMissing) {
-    return <OpenForm title={title} tankId={tankId} compared={query.data} />;
+  if (query.data && draft && !isMissing) {
+    return (
+      <OpenForm
+        title={title}
+        tankId={tankId}
+        compared={query.data}
+        draft={draft}
+      />
+    );
   }
   return (
     <Screen narrow title={title}>
@@ -44,15 +57,17 @@ interface OpenFormProps {
   title: string;
   tankId: string;
   compared: ComparedReport;
+  draft: Draft<LabDraft>;
 }
 
-function OpenForm({ title, tankId, compared }: OpenFormProps) {
+function OpenForm({ title, tankId, compared, draft }: OpenFormProps) {
   const go = useGo();
   const write = useWrite();
-  const form = useLabForm(tankId, compared);
-  const { typed, details, rows } = form;
+  const form = useLabForm(tankId, compared, draft);
+  const { details, rows } = form;
+  const changeRow = useRowChange(draft);
   const { cursor, saveButton, firstProblem } = useRowFocus(rows, true);
-  const [refusal, setRefusal] = useState<{ draft: object; problem: string }>();
+  const [refusal, setRefusal] = useState<{ typed: object; problem: string }>();
   const labError = refusal && form.errors?.lab?.[0];
   const dateError = refusal && form.errors?.sampledAt?.[0];
 
@@ -62,21 +77,21 @@ function OpenForm({ title, tankId, compared }: OpenFormProps) {
       (form.errors?.lab && "Enter the lab's name at the top.") ??
       (form.errors && 'Check the sample date at the top.') ??
       (rows.some(isFilled) ? undefined : 'Enter at least one result.');
-    if (problem) return setRefusal({ draft: typed.draft, problem });
+    if (problem) return setRefusal({ typed: draft.typed, problem });
     const onSuccess = () => {
-      typed.forget();
+      draft.forget();
       if (compared.report) go.back();
       else go.replace('LabReport', { tankId, reportId: form.id });
     };
     write.mutate(
-      { writes: form.writes(), done: 'Report saved', draftKey: typed.key },
+      { writes: form.writes(), done: 'Report saved', draftKey: draft.key },
       { onSuccess },
     );
   }
 
   function add(parameter: Parameter) {
     const row = rows.find(({ paramKey }) => paramKey === parameter.key);
-    if (!row) typed.changeRow(form.blankRow(parameter));
+    if (!row) changeRow(form.blankRow(parameter));
     cursor.focus(row ? rowKey(row) : parameter.key);
   }
 
@@ -89,17 +104,12 @@ function OpenForm({ title, tankId, compared }: OpenFormProps) {
           ref={saveButton}
           label="Save report"
           busy={write.isPending || write.isSuccess}
-          problem={refusal?.draft === typed.draft ? refusal.problem : undefined}
+          problem={refusal?.typed === draft.typed ? refusal.problem : undefined}
           onPress={save}
         />
       }
     >
-      {typed.restored && (
-        <Notice
-          message="Your unsaved changes are back."
-          action={{ label: 'Discard', onPress: typed.discard }}
-        />
-      )}
+      <DraftNotice draft={draft} />
       <FormGroup title="Report">
         <Field label="Lab" error={labError}>
           <Input
@@ -108,7 +118,7 @@ function OpenForm({ title, tankId, compared }: OpenFormProps) {
             maxLength={60}
             invalid={!!labError}
             value={details.lab}
-            onChangeText={(lab) => typed.change({ lab })}
+            onChangeText={(lab) => draft.change({ lab })}
           />
         </Field>
         <Field
@@ -121,7 +131,7 @@ function OpenForm({ title, tankId, compared }: OpenFormProps) {
             label="Sample date"
             invalid={!!dateError}
             value={details.sampledAt}
-            onChange={(sampledAt = '') => typed.change({ sampledAt })}
+            onChange={(sampledAt = '') => draft.change({ sampledAt })}
           />
         </Field>
         <Field label="Notes">
@@ -131,7 +141,7 @@ function OpenForm({ title, tankId, compared }: OpenFormProps) {
             maxLength={4000}
             className="min-h-12"
             value={details.notes}
-            onChangeText={(notes) => typed.change({ notes })}
+            onChangeText={(notes) => draft.change({ notes })}
           />
         </Field>
       </FormGroup>
@@ -147,7 +157,7 @@ function OpenForm({ title, tankId, compared }: OpenFormProps) {
                 row={row}
                 previous={form.previousOf(row.paramKey)}
                 cursor={cursor}
-                onChange={typed.changeRow}
+                onChange={changeRow}
               />
             ))}
           </ListCard>

@@ -9,16 +9,15 @@ import {
   TestForm,
   type TestValues,
 } from '@/components/entry/TestForm';
+import { DraftNotice } from '@/components/form/DraftNotice';
 import { IconButton } from '@/components/IconButton';
 import { Loaded, Spinner } from '@/components/Loaded';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { useCatalogue } from '@/hooks/parameters';
 import { useGo, useParams } from '@/hooks/navigation';
-import { useReadingDraft } from '@/hooks/drafts';
+import { type Draft, useDraft } from '@/hooks/drafts';
 import { useTest } from '@/hooks/readings';
 import { useWrite } from '@/hooks/records';
-import { useLocalValue } from '@/hooks/store';
 import { notesOf } from '@/lib/readings/history';
 import { readingRemoval, readingWrites } from '@/lib/readings/writes';
 import type { Saved } from '@/lib/store/recordStore';
@@ -27,15 +26,13 @@ const TITLE = 'Edit test';
 
 export function EditTestScreen() {
   const { tankId, time } = useParams<'EditTest'>();
-  const draftKey = `draft:test:${tankId}:${time}`;
   const test = useTest(tankId, Number(time) || 0);
-  const [draft] = useLocalValue(draftKey);
+  const draft = useDraft<TestDraft>(`draft:test:${tankId}:${time}`);
   // The form stays while the test is being moved or deleted.
   const [found, setFound] = useState<Saved<'reading'>[]>();
   if (test.data?.length && test.data !== found) setFound(test.data);
 
-  if (found && !draft.isPending)
-    return <OpenTest saved={found} draftKey={draftKey} />;
+  if (found && draft) return <OpenTest saved={found} draft={draft} />;
   return (
     <Screen narrow title={TITLE}>
       <Loaded query={test}>
@@ -57,14 +54,13 @@ export function EditTestScreen() {
 
 function OpenTest({
   saved,
-  draftKey,
+  draft,
 }: {
   saved: Saved<'reading'>[];
-  draftKey: string;
+  draft: Draft<TestDraft>;
 }) {
   const go = useGo();
   const catalogue = useCatalogue();
-  const typed = useReadingDraft<TestDraft>(draftKey);
   const write = useWrite();
   const { tankId, takenAt } = saved[0]!;
   const rows = useMemo(
@@ -77,10 +73,10 @@ function OpenTest({
 
   const finish = (edit: ReturnType<typeof readingWrites>, done: string) =>
     write.mutate(
-      { ...edit, done, draftKey },
+      { ...edit, done, draftKey: draft.key },
       {
         onSuccess: () => {
-          typed.forget();
+          draft.forget();
           go.back();
         },
       },
@@ -89,7 +85,7 @@ function OpenTest({
   function save({ rows, takenAt, note }: TestValues) {
     // Imported readings may each have a note, which only retyping replaces.
     const keepsNotes =
-      typed.draft.note === undefined &&
+      draft.typed.note === undefined &&
       saved.some((each) => each.note !== note);
     const shared = {
       tankId,
@@ -116,16 +112,11 @@ function OpenTest({
       }
       tankId={tankId}
       base={{ rows, takenAt, note: notesOf(saved) }}
-      typed={typed}
+      draft={draft}
       saving={write.isPending || write.isSuccess}
       onSave={save}
     >
-      {typed.restored && (
-        <Notice
-          message="Your unsaved changes are back."
-          action={{ label: 'Discard', onPress: typed.discard }}
-        />
-      )}
+      <DraftNotice draft={draft} />
     </TestForm>
   );
 }

@@ -114,3 +114,22 @@ test('opens on the parameter asked for, with a keypad that can type it', async (
   fireEvent(orp, 'submitEditing');
   expect(dismiss).toHaveBeenCalledTimes(1);
 });
+
+test('a date that was set with no values is not kept for the next test', async () => {
+  await open();
+  press('Tested now. Change the time');
+  press('A day earlier');
+  screen.unmount();
+  const reopenedAt = Date.now();
+  await open();
+  type('Alkalinity', '8.2');
+  const [{ takenAt }] = await save();
+  expect(Date.parse(takenAt)).toBeGreaterThanOrEqual(reopenedAt);
+});
+
+test('a stored draft that holds only a date is ignored', async () => {
+  const takenAt = '2026-01-01T10:00:00.000Z';
+  await store.setLocal(`draft:test:${tankId}`, { takenAt });
+  await open();
+  expect(screen.queryByText('Tested at')).toBeNull();
+});

@@ -14,16 +14,16 @@ import {
   TestForm,
   type TestValues,
 } from '@/components/entry/TestForm';
+import { DraftNotice } from '@/components/form/DraftNotice';
 import { Loaded, Spinner } from '@/components/Loaded';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { NoTanks } from '@/components/tanks/NoTanks';
 import { TankSwitcher } from '@/components/tanks/TankSwitcher';
 import { useCatalogue, useTargets } from '@/hooks/parameters';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useNewTest, useSeriesHeads } from '@/hooks/readings';
-import { useReadingDraft } from '@/hooks/drafts';
-import { useAction, useLocalValue } from '@/hooks/store';
+import { type Draft, useDraft } from '@/hooks/drafts';
+import { useAction } from '@/hooks/store';
 import { useCurrentTank } from '@/hooks/tanks';
 import { hapticTick } from '@/lib/feedback/haptics';
 import { toast } from '@/lib/feedback/toast';
@@ -89,9 +89,13 @@ export function LogTestScreen() {
 
 function TankLog(props: TankLogProps) {
   const heads = useSeriesHeads(props.tank.id);
-  const [draft] = useLocalValue(draftKey(props.tank.id));
-  if (heads.data && !draft.isPending)
-    return <OpenLog {...props} heads={heads.data} />;
+  // A date alone is not kept: it would misfile the next test.
+  const draft = useDraft<TestDraft>(draftKey(props.tank.id), {
+    isWorthKeeping: hasContent,
+    carried: props.carried,
+  });
+  if (heads.data && draft)
+    return <OpenLog {...props} heads={heads.data} draft={draft} />;
   return (
     <Screen narrow title={TITLE} eyebrow={props.tank.name}>
       <Loaded query={heads}>{() => <Spinner />}</Loaded>
@@ -102,19 +106,18 @@ function TankLog(props: TankLogProps) {
 function OpenLog({
   tank,
   heads,
-  carried,
+  draft,
   onSwitch,
-}: TankLogProps & { heads: SeriesHead[] }) {
+}: TankLogProps & { heads: SeriesHead[]; draft: Draft<TestDraft> }) {
   const { paramKey } = useParams<'LogTest'>();
   const go = useGo();
   const catalogue = useCatalogue();
   const targetOf = useTargets(tank.id);
   const { setTankId } = useCurrentTank();
   const { rows, previousOf, rememberUnit } = useNewTest(heads, paramKey);
-  const typed = useReadingDraft<TestDraft>(draftKey(tank.id), carried);
   const [openedAt] = useState(Date.now);
 
-  const restored = hasContent(typed.restored) ? typed.restored : undefined;
+  const { restored } = draft;
   const typedAt = restored?.typedAt ?? openedAt;
   const takenAt =
     openedAt - typedAt > SAME_SITTING ? new Date(typedAt).toISOString() : NOW;
@@ -125,8 +128,8 @@ function OpenLog({
       { ...shared, tankId: tank.id, source: 'manual' },
       catalogue,
     );
-    await store.write(readingWrites(changes).writes, typed.key);
-    typed.forget();
+    await store.write(readingWrites(changes).writes, draft.key);
+    draft.forget();
     setTankId(tank.id);
     hapticTick();
     go.back();
@@ -140,8 +143,8 @@ function OpenLog({
   const switchTank = useAction(async (tankId: string, store) => {
     const waiting = await store.getLocal<TestDraft>(draftKey(tankId));
     const follows = tankId !== tank.id && !restored && !hasContent(waiting);
-    if (follows) typed.forget();
-    onSwitch({ tankId, carried: follows ? typed.draft : undefined });
+    if (follows) draft.forget();
+    onSwitch({ tankId, carried: follows ? draft.typed : undefined });
   });
 
   return (
@@ -151,7 +154,7 @@ function OpenLog({
       eyebrow={tank.name}
       tankId={tank.id}
       base={{ rows, takenAt, note: undefined }}
-      typed={typed}
+      draft={draft}
       focusKey={paramKey ?? rows[0]?.paramKey}
       previousOf={previousOf}
       onUnit={rememberUnit}
@@ -159,12 +162,7 @@ function OpenLog({
       onSave={save.mutate}
     >
       <TankSwitcher tankId={tank.id} onChange={switchTank.mutate} />
-      {restored && (
-        <Notice
-          message="Your unsaved test is back."
-          action={{ label: 'Discard', onPress: typed.discard }}
-        />
-      )}
+      <DraftNotice draft={draft} message="Your unsaved test is back." />
     </TestForm>
   );
 }

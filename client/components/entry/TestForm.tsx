@@ -9,8 +9,8 @@ import {
 import { MINUTE } from '@reef/core/time/zoned';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
-import type { RowsDraft, useReadingDraft } from '@/hooks/drafts';
-import { useRowFocus } from '@/hooks/readings';
+import type { Draft } from '@/hooks/drafts';
+import { type RowsDraft, useRowChange, useRowFocus } from '@/hooks/readings';
 import { useSettings } from '@/hooks/settings';
 import type { Saved } from '@/lib/store/recordStore';
 import { ListCard } from '../Card';
@@ -43,7 +43,7 @@ interface TestFormProps extends Pick<
   tankId: string;
   /** What the form shows where nothing has been typed. */
   base: TestValues;
-  typed: ReturnType<typeof useReadingDraft<TestDraft>>;
+  draft: Draft<TestDraft>;
   isNew?: boolean;
   focusKey?: string;
   previousOf?: (paramKey: string) => Saved<'reading'> | undefined;
@@ -65,7 +65,7 @@ function timeProblem(takenAt: string | null) {
 export function TestForm({
   tankId,
   base,
-  typed,
+  draft,
   isNew,
   focusKey,
   previousOf,
@@ -76,13 +76,14 @@ export function TestForm({
   ...header
 }: TestFormProps) {
   const settings = useSettings();
-  const { draft, change, changeRow } = typed;
-  const rows = overlayRows(base.rows, draft.rows ?? []);
-  const takenAt = draft.takenAt === undefined ? base.takenAt : draft.takenAt;
-  const note = draft.note ?? base.note ?? '';
+  const { typed, change } = draft;
+  const changeRow = useRowChange(draft);
+  const rows = overlayRows(base.rows, typed.rows ?? []);
+  const takenAt = typed.takenAt === undefined ? base.takenAt : typed.takenAt;
+  const note = typed.note ?? base.note ?? '';
   const { cursor, saveButton, firstProblem } = useRowFocus(rows);
   const [refusal, setRefusal] = useState<{
-    draft: TestDraft;
+    typed: TestDraft;
     problem: string;
   }>();
 
@@ -92,7 +93,7 @@ export function TestForm({
       (rows.some(isFilled)
         ? timeProblem(takenAt)
         : 'Enter at least one value.');
-    if (problem) return setRefusal({ draft, problem });
+    if (problem) return setRefusal({ typed, problem });
     onSave({
       rows,
       takenAt: takenAt && takenAt !== NOW ? takenAt : new Date().toISOString(),
@@ -128,7 +129,7 @@ export function TestForm({
           ref={saveButton}
           label="Save test"
           busy={saving}
-          problem={refusal?.draft === draft ? refusal.problem : undefined}
+          problem={refusal?.typed === typed ? refusal.problem : undefined}
           onPress={save}
         />
       }

@@ -5,19 +5,20 @@ import {
 } from '@reef/core/records/kinds';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 import {
   changedFields,
   type Draft,
-  useDraftKeeper,
+  type FieldChanges,
+  useDraft,
   withChanges,
 } from '@/hooks/drafts';
 import { useZodForm } from '@/hooks/forms';
 import { useGo, useRouteTankId } from '@/hooks/navigation';
 import { type Doomed, useRecord, useRemove } from '@/hooks/records';
-import { useAction, useLocalValue } from '@/hooks/store';
+import { useAction } from '@/hooks/store';
 import { toast } from '@/lib/feedback/toast';
 import { newId } from '@/lib/store/newId';
 import type { RecordStore, Write } from '@/lib/store/recordStore';
@@ -25,8 +26,16 @@ import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { Spinner } from '../Loaded';
-import { Notice } from '../Notice';
 import { Screen } from '../Screen';
+import { DraftNotice } from './DraftNotice';
+
+interface RecordDraft {
+  id: string;
+  changes: FieldChanges;
+}
+
+const isWorthKeeping = ({ changes = {} }: Partial<RecordDraft>) =>
+  Object.keys(changes).length > 0;
 
 interface RecordFormProps<K extends RecordKind> {
   kind: K;
@@ -44,7 +53,7 @@ interface RecordFormProps<K extends RecordKind> {
   /** A stricter schema than the record's, for rules that only forms have. */
   schema?: z.ZodType<RecordData<K>>;
   /** Fills derived fields just before saving. */
-  finish?: (data: RecordData<K>, changes: Draft['changes']) => RecordData<K>;
+  finish?: (data: RecordData<K>, changes: FieldChanges) => RecordData<K>;
   /** Further writes that are saved along with the record. */
   alsoWrite?: (
     data: RecordData<K>,
@@ -65,13 +74,12 @@ export function RecordForm<K extends RecordKind>(props: RecordFormProps<K>) {
   const tankId = useRouteTankId();
   const draftKey = `draft:${kind}:${id ?? `new:${tankId ?? ''}:${props.draftName ?? ''}`}`;
   const record = useRecord(kind, id);
-  const [draft] = useLocalValue<Draft>(draftKey);
-  const [attempt, setAttempt] = useState(0);
+  const draft = useDraft<RecordDraft>(draftKey, { isWorthKeeping });
   const [wasFound, setWasFound] = useState(false);
   if (record.data && !wasFound) setWasFound(true);
 
   const title = props.title ?? `${id ? 'Edit' : 'Add'} ${noun}`;
-  if (record.isPending || draft.isPending)
+  if (record.isPending || !draft)
     return (
       <Screen narrow title={title}>
         <Spinner />
@@ -91,36 +99,37 @@ export function RecordForm<K extends RecordKind>(props: RecordFormProps<K>) {
   return (
     <OpenForm
       {...props}
-      key={`${draftKey}:${attempt}`}
+      key={`${draftKey}:${draft.attempt}`}
       title={title}
       defaults={record.data ? { ...record.data, ...props.derived } : defaults}
-      draft={draft.data ?? undefined}
-      draftKey={draftKey}
-      onStartOver={() => setAttempt(attempt + 1)}
+      draft={draft}
     />
   );
 }
 
 interface OpenFormProps<K extends RecordKind> extends RecordFormProps<K> {
   title: string;
-  draft?: Draft;
-  draftKey: string;
-  onStartOver: () => void;
+  draft: Draft<RecordDraft>;
 }
 
 function OpenForm<K extends RecordKind>(props: OpenFormProps<K>) {
-  const { kind, noun, finish, alsoWrite } = props;
+  const { kind, noun, draft, finish, alsoWrite } = props;
   const go = useGo();
   const schema =
     props.schema ??
     (RECORD_SCHEMAS[kind] as unknown as z.ZodType<RecordData<K>>);
-  const [{ id, opened, restored }] = useState(() => ({
-    id: props.id ?? props.draft?.id ?? newId(),
+  const [{ id, opened }] = useState(() => ({
+    id: props.id ?? draft.restored?.id ?? newId(),
     opened: props.defaults,
-    restored: props.draft,
   }));
-  const form = useZodForm(schema, withChanges(opened, restored?.changes));
-  const dropDraft = useDraftKeeper(props.draftKey, id, form, opened);
+  const form = useZodForm(schema, withChanges(opened, draft.restored?.changes));
+  useEffect(() =>
+    form.subscribe({
+      formState: { values: true },
+      callback: ({ values }) =>
+        draft.change({ id, changes: changedFields(opened, values) }),
+    }),
+  );
   const remove = useRemove();
 
   const save = useAction(async (typed: RecordData<K>, store) => {
@@ -134,9 +143,9 @@ function OpenForm<K extends RecordKind>(props: OpenFormProps<K>) {
         { kind, id, data } as Write,
         ...((await alsoWrite?.(data, id, store)) ?? []),
       ],
-      props.draftKey,
+      draft.key,
     );
-    dropDraft();
+    draft.forget();
     toast.success('Saved');
     (props.onSaved ?? go.back)(id);
   });
@@ -150,13 +159,8 @@ function OpenForm<K extends RecordKind>(props: OpenFormProps<K>) {
       alongside: props.alongsideDelete,
     };
     if (!(await remove.mutateAsync(doomed).catch(() => false))) return;
-    dropDraft();
+    draft.forget();
     (props.onDeleted ?? go.back)();
-  };
-
-  const startOver = () => {
-    dropDraft();
-    props.onStartOver();
   };
 
   return (
@@ -181,12 +185,7 @@ function OpenForm<K extends RecordKind>(props: OpenFormProps<K>) {
         />
       }
     >
-      {restored && (
-        <Notice
-          message="Your unsaved changes are back."
-          action={{ label: 'Discard', onPress: startOver }}
-        />
-      )}
+      <DraftNotice draft={draft} />
       {props.children(form, id)}
     </Screen>
   );
