@@ -1,5 +1,5 @@
-import type { DateRange } from '@reef/core/export/history';
-import { localDate, shiftDate, type Clock } from '@reef/core/time/zoned';
+import { lastDays, type DateRange } from '@reef/core/export/history';
+import type { Clock } from '@reef/core/time/zoned';
 import { View } from 'react-native';
 import { ChipGroup } from '../Choices';
 import { Field } from '../form/Field';
@@ -20,12 +20,10 @@ export interface RangeChoice extends DateRange {
 
 export function dateRangeOf(
   { period, from, to }: RangeChoice,
-  { now, timeZone }: Clock,
+  clock: Clock,
 ): DateRange {
   if (period === 'all') return {};
-  if (period === 'custom') return { from, to };
-  const today = localDate(now, timeZone);
-  return { from: shiftDate(today, -period), to: today };
+  return period === 'custom' ? { from, to } : lastDays(period, clock);
 }
 
 export const rangeError = ({ period, from, to }: RangeChoice) =>

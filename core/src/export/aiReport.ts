@@ -1,19 +1,27 @@
+import { roundTo } from '../numbers/formatNumber';
 import { exactValue } from '../parameters/exactValue';
 import {
   changeInUnit,
   displayUnit,
   type UnitSettings,
 } from '../parameters/units';
+import { alertsOf } from '../verdict/alerts';
+import { describeAlert } from '../verdict/alertWording';
 import { verdictFigures, type Verdict } from '../verdict/verdict';
-import { describeVerdict } from '../verdict/wording';
+import { describeVerdict, SOURCE_NAMES } from '../verdict/wording';
 import type { History } from './history';
-import { kindLabel } from './labels';
 import { offsetTimeWriter } from './offsetTime';
-import { readingSections, tidy, type ReportSection } from './readingSections';
-import { recordTable, type Table, type Value } from './tables';
+import { readingSections, type ReportSection } from './readingSections';
+import {
+  recordSections,
+  volumeOf,
+  type ReportSettings,
+} from './recordSections';
+import { inUnit } from './reportFigures';
+import { originName, type Value } from './tables';
 
 export interface Report {
-  tank: { name: string; volumeLitres: number };
+  tank: { name: string; volume: number; volumeUnit: string };
   exportedAt: string;
   timeZone: string;
   from: string | null;
@@ -21,9 +29,6 @@ export interface Report {
   about: string[];
   sections: ReportSection[];
 }
-
-/** Of no use to a reader, or not for a third party's eyes. */
-const WITHHELD = ['id', 'address', 'feeds', 'storagePath'];
 
 const ABOUT = [
   'Status is as of the export, whatever the dates chosen. Range compares the newest reading with the target; stale means that it is too old to rely on.',
@@ -39,7 +44,7 @@ function statusRow(
 ): Value[] {
   const { parameter, target, newest } = verdict;
   const unit = displayUnit(parameter, settings);
-  const shown = (canonical: number) => tidy(unit.fromCanonical(canonical));
+  const shown = (canonical: number) => inUnit(canonical, unit);
   const { range, stale, drift, changePerWeek, stability } =
     verdictFigures(verdict);
   const middle = (target.min + target.max) / 2;
@@ -55,29 +60,44 @@ function statusRow(
     drift,
     changePerWeek === null
       ? undefined
-      : tidy(changeInUnit(changePerWeek, middle, unit)),
+      : roundTo(changeInUnit(changePerWeek, middle, unit), unit.decimals + 1),
     stability === null ? undefined : Math.round(stability),
     describeVerdict(verdict, unit),
   ];
 }
 
-function withoutWithheld({ fields, rows }: Table): Table {
-  const isKept = (_: unknown, at: number) =>
-    !WITHHELD.includes(fields[at] ?? '');
-  return {
-    fields: fields.filter(isKept),
-    rows: rows.map((row) => row.filter(isKept)),
-  };
-}
+/** The status follows the newest reading, and a warning may come from any series. */
+const warningSection = (
+  verdicts: Verdict[],
+  { names }: History,
+  settings: UnitSettings,
+  writeTime: (instant: string) => string,
+): ReportSection => ({
+  key: 'warnings',
+  title: 'Warnings, most urgent first',
+  fields: ['parameter', 'source', 'latestAt', 'warning'],
+  rows: alertsOf(verdicts).map((alert) => {
+    const { parameter } = alert.verdict;
+    const { newest } = alert.series;
+    const unit = displayUnit(parameter, settings);
+    const { title, detail } = describeAlert(alert, unit);
+    return [
+      parameter.label,
+      originName(newest, names) ?? SOURCE_NAMES[newest.source],
+      writeTime(newest.takenAt),
+      `${title}. ${detail}`,
+    ];
+  }),
+});
 
 /** A tank's history in the keeper's units, with what a reader needs to judge it. */
 export function buildReport(
   history: History,
   verdicts: Verdict[],
-  settings: UnitSettings,
+  settings: ReportSettings,
   now: number,
 ): Report {
-  const { tank, range, readings, records, timeZone } = history;
+  const { tank, range, readings, timeZone } = history;
   const writeTime = offsetTimeWriter(timeZone);
   const status: ReportSection = {
     key: 'status',
@@ -99,7 +119,7 @@ export function buildReport(
     rows: verdicts.map((verdict) => statusRow(verdict, settings, writeTime)),
   };
   return {
-    tank: { name: tank.name, volumeLitres: tidy(tank.volumeLiters) },
+    tank: { name: tank.name, ...volumeOf(tank.volumeLiters, settings) },
     exportedAt: writeTime(new Date(now - (now % 1000)).toISOString()),
     timeZone,
     from: range.from ?? null,
@@ -107,14 +127,11 @@ export function buildReport(
     about: ABOUT,
     sections: [
       status,
+      warningSection(verdicts, history, settings, writeTime),
       ...(readings
         ? readingSections(readings, history, settings, writeTime)
         : []),
-      ...records.map(([kind, each]) => ({
-        key: kind,
-        title: kindLabel(kind),
-        ...withoutWithheld(recordTable(kind, each, history)),
-      })),
+      ...recordSections(history, settings),
     ],
   };
 }

@@ -34,7 +34,7 @@ function asMarkdown({
   sections,
 }: Report) {
   const facts = [
-    `Volume: ${tank.volumeLitres} L`,
+    `Volume: ${tank.volume} ${tank.volumeUnit}`,
     `Dates: ${from ?? 'the first record'} to ${to ?? 'the last record'}`,
     `Exported: ${exportedAt} (${timeZone})`,
     ...about,

@@ -11,7 +11,7 @@ import { judgeTank } from '../verdict/verdict';
 import { buildReport } from './aiReport';
 import { reportFile } from './aiText';
 import { exportCsv } from './csv';
-import { selectRecords } from './history';
+import { lastDays, selectRecords } from './history';
 
 const timeZone = 'America/St_Johns';
 const catalogue = createCatalogue([
@@ -174,6 +174,12 @@ it("selects a tank's events by local date, and those of no tank", () => {
   ).toEqual(['shared', 'last']);
 });
 
+it('counts today among the last 30 days', () => {
+  expect(
+    lastDays(30, { now: Date.parse('2026-03-31T01:00Z'), timeZone }),
+  ).toEqual({ from: '2026-03-01', to: '2026-03-30' });
+});
+
 describe('the report for AI tools', () => {
   const probe = { source: 'controller', controllerId: 'probe' };
   const readings = [
@@ -219,6 +225,60 @@ describe('the report for AI tools', () => {
         mean: 8.1,
         high: 8.2,
       },
+    ]);
+  });
+
+  const imperialReport = (readings, records, format) =>
+    reportFile(
+      buildReport(
+        history(readings, records),
+        judgeTank(readings, catalogue, (parameter) => parameter, clock),
+        { unitSystem: 'imperial' },
+        clock.now,
+      ),
+      format,
+    ).content;
+
+  it("gives the volume and the targets in the keeper's units", () => {
+    const target = { paramKey: 'temperature', min: 25, max: 26.666667 };
+    const tank = { name: 'Display', volumeLiters: 300 };
+    const text = imperialReport(
+      [],
+      [
+        ['tankTarget', [target]],
+        ['tank', [tank]],
+      ],
+      'markdown',
+    );
+    expect(text).toContain('Volume: 79.3 US gal');
+    expect(text).toContain('| Temperature | °F | 77 | 80 |');
+    expect(text).toContain('| Display | 79.3 | US gal |');
+  });
+
+  it('prints no long fraction and no id', () => {
+    const id = crypto.randomUUID();
+    const dose = { id, productId: 'mix', bottleId: id, ml: 100 / 3 };
+    const tests = [8.4, 8.3, 7.9].map((value, at) =>
+      reading('alkalinity', value / 1.003, {
+        takenAt: `2026-03-0${1 + at * at * 2}T18:00:00Z`,
+      }),
+    );
+    for (const format of ['markdown', 'json']) {
+      const text = imperialReport(tests, [['doseLog', [dose]]], format);
+      expect(text).toContain('33.333');
+      expect(text).not.toMatch(new RegExp(`\\.\\d{4}|${id}`));
+    }
+  });
+
+  it("warns of a low test that a probe's newer reading would hide", () => {
+    const series = [
+      reading('salinity', 32.5),
+      reading('salinity', 35, { ...probe, takenAt: '2026-03-10T01:00:00Z' }),
+    ];
+    const { records } = JSON.parse(imperialReport(series, [], 'json'));
+    expect(records.status).toMatchObject([{ range: 'in' }]);
+    expect(records.warnings).toMatchObject([
+      { source: 'Test', warning: expect.stringContaining('32.5') },
     ]);
   });
 

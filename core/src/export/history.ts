@@ -4,12 +4,18 @@ import {
   type Identified,
   type RecordKind,
 } from '../records/kinds';
-import { localInstant, shiftDate } from '../time/zoned';
+import { localDate, localInstant, shiftDate, type Clock } from '../time/zoned';
 
 /** Local dates, both included. An absent one leaves that end open. */
 export interface DateRange {
   from?: string;
   to?: string;
+}
+
+/** Today and the days before it, `count` in all. */
+export function lastDays(count: number, { now, timeZone }: Clock): DateRange {
+  const today = localDate(now, timeZone);
+  return { from: shiftDate(today, 1 - count), to: today };
 }
 
 export type OtherKind = Exclude<RecordKind, 'reading'>;

@@ -2,14 +2,13 @@ import { exactValue } from '../parameters/exactValue';
 import { displayUnit, type UnitSettings } from '../parameters/units';
 import type { Identified } from '../records/kinds';
 import type { History } from './history';
+import { inUnit } from './reportFigures';
 import { originName, type Table, type Value } from './tables';
 
 export interface ReportSection extends Table {
   key: string;
   title: string;
 }
-
-export const tidy = (figure: number) => Number(figure.toPrecision(6));
 
 /** Tests and lab results one by one, and controllers by the day. */
 export function readingSections(
@@ -26,7 +25,7 @@ export function readingSections(
   for (const reading of readings) {
     const parameter = catalogue.get(reading.paramKey);
     const unit = displayUnit(parameter, settings);
-    const show = (canonical: number) => tidy(unit.fromCanonical(canonical));
+    const show = (canonical: number) => inUnit(canonical, unit);
     const time = writeTime(reading.takenAt);
     const origin = originName(reading, names);
     if (reading.source !== 'controller') {
