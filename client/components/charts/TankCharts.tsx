@@ -22,7 +22,7 @@ export function TankCharts({ tankId }: { tankId: string }) {
   const { query, verdicts = [] } = useVerdicts(tankId);
   const { span, setSpan, range } = useChartRange(tankId);
   const [withLab, setWithLab] = useState(false);
-  const water = verdicts.filter(({ trend }) => trend);
+  const water = verdicts.filter(({ headline }) => headline);
   const shown = withLab ? verdicts : water;
 
   return (

@@ -19,7 +19,7 @@ export function ValueTile({
   verdict: Verdict;
   onPress: () => void;
 }) {
-  const { parameter, newest, range, stale, trend, target } = verdict;
+  const { parameter, newest, range, stale, headline, target } = verdict;
   const age = describeAge(newest.takenAt, useClock());
   const source = useSourceNamer()(newest);
   const trends = [driftLook(verdict), stabilityLook(verdict)].filter(
@@ -60,8 +60,8 @@ export function ValueTile({
             </View>
           ))}
         </View>
-        {trend && !trend.stale && (
-          <Sparkline samples={trend.samples} target={target} />
+        {headline && !headline.stale && (
+          <Sparkline samples={headline.samples} target={target} />
         )}
       </View>
     </Card>

@@ -17,7 +17,7 @@ export function ValueTiles({
   const go = useGo();
   const [withLab, setWithLab] = useState(false);
   const everyday = verdicts.filter(
-    ({ parameter, trend }) => trend || parameter.group === 'water',
+    ({ parameter, headline }) => headline || parameter.group === 'water',
   );
   const shown = withLab || everyday.length === 0 ? verdicts : everyday;
   return (

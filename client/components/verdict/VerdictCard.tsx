@@ -33,7 +33,8 @@ interface VerdictCardProps {
 }
 
 export function VerdictCard({ tankId, verdict }: VerdictCardProps) {
-  const { parameter, newest, range, stale, stability, trend, target } = verdict;
+  const { parameter, newest, range, stale, stability, headline, target } =
+    verdict;
   const unit = useUnit(parameter);
   const clock = useClock();
   const nameOf = useSourceNamer();
@@ -65,8 +66,8 @@ export function VerdictCard({ tankId, verdict }: VerdictCardProps) {
     <Card testID="verdict" strip={{ tone: look.tone, content }}>
       <AppText variant="strong">{describeVerdict(verdict, unit)}</AppText>
       <AppText variant="caption">
-        {stability && trend
-          ? `Stability ${describeStability(stability)}: ${countOf(stability.count, trend.newest.source)} from ${formatValue(stability.low, unit)} to ${withUnit(formatValue(stability.high, unit), unit)}.`
+        {stability && headline
+          ? `Stability ${describeStability(stability)}: ${countOf(stability.count, headline.newest.source)} from ${formatValue(stability.low, unit)} to ${withUnit(formatValue(stability.high, unit), unit)}.`
           : 'Stability: not enough recent tests.'}
       </AppText>
       {others.map((series, index) => (
@@ -77,7 +78,7 @@ export function VerdictCard({ tankId, verdict }: VerdictCardProps) {
         >
           {nameOf(series.newest)}, {describeAge(series.newest.takenAt, clock)}:{' '}
           {describeValue(series, unit)}{' '}
-          {series !== trend &&
+          {series !== headline &&
             series.drift &&
             describeDrift(series.drift, series.newest.source, target, unit)}
         </AppText>

@@ -38,10 +38,10 @@ function rangeWorking(
 }
 
 function driftWorking(verdict: Verdict, unit: Unit) {
-  const { drift, trend, target, parameter } = verdict;
+  const { drift, headline, target, parameter } = verdict;
   const size = (change: number) =>
     withUnit(formatChange(change, target, unit), unit);
-  if (!drift || !trend) {
+  if (!drift || !headline) {
     return [
       describeTrend(verdict, unit),
       `Drift needs recent tests at least ${LEAST_SPAN_DAYS.manual} days apart, or ${LEAST_SPAN_DAYS.controller} days of a controller's readings.`,
@@ -50,7 +50,7 @@ function driftWorking(verdict: Verdict, unit: Unit) {
   const [first, last] = drift.line;
   const flagged = drift.direction !== 'steady';
   return [
-    `The best straight line through ${countOf(drift.count, trend.newest.source)}, from ${day(first.time)} to ${day(last.time)}, ${drift.changePerWeek < 0 ? 'falls' : 'rises'} ${size(drift.changePerWeek)} a week.`,
+    `The best straight line through ${countOf(drift.count, headline.newest.source)}, from ${day(first.time)} to ${day(last.time)}, ${drift.changePerWeek < 0 ? 'falls' : 'rises'} ${size(drift.changePerWeek)} a week.`,
     `Drift is a weekly change of more than ${DRIFT_SHARE * 100}% of your target's width, which is ${size(drift.threshold)}. So this is ${drift.direction}.`,
     drift.harmless &&
       'A fall in something that only has a ceiling is good news.',
@@ -64,10 +64,10 @@ function driftWorking(verdict: Verdict, unit: Unit) {
 }
 
 function stabilityWorking(
-  { stability, trend, target, range }: Verdict,
+  { stability, headline, target, range }: Verdict,
   unit: Unit,
 ) {
-  if (!stability || !trend)
+  if (!stability || !headline)
     return [
       `Stability needs two recent tests within ${STABILITY_DAYS} days of each other.`,
     ];
@@ -75,7 +75,7 @@ function stabilityWorking(
   const spread = formatChange(deviation, target, unit);
   const width = formatChange(target.max - target.min, target, unit);
   return [
-    `Over ${STABILITY_DAYS} days, ${countOf(count, trend.newest.source)} ran from ${formatValue(low, unit)} to ${withUnit(formatValue(high, unit), unit)}, with a standard deviation of ${spread}.`,
+    `Over ${STABILITY_DAYS} days, ${countOf(count, headline.newest.source)} ran from ${formatValue(low, unit)} to ${withUnit(formatValue(high, unit), unit)}, with a standard deviation of ${spread}.`,
     `The score is 100 less that deviation as a share of your target's width (${spread} of ${width}): ${describeStability(stability)}. From 90 is steady, and from 80 is fair.`,
     provisional && 'It is provisional until you have tested on three days.',
     range !== 'in' &&
@@ -93,7 +93,7 @@ interface WorkingSheetProps {
 export function WorkingSheet({ verdict, ...sheet }: WorkingSheetProps) {
   const unit = useUnit(verdict.parameter);
   const nameOf = useSourceNamer();
-  const { trend, series } = verdict;
+  const { headline, series } = verdict;
   const parts = {
     Range: rangeWorking,
     Drift: driftWorking,
@@ -113,10 +113,10 @@ export function WorkingSheet({ verdict, ...sheet }: WorkingSheetProps) {
           )}
         </Section>
       ))}
-      {trend && series.length > 1 && (
+      {headline && series.length > 1 && (
         <AppText variant="caption" className="px-1">
           Sources are never mixed. Drift and stability here come from:{' '}
-          {nameOf(trend.newest)}.
+          {nameOf(headline.newest)}.
         </AppText>
       )}
     </Sheet>

@@ -5,7 +5,8 @@ import { mean, type Sample, SLACK } from './sample';
 
 const DRIFT_DAYS = 7;
 export const DRIFT_SHARE = 0.15;
-export const REACH_BACK_DAYS = 35;
+const REACH_BACK_DAYS = 35;
+const ERRORS_OF_SCATTER = 2.5;
 const FORECAST_DAYS = 30;
 
 /** Over less, a retest or the day-night cycle would fake a slope. */
@@ -19,6 +20,8 @@ export interface Drift {
   count: number;
   /** Flagged, but within a kit's noise or resting on two tests. */
   doubtful: boolean;
+  /** Flagged, but the kit's scatter alone could have made it. */
+  withinScatter: boolean;
   /** A fall in something that only has a ceiling. */
   harmless: boolean;
   daysToLimit: number | null;
@@ -54,18 +57,23 @@ function fitLine(samples: readonly Sample[]) {
   const dayOf = (time: number) => (time - origin) / DAY;
   const midDay = mean(samples.map(({ time }) => dayOf(time)));
   const midValue = mean(samples.map(({ value }) => value));
+  const dayVariance = mean(
+    samples.map(({ time }) => (dayOf(time) - midDay) ** 2),
+  );
   const perDay =
     mean(
       samples.map(
         ({ time, value }) => (dayOf(time) - midDay) * (value - midValue),
       ),
-    ) / mean(samples.map(({ time }) => (dayOf(time) - midDay) ** 2));
+    ) / dayVariance;
   const at = ({ time }: Sample) => ({
     time,
     value: midValue + perDay * (dayOf(time) - midDay),
   });
   return {
     perDay,
+    /** The standard error of `perDay` for a scatter of 1. */
+    error: 1 / Math.sqrt(samples.length * dayVariance),
     line: [at(samples[0]!), at(samples.at(-1)!)] as Drift['line'],
   };
 }
@@ -84,11 +92,12 @@ export function judgeDrift(
   parameter: Parameter,
   target: Target,
   timeZone: string,
+  scatter: number,
 ): Drift | undefined {
   const window = driftWindow(samples, source, timeZone);
   if (!window) return undefined;
 
-  const { perDay, line } = fitLine(window);
+  const { perDay, error, line } = fitLine(window);
   const changePerWeek = perDay * DRIFT_DAYS;
   const threshold = DRIFT_SHARE * (target.max - target.min);
   const size = Math.abs(changePerWeek);
@@ -101,6 +110,10 @@ export function judgeDrift(
     count: window.length,
     doubtful:
       flagged && (window.length === 2 || size < parameter.noiseFloor - SLACK),
+    withinScatter:
+      flagged &&
+      (size < parameter.noiseFloor - SLACK ||
+        Math.abs(perDay) < ERRORS_OF_SCATTER * error * scatter),
     harmless,
     daysToLimit:
       flagged && !harmless

@@ -1,49 +1,29 @@
 import { groupBy } from '../groupBy';
 import type { Catalogue, Parameter } from '../parameters/catalogue';
 import { exactValue } from '../parameters/exactValue';
-import { rangeOf, type RangeStatus, type Target } from '../parameters/targets';
-import type { RecordData } from '../records/kinds';
-import { type Clock, DAY } from '../time/zoned';
-import { type Drift, judgeDrift, REACH_BACK_DAYS } from './drift';
-import type { Sample } from './sample';
-import { judgeStability, type Stability, STABILITY_DAYS } from './stability';
+import type { Target } from '../parameters/targets';
+import { type Clock, MINUTE } from '../time/zoned';
+import {
+  type Dated,
+  type JudgedReading,
+  judgeSeries,
+  seriesName,
+  type SeriesVerdict,
+} from './series';
 
-export type JudgedReading = Omit<RecordData<'reading'>, 'tankId'> & {
-  id?: string;
-};
+export type { JudgedReading, SeriesVerdict, Source } from './series';
 
-export type Source = JudgedReading['source'];
+/** Clocks differ by this much without anyone noticing. */
+const CLOCK_SLACK = 5 * MINUTE;
 
-/** How far before a series' newest reading a verdict may look. */
-export const LOOK_BACK: Record<Source, number> = {
-  manual: REACH_BACK_DAYS * DAY,
-  // The window opens at a local midnight, and a day can have 25 hours.
-  controller: (STABILITY_DAYS + 2) * DAY,
-  icp: 0,
-};
-
-/** The manual tests, one controller, or the lab results of one parameter. */
-export interface SeriesVerdict {
-  newest: JudgedReading;
-  /** Oldest first. */
-  samples: Sample[];
-  range: RangeStatus;
-  stale: boolean;
-  drift?: Drift;
-  stability?: Stability;
-}
-
+/** Its trend, sudden change, drift and stability are those of `headline`. */
 export interface Verdict extends SeriesVerdict {
   parameter: Parameter;
   target: Target;
   /** Newest first. */
   series: SeriesVerdict[];
-  /** The series that gives the drift and stability: never lab results. */
-  trend?: SeriesVerdict;
-}
-
-interface Dated extends Sample {
-  reading: JudgedReading;
+  /** The series with the newest reading, lab results aside. */
+  headline?: SeriesVerdict;
 }
 
 const compareIds = (a = '', b = '') => (a < b ? -1 : Number(a > b));
@@ -53,35 +33,9 @@ const oldestFirst = (a: Dated, b: Dated) =>
   compareIds(a.reading.id, b.reading.id) ||
   a.value - b.value;
 
-const seriesName = ({
-  source,
-  controllerId,
-}: Pick<JudgedReading, 'source' | 'controllerId'>) =>
-  source === 'controller' ? `controller:${controllerId}` : source;
-
-export const isStale = (time: number, parameter: Parameter, now: number) =>
-  now - time > parameter.staleDays * DAY;
-
-function judgeSeries(
-  dated: Dated[],
-  parameter: Parameter,
-  target: Target,
-  { now, timeZone }: Clock,
-): SeriesVerdict {
-  const { reading: newest, time, value } = dated.at(-1)!;
-  const { source } = newest;
-  const samples = dated
-    .filter((sample) => time - sample.time <= LOOK_BACK[source])
-    .map(({ time, value }) => ({ time, value }));
-  const stale = isStale(time, parameter, now);
-  const facts = { newest, samples, range: rangeOf(value, target), stale };
-  if (stale || source === 'icp') return facts;
-  return {
-    ...facts,
-    drift: judgeDrift(samples, source, parameter, target, timeZone),
-    stability: judgeStability(samples, target, timeZone),
-  };
-}
+/** Such a reading is never the newest, and enters no verdict. */
+export const isDatedAhead = ({ takenAt }: { takenAt: string }, now: number) =>
+  Date.parse(takenAt) > now + CLOCK_SLACK;
 
 /** Judges one parameter of one tank. The readings may come in any order. */
 export function judgeParameter(
@@ -96,26 +50,35 @@ export function judgeParameter(
       time: Date.parse(reading.takenAt),
       value: exactValue(reading),
     }))
+    .filter(({ time }) => time <= clock.now + CLOCK_SLACK)
     .sort(oldestFirst);
-  const series = [
-    ...groupBy(dated, ({ reading }) => seriesName(reading)).values(),
-  ]
-    .sort((a, b) => oldestFirst(b.at(-1)!, a.at(-1)!))
-    .map((each) => judgeSeries(each, parameter, target, clock));
+  const bySeries = (isDay: boolean) =>
+    groupBy(
+      dated.filter(({ reading }) => !!reading.dayCount === isDay),
+      ({ reading }) => seriesName(reading),
+    );
+  const days = bySeries(true);
+  const series = [...bySeries(false)]
+    .sort(([, a], [, b]) => oldestFirst(b.at(-1)!, a.at(-1)!))
+    .map(([name, each]) =>
+      judgeSeries(each, days.get(name) ?? [], parameter, target, clock),
+    );
 
   const [latest] = series;
   if (!latest) return undefined;
-  const trend = series.find(({ newest }) => newest.source !== 'icp');
-  const drift = trend?.drift;
+  const headline = series.find(({ newest }) => newest.source !== 'icp');
+  const { trend, sudden, drift, stability } = headline ?? {};
   return {
     ...latest,
     parameter,
     target,
     series,
+    headline,
     trend,
+    sudden,
     drift:
       drift && latest.range !== 'in' ? { ...drift, daysToLimit: null } : drift,
-    stability: trend?.stability,
+    stability,
   };
 }
 
@@ -144,6 +107,8 @@ export const verdictFigures = ({
   stale,
   drift,
   stability,
+  trend,
+  sudden,
 }: Verdict) => ({
   range,
   stale,
@@ -151,4 +116,7 @@ export const verdictFigures = ({
   changePerWeek: drift?.changePerWeek ?? null,
   daysToLimit: drift?.daysToLimit ?? null,
   stability: stability?.score ?? null,
+  trend: trend?.direction ?? ('unknown' as const),
+  trendPerWeek: trend && trend.direction !== 'unknown' ? trend.perWeek : null,
+  sudden: sudden?.state === 'unconfirmed',
 });

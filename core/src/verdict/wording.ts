@@ -60,9 +60,9 @@ export function describeValue(
 }
 
 /** A few words for a tile. */
-export function driftLabel({ drift, stale, trend }: Verdict) {
-  if (stale || trend?.stale) return 'Test again';
-  if (!trend) return 'Lab result';
+export function driftLabel({ drift, stale, headline }: Verdict) {
+  if (stale || headline?.stale) return 'Test again';
+  if (!headline) return 'Lab result';
   if (!drift) return 'Not enough tests';
   if (drift.doubtful && !drift.harmless) return 'Possible drift';
   return { rising: 'Rising', falling: 'Falling', steady: 'Steady' }[
@@ -99,15 +99,15 @@ export function describeDrift(
 }
 
 export function describeTrend(
-  { drift, stale, trend, target, parameter }: Verdict,
+  { drift, stale, headline, target, parameter }: Verdict,
   unit: Unit,
 ) {
   if (stale)
     return `That is over ${parameter.staleDays} days old, so test again.`;
-  if (!trend) return "Lab results don't count toward drift or stability.";
-  if (trend.stale) return 'No recent tests to tell drift.';
-  if (drift) return describeDrift(drift, trend.newest.source, target, unit);
-  return trend.newest.source === 'manual'
+  if (!headline) return "Lab results don't count toward drift or stability.";
+  if (headline.stale) return 'No recent tests to tell drift.';
+  if (drift) return describeDrift(drift, headline.newest.source, target, unit);
+  return headline.newest.source === 'manual'
     ? 'Not enough tests to tell drift.'
     : 'Not enough days of readings to tell drift.';
 }

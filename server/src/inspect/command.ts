@@ -10,6 +10,7 @@ export function addInspectCommand(program: Command) {
     .option('--date-order <dmy|mdy>', 'how to read dates such as 03/04/2026')
     .option('--sheet <NAME>', 'the sheet of a workbook')
     .option('--date <YYYY-MM-DD>', "a lab report's sample date")
+    .option('--replay', 'add the verdict as it stood after each reading')
     .action(async (file: string, options: InspectOptions) => {
       console.log(JSON.stringify(await inspectFile(file, options), null, 2));
     });

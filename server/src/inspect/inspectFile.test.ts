@@ -34,6 +34,9 @@ it('gives readings, skipped rows and verdicts, with null for the unknown', async
       drift: 'falling',
       changePerWeek: expect.closeTo(-0.6, 9),
       stability: expect.closeTo(71.715729, 5),
+      trend: 'unknown',
+      trendPerWeek: null,
+      sudden: false,
     },
     temperature: {
       range: 'high',
@@ -41,6 +44,9 @@ it('gives readings, skipped rows and verdicts, with null for the unknown', async
       drift: 'unknown',
       changePerWeek: null,
       stability: null,
+      trend: 'unknown',
+      trendPerWeek: null,
+      sudden: false,
     },
   });
 });
@@ -50,6 +56,43 @@ it('never pools two tanks in a verdict', async () => {
     'Tank,Date,Alk\nDisplay,2026-03-02,9.5\nFrag,2026-03-09,7.7',
   );
   expect(verdicts.alkalinity).toMatchObject({ range: 'in', drift: 'unknown' });
+});
+
+it('replays every tank, oldest first, with no sight of later readings', async () => {
+  const weeks = ['01-05', '01-12', '01-19', '01-26', '02-02', '02-09'];
+  const rows = [9, 8.8, 8.5, 8.3, 8, 7.8].flatMap((value, week) => [
+    `2026-${weeks[week]}T12:00Z,Display,${value}`,
+    `2026-${weeks[week]}T13:00Z,Frag,${week === 4 ? 10.6 : 8.2}`,
+  ]);
+  const replay = async (lines) =>
+    (await inspect(['Date,Tank,Alk', ...lines].join('\n'), { replay: true }))
+      .replay;
+  const whole = await replay([...rows].reverse());
+  expect(whole.slice(-4)).toMatchObject([
+    { tank: 'Display', paramKey: 'alkalinity', trend: 'falling', stale: false },
+    {
+      tank: 'Frag',
+      takenAt: '2026-02-02T13:00:00.000Z',
+      range: 'high',
+      sudden: true,
+    },
+    { tank: 'Display', trendPerWeek: expect.closeTo(-0.24, 1) },
+    { tank: 'Frag', range: 'in', sudden: false },
+  ]);
+  expect(await replay(rows.slice(0, 7))).toEqual(whole.slice(0, 7));
+});
+
+it("refuses to replay a probe's dense log", async () => {
+  const rows = Array.from(
+    { length: 4000 },
+    (_, at) => `${new Date(Date.UTC(2026, 0, 1, 0, at)).toISOString()},8.1`,
+  );
+  await expect(
+    inspect(['Date,pH', ...rows].join('\n'), { replay: true }),
+  ).rejects.toMatchObject({
+    exitCode: 2,
+    message: expect.stringContaining('5,000,000'),
+  });
 });
 
 it.each([

@@ -2,17 +2,15 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { openFile } from '@reef/core/import/files/openFile';
 import { ImportRefusal } from '@reef/core/import/ImportRefusal';
-import type { ImportPlan, Question } from '@reef/core/import/plan';
+import type { Question } from '@reef/core/import/plan';
 import { planImport } from '@reef/core/import/planImport';
 import { whyNothingToImport } from '@reef/core/import/whyNothing';
-import { readingFields } from '@reef/core/import/toRecords';
 import { LIMITS } from '@reef/core/limits';
 import { createCatalogue } from '@reef/core/parameters/catalogue';
-import { targetFor } from '@reef/core/parameters/targets';
-import { systemClock, type Clock } from '@reef/core/time/zoned';
-import { judgeTank, verdictFigures } from '@reef/core/verdict/verdict';
+import { systemClock } from '@reef/core/time/zoned';
 import * as z from 'zod';
 import { OperatorError } from '../app/operatorError';
+import { replayOf, verdictsOf } from './verdicts';
 
 const optionsSchema = z.object({
   now: z
@@ -32,10 +30,11 @@ const optionsSchema = z.object({
     .optional(),
   sheet: z.string().optional(),
   date: z.iso.date('--date must be a date such as 2026-03-09.').optional(),
+  replay: z.boolean().optional(),
 });
 
 export type InspectOptions = Partial<
-  Record<keyof typeof optionsSchema.shape, string>
+  Record<keyof typeof optionsSchema.shape, string | boolean>
 >;
 
 const refusal = (message: string) => new OperatorError(message, 2);
@@ -63,37 +62,11 @@ const readStart = (path: string) =>
     },
   );
 
-/** Tanks are never pooled: each parameter is judged where it was last read. */
-function verdictsOf(plan: ImportPlan, clock: Clock) {
-  const readings = [...plan.readings];
-  const lastTank = new Map(
-    readings.map(({ paramKey, tank }) => [paramKey, tank]),
-  );
-  const judged = readings
-    .filter(({ paramKey, tank }) => lastTank.get(paramKey) === tank)
-    .map((reading, index) => ({
-      ...readingFields(reading),
-      id: String(index).padStart(8, '0'),
-    }));
-  const verdicts = judgeTank(
-    judged,
-    createCatalogue(plan.newParameters),
-    (parameter) => targetFor(parameter, []),
-    clock,
-  );
-  return Object.fromEntries(
-    verdicts.map((verdict) => {
-      const { daysToLimit, ...figures } = verdictFigures(verdict);
-      return [verdict.parameter.key, figures];
-    }),
-  );
-}
-
 export async function inspectFile(path: string, options: InspectOptions) {
   const { data, error } = optionsSchema.safeParse(options);
   if (error)
     throw refusal(error.issues.map(({ message }) => message).join('\n'));
-  const { now, dateOrder, sheet, date } = data;
+  const { now, dateOrder, sheet, date, replay } = data;
   const clock = { ...systemClock(), ...(now !== undefined && { now }) };
 
   const plan = await openFile(await readStart(path))
@@ -126,5 +99,6 @@ export async function inspectFile(path: string, options: InspectOptions) {
     ),
     skipped: plan.skipped,
     verdicts: verdictsOf(plan, clock),
+    ...(replay && { replay: replayOf(plan, clock.timeZone) }),
   };
 }
