@@ -267,7 +267,7 @@ test('a full browser says so, keeps what was typed, and never says "Saved"', asy
   await expect(
     page.getByText(/Not saved: this device is out of storage/).first(),
   ).toBeVisible();
-  await expect(page.getByText('Saved', { exact: true })).toBeHidden();
+  await expect(page.getByText('Tank saved')).toBeHidden();
   await expect(valueField(page, 'Name')).toHaveValue('Frag tank');
 
   await setQuota();

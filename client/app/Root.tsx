@@ -10,6 +10,7 @@ import { KeyboardProvider } from '@/components/keyboard';
 import { Spinner } from '@/components/Loaded';
 import { Overlays } from '@/components/overlays/Overlays';
 import { loadServerInfo } from '@/lib/api/serverInfo';
+import { isShielded } from '@/lib/feedback/tapShield';
 import { rememberOpenedPath } from '@/lib/navigation/openedPath';
 import { resumeSession } from '@/lib/session/actions';
 import { useSession } from '@/lib/session/session';
@@ -42,7 +43,10 @@ export function Root() {
   return (
     <SafeAreaProvider>
       <KeyboardProvider>
-        <View className="flex-1 bg-page">
+        <View
+          className="flex-1 bg-page"
+          onStartShouldSetResponderCapture={isShielded}
+        >
           <StatusBar style="light" />
           {ready && <DemoBanner />}
           <ErrorBoundary>

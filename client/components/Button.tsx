@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { Ref } from 'react';
 import { ActivityIndicator, Pressable, type View } from 'react-native';
 import { useColours } from '@/hooks/theme';
+import { oneTap } from '@/lib/feedback/oneTap';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -48,7 +49,7 @@ export function Button({
       aria-label={name}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={oneTap(onPress)}
       className={`flex-row items-center justify-center gap-2 rounded-xl py-2 ${compact ? 'min-h-11' : 'min-h-12'} ${ground} ${disabled ? 'opacity-50' : ''} ${PRESSABLE} ${className}`}
     >
       {busy ? (

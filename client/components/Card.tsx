@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { oneTap } from '@/lib/feedback/oneTap';
 import { PRESSABLE, type Tone, TONES } from '@/lib/theme/tones';
 
 const SURFACE = 'overflow-hidden rounded-2xl border border-line bg-card';
@@ -40,7 +41,7 @@ export function Card({
   return onPress ? (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={oneTap(onPress)}
       testID={testID}
       style={SHADOW}
       className={`${SURFACE} ${PRESSABLE} ${className}`}

@@ -1,4 +1,5 @@
 import { Platform, Pressable, type PressableProps } from 'react-native';
+import { oneTap } from '@/lib/feedback/oneTap';
 
 interface CheckableProps extends Omit<PressableProps, 'onPress'> {
   role: 'radio' | 'checkbox' | 'switch' | 'button';
@@ -19,7 +20,8 @@ export function Checkable({ checked, onPress, ...props }: CheckableProps) {
       {...props}
       {...(Platform.OS === 'web' && !isButton && { onKeyDown })}
       aria-checked={isButton ? undefined : checked}
-      onPress={() => onPress()}
+      // A choice may close its sheet; a switch may be flicked straight back.
+      onPress={props.role === 'radio' ? oneTap(onPress) : () => onPress()}
     />
   );
 }

@@ -7,9 +7,6 @@ import { IconButton } from './IconButton';
 export function DeleteButton({ label, ...doomed }: Doomed & { label: string }) {
   const go = useGo();
   const remove = useRemove();
-  // Awaited, since this button is gone by the time the record is.
-  const press = async () => {
-    if (await remove.mutateAsync(doomed).catch(() => false)) go.back();
-  };
+  const press = () => remove.mutate({ ...doomed, onDeleted: go.back });
   return <IconButton onHeader icon={Trash} label={label} onPress={press} />;
 }

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Pressable } from 'react-native';
+import { oneTap } from '@/lib/feedback/oneTap';
 import { PRESSABLE, type TextColour } from '@/lib/theme/tones';
 import { Icon } from './Icon';
 
@@ -22,7 +23,7 @@ export function IconButton({
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={oneTap(onPress)}
       className={`h-11 w-11 items-center justify-center rounded-full ${onHeader ? 'bg-header-veil' : ''} ${PRESSABLE}`}
     >
       <Icon icon={icon} colour={onHeader ? 'on-header' : colour} />

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { oneTap } from '@/lib/feedback/oneTap';
 import { PRESSABLE, type Tone } from '@/lib/theme/tones';
 import { AppText } from './AppText';
 import { Icon, IconCircle } from './Icon';
@@ -58,7 +59,7 @@ export function ListRow({
       {onPress ? (
         <Pressable
           role="button"
-          onPress={() => onPress()}
+          onPress={oneTap(onPress)}
           className={`${ROW} ${PRESSABLE}`}
         >
           {content}

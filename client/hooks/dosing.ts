@@ -1,7 +1,7 @@
 import { progressToday } from '@reef/core/dosing/plans';
 import type { RecordData } from '@reef/core/records/kinds';
 import { DAY, startOfLocalDay } from '@reef/core/time/zoned';
-import { useId, useMemo } from 'react';
+import { useMemo } from 'react';
 import { type CareMark, loadCareMarks } from '@/lib/dosing/careMarks';
 import { loadSupplies } from '@/lib/dosing/supplies';
 import { useClock } from './clock';
@@ -40,12 +40,9 @@ export function usePlanProgress(tankId: string) {
     doses && progressToday(plan, doses, clock);
 }
 
-export const useSupplies = (reader?: string) =>
+export const useSupplies = () =>
   useStoreQuery(
     ['product', 'dosePlan', 'bottle', 'doseLog'],
-    ['supplies', reader],
+    ['supplies'],
     loadSupplies,
   );
-
-/** For a form's defaults: the shared copy can be a moment behind the last save. */
-export const useFreshSupplies = () => useSupplies(useId());

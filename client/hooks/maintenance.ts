@@ -3,20 +3,18 @@ import { dateText } from '@reef/core/time/dateText';
 import { systemClock } from '@reef/core/time/zoned';
 import { useMemo } from 'react';
 import { create } from 'zustand';
-import { describeError } from '@/lib/api/errors';
 import { hapticTick } from '@/lib/feedback/haptics';
 import { toast } from '@/lib/feedback/toast';
 import { completeTask, undoCompletion } from '@/lib/maintenance/completions';
 import { loadTasks } from '@/lib/maintenance/loadTasks';
 import type { Saved } from '@/lib/store/recordStore';
 import { useClock } from './clock';
-import { useAction, useStoreQuery } from './store';
+import { useAction, useStore, useStoreQuery } from './store';
 
 export type TaskItem = AgendaItem<Saved<'task'>>;
 
-/** A form names itself as `reader`, to start from a copy that is not behind. */
-export const useTasks = (reader?: string) =>
-  useStoreQuery(['task', 'taskCompletion'], ['tasks', reader], loadTasks);
+export const useTasks = () =>
+  useStoreQuery(['task', 'taskCompletion'], ['tasks'], loadTasks);
 
 /** What is due and upcoming, in one tank or in all. */
 export function useAgenda(tankId?: string) {
@@ -33,18 +31,18 @@ export function useAgenda(tankId?: string) {
 /** Tasks due today, overdue ones included. */
 export const useDueCount = (tankId: string) => useAgenda(tankId).due.length;
 
-export const useMarkDone = () =>
-  useAction(async (taskId: string, store) => {
-    const done = await completeTask(store, taskId, systemClock());
-    hapticTick();
-    toast.success(`Done. Next due ${dateText(done.nextDue)}`, {
-      label: 'Undo',
-      onPress: () =>
-        void undoCompletion(store, done.completion).catch((error: unknown) =>
-          toast.error(describeError(error)),
-        ),
-    });
-  });
+export function useMarkDone() {
+  const store = useStore();
+  return useAction(
+    ({ id }: Saved<'task'>) => completeTask(store, id, systemClock()),
+    ({ completion, nextDue }, { title }) => {
+      hapticTick();
+      toast.undoable(`“${title}” done. Next due ${dateText(nextDue)}`, () =>
+        undoCompletion(store, completion),
+      );
+    },
+  );
+}
 
 /** The one tank that the Maintenance tab shows; without it, all of them. */
 export const useTaskFilter = create<{ tankId?: string }>(() => ({}));

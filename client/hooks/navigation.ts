@@ -1,5 +1,6 @@
 import {
   CommonActions,
+  type NavigationAction,
   StackActions,
   useNavigation,
   useRoute,
@@ -28,13 +29,20 @@ export function useGo() {
             )
           : CommonActions.navigate(name, params),
       );
+    // A screen that has been left already must not take another with it.
+    const leave = (action: NavigationAction) => {
+      if (navigation.isFocused()) navigation.dispatch(action);
+    };
     return {
       to,
       replace: <N extends ScreenName>(name: N, ...[params]: ParamsFor<N>) =>
-        navigation.dispatch(StackActions.replace(name, params)),
+        leave(StackActions.replace(name, params)),
       backTo: <N extends ScreenName>(name: N, ...[params]: ParamsFor<N>) =>
-        navigation.dispatch(StackActions.popTo(name, params)),
-      back: () => (navigation.canGoBack() ? navigation.goBack() : to('Home')),
+        leave(StackActions.popTo(name, params)),
+      back() {
+        if (navigation.canGoBack()) leave(CommonActions.goBack());
+        else if (navigation.isFocused()) to('Home');
+      },
     };
   }, [navigation]);
 }

@@ -1,11 +1,10 @@
 import type { RecordKind } from '@reef/core/records/kinds';
 import { useState } from 'react';
-import { describeError } from '@/lib/api/errors';
 import { confirm } from '@/lib/feedback/confirm';
 import { toast } from '@/lib/feedback/toast';
 import { planRemoval, type Removal } from '@/lib/records/removal';
 import type { ListQuery, RecordStore, Write } from '@/lib/store/recordStore';
-import { useAction, useStoreQuery } from './store';
+import { useAction, useStore, useStoreQuery } from './store';
 
 export const useRecords = <K extends Exclude<RecordKind, 'reading'>>(
   kind: K,
@@ -35,31 +34,26 @@ interface Edit {
   draftKey?: string;
 }
 
-async function applyEdit(
-  { writes, done, undo, draftKey }: Edit,
-  store: RecordStore,
-) {
-  await store.write(writes, draftKey);
-  if (!done) return;
-  toast.success(
-    done,
-    undo && {
-      label: 'Undo',
-      onPress: () =>
-        void store
-          .write(undo)
-          .catch((error: unknown) => toast.error(describeError(error))),
-    },
-  );
+function announce({ done, undo }: Edit, store: RecordStore) {
+  if (done && undo) toast.undoable(done, () => store.write(undo));
+  else if (done) toast.success(done);
 }
 
-export const useWrite = () => useAction(applyEdit);
+export function useWrite() {
+  const store = useStore();
+  return useAction(
+    ({ writes, draftKey }: Edit) => store.write(writes, draftKey),
+    (_, edit) => announce(edit, store),
+  );
+}
 
 export interface Doomed {
   kind: RecordKind;
   id: string;
   /** As the keeper knows it, such as “Alkalinity mix” or “this dose”. */
   name: string;
+  /** Leaves the record's screen, before that can show it as missing. */
+  onDeleted?: () => void;
   /** Says what goes with it, in place of a count. */
   consequence?: string;
   /** Changes to other records that are saved, and undone, with the delete. */
@@ -72,10 +66,11 @@ export interface Doomed {
 // Their files, or their records, are gone for good once the server hears.
 const FINAL_KINDS: RecordKind[] = ['tank', 'media'];
 
-/** Asks, deletes along with what depends on it, and says whether it did. */
+/** Asks, deletes along with what depends on it, and offers Undo. */
 export const useRemove = () =>
   useAction(
-    async ({ kind, id, name, consequence, alongside }: Doomed, store) => {
+    async ({ kind, id, name, consequence, ...doomed }: Doomed, store) => {
+      const { alongside, onDeleted } = doomed;
       const plan = () => planRemoval(store, kind, id);
       const { writes, dependants } = await plan();
       const final = writes.some(
@@ -97,21 +92,20 @@ export const useRemove = () =>
         confirmLabel: 'Delete',
         destructive: true,
       });
-      if (!agreed) return false;
+      if (!agreed) return;
       // Planned again, as sync may have brought more while the question was up.
       const parts = [
         await plan(),
         ...(alongside ? [await alongside(store, id)] : []),
       ];
-      await applyEdit(
-        {
-          writes: parts.flatMap((part) => part.writes),
-          done: 'Deleted',
-          undo: final ? undefined : parts.flatMap((part) => part.undo),
-        },
-        store,
-      );
-      return true;
+      const edit = {
+        writes: parts.flatMap((part) => part.writes),
+        done: `Deleted ${name.replace(/^this /, 'the ')}`,
+        undo: final ? undefined : parts.flatMap((part) => part.undo),
+      };
+      await store.write(edit.writes);
+      onDeleted?.();
+      announce(edit, store);
     },
   );
 

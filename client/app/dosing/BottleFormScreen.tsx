@@ -5,7 +5,7 @@ import { FormGroup } from '@/components/form/FormGroup';
 import { NumberField } from '@/components/form/NumberField';
 import { RecordForm } from '@/components/form/RecordForm';
 import { LoadingScreen } from '@/components/LoadingScreen';
-import { useFreshSupplies } from '@/hooks/dosing';
+import { useSupplies } from '@/hooks/dosing';
 import { useParams } from '@/hooks/navigation';
 import {
   firstChoice,
@@ -15,7 +15,7 @@ import {
 
 export function BottleFormScreen() {
   const { bottleId } = useParams<'BottleForm'>();
-  const query = useFreshSupplies();
+  const query = useSupplies();
   if (!query.data) return <LoadingScreen title="Bottle" query={query} />;
 
   const { products, bottles } = query.data;

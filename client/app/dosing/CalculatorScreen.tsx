@@ -9,7 +9,7 @@ import { LoadingScreen } from '@/components/LoadingScreen';
 import { PremiumOnly } from '@/components/media/PremiumOnly';
 import { Screen } from '@/components/Screen';
 import { useCatalogue } from '@/hooks/parameters';
-import { useFreshSupplies } from '@/hooks/dosing';
+import { useSupplies } from '@/hooks/dosing';
 import { useParams } from '@/hooks/navigation';
 import { useVerdicts } from '@/hooks/verdicts';
 
@@ -17,7 +17,7 @@ const TITLE = 'Dose calculator';
 
 function OpenCalculator({ tankId }: { tankId: string }) {
   const catalogue = useCatalogue();
-  const supplies = useFreshSupplies();
+  const supplies = useSupplies();
   const { verdicts, query } = useVerdicts(tankId);
   const [chosenId, setChosenId] = useState<string>();
   const [chosenKey, setChosenKey] = useState('alkalinity');

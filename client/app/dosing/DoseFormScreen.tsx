@@ -8,7 +8,7 @@ import { FormGroup } from '@/components/form/FormGroup';
 import { NumberField } from '@/components/form/NumberField';
 import { RecordForm } from '@/components/form/RecordForm';
 import { LoadingScreen } from '@/components/LoadingScreen';
-import { useFreshSupplies } from '@/hooks/dosing';
+import { useSupplies } from '@/hooks/dosing';
 import { useParams } from '@/hooks/navigation';
 import {
   firstChoice,
@@ -19,7 +19,7 @@ import {
 export function DoseFormScreen() {
   const { tankId, doseId, ...suggested } = useParams<'DoseForm'>();
   const [dosedAt] = useState(() => new Date().toISOString());
-  const query = useFreshSupplies();
+  const query = useSupplies();
   const title = doseId ? 'Edit dose' : 'Log dose';
   if (!query.data) return <LoadingScreen title={title} query={query} />;
 

@@ -3,7 +3,7 @@ import { PlanFields } from '@/components/dosing/PlanFields';
 import { ProductChooser } from '@/components/dosing/ProductChooser';
 import { RecordForm } from '@/components/form/RecordForm';
 import { LoadingScreen } from '@/components/LoadingScreen';
-import { useFreshSupplies } from '@/hooks/dosing';
+import { useSupplies } from '@/hooks/dosing';
 import { useParams } from '@/hooks/navigation';
 import {
   firstChoice,
@@ -13,7 +13,7 @@ import {
 
 export function PlanFormScreen() {
   const { tankId, planId } = useParams<'PlanForm'>();
-  const query = useFreshSupplies();
+  const query = useSupplies();
   if (!query.data) return <LoadingScreen title="Plan" query={query} />;
 
   const { products, plans } = query.data;

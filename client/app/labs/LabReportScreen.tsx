@@ -32,15 +32,13 @@ export function LabReportScreen() {
   const query = useLabReport(tankId, reportId);
 
   const deleteReport = () =>
-    remove.mutate(
-      {
-        kind: 'icpReport',
-        id: reportId,
-        name: 'this report',
-        consequence: 'Its results go with it.',
-      },
-      { onSuccess: (deleted) => deleted && go.back() },
-    );
+    remove.mutate({
+      kind: 'icpReport',
+      id: reportId,
+      name: 'this report',
+      consequence: 'Its results go with it.',
+      onDeleted: go.back,
+    });
   const actions = query.data?.report && (
     <>
       <IconButton

@@ -3,7 +3,6 @@ import { settleDates, taskFormSchema } from '@reef/core/maintenance/editing';
 import { WATER_CHANGE } from '@reef/core/maintenance/wording';
 import type { RecordData } from '@reef/core/records/kinds';
 import { localDate, systemClock } from '@reef/core/time/zoned';
-import { useId } from 'react';
 import { RecordForm } from '@/components/form/RecordForm';
 import { LoadingScreen } from '@/components/LoadingScreen';
 import { TaskFields } from '@/components/maintenance/TaskFields';
@@ -14,7 +13,7 @@ import { useParams } from '@/hooks/navigation';
 export function TaskFormScreen() {
   const { tankId, taskId } = useParams<'TaskForm'>();
   const { now, timeZone } = useClock();
-  const query = useTasks(useId());
+  const query = useTasks();
   if (!query.data) return <LoadingScreen title="Task" query={query} />;
 
   const { tasks, completions } = query.data;

@@ -10,6 +10,7 @@ import {
   View,
 } from 'react-native';
 import { useColours } from '@/hooks/theme';
+import { oneTap } from '@/lib/feedback/oneTap';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -100,7 +101,7 @@ export function ValueField({
         <Pressable
           role="button"
           aria-label={`Unit of ${parameter.label}: ${unit.label}`}
-          onPress={() => setChoosing(true)}
+          onPress={oneTap(() => setChoosing(true))}
           className={`w-16 flex-row items-center justify-between rounded-r-xl px-1 ${PRESSABLE}`}
         >
           {unitLabel}

@@ -35,7 +35,7 @@ function EquipmentRow({ item }: { item: Item }) {
     };
     write.mutate({
       writes: [{ kind: 'equipment', id, data }],
-      done: 'Marked as serviced today',
+      done: `“${name}” serviced today`,
       undo: [{ kind: 'equipment', id, data: equipment }],
     });
   };

@@ -3,6 +3,7 @@ import { type ComponentType, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Pressable } from 'react-native';
 import { type BoundField, useField } from '@/hooks/forms';
+import { oneTap } from '@/lib/feedback/oneTap';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { AppText } from '../AppText';
 import { ChipGroup, type ChoiceProps, type Option } from '../Choices';
@@ -28,7 +29,7 @@ export function Select<V>({ invalid, ...choice }: SelectProps<V>) {
       <Pressable
         role="button"
         aria-label={`${choice.label}: ${shown}`}
-        onPress={() => setOpen(true)}
+        onPress={oneTap(() => setOpen(true))}
         className={`gap-2 px-3 ${fieldBox(invalid)} ${PRESSABLE}`}
       >
         <AppText

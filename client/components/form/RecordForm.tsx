@@ -20,6 +20,7 @@ import { useGo, useRouteTankId } from '@/hooks/navigation';
 import { type Doomed, useRecord, useRemove } from '@/hooks/records';
 import { useAction } from '@/hooks/store';
 import { toast } from '@/lib/feedback/toast';
+import { recordName } from '@/lib/records/recordName';
 import { newId } from '@/lib/store/newId';
 import type { RecordStore, Write } from '@/lib/store/recordStore';
 import { Button } from '../Button';
@@ -132,36 +133,43 @@ function OpenForm<K extends RecordKind>(props: OpenFormProps<K>) {
   );
   const remove = useRemove();
 
-  const save = useAction(async (typed: RecordData<K>, store) => {
-    // Fields that were left alone keep what another device has since saved.
-    const latest = await store.get(kind, id);
-    const changes = changedFields(opened, { ...form.getValues(), ...typed });
-    const merged = latest ? withChanges<RecordData<K>>(latest, changes) : typed;
-    const data = finish?.(merged, changes) ?? merged;
-    await store.write(
-      [
-        { kind, id, data } as Write,
-        ...((await alsoWrite?.(data, id, store)) ?? []),
-      ],
-      draft.key,
-    );
-    draft.forget();
-    toast.success('Saved');
-    (props.onSaved ?? go.back)(id);
-  });
+  const save = useAction(
+    async (typed: RecordData<K>, store) => {
+      // Fields that were left alone keep what another device has since saved.
+      const latest = await store.get(kind, id);
+      const changes = changedFields(opened, { ...form.getValues(), ...typed });
+      const merged = latest
+        ? withChanges<RecordData<K>>(latest, changes)
+        : typed;
+      const data = finish?.(merged, changes) ?? merged;
+      await store.write(
+        [
+          { kind, id, data } as Write,
+          ...((await alsoWrite?.(data, id, store)) ?? []),
+        ],
+        draft.key,
+      );
+      draft.forget();
+    },
+    () => {
+      toast.success(`${noun[0]!.toUpperCase()}${noun.slice(1)} saved`);
+      (props.onSaved ?? go.back)(id);
+    },
+  );
 
-  const deleteRecord = async () => {
-    const doomed = {
+  const name = recordName(opened);
+  const deleteRecord = () =>
+    remove.mutate({
       kind,
       id,
-      name: `this ${noun}`,
+      name: name ? `“${name}”` : `this ${noun}`,
       consequence: props.deleteConsequence,
       alongside: props.alongsideDelete,
-    };
-    if (!(await remove.mutateAsync(doomed).catch(() => false))) return;
-    draft.forget();
-    (props.onDeleted ?? go.back)();
-  };
+      onDeleted() {
+        draft.forget();
+        (props.onDeleted ?? go.back)();
+      },
+    });
 
   return (
     <Screen

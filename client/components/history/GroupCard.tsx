@@ -102,7 +102,7 @@ export const GroupCard = memo(function GroupCard({
           onPress={() =>
             write.mutate({
               ...readingRemoval(readings),
-              done: `${noun} deleted`,
+              done: `${noun} deleted: ${when}`,
             })
           }
         />

@@ -4,6 +4,7 @@ import { formatReading, withUnit } from '@reef/core/parameters/format';
 import { rangeOf, type Target } from '@reef/core/parameters/targets';
 import type { Unit } from '@reef/core/parameters/units';
 import { Pressable } from 'react-native';
+import { oneTap } from '@/lib/feedback/oneTap';
 import type { Saved } from '@/lib/store/recordStore';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { AppText } from '../AppText';
@@ -31,7 +32,7 @@ export function ReadingCell({
   return (
     <Pressable
       role="button"
-      onPress={onPress}
+      onPress={oneTap(onPress)}
       className={`grow rounded-xl px-2.5 py-2 ${range && range !== 'in' ? 'bg-bad-tint' : 'bg-sunken'} ${PRESSABLE}`}
     >
       <AppText variant="small" numberOfLines={1}>

@@ -8,6 +8,7 @@ import { displayUnit, findUnit } from '@reef/core/parameters/units';
 import { Pressable, View } from 'react-native';
 import { useGo } from '@/hooks/navigation';
 import { useSettings } from '@/hooks/settings';
+import { oneTap } from '@/lib/feedback/oneTap';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { AppText } from '../AppText';
 import { ListCard } from '../Card';
@@ -40,12 +41,12 @@ export function LabTable({ title, lines, previousDay }: LabTableProps) {
         key={reading.id}
         role="button"
         testID="lab-line"
-        onPress={() =>
+        onPress={oneTap(() =>
           go.to('ParameterDetail', {
             tankId: reading.tankId,
             paramKey: parameter.key,
-          })
-        }
+          }),
+        )}
         className={`min-h-14 ${ROW} ${PRESSABLE}`}
       >
         <View className="flex-1">

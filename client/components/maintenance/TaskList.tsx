@@ -43,7 +43,7 @@ function TaskRow({ item, nameTank }: { item: TaskItem; nameTank?: boolean }) {
           icon={Check}
           variant={upcoming ? 'secondary' : 'primary'}
           busy={markDone.isPending}
-          onPress={() => markDone.mutate(task.id)}
+          onPress={() => markDone.mutate(task)}
         />
       }
     />

@@ -5,6 +5,7 @@ import Play from 'lucide-react-native/icons/play';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { Pressable, View } from 'react-native';
 import { useGo } from '@/hooks/navigation';
+import { oneTap } from '@/lib/feedback/oneTap';
 import { useWaitingUploads } from '@/lib/media/uploadRunner';
 import { mediaTitle } from '@/lib/media/wording';
 import type { Saved } from '@/lib/store/recordStore';
@@ -32,7 +33,7 @@ export function MediaTile({ media }: { media: Saved<'media'> }) {
       ]
         .filter(Boolean)
         .join(', ')}
-      onPress={() => go.to('MediaViewer', { mediaId: media.id })}
+      onPress={oneTap(() => go.to('MediaViewer', { mediaId: media.id }))}
       className={PRESSABLE}
     >
       <MediaThumbnail

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
+import { oneTap } from '@/lib/feedback/oneTap';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { Sheet } from '../Sheet';
 import { MediaThumbnail } from './MediaThumbnail';
@@ -21,7 +22,7 @@ export function PhotoPreview({
       <Pressable
         role="button"
         aria-label={`View ${label.toLowerCase()}`}
-        onPress={() => setIsOpen(true)}
+        onPress={oneTap(() => setIsOpen(true))}
         className={`mr-1 ${PRESSABLE}`}
       >
         <MediaThumbnail

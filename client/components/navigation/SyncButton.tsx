@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { Pressable } from 'react-native';
 import { useGo } from '@/hooks/navigation';
+import { oneTap } from '@/lib/feedback/oneTap';
 import { useSyncStatus } from '@/lib/sync/status';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { AppText } from '../AppText';
@@ -27,7 +28,7 @@ export function SyncButton() {
       role="button"
       aria-label={label}
       testID="sync-button"
-      onPress={() => go.to('SyncStatus')}
+      onPress={oneTap(() => go.to('SyncStatus'))}
       className={`h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-3 ${failed ? 'bg-bad-tint' : 'bg-header-veil'} ${PRESSABLE}`}
     >
       <Icon

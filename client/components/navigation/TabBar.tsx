@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { useGo } from '@/hooks/navigation';
 import { useColours } from '@/hooks/theme';
+import { oneTap } from '@/lib/feedback/oneTap';
 import { hapticTick } from '@/lib/feedback/haptics';
 import { TAB_NAMES, type TabName } from '@/lib/navigation/screens';
 import { PRESSABLE } from '@/lib/theme/tones';
@@ -45,7 +46,7 @@ export function TabBar({ active }: { active: string }) {
         role="button"
         aria-current={name === active ? 'page' : undefined}
         accessibilityState={{ selected: name === active }}
-        onPress={() => open(name)}
+        onPress={oneTap(() => open(name))}
         className={`flex-1 items-center justify-center gap-0.5 ${PRESSABLE}`}
       >
         <View
@@ -83,7 +84,7 @@ export function TabBar({ active }: { active: string }) {
       {TAB_NAMES.slice(0, 2).map(tab)}
       <Pressable
         role="button"
-        onPress={() => open('LogTest')}
+        onPress={oneTap(() => open('LogTest'))}
         style={{ marginTop: -BUTTON / 2 + 2, width: NOTCH * 2 }}
         className={`items-center justify-between pb-2 ${PRESSABLE}`}
       >

@@ -1,13 +1,17 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { toast, type ToastMessage, useToast } from '@/lib/feedback/toast';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { IconCircle } from '../Icon';
+import { KeyboardStickyView } from '../keyboard';
+
+/** Clears the tab bar's raised button, and a form's Save. */
+const ABOVE_BARS = 100;
 
 function ToastCard({ tone, text, action }: ToastMessage) {
   return (
@@ -16,7 +20,7 @@ function ToastCard({ tone, text, action }: ToastMessage) {
       testID="toast"
       pointerEvents={action ? 'box-none' : 'none'}
       style={{ boxShadow: '0 6px 20px rgba(5, 15, 25, 0.25)' }}
-      className="mx-16 max-w-md flex-row items-center gap-2 rounded-2xl border border-line bg-card py-2 pl-2 pr-4"
+      className="mx-4 max-w-md flex-row items-center gap-2 rounded-2xl border border-line bg-card py-2 pl-2 pr-4"
     >
       <IconCircle
         icon={tone === 'bad' ? CircleAlert : CircleCheck}
@@ -32,10 +36,7 @@ function ToastCard({ tone, text, action }: ToastMessage) {
           compact
           className="-my-1.5 -mr-2"
           label={action.label}
-          onPress={() => {
-            toast.dismiss();
-            action.onPress();
-          }}
+          onPress={toast.takeAction}
         />
       )}
     </View>
@@ -44,21 +45,29 @@ function ToastCard({ tone, text, action }: ToastMessage) {
 
 export function ToastHost() {
   const current = useToast((state) => state.current);
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!current) return;
     Toast.show({ type: 'app', autoHide: false });
-    const timer = setTimeout(toast.dismiss, current.until - Date.now());
+    const timer = setTimeout(toast.expire, current.until - Date.now());
     return () => clearTimeout(timer);
   }, [current]);
 
   return (
     current && (
-      <Toast
-        topOffset={top + 10}
-        config={{ app: () => <ToastCard {...current} /> }}
-      />
+      <KeyboardStickyView
+        pointerEvents="box-none"
+        style={StyleSheet.absoluteFill}
+      >
+        <Toast
+          position="bottom"
+          bottomOffset={bottom + ABOVE_BARS}
+          avoidKeyboard={false}
+          swipeable={false}
+          config={{ app: () => <ToastCard {...current} /> }}
+        />
+      </KeyboardStickyView>
     )
   );
 }

@@ -1,5 +1,6 @@
 import type { ParPoint } from '@reef/core/par/interpolate';
 import { Pressable, View } from 'react-native';
+import { oneTap } from '@/lib/feedback/oneTap';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { AppText } from '../AppText';
 
@@ -24,7 +25,7 @@ export function ParMarker({ point: { x, y, par }, onPress }: ParMarkerProps) {
     <Pressable
       role="button"
       aria-label={label}
-      onPress={onPress}
+      onPress={oneTap(onPress)}
       style={place}
       className={`${CENTRED} ${PRESSABLE}`}
     >

@@ -15,36 +15,40 @@ export const createQueryClient = () =>
     },
   });
 
+const latestRerun = new WeakMap<QueryClient, Promise<void>>();
+
+/** Resolves once the queries show every change that was made before the call. */
+export const queriesRefreshed = async (client: QueryClient) =>
+  latestRerun.get(client);
+
+async function rerun(client: QueryClient, changed: Set<RecordKind>) {
+  const predicate = ({ meta }: Query) =>
+    !!(meta?.kinds as RecordKind[] | undefined)?.some((kind) =>
+      changed.has(kind),
+    );
+  // A form must never open on an outdated copy.
+  client.removeQueries({
+    predicate: (query) => predicate(query) && query.getObserversCount() === 0,
+  });
+  await client.cancelQueries({ predicate });
+  await client.invalidateQueries({ predicate });
+}
+
 /**
  * Reruns the queries that read a changed kind. Changes that come during a run
  * wait for the next, so that a long sync can't keep screens from loading.
  */
 export function followStore(client: QueryClient, store: RecordStore) {
-  let changed = new Set<RecordKind>();
-  let running = false;
-
-  async function refresh() {
-    running = true;
-    while (changed.size > 0) {
-      const kinds = changed;
-      changed = new Set();
-      const predicate = ({ meta }: Query) =>
-        !!(meta?.kinds as RecordKind[] | undefined)?.some((kind) =>
-          kinds.has(kind),
-        );
-      // A form must never open on an outdated copy.
-      client.removeQueries({
-        predicate: (query) =>
-          predicate(query) && query.getObserversCount() === 0,
-      });
-      await client.cancelQueries({ predicate });
-      await client.invalidateQueries({ predicate });
-    }
-    running = false;
-  }
-
+  let waiting: Set<RecordKind> | undefined;
   return store.subscribe((kinds) => {
-    kinds.forEach((kind) => changed.add(kind));
-    if (!running) void refresh();
+    if (waiting) return kinds.forEach((kind) => waiting?.add(kind));
+    const changed = (waiting = new Set(kinds));
+    latestRerun.set(
+      client,
+      queriesRefreshed(client).then(() => {
+        waiting = undefined;
+        return rerun(client, changed);
+      }),
+    );
   });
 }

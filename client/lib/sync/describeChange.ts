@@ -4,6 +4,7 @@ import { displayUnit, type UnitSettings } from '@reef/core/parameters/units';
 import type { RecordData, RecordKind } from '@reef/core/records/kinds';
 import type { Change } from '@reef/core/sync/protocol';
 import { momentText } from '@reef/core/time/dateText';
+import { recordName } from '../records/recordName';
 
 const NOUNS: Record<RecordKind, string> = {
   settings: 'Settings',
@@ -26,8 +27,6 @@ const NOUNS: Record<RecordKind, string> = {
   controllerLink: 'Controller',
 };
 
-const NAME_FIELDS = ['name', 'title', 'label', 'lab', 'vendor'];
-
 /** Enough for the keeper to know which entry is meant. */
 export function describeChange(
   { type, data, updatedAt }: Change,
@@ -49,7 +48,7 @@ export function describeChange(
   const name =
     fields.paramKey && type === 'tankTarget'
       ? catalogue.get(fields.paramKey).label
-      : NAME_FIELDS.map((field) => fields[field]).find(Boolean);
+      : recordName(data);
   return {
     title: name ?? noun,
     detail: `${noun} saved ${momentText(updatedAt)}`,
