@@ -1,14 +1,13 @@
-import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Command } from 'commander';
 import type { Context } from './context';
 import { closeContext, openContext } from './openContext';
-import { OperatorError } from './operatorError';
 import { serve } from './serve';
 import { SUBJECTS } from './subjects';
 import { readConfig } from '../config/config';
+import { requireDatabase } from '../db/connect';
 import { demoConfig, SAMPLE_EMAIL, seedDemo } from '../demo/demo';
 
 async function withContext<T>(
@@ -23,16 +22,11 @@ async function withContext<T>(
   }
 }
 
-/** Only `serve` makes a database: an empty one would be in a restore's way. */
 async function withExistingContext<T>(
   action: (context: Context) => Promise<T>,
 ) {
   const config = readConfig(process.env);
-  if (!config.databaseUrl && !existsSync(config.databaseFile)) {
-    throw new OperatorError(
-      `There is no database at ${config.databaseFile}. Set DATA_DIR as the server has it.`,
-    );
-  }
+  requireDatabase(config);
   return withContext(action, config);
 }
 

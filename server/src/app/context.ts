@@ -82,6 +82,8 @@ export interface Subject {
     deleted: { kind: RecordKind; ids: string[] },
   ): Promise<void>;
   onAccountWiped?(transaction: AccountTransaction): Promise<void>;
+  /** At the first start on a backup, which lacks all that happened since. */
+  onRestore?(context: Context): Promise<unknown>;
   onClose?(context: Context): Promise<void>;
 }
 

@@ -1,4 +1,6 @@
 import { mkdir } from 'node:fs/promises';
+import { adoptIfCopy, refuseUnfinishedRestore } from '../backup/databaseCopy';
+import { keepUpgradeCopy } from '../backup/upgradeCopy';
 import type { Config } from '../config/config';
 import { loadMasterKey } from '../crypto/masterKey';
 import { connect } from '../db/connect';
@@ -12,13 +14,19 @@ export async function openContext(
   now: () => number = Date.now,
 ): Promise<Context> {
   for (const subject of subjects) subject.settings?.({ config });
+  refuseUnfinishedRestore(config);
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
   const log = createLog(config);
   const db = await connect(config, log);
   try {
-    await migrate(db, config.databaseUrl ? 'postgres' : 'sqlite', subjects);
+    const engine = config.databaseUrl ? 'postgres' : 'sqlite';
+    await migrate(db, engine, subjects, () =>
+      keepUpgradeCopy({ config, db, log }),
+    );
     const masterKey = await loadMasterKey(db, config);
-    return { config, db, masterKey, subjects, log, now };
+    const context = { config, db, masterKey, subjects, log, now };
+    await adoptIfCopy(context);
+    return context;
   } catch (error) {
     await db.destroy();
     throw error;

@@ -6,11 +6,18 @@ import * as z from 'zod';
 import { OperatorError } from '../app/operatorError';
 import { SealingKey } from '../crypto/sealingKey';
 
-export const backupPaths = (folder: string) => ({
-  manifest: join(folder, 'backup.json'),
-  database: join(folder, 'reef.sqlite'),
-  media: join(folder, 'media'),
+const MANIFEST = 'backup.json';
+/** These two are named alike in a backup and in the data folder. */
+export const DATABASE = 'reef.sqlite';
+export const MEDIA = 'media';
+
+const fileSchema = z.object({
+  path: z.string().refine((path) => !path.split(/[/\\]/).includes('..')),
+  bytes: z.int(),
+  sha256: z.string(),
 });
+
+export type ListedFile = z.infer<typeof fileSchema>;
 
 const manifestSchema = z.object({
   format: z.literal(1),
@@ -18,6 +25,8 @@ const manifestSchema = z.object({
   embeddedDatabase: z.boolean(),
   salt: z.base64(),
   wrappedKey: z.base64(),
+  /** Version 0.1 neither writes nor minds this, so it can restore ours too. */
+  files: z.array(fileSchema).optional(),
 });
 
 const KEY_LABEL = 'master key';
@@ -36,7 +45,11 @@ const wrappingKey = async (passphrase: string, salt: Buffer) =>
 export async function writeManifest(
   folder: string,
   passphrase: string,
-  contents: { masterKey: Buffer; embeddedDatabase: boolean },
+  contents: {
+    masterKey: Buffer;
+    embeddedDatabase: boolean;
+    files: ListedFile[];
+  },
 ) {
   const salt = randomBytes(16);
   const key = await wrappingKey(passphrase, salt);
@@ -46,16 +59,15 @@ export async function writeManifest(
     embeddedDatabase: contents.embeddedDatabase,
     salt: salt.toString('base64'),
     wrappedKey: key.seal(contents.masterKey, KEY_LABEL).toString('base64'),
+    files: contents.files,
   };
-  await writeFile(
-    backupPaths(folder).manifest,
-    JSON.stringify(manifest, null, 2),
-    { flush: true },
-  );
+  await writeFile(join(folder, MANIFEST), JSON.stringify(manifest, null, 2), {
+    flush: true,
+  });
 }
 
 export async function readManifest(folder: string, passphrase: string) {
-  const manifest = await readFile(backupPaths(folder).manifest, 'utf8')
+  const manifest = await readFile(join(folder, MANIFEST), 'utf8')
     .then((text) => manifestSchema.parse(JSON.parse(text)))
     .catch(() => {
       throw new OperatorError(
@@ -73,3 +85,5 @@ export async function readManifest(folder: string, passphrase: string) {
     throw new OperatorError('The passphrase is wrong for this backup.');
   }
 }
+
+export type Manifest = Awaited<ReturnType<typeof readManifest>>;

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, rename, rm } from 'node:fs/promises';
-import { createLog } from '../app/log';
+import { copyFile, mkdir, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { counted } from '@reef/core/verdict/wording';
 import { OperatorError } from '../app/operatorError';
 import type { Config } from '../config/config';
 import {
@@ -8,46 +9,23 @@ import {
   keepMasterKey,
   loadMasterKey,
 } from '../crypto/masterKey';
-import { connect } from '../db/connect';
 import { checkIntegrity } from '../db/sqlite';
-import { endEpoch } from '../sync/cursor';
-import { copyMissingFiles } from './copyFiles';
-import { backupPaths, readManifest } from './manifest';
+import { checkFiles, findDamage, unlistedMedia } from './check';
+import {
+  markAsCopy,
+  removeDatabase,
+  restoreDraft,
+  withDatabase,
+} from './databaseCopy';
+import { copyWhole, moveIntoPlace } from './files';
+import { DATABASE, readManifest, type Manifest } from './manifest';
 
-/** Checks that the key fits the data, and makes devices send all they have. */
-async function adopt(config: Config, masterKey: Buffer) {
-  const db = await connect(config, createLog(config));
-  try {
-    const tables = await db.introspection.getTables();
-    if (!tables.some(({ name }) => name === 'accounts')) {
-      throw new OperatorError(
-        'The database has no accounts. With DATABASE_URL, run pg_restore first.',
-      );
-    }
-    if (!config.databaseUrl) await checkIntegrity(db);
-    await loadMasterKey(db, {
-      ...config,
-      masterKey: masterKey.toString('base64'),
-    });
-    await endEpoch(db);
-  } finally {
-    await db.destroy();
-  }
-}
+const NAMED_AT_MOST = 10;
 
-/** Returns when the backup was made. It never replaces a database or a key. */
-export async function restore(
-  config: Config,
-  folder: string,
-  passphrase: string,
-) {
-  const { masterKey, embeddedDatabase, createdAt } = await readManifest(
-    folder,
-    passphrase,
-  );
-  if (embeddedDatabase === !!config.databaseUrl) {
+async function requireEmptyMachine(config: Config, manifest: Manifest) {
+  if (manifest.embeddedDatabase === !!config.databaseUrl) {
     throw new OperatorError(
-      embeddedDatabase
+      manifest.embeddedDatabase
         ? 'This backup holds the embedded database. Unset DATABASE_URL.'
         : 'This backup is of a PostgreSQL server. Set DATABASE_URL.',
     );
@@ -55,29 +33,98 @@ export async function restore(
   const existing = ['', '-wal'].some((end) =>
     existsSync(config.databaseFile + end),
   );
-  if (embeddedDatabase && existing) {
+  if (manifest.embeddedDatabase && existing) {
     throw new OperatorError(
       `${config.dataDir} already holds a database. Move it away, or set DATA_DIR to an empty folder.`,
     );
   }
   const currentKey = await findMasterKey(config);
-  if (currentKey && !currentKey.equals(masterKey)) {
+  if (currentKey && !currentKey.equals(manifest.masterKey)) {
     throw new OperatorError(
       `Another master key is in place. Unset MASTER_KEY, and move ${config.masterKeyFile} away if it exists.`,
     );
   }
+}
 
-  const paths = backupPaths(folder);
-  const draft = `${config.databaseFile}.restoring`;
+/** With PostgreSQL the draft is empty, and only shows a restore under way. */
+async function draftDatabase(
+  draft: string,
+  folder: string,
+  { embeddedDatabase, files }: Manifest,
+) {
+  await removeDatabase(draft);
+  if (!embeddedDatabase) return writeFile(draft, '');
+  const listed = files?.find(({ path }) => path === DATABASE);
+  const damage = await findDamage(folder, listed ?? { path: DATABASE });
+  if (damage)
+    throw new OperatorError(`The backup is damaged: ${DATABASE} ${damage}.`);
+  await copyFile(join(folder, DATABASE), draft);
+}
+
+/** Checks the database, its key and the media, and sorts the media's files. */
+const examine = (
+  config: Config,
+  folder: string,
+  { files, masterKey }: Manifest,
+  skipDamaged: boolean,
+) =>
+  withDatabase(config, async (db) => {
+    if (!config.databaseUrl) await checkIntegrity(db);
+    await loadMasterKey(db, {
+      ...config,
+      masterKey: masterKey.toString('base64'),
+    });
+    const { whole, damaged } = await checkFiles(
+      folder,
+      files?.filter(({ path }) => path !== DATABASE) ??
+        (await unlistedMedia(db, folder)),
+    );
+    if (damaged.length > 0 && !skipDamaged) {
+      throw new OperatorError(
+        [
+          `The backup is damaged in ${counted(damaged.length, 'file')}, so nothing was restored.`,
+          ...damaged.slice(0, NAMED_AT_MOST),
+          'Use another backup, or add --skip-damaged to restore all but these.',
+        ].join('\n'),
+      );
+    }
+    await markAsCopy(db);
+    return { whole, damaged };
+  });
+
+/**
+ * Never replaces a database or a key. The database takes its place last, so a
+ * restore that was stopped can be run again.
+ */
+export async function restore(
+  config: Config,
+  folder: string,
+  passphrase: string,
+  { skipDamaged = false } = {},
+) {
+  const manifest = await readManifest(folder, passphrase);
+  await requireEmptyMachine(config, manifest);
+
+  const draft = restoreDraft(config);
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
-  try {
-    if (embeddedDatabase) await copyFile(paths.database, draft);
-    await adopt({ ...config, databaseFile: draft }, masterKey);
-    await copyMissingFiles(paths.media, config.mediaDir);
-    if (!currentKey) await keepMasterKey(config, masterKey);
-    if (embeddedDatabase) await rename(draft, config.databaseFile);
-  } finally {
-    await rm(draft, { force: true });
-  }
-  return createdAt;
+  const { whole, damaged } = await draftDatabase(draft, folder, manifest)
+    .then(() =>
+      examine(
+        { ...config, databaseFile: draft },
+        folder,
+        manifest,
+        skipDamaged,
+      ),
+    )
+    .catch(async (error: unknown) => {
+      await removeDatabase(draft);
+      throw error;
+    });
+  for (const path of whole)
+    await copyWhole(join(folder, path), join(config.dataDir, path));
+  if (!config.masterKey) await keepMasterKey(config, manifest.masterKey);
+  if (manifest.embeddedDatabase)
+    await moveIntoPlace(draft, config.databaseFile);
+  else await rm(draft);
+  return { madeAt: manifest.createdAt, skipped: damaged };
 }

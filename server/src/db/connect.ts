@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import type { FastifyBaseLogger } from 'fastify';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
@@ -21,6 +22,14 @@ function postgresDialect(connectionString: string, log: FastifyBaseLogger) {
   );
   pool.on('error', () => undefined);
   return new PostgresDialect({ pool });
+}
+
+/** Only `serve` makes a database: an empty one would be in a restore's way. */
+export function requireDatabase({ databaseUrl, databaseFile }: Config) {
+  if (databaseUrl || existsSync(databaseFile)) return;
+  throw new OperatorError(
+    `There is no database at ${databaseFile}. Set DATA_DIR as the server has it.`,
+  );
 }
 
 export async function connect(

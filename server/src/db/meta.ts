@@ -1,6 +1,6 @@
 import type { Database } from './tables';
 
-type MetaName = 'keyCheck' | 'epoch';
+type MetaName = 'keyCheck' | 'epoch' | 'copy';
 
 export async function readMeta(db: Database, name: MetaName) {
   const row = await db
@@ -25,4 +25,13 @@ export async function settleMeta(
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return settleMeta(db, name, proposed);
+}
+
+/** Whether there was a value. */
+export async function removeMeta(db: Database, name: MetaName) {
+  const { numDeletedRows } = await db
+    .deleteFrom('meta')
+    .where('name', '=', name)
+    .executeTakeFirst();
+  return numDeletedRows > 0;
 }

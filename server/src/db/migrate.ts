@@ -46,6 +46,7 @@ export async function migrate(
   db: Database,
   engine: Engine,
   subjects: readonly { name: string; migrations?: Migrations }[],
+  beforeUpgrade: () => Promise<void>,
 ) {
   const steps: Record<string, Migration> = {};
   for (const subject of [{ name: 'base', migrations: base }, ...subjects]) {
@@ -53,11 +54,20 @@ export async function migrate(
       steps[`${step}/${subject.name}`] = { up: (on) => run(on, engine) };
     }
   }
-  const { error } = await new Migrator({
+  const migrator = new Migrator({
     db,
     allowUnorderedMigrations: true,
     provider: { getMigrations: async () => steps },
-  }).migrateToLatest();
+  });
+  const known = await migrator.getMigrations();
+  const done = known.filter(({ executedAt }) => executedAt).length;
+  if (done > 0 && done < known.length) await beforeUpgrade();
+  const { error } = await migrator.migrateToLatest();
+  if (/previously executed migration .* is missing/.test(String(error))) {
+    throw new OperatorError(
+      'A newer version has upgraded this database. Run that version, or put back a copy from before the upgrade.',
+    );
+  }
   if (error) {
     throw new OperatorError(
       `Can't bring the database up to date: ${(error as Error).message}`,

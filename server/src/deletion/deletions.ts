@@ -51,6 +51,13 @@ export const keepAccount = (context: Context, account: Account) =>
     db.deleteFrom('deletions').where('accountId', '=', account.id).execute(),
   );
 
+/** A backup can't know who has since chosen to keep their account. */
+export const restartGracePeriods = ({ db, now }: Context) =>
+  db
+    .updateTable('deletions')
+    .set({ wipeAt: now() + DAYS_BEFORE_WIPE * DAY })
+    .execute();
+
 async function wipeIfStillDue(context: Context, id: string) {
   const account = await findAccount(context, { id });
   if (!account) return;

@@ -10,6 +10,7 @@ import {
   deletionMigrations,
   findWipeTime,
   keepAccount,
+  restartGracePeriods,
   scheduleWipe,
   wipeDueAccounts,
 } from './deletions';
@@ -26,6 +27,7 @@ export const deletionSubject: Subject = {
       run: wipeDueAccounts,
     },
   ],
+  onRestore: restartGracePeriods,
 
   async describeUser(context, account) {
     const wipeAt = await findWipeTime(context, account);

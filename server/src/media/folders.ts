@@ -8,9 +8,11 @@ export type Variant = (typeof VARIANTS)[number];
 export const accountFolder = ({ config }: Context, account: Account) =>
   join(config.mediaDir, account.id);
 
-/** Uploads under way. They are sealed already. */
+/** The folder of uploads under way. They are sealed already. */
+export const INCOMING = 'incoming';
+
 export const incomingFolder = ({ config }: Context) =>
-  join(config.mediaDir, 'incoming');
+  join(config.mediaDir, INCOMING);
 
 export const mediaPath = (
   context: Context,

@@ -1,8 +1,10 @@
-import { existsSync } from 'node:fs';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { mkdir, rename, rm } from 'node:fs/promises';
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { JPEG } from '@reef/core/media/formats';
 import { withAccount } from '../accounts/withAccount';
 import type { Account, AccountTransaction, Context } from '../app/context';
+import { flush } from '../app/flush';
 import { HttpError } from '../http/errors';
 import { wasDeleted } from '../records/read';
 import { accountFolder, mediaPath, VARIANTS, type Variant } from './folders';
@@ -20,26 +22,39 @@ const labelOf = (id: string) => `media ${id}`;
 async function describe({ db }: Context, account: Account, id: string) {
   const row = await db
     .selectFrom('mediaFiles')
-    .select('sealed')
+    .select(['sealed', 'bytes'])
     .where((is) => is.and({ accountId: account.id, id }))
     .executeTakeFirst();
-  return row && account.key.unsealJson<Description>(row.sealed, labelOf(id));
+  if (!row) return undefined;
+  const { sealed, bytes } = row;
+  return { ...account.key.unsealJson<Description>(sealed, labelOf(id)), bytes };
 }
 
-/** A rename is only safe from a power cut once its folder is flushed. */
-async function flushFolder(path: string) {
-  if (process.platform === 'win32') return;
-  const folder = await open(path);
-  await folder.sync().finally(() => folder.close());
+/** Whether the id is stored, but its files can't be read to their ends. */
+async function isDamaged(context: Context, account: Account, id: string) {
+  if (!(await describe(context, account, id))) return false;
+  try {
+    for (const variant of VARIANTS) {
+      const file = await openMedia(context, account, id, variant);
+      if (file) await finished(Readable.from(file.read()).resume());
+    }
+    return false;
+  } catch {
+    return true;
+  }
 }
 
-/** The same file again changes nothing; another under its id is refused. */
-export const storeUpload = (
+/**
+ * The same file again repairs a damaged one, and otherwise changes nothing.
+ * Another under its id is refused.
+ */
+export async function storeUpload(
   context: Context,
   account: Account,
   upload: Upload,
-) =>
-  withAccount(context, account, async (transaction) => {
+) {
+  const needsRepair = await isDamaged(context, account, upload.id);
+  await withAccount(context, account, async (transaction) => {
     const { id, bytes, mimeType, sha256 } = upload;
     const pathOf = (variant: Variant) =>
       mediaPath(context, account, id, variant);
@@ -50,7 +65,7 @@ export const storeUpload = (
     if (stored && stored.sha256 !== sha256) {
       throw new HttpError(409, 'id_taken', 'Another file has this id');
     }
-    if (stored && existsSync(pathOf('original'))) return;
+    if (stored && !needsRepair) return;
     admitToRoom(bytes, await roomFor(transaction, account, id));
 
     const folder = accountFolder(context, account);
@@ -62,7 +77,7 @@ export const storeUpload = (
       await rename(file.path, pathOf(variant));
       description.keys[variant] = file.key.toString('base64');
     }
-    await flushFolder(folder);
+    await flush(folder);
     const sealed = account.key.sealJson(description, labelOf(id));
     await transaction.db
       .insertInto('mediaFiles')
@@ -72,6 +87,7 @@ export const storeUpload = (
       )
       .execute();
   });
+}
 
 /** Undefined for the thumbnail of a video that came without one. */
 export async function openMedia(
@@ -91,6 +107,7 @@ export async function openMedia(
   ).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'ENOENT' ? missing : error;
   });
+  if (variant === 'original' && file.size !== stored.bytes) throw missing;
   const { mimeType } = variant === 'original' ? stored : JPEG;
   return { ...file, mimeType };
 }

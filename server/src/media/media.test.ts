@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
@@ -82,14 +82,28 @@ describe('storing media', () => {
     expect(await onDisk()).toHaveLength(2);
   });
 
-  it('takes a file again after the disk lost it', async () => {
-    const { id } = (await upload(PHOTO)).body;
-    await rm(accountFolder(server.context, keeper.account), {
-      recursive: true,
-    });
+  it.each([
+    ['lost', 'original', (path) => rm(path)],
+    ['cut short', 'original', (path) => truncate(path, 70_000)],
+    ['changed', 'original', (path) => writeFile(path, 'rot', { flag: 'r+' })],
+    ['emptied', 'thumbnail', (path) => truncate(path)],
+  ])(
+    'takes a file again after the disk %s its %s',
+    async (_, variant, harm) => {
+      const { id } = (await upload(VIDEO, { thumbnail: PHOTO })).body;
+      const still = (await keeper.get(`/media/${id}/thumbnail`)).bytes;
+      await harm(mediaPath(server.context, keeper.account, id, variant));
+      await upload(VIDEO, { id, thumbnail: PHOTO });
+      expect((await keeper.get(`/media/${id}`)).bytes.equals(VIDEO)).toBe(true);
+      expect((await keeper.get(`/media/${id}/thumbnail`)).bytes).toEqual(still);
+    },
+  );
+
+  it('never serves part of a file as the whole', async () => {
+    const { id } = (await upload(VIDEO)).body;
+    const path = mediaPath(server.context, keeper.account, id, 'original');
+    await truncate(path, 70_000);
     expect((await keeper.get(`/media/${id}`)).status).toBe(404);
-    await upload(PHOTO, { id });
-    expect((await keeper.get(`/media/${id}`)).bytes.equals(PHOTO)).toBe(true);
   });
 
   it('serves byte ranges', async () => {

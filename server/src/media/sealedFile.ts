@@ -10,6 +10,9 @@ const SEALED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES;
 
 type Bytes = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
+export const sealedSize = (bytes: number) =>
+  bytes + Math.ceil(bytes / CHUNK_BYTES) * TAG_BYTES;
+
 /** Holds the chunk's place, so a reordered or shortened file won't open. */
 function nonce(index: number, isLast: boolean) {
   const bytes = Buffer.alloc(12);

@@ -1,15 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import type { Account, Context } from '../app/context';
 import { settleMeta } from '../db/meta';
-import type { Database } from '../db/tables';
 import { HttpError } from '../http/errors';
 
 export const readEpoch = ({ db }: Context) =>
   settleMeta(db, 'epoch', randomBytes(6).toString('hex'));
-
-/** Makes every cursor given so far answer 410. */
-export const endEpoch = (db: Database) =>
-  db.deleteFrom('meta').where('name', '=', 'epoch').execute();
 
 /** The number of the account's latest change. */
 export async function readHead({ db }: Context, account: Account) {
