@@ -4,3 +4,4 @@ export { reportFile } from '@reef/core/export/aiText';
 export { exportCsv } from '@reef/core/export/csv';
 export { checkFileSize, openFile } from '@reef/core/import/files/openFile';
 export { planImport } from '@reef/core/import/planImport';
+export { readPastedLab } from '@reef/core/import/readPastedLab';

@@ -24,7 +24,7 @@ const NOTHING_READ = {
   skipped: [],
 };
 
-interface ImportContext extends Clock {
+export interface ImportContext extends Clock {
   catalogue: Catalogue;
 }
 
