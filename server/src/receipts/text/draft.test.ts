@@ -36,28 +36,59 @@ describe('the total', () => {
   it.each([
     ['Sub Total 40.00|Total tax 3.20|Total 43.20', 43.2],
     ['Total 43.20|Total tendered 50.00|Change 6.80', 43.2],
-    ['Total 43.20|Cash 50.00', 43.2],
-    ['Total 43.20|Total savings 5.00|Total VAT 7.20', 43.2],
+    ['Salt 43.20|Total 43.20|Cash 50.00', 43.2],
+    ['Salt 43.20|Total 43.20|Total savings 5.00|Total VAT 7.20', 43.2],
     ['Subtotal 50.00|Discount -5.00|Shipping 9.00|Order total 54.00', 54],
     ['Subtotal 48.00|VAT 20% 8.00|Total inc. VAT 48.00', 48],
     ['Total 60.00|Gift card 20.00|Visa 40.00', 60],
     ['Total 60.00|Paid 60.00|Balance due 0.00', 60],
     ['Total 30.00|Tip 5.00|Total 35.00', 35],
-    ['SUMME EUR 1.249,90', 1249.9],
-    ['Amount due|$1,249.90', 1249.9],
+    ['Total 30.00|Discount 15.00|Total 15.00', 15],
+    ['Snail|2 @ 3.00|6.00|Salt 40.00|Total 46.00', 46],
+    ['SUMME EUR 1.249,90|Bar 1.250,00|Rückgeld -0,10', 1249.9],
+    ['Light 1,249.90|Amount due|$1,249.90', 1249.9],
     ['Subtotal 48.00|Tax 3.20|Total 43.20|Visa 43.20', 43.2],
+    ['Total HT 100,00|TVA 20,00|Net à payer 120,00', 120],
+    ['Total 1’249.00|TWINT 1’249.00', 1249],
+    ['Total 1,24,900.00|Card 1,24,900.00', 124900],
+    ['Rampe 1 249,00|TOTAL 1 249,00 €|CB 1 249,00 €', 1249],
+    ['Rampe 1 200,00|Sel 49,00|TOTAL 1 249,00 €', 1249],
+    ['Light 1 200.00|Salt 1 49.00|TOTAL 2 249.00', 249],
+    ['Pump 1 249.00|TOTAL 1 249.00|Visa 249.00', 249],
+    ['TOTAL £60.00|Rate Gross VAT|20% 60.00 10.00|Total 60.00 10.00', 60],
+    ['TOTAL £60.00|Rate Net VAT|Total 50.00 10.00', 60],
+    ['Salt 60.00|TOTAL £60.00|VAT summary|20% 10.00|Total 10.00', 60],
+    ['TOTAL $39.99|Gift card 39.99|Balance 60.01', 39.99],
+    ['TOTAL $900.00|Deposit 200.00|Balance due 700.00', 900],
+    ['TOTAL $900.00|Amount paid -200.00|Balance due 700.00|Visa 700.00', 900],
+    ['Salt 9.00|Total 9.00|No refunds after 30 days', 9],
   ])('of %s is %d', (text, amount) => expect(total(text)).toBe(amount));
 
   it.each([
+    'Total 43.20',
+    'Total 43.20|Cash 50.00',
+    'Salt 43.20|Total 48.20',
     'Subtotal 40.00|Tax 3.20|Cash 50.00',
     'Subtotal 40.00|Tax 3.20|Total 48.20|Cash 50.00|Change 6.80',
     'Total|Cash 50.00',
     'Total 4320',
+    'Salt 45.00|Total 545.00|Visa 545.00',
+    'Salt 50.00|Total 50.00|Visa 55.00',
+    'Salt 50.00|Total 50.00|Tax 4.00|Gr@nd Tct@l 54.00',
+    'Tank 900.00|Deposit -200.00|Balance due 700.00|Visa 700.00',
+    'Tank 900.00|Deposit 200.00|Balance due 700.00|Visa 700.00',
+    'Heater -45.00|TOTAL -$45.00|Visa -$45.00',
+    'Heater 45.00-|TOTAL 45.00-',
+    'Heater (45.00)|TOTAL ($45.00)',
+    'Heater -45.00|TOTAL $45.00|Visa 45.00',
+    'Heater 45.00|TOTAL $45.00|Refunded to Visa 45.00',
+    '*** REFUND ***|Heater 45.00|TOTAL $45.00|Visa 45.00',
+    'Credit note CN-204|Heater 45.00|TOTAL $45.00',
   ])('of %s is blank', (text) => expect(total(text)).toBeUndefined());
 });
 
 describe('the date', () => {
-  const date = (text) => read(`${text}|Total 9.00`).date;
+  const date = (text) => read(`${text}|Total 9.00|Card 9.00`).date;
 
   it.each([
     ['9 March 2026', '2026-03-09'],
@@ -83,7 +114,7 @@ it.each([
   ['HST 1.04|Total $9.00', 'CAD'],
   ['Total $9.00', undefined],
 ])('the currency of %s is %s', (text, currency) =>
-  expect(read(text).currency).toBe(currency),
+  expect(read(`2026-03-09|${text}`).currency).toBe(currency),
 );
 
 it.each([
@@ -96,6 +127,6 @@ it.each([
 );
 
 it('never takes an address or a title for the shop', () => {
-  expect(read('TAX INVOICE|Reef Hut|Total 9.00').vendor).toBe('Reef Hut');
-  expect(read('12 High Street|Leeds|Total 9.00').vendor).toBeUndefined();
+  expect(read('TAX INVOICE|Reef Hut|2026-03-09').vendor).toBe('Reef Hut');
+  expect(read('12 High Street|Leeds|2026-03-09').vendor).toBeUndefined();
 });

@@ -1,93 +1,127 @@
-import { lastAmount } from './amounts';
+import { readFigures, type Figure, type Role } from './figures';
 
-/** The first pattern that fits says what a line is, so the order matters. */
-const ROLES = [
-  ['change', /\bchange\b(?! ?kit)|cash ?back|r[uü]ckgeld/i],
-  [
-    'subtotal',
-    /sub[ -]*t[o0]ta|\b(net|goods|items?|merchandise) total|total (net|before|ex)|zwischensumme/i,
-  ],
-  ['discount', /discount|saving|saved|coupon|voucher|promo/i],
-  ['tender', /tender|received/i],
-  ['total', /grand total|total ?\(?(inc|due|to pay)|order total/i],
-  [
-    'extra',
-    /\b(tax|vat|gst|hst|pst|mwst|shipping|delivery|postage|tip|rounding)\b/i,
-  ],
-  [
-    'other',
-    /total (items?|qty|quantity|points|number)|\b(gift|loyalty|points|remaining)\b.*balance/i,
-  ],
-  [
-    'total',
-    /\bt[o0]ta[l1i]\b|(amount|balance) (due|payable|paid)|to pay\b|^\W*(balance|amount|summe|gesamt)\b/i,
-  ],
-  [
-    'tender',
-    /\b(cash|card|visa|mastercard|amex|debit|credit|eftpos|paypal|contactless|paid|payment)\b/i,
-  ],
-] as const;
+const REFUND =
+  /\b(refund(ed)?|returns?|credit (note|memo)|gutschrift|r.e?ckgabe|retour|avoir|remboursement|devoluci.n|reso)\b/i;
 
-type Role = (typeof ROLES)[number][0] | 'item';
+/** A title, as opposed to a sentence on the shop's policy. */
+const REFUND_TITLE = new RegExp(
+  `^\\W*(sales |customer )?${REFUND.source}( (receipt|slip|copy))?\\W*(no\\W*)?([A-Z]*-?\\d+)?$`,
+  'i',
+);
 
-interface Figure {
-  role: Role;
-  amount: number;
-  line: string;
+const withRole = (figures: Figure[], ...roles: Role[]) =>
+  figures.filter(({ role }) => roles.includes(role));
+
+const sum = (figures: Figure[]) =>
+  figures.reduce((total, { amount }) => total + amount, 0);
+
+/** Tills print discounts, payments and change with or without a minus. */
+const size = (figures: Figure[]) =>
+  figures.reduce((total, { amount }) => total + Math.abs(amount), 0);
+
+const isPayment = ({ role }: Figure) => role === 'tender' || role === 'cash';
+
+/** Prices may already include the tax or the saving that is listed under them. */
+function additions(start: number, figures: Figure[]) {
+  // An item may have "card" in its name, but a minus marks a real payment.
+  const items = figures.filter(
+    (figure) =>
+      figure.role === 'item' || (isPayment(figure) && figure.amount > 0),
+  );
+  const base = start + sum(items);
+  const tax = sum(withRole(figures, 'tax'));
+  const discount = size(withRole(figures, 'discount'));
+  return [base, base + tax, base - discount, base + tax - discount];
 }
 
-function readFigures(lines: string[]): Figure[] {
-  return lines.flatMap((line, index) => {
-    const role: Role =
-      ROLES.find(([, words]) => words.test(line))?.[0] ?? 'item';
-    const below = lines[index + 1] ?? '';
-    const standsAlone = role === 'total' && !/[a-z]{4}/i.test(below);
-    const amount =
-      lastAmount(line) ?? (standsAlone ? lastAmount(below) : undefined);
-    return amount === undefined ? [] : [{ role, amount, line }];
-  });
-}
+/** What the items, and each subtotal or earlier total, add up to. */
+const sumsOf = (above: Figure[]) => [
+  ...(withRole(above, 'item').length > 0 ? additions(0, above) : []),
+  ...withRole(above, 'subtotal', 'total').flatMap((start) =>
+    additions(start.amount, above.slice(above.indexOf(start) + 1)),
+  ),
+];
 
-const withRole = (figures: Figure[], role: Role) =>
-  figures.filter((figure) => figure.role === role);
-
-const sumOf = (figures: Figure[], role: Role) =>
-  withRole(figures, role).reduce((sum, { amount }) => sum + amount, 0);
-
-/** What the subtotal and the payment each imply that the total is. */
-function impliedTotals(figures: Figure[], total: Figure) {
-  const above = figures.slice(0, figures.indexOf(total));
-  const below = figures.slice(figures.indexOf(total) + 1);
-  const implied: number[] = [];
-
-  const subtotal = withRole(above, 'subtotal').at(-1);
-  if (subtotal) {
-    const between = above.slice(above.indexOf(subtotal) + 1);
-    const net = subtotal.amount - sumOf(between, 'discount');
-    // Prices may include the tax that is listed under them.
-    implied.push(net, net + sumOf(between, 'extra') + sumOf(between, 'item'));
-  }
-  const tenders = withRole(below, 'tender');
-  const [change] = withRole(below, 'change');
+/** What the payments say was owed. Empty when they say nothing. */
+function sumsPaid(below: Figure[], total: number) {
+  const payments = below.filter(isPayment);
+  const change = size(withRole(below, 'change'));
+  const owing = withRole(below, 'total').map(({ amount }) => amount);
+  // A card slip repeats its payment, so each one counts alone as well.
+  const paid = [...payments.map((one) => size([one])), size(payments)];
   // Cash says nothing of the total unless the change was read too.
-  const saysTotal = change || !tenders.some(({ line }) => /cash/i.test(line));
-  if (tenders.length > 0 && saysTotal) {
-    const paid = [...tenders.map((t) => t.amount), sumOf(below, 'tender')];
-    implied.push(...paid.map((amount) => amount - (change?.amount ?? 0)));
-  }
-  return implied;
+  const lacksChange =
+    !change && withRole(below, 'cash').length > 0 && size(payments) > total;
+  if (payments.length === 0 || lacksChange) return [];
+  return paid.flatMap((amount) =>
+    [0, ...owing].map((rest) => amount - change + rest),
+  );
 }
 
 /**
- * The amount paid. OCR is confident even when it misreads a digit, so a total
- * that the receipt's other figures all contradict is left blank.
+ * A tip or a discount can follow a first total, so the last one counts. After
+ * a payment come only balances, and a tax table has totals of its own.
+ */
+function lastTotal(figures: Figure[]) {
+  let last: Figure | undefined;
+  for (const [index, figure] of figures.entries()) {
+    if (last && isPayment(figure)) break;
+    if (figure.role !== 'total' || figure.amount === 0) continue;
+    const row = figures[index - 1];
+    const isOfTaxTable =
+      figure.amounts.length > 1 ||
+      (row?.role !== 'discount' && figure.amount === row?.amount);
+    const isLess = last && figure.amount < last.amount;
+    if (!(isLess && isOfTaxTable)) last = figure;
+  }
+  return last;
+}
+
+function supportedTotal(figures: Figure[]) {
+  const figure = lastTotal(figures);
+  if (!figure) return undefined;
+  const total = figure.amount;
+  const above = figures.slice(0, figures.indexOf(figure));
+  const below = figures.slice(above.length + 1);
+  const [sums, paid] = [sumsOf(above), sumsPaid(below, total)];
+  const addsUp = sums.includes(total);
+
+  const isRefund =
+    total < 0 ||
+    sums.includes(-total) ||
+    [figure, ...below].some(({ line }) => REFUND.test(line));
+  // What is left after a deposit, a row of a table, or a `$` read as a 5.
+  const isOtherFigure =
+    above.some(isPayment) ||
+    total < Math.max(...figure.amounts) ||
+    sums.some((other) => other > 0 && `${total}`.slice(1) === `${other}`);
+  // The real total follows, under a label that wasn't understood.
+  const isSuperseded = below.some(
+    ({ role, amount }, index) =>
+      role === 'item' &&
+      amount !== total &&
+      additions(total, below.slice(0, index)).includes(amount),
+  );
+  const isMispaid = paid.length > 0 && !paid.includes(total);
+  if (isRefund || isSuperseded || isMispaid) return undefined;
+  if (isOtherFigure && !addsUp) return undefined;
+
+  // A tax table's row has the total, or the net and the tax that make it.
+  const isRepeated = below.some(({ amounts }) =>
+    amounts.some((a, at) => a === total || a + amounts[at + 1]! === total),
+  );
+  const support = [addsUp, paid.includes(total), isRepeated].filter(Boolean);
+  return support.length > 0 ? { total, support: support.length } : undefined;
+}
+
+/**
+ * What the purchase cost. OCR is confident even when it misreads a digit, so
+ * a total counts only when other figures on the receipt bear it out.
  */
 export function findTotal(lines: string[]) {
-  const figures = readFigures(lines);
-  // A tip or a discount can follow a first total, so the last one counts.
-  const total = withRole(figures, 'total').findLast(({ amount }) => amount > 0);
-  if (!total) return undefined;
-  const implied = impliedTotals(figures, total);
-  const contradicted = implied.length > 0 && !implied.includes(total.amount);
-  return contradicted ? undefined : total.amount / 100;
+  if (lines.some((line) => REFUND_TITLE.test(line))) return undefined;
+  const [best] = (['withThousands', 'value'] as const)
+    .flatMap((reading) => supportedTotal(readFigures(lines, reading)) ?? [])
+    .sort((a, b) => b.support - a.support);
+  return best && best.total / 100;
 }
