@@ -1,10 +1,4 @@
 import type { Page } from '@playwright/test';
-import {
-  ALL_FORMATS,
-  BufferSource,
-  EncodedPacketSink,
-  Input,
-} from 'mediabunny';
 import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
 import {
@@ -12,9 +6,11 @@ import {
   chooseFile,
   colourAt,
   download,
+  packetsOf,
   seedMedia,
   storedWhen,
   tint,
+  trackOf,
   videoFixture,
 } from './support/media';
 import { grantPremium } from './support/premium';
@@ -28,20 +24,22 @@ async function correct(page: Page, strength: number) {
   ).toBeVisible();
 }
 
-const copyAmong = (media) => media.find(({ corrected }) => corrected);
-
-async function packetsOf(video: Buffer, type: 'audio' | 'video') {
-  const input = new Input({
-    source: new BufferSource(video),
-    formats: ALL_FORMATS,
-  });
-  const track = (await input.getTracks()).find((each) => each.type === type);
-  const packets = [];
-  for await (const packet of new EncodedPacketSink(track).packets()) {
-    packets.push(Buffer.from(packet.data).toString('hex'));
-  }
-  return packets;
+/** Runs in the page. Past its limit, WebKit's canvas has a context but no buffer. */
+function limitCanvasLikeWebKit(area: number) {
+  const isOver = (canvas) => canvas.width * canvas.height > area;
+  const { getImageData } = CanvasRenderingContext2D.prototype;
+  CanvasRenderingContext2D.prototype.getImageData = function (...rectangle) {
+    if (!isOver(this.canvas)) return getImageData.apply(this, rectangle);
+    throw new DOMException('Invalid state.', 'InvalidStateError');
+  };
+  const { toBlob } = HTMLCanvasElement.prototype;
+  HTMLCanvasElement.prototype.toBlob = function (done, ...format) {
+    if (isOver(this)) done(null);
+    else toBlob.call(this, done, ...format);
+  };
 }
+
+const copyAmong = (media) => media.find(({ corrected }) => corrected);
 
 test('check 12: correction at strength 60 saves a new item and leaves the original unchanged', async ({
   page,
@@ -183,6 +181,51 @@ test('a video is corrected, showing progress, with its sound and orientation kep
   expect(await packetsOf(copy, 'audio')).toEqual(sound);
   expect(await packetsOf(copy, 'video')).toHaveLength(15);
   expect(await download(server, keeper, original.id)).toEqual(video.buffer);
+});
+
+test('a corrected MP4 is H.264, also with an odd width, and has no location', async ({
+  page,
+  server,
+  keeper,
+}) => {
+  const video = await videoFixture('located.mp4');
+  const id = await seedMedia(server, keeper, video, {});
+  await grantPremium(server, keeper);
+  await keeper.open(page, `/photos/${id}`);
+  const { supported } = await page.evaluate(() =>
+    VideoEncoder.isConfigSupported({
+      codec: 'avc1.64001f',
+      width: 64,
+      height: 64,
+    }),
+  );
+  test.skip(!supported, 'This browser has no H.264 encoder');
+  await correct(page, 80);
+  const saved = copyAmong(await storedWhen(keeper, 'media', 2));
+  const copy = await download(server, keeper, saved.id);
+  expect(await (await trackOf(copy, 'video')).getCodec()).toBe('avc');
+  expect(copy.includes('51.5007')).toBe(false);
+});
+
+test("a photo past iOS's canvas limit is corrected at the largest size that fits", async ({
+  page,
+  server,
+  keeper,
+}) => {
+  await page.addInitScript(limitCanvasLikeWebKit, 4096 ** 2);
+  const chart = await blueChart();
+  const buffer = await sharp(chart.buffer).resize(6400).toBuffer();
+  const id = await seedMedia(server, keeper, { ...chart, buffer }, {});
+  await grantPremium(server, keeper);
+  await keeper.open(page, `/photos/${id}`);
+  await correct(page, 100);
+  const saved = copyAmong(await storedWhen(keeper, 'media', 2));
+  const copy = await download(server, keeper, saved.id);
+  expect(await sharp(copy).metadata()).toMatchObject({
+    width: 5792,
+    height: 2896,
+  });
+  expect(tint(await colourAt(copy, 5000, 2800))).toBeLessThan(6);
 });
 
 test("a video that the device can't decode is named", async ({

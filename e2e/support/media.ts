@@ -1,6 +1,12 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
+import {
+  ALL_FORMATS,
+  BufferSource,
+  EncodedPacketSink,
+  Input,
+} from 'mediabunny';
 import sharp from 'sharp';
 import type { Keeper } from './keeper';
 import type { Server } from './server';
@@ -83,3 +89,20 @@ export async function colourAt(image: Buffer, left: number, top: number) {
 
 export const tint = (colour: number[]) =>
   Math.max(...colour) - Math.min(...colour);
+
+export async function trackOf(video: Buffer, type: 'audio' | 'video') {
+  const input = new Input({
+    source: new BufferSource(video),
+    formats: ALL_FORMATS,
+  });
+  return (await input.getTracks()).find((each) => each.type === type);
+}
+
+export async function packetsOf(video: Buffer, type: 'audio' | 'video') {
+  const packets = [];
+  const track = await trackOf(video, type);
+  for await (const packet of new EncodedPacketSink(track).packets()) {
+    packets.push(Buffer.from(packet.data).toString('hex'));
+  }
+  return packets;
+}

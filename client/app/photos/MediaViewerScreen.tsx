@@ -1,10 +1,9 @@
 import { dateText } from '@reef/core/time/dateText';
-import Share from 'lucide-react-native/icons/share';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { Button } from '@/components/Button';
 import { DeleteButton } from '@/components/DeleteButton';
-import { IconButton } from '@/components/IconButton';
 import { FullView } from '@/components/media/FullView';
+import { ShareMediaButton } from '@/components/media/ShareMediaButton';
 import { UploadNotice } from '@/components/media/UploadNotice';
 import { WithOriginal } from '@/components/media/WithOriginal';
 import { Pill } from '@/components/Pill';
@@ -14,9 +13,6 @@ import { useMediaFile } from '@/hooks/media';
 import { useGo, useParams } from '@/hooks/navigation';
 import { usePremiumGate } from '@/hooks/premium';
 import { useRecords } from '@/hooks/records';
-import { useAction } from '@/hooks/store';
-import type { MediaFile } from '@/lib/media/mediaFile';
-import { shareMedia } from '@/lib/media/shareMedia';
 import { mediaTitle } from '@/lib/media/wording';
 import type { Saved } from '@/lib/store/recordStore';
 
@@ -27,9 +23,6 @@ function Viewer({ media }: { media: Saved<'media'> }) {
   const title = mediaTitle(media);
   const date = media.createdAt && dateText(media.createdAt);
   const { data: original } = useMediaFile(mediaId, 'original');
-  const share = useAction((file: MediaFile) =>
-    shareMedia(date ? `${title} ${date}` : title, file),
-  );
   const mapped = useRecords('parMap', { tankId }).data?.some(
     (map) => map.mediaId === mediaId,
   );
@@ -41,11 +34,10 @@ function Viewer({ media }: { media: Saved<'media'> }) {
       actions={
         <>
           {original && (
-            <IconButton
-              onHeader
-              icon={Share}
-              label={`Share ${kind}`}
-              onPress={() => share.mutate(original)}
+            <ShareMediaButton
+              title={date ? `${title} ${date}` : title}
+              kind={kind}
+              file={original}
             />
           )}
           <DeleteButton

@@ -18,7 +18,9 @@ import { ProgressBar } from '../ProgressBar';
 import { Stage } from './Stage';
 import { StrengthSlider } from './StrengthSlider';
 
-const CorrectionCanvas = lazy(() => import('./CorrectionCanvas'));
+const CorrectionCanvas = lazy(async () => ({
+  default: (await import('./videoTools')).CorrectionCanvas,
+}));
 
 const USUAL_STRENGTH = 70;
 

@@ -36,3 +36,19 @@ export async function sendFile(
   signal.throwIfAborted();
   await bridge.onWritten();
 }
+
+/** Takes the file, and hands back what `render` makes of it. Returns a way to stop. */
+export function renderFile(
+  bridge: FileBridge,
+  render: (file: Blob, signal: AbortSignal) => Promise<Blob>,
+) {
+  const controller = new AbortController();
+  const { signal } = controller;
+  void receiveFile(bridge)
+    .then((file) => render(file, signal))
+    .then((result) => sendFile(result, bridge, signal))
+    .catch(async (error: Error) => {
+      if (!signal.aborted) await bridge.onFailed(error.message);
+    });
+  return () => controller.abort();
+}

@@ -1,25 +1,18 @@
 import { LIMITS } from '@reef/core/limits';
 import type { MediaFormat } from '@reef/core/media/formats';
 import {
-  BlobSource,
-  BufferTarget,
   CanvasSink,
-  Conversion,
-  Input,
-  MATROSKA,
-  MP4,
   Mp4OutputFormat,
-  Output,
-  QTFF,
   Quality,
   WEBM,
   WebMOutputFormat,
-  type InputTrack,
+  type Input,
   type InputVideoTrack,
   type VideoSample,
 } from 'mediabunny';
 import { drawScaled, newCanvas, pixelsOf } from './drawing';
 import { PREVIEW_PIXELS, type Footage, type Recolouring } from './footage';
+import { codecName, copyVideo, videoInput } from './videoCopy';
 
 const STILLS_AT = [0.1, 0.3, 0.5, 0.7, 0.9];
 
@@ -29,17 +22,8 @@ const BITS_PER_PIXEL_SECOND = 5;
 /** Leaves room under the size limit for the sound and for overshoot. */
 const PICTURE_BITS = 0.8 * LIMITS.videoBytes * 8;
 
-const CODEC_NAMES: Record<string, string> = {
-  avc: 'H.264',
-  hevc: 'HEVC (H.265)',
-};
-
-async function codecName(track: InputTrack) {
-  const codec = String(
-    (await track.getCodec()) ?? (await track.getInternalCodecId()),
-  );
-  return CODEC_NAMES[codec] ?? codec.toUpperCase();
-}
+/** H.264, which every device plays and is tried first, takes no odd side. */
+const even = (side: number) => side + (side % 2);
 
 async function stillsOf(track: InputVideoTrack) {
   const start = Math.max(0, await track.getFirstTimestamp());
@@ -55,11 +39,14 @@ async function stillsOf(track: InputVideoTrack) {
 }
 
 /** Frames arrive already turned upright, and are stored that way. */
-function framePainter(correct: Recolouring['correct']) {
-  let context: CanvasRenderingContext2D | undefined;
+function framePainter(
+  width: number,
+  height: number,
+  correct: Recolouring['correct'],
+) {
+  const context = newCanvas(width, height);
   return (frame: VideoSample) => {
-    context ??= newCanvas(frame.displayWidth, frame.displayHeight);
-    frame.draw(context, 0, 0);
+    frame.draw(context, 0, 0, width, height);
     const pixels = pixelsOf(context);
     correct(pixels.data);
     context.putImageData(pixels, 0, 0);
@@ -70,54 +57,36 @@ function framePainter(correct: Recolouring['correct']) {
 async function recolour(
   input: Input,
   track: InputVideoTrack,
-  { correct, onProgress, signal }: Recolouring,
+  { correct, ...progress }: Recolouring,
 ) {
-  const target = new BufferTarget();
-  const format =
-    (await input.getFormat()) === WEBM
-      ? new WebMOutputFormat()
-      : new Mp4OutputFormat();
-  const area =
-    (await track.getDisplayWidth()) * (await track.getDisplayHeight());
+  const width = even(await track.getDisplayWidth());
+  const height = even(await track.getDisplayHeight());
   const bitrate = Math.ceil(
     Math.min(
-      area * BITS_PER_PIXEL_SECOND,
+      width * height * BITS_PER_PIXEL_SECOND,
       PICTURE_BITS / (await track.computeDuration()),
     ),
   );
-  // With no audio options the sound's packets are copied, not coded again.
-  const conversion = await Conversion.init({
-    input,
-    output: new Output({ format, target }),
-    tracks: 'primary',
-    showWarnings: false,
+  return copyVideo(input, {
+    ...progress,
+    format:
+      (await input.getFormat()) === WEBM
+        ? new WebMOutputFormat()
+        : new Mp4OutputFormat(),
     video: {
       quality: new Quality({ bitrate }),
-      process: framePainter(correct),
+      process: framePainter(width, height, correct),
+      processedWidth: width,
+      processedHeight: height,
     },
   });
-  const lost = conversion.discardedTracks[0]?.track;
-  if (lost) {
-    throw new Error(
-      `This device can't write this video's ${await codecName(lost)} ${lost.isAudioTrack() ? 'sound' : 'picture'}.`,
-    );
-  }
-
-  signal.throwIfAborted();
-  signal.addEventListener('abort', () => void conversion.cancel());
-  conversion.onProgress = onProgress;
-  await conversion.execute();
-  return new Blob([target.buffer!]);
 }
 
 export async function openVideo(
   file: Blob,
   format: MediaFormat,
 ): Promise<Footage> {
-  const input = new Input({
-    source: new BlobSource(file),
-    formats: [MP4, QTFF, WEBM, MATROSKA],
-  });
+  const input = videoInput(file);
   const unreadable = () =>
     new Error(`This ${format.label} file holds no video that can be read.`);
   const track = await input.getPrimaryVideoTrack().catch(() => null);

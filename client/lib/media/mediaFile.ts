@@ -30,3 +30,5 @@ export const pieceRanges = (size: number) =>
     start: index * PIECE_BYTES,
     end: Math.min(size, (index + 1) * PIECE_BYTES),
   }));
+
+export const readAll = (file: MediaFile) => file.read(0, file.size);
