@@ -7,12 +7,13 @@ import { useCurrentTank } from '@/hooks/tanks';
 import { createQueryClient, followStore } from '@/lib/records/queryClient';
 import type { RecordStore } from '@/lib/store/recordStore';
 
-/** Holds screens back until units and targets are known, so none flashes wrong. */
+/** Holds screens back until units, targets and alert settings are known, so none flashes wrong. */
 function Preloaded({ children }: { children: ReactNode }) {
   const queries = [
     useRecord('settings', SETTINGS_ID),
     useRecords('parameterDef'),
     useRecords('tankTarget'),
+    useRecords('alertSetting'),
   ];
   const tanks = useCurrentTank();
   const failure = queries.find((query) => query.error)?.error;

@@ -10,15 +10,17 @@ export async function planCustomRemoval(store: RecordStore, paramKey: string) {
     )
   ).flat();
   const { writes, undo } = readingRemoval(readings);
-  const remove = <K extends 'parameterDef' | 'tankTarget'>(
+  const remove = <K extends 'parameterDef' | 'tankTarget' | 'alertSetting'>(
     kind: K,
     data: Saved<K>,
   ) => {
     writes.push({ kind, id: data.id, deleted: true } as Write);
     undo.push({ kind, id: data.id, data } as Write);
   };
-  for (const target of await store.list('tankTarget')) {
-    if (target.paramKey === paramKey) remove('tankTarget', target);
+  for (const kind of ['tankTarget', 'alertSetting'] as const) {
+    for (const record of await store.list(kind)) {
+      if (record.paramKey === paramKey) remove(kind, record);
+    }
   }
   for (const definition of await store.list('parameterDef')) {
     if (definition.key === paramKey) remove('parameterDef', definition);

@@ -11,6 +11,7 @@ const NOUNS: Record<RecordKind, string> = {
   tank: 'Tank',
   parameterDef: 'Custom parameter',
   tankTarget: 'Target',
+  alertSetting: 'Alert setting',
   reading: 'Reading',
   icpReport: 'Lab report',
   product: 'Product',
@@ -46,7 +47,7 @@ export function describeChange(
   }
   const fields = data as Record<string, string | undefined>;
   const name =
-    fields.paramKey && type === 'tankTarget'
+    fields.paramKey && (type === 'tankTarget' || type === 'alertSetting')
       ? catalogue.get(fields.paramKey).label
       : recordName(data);
   return {

@@ -9,6 +9,9 @@ export const derivedId = (...parts: (string | number)[]) =>
 export const targetId = (tankId: string, paramKey: string) =>
   derivedId('tankTarget', tankId, paramKey);
 
+export const alertSettingId = (tankId: string, paramKey: string) =>
+  derivedId('alertSetting', tankId, paramKey);
+
 export const controllerReadingId = (
   controllerId: string,
   paramKey: string,

@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import { alertSettingSchema } from './alertSetting';
 import { controllerLinkSchema } from './controllers';
 import {
   bottleSchema,
@@ -26,6 +27,7 @@ export const RECORD_SCHEMAS = {
   tank: tankSchema,
   parameterDef: parameterDefSchema,
   tankTarget: tankTargetSchema,
+  alertSetting: alertSettingSchema,
   reading: readingSchema,
   icpReport: icpReportSchema,
   product: productSchema,

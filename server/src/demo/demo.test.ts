@@ -51,6 +51,7 @@ test('the sample account is free, with two tanks and a year of history', () => {
     'settings',
     'parameterDef',
     'tankTarget',
+    'alertSetting',
     'media',
     'parMap',
     'controllerLink',
