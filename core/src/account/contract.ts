@@ -17,15 +17,28 @@ export const newPasswordSchema = passwordSchema.min(
   'Use at least 8 characters',
 );
 
+/** A random name for a device, so that strangers' guesses don't lock it out. */
+export const deviceIdSchema = z.string().min(16).max(64).optional();
+
 export const signInSchema = z.object({
   email: emailSchema,
   password: passwordSchema.min(1, 'Enter your password'),
   /** Browsers only: asks for the cookie that outlives a reload. */
   remember: z.boolean().optional(),
+  deviceId: deviceIdSchema,
 });
 
 export const signUpSchema = signInSchema.extend({
   password: newPasswordSchema,
+});
+
+export const passwordChangeSchema = signInSchema
+  .pick({ password: true })
+  .extend({ newPassword: newPasswordSchema });
+
+export const emailChangeSchema = signInSchema.pick({
+  email: true,
+  password: true,
 });
 
 export const userSchema = z.object({
@@ -51,15 +64,27 @@ export const sessionSchema = z.object({
   user: userSchema,
 });
 
+/** Beside a refused refresh's `error`. It is absent for a session not known. */
+export const sessionEndSchema = z.discriminatedUnion('reason', [
+  z.object({
+    reason: z.enum(['password_changed', 'account_kept', 'account_wiped']),
+  }),
+  z.object({ reason: z.literal('account_deleted'), wipeAt: instant }),
+]);
+
 /** The answer to `GET /health`. */
 export const serverInfoSchema = z.object({
   demo: z.boolean(),
   sendsMail: z.boolean(),
+  signUpsClosed: z.boolean().optional(),
   /** The sample account's address, under `demo` only. */
   sampleEmail: z.string().optional(),
 });
 
 export type Credentials = z.output<typeof signInSchema>;
+export type PasswordChange = z.output<typeof passwordChangeSchema>;
+export type EmailChange = z.output<typeof emailChangeSchema>;
 export type User = z.output<typeof userSchema>;
 export type Session = z.output<typeof sessionSchema>;
+export type SessionEnd = z.output<typeof sessionEndSchema>;
 export type ServerInfo = z.output<typeof serverInfoSchema>;

@@ -55,6 +55,24 @@ export async function createAccount(
   return account;
 }
 
+/** From SQLite and PostgreSQL. */
+const NOT_UNIQUE = ['SQLITE_CONSTRAINT_UNIQUE', '23505'];
+
+/** False when the address already has an account. */
+export const setEmail = ({ db }: Context, account: Account, email: string) =>
+  db
+    .updateTable('accounts')
+    .set({ email })
+    .where('id', '=', account.id)
+    .execute()
+    .then(
+      () => true,
+      (error: { code: string }) => {
+        if (NOT_UNIQUE.includes(error.code)) return false;
+        throw error;
+      },
+    );
+
 /** Removes the account, its key and every row that it owns. */
 export const wipeAccount = (context: Context, account: Account) =>
   withAccount(context, account, async (transaction) => {
@@ -65,4 +83,8 @@ export const wipeAccount = (context: Context, account: Account) =>
       .deleteFrom('accounts')
       .where('id', '=', account.id)
       .execute();
+    // A warning, so that the default level keeps it.
+    transaction.afterCommit(async ({ log }) =>
+      log.warn({ accountId: account.id }, 'An account was wiped'),
+    );
   });

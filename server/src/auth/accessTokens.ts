@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { jwtVerify, SignJWT } from 'jose';
+import { decodeJwt, jwtVerify, SignJWT } from 'jose';
 import type { Account, Context } from '../app/context';
 import { perServer } from '../app/perServer';
 import { HttpError } from '../http/errors';
@@ -32,8 +32,15 @@ export async function issueAccessToken(
     .sign(await signingKey(context));
 }
 
-export async function authenticate(context: Context, authorization = '') {
-  const token = /^Bearer (.+)$/i.exec(authorization)?.[1] ?? '';
+const tokenIn = (authorization = '') =>
+  /^Bearer (.+)$/i.exec(authorization)?.[1] ?? '';
+
+/** For a request that `authenticate` has let in. */
+export const currentSessionId = (authorization?: string) =>
+  decodeJwt<{ sid: string }>(tokenIn(authorization)).sid;
+
+export async function authenticate(context: Context, authorization?: string) {
+  const token = tokenIn(authorization);
   const verified = await jwtVerify<{ sid: string }>(
     token,
     await signingKey(context),

@@ -134,7 +134,7 @@ describe('tokens', () => {
 
   test('revoking ends every session at once', async () => {
     const other = (await login()).body;
-    await revokeSessions(server.context, user.account);
+    await revokeSessions(server.context, user.account, 'password');
     expect((await user.get('/account')).status).toBe(401);
     expect((await refresh(other.refreshToken)).status).toBe(401);
   });
@@ -230,7 +230,7 @@ describe('rate limits', () => {
     expect(await statusesOf(12, () => login())).toEqual(Array(12).fill(200));
   });
 
-  test('sign-ups are limited for a public address, and not on loopback', async () => {
+  test('sign-ups are limited for a public address, sooner than on loopback', async () => {
     const signUp = (name, headers?) => (index) =>
       server.post(
         '/auth/signup',

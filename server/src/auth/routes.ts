@@ -1,15 +1,21 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import {
+  deviceIdSchema,
+  sessionEndSchema,
   sessionSchema,
   signInSchema,
   signUpSchema,
   type Session,
 } from '@reef/core/account/contract';
+import { recordId } from '@reef/core/records/fields';
 import { describeUser } from '../accounts/user';
 import type { Api, Context } from '../app/context';
-import { HttpError } from '../http/errors';
+import { errorReplySchema, HttpError } from '../http/errors';
 import { issueAccessToken } from './accessTokens';
+import { cookieOptions } from './cookies';
+import { rememberSource, type Source, sourceOf } from './knownSources';
+import { explainSessionEnd } from './sessionEnd';
 import {
   closeSession,
   findSessionAccount,
@@ -23,12 +29,15 @@ import { signIn, signUp } from './signIn';
 const COOKIE = 'reef_session';
 const config = { public: true };
 const response = { 200: sessionSchema };
-const tokenBody = z
-  .object({ refreshToken: z.string().max(200).optional() })
-  .nullish();
+const refusalSchema = errorReplySchema.extend({
+  ended: sessionEndSchema.optional(),
+});
+const tokenSchema = z.object({ refreshToken: z.string().max(200).optional() });
 
-const sessionEnded = () =>
-  new HttpError(401, 'session_ended', 'Your session has ended. Sign in again');
+const SESSION_ENDED = {
+  code: 'session_ended',
+  message: 'Your session has ended. Sign in again',
+};
 
 /** The cookie wins for its own session, since another tab may have rotated it. */
 function presentedToken(request: FastifyRequest, fromBody?: string) {
@@ -39,27 +48,23 @@ function presentedToken(request: FastifyRequest, fromBody?: string) {
 }
 
 export function authRoutes(api: Api, context: Context) {
-  const cookieOptions = ({ request }: FastifyReply) =>
-    ({
-      path: '/auth',
-      httpOnly: true,
-      sameSite: 'strict',
-      secure:
-        request.protocol === 'https' ||
-        context.config.publicUrl.startsWith('https:'),
-    }) as const;
+  const clearCookie = (reply: FastifyReply) =>
+    reply.clearCookie(COOKIE, cookieOptions(context, reply));
 
   async function answer(
     reply: FastifyReply,
     refreshToken: string,
+    source: Source,
     remember?: boolean,
   ): Promise<Session> {
     const sessionId = sessionIdOf(refreshToken);
     const account = await findSessionAccount(context, sessionId);
-    if (!account) throw sessionEnded();
+    if (!account)
+      throw new HttpError(401, SESSION_ENDED.code, SESSION_ENDED.message);
+    await rememberSource(context, account, source);
     if (remember) {
       reply.setCookie(COOKIE, refreshToken, {
-        ...cookieOptions(reply),
+        ...cookieOptions(context, reply),
         maxAge: SESSION_MS / 1000,
       });
     }
@@ -79,13 +84,17 @@ export function authRoutes(api: Api, context: Context) {
       url,
       { config, schema: { summary, body, response } },
       async (request, reply) => {
-        const account = await enter(context, request.body, request.ip);
-        const { remember } = request.body;
+        const { remember, deviceId } = request.body;
+        const source = sourceOf(request, deviceId);
+        const account = await enter(context, request.body, source);
         // Or a reload would bring back whoever this browser remembered before.
-        if (!remember && request.cookies[COOKIE]) {
-          reply.clearCookie(COOKIE, cookieOptions(reply));
-        }
-        return answer(reply, await openSession(context, account), remember);
+        if (!remember && request.cookies[COOKIE]) clearCookie(reply);
+        return answer(
+          reply,
+          await openSession(context, account),
+          source,
+          remember,
+        );
       },
     );
   }
@@ -96,8 +105,8 @@ export function authRoutes(api: Api, context: Context) {
       config,
       schema: {
         summary: 'Trade a refresh token, or the cookie, for new tokens',
-        body: tokenBody,
-        response,
+        body: tokenSchema.extend({ deviceId: deviceIdSchema }).nullish(),
+        response: { ...response, 401: refusalSchema },
       },
     },
     async (request, reply) => {
@@ -106,21 +115,36 @@ export function authRoutes(api: Api, context: Context) {
         request.body?.refreshToken,
       );
       const next = await rotateSession(context, token);
-      if (!next) throw sessionEnded();
-      return answer(reply, next, remembered);
+      const source = sourceOf(request, request.body?.deviceId);
+      if (next) return answer(reply, next, source, remembered);
+      const ended = await explainSessionEnd(context, sessionIdOf(token));
+      return reply.code(401).send({ error: SESSION_ENDED, ended });
     },
   );
 
   api.post(
     '/auth/logout',
-    { config, schema: { summary: 'End a session', body: tokenBody } },
+    {
+      config,
+      schema: {
+        summary: 'End a session',
+        body: tokenSchema.extend({ userId: recordId.optional() }).nullish(),
+      },
+    },
     async (request, reply) => {
-      const { token, remembered } = presentedToken(
-        request,
-        request.body?.refreshToken,
-      );
-      await closeSession(context, token);
-      if (remembered) reply.clearCookie(COOKIE, cookieOptions(reply));
+      const { refreshToken = '', userId } = request.body ?? {};
+      const cookie = request.cookies[COOKIE] ?? '';
+      // Another tab may have put a different account's cookie in place.
+      const owner = await findSessionAccount(context, sessionIdOf(cookie));
+      const endsCookie =
+        userId && owner
+          ? owner.id === userId
+          : presentedToken(request, refreshToken).remembered;
+      await closeSession(context, refreshToken);
+      if (endsCookie) {
+        await closeSession(context, cookie);
+        clearCookie(reply);
+      }
       return reply.code(204).send();
     },
   );

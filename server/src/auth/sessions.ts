@@ -3,12 +3,16 @@ import { DAY } from '@reef/core/time/zoned';
 import { toAccount } from '../accounts/accounts';
 import type { Account, Context } from '../app/context';
 import { hashToken, randomToken } from '../crypto/tokens';
+import type { Tables } from '../db/tables';
 
 /** A session ends after this long without a refresh. */
 export const SESSION_MS = 180 * DAY;
 
+const TOKEN_SHAPE = /^[0-9a-f-]{36}\.[\w-]{43}$/;
+
 /** A refresh token is its session's id, a dot and a secret. */
-export const sessionIdOf = (refreshToken: string) => refreshToken.slice(0, 36);
+export const sessionIdOf = (refreshToken: string) =>
+  TOKEN_SHAPE.test(refreshToken) ? refreshToken.slice(0, 36) : '';
 
 export async function findSessionAccount(context: Context, sessionId: string) {
   const row = await context.db
@@ -36,14 +40,11 @@ export async function openSession({ db, now }: Context, account: Account) {
   return token;
 }
 
-const TOKEN_SHAPE = /^[0-9a-f-]{36}\.[\w-]{43}$/;
-
 /**
  * The next token follows from this one and the master key, so a device that
  * lost the reply gets the same one again. Using that one retires this one.
  */
 export async function rotateSession(context: Context, token: string) {
-  if (!TOKEN_SHAPE.test(token)) return undefined;
   const id = sessionIdOf(token);
   const secret = context.masterKey.derive(`token after ${token}`);
   const next = `${id}.${secret.toString('base64url')}`;
@@ -63,7 +64,6 @@ export async function rotateSession(context: Context, token: string) {
 }
 
 export async function closeSession({ db }: Context, token: string) {
-  if (!TOKEN_SHAPE.test(token)) return;
   const hash = hashToken(token);
   await db
     .deleteFrom('sessions')
@@ -72,7 +72,24 @@ export async function closeSession({ db }: Context, token: string) {
     .execute();
 }
 
-/** Signs the account out everywhere; its access tokens stop at once too. */
-export async function revokeSessions({ db }: Context, account: Account) {
-  await db.deleteFrom('sessions').where('accountId', '=', account.id).execute();
+/** Signs the account out everywhere else; its access tokens stop at once too. */
+export async function revokeSessions(
+  { db, now }: Context,
+  { id: accountId }: Account,
+  cause: Tables['revokedSessions']['cause'],
+  sparedSessionId = '',
+) {
+  const revoked = await db
+    .deleteFrom('sessions')
+    .where('accountId', '=', accountId)
+    .where('id', '!=', sparedSessionId)
+    .returning('id')
+    .execute();
+  const expiresAt = now() + SESSION_MS;
+  for (const { id } of revoked) {
+    await db
+      .insertInto('revokedSessions')
+      .values({ id, accountId, cause, expiresAt })
+      .execute();
+  }
 }

@@ -1,10 +1,13 @@
+import * as z from 'zod';
 import type { Credentials } from '@reef/core/account/contract';
 import { MINUTE } from '@reef/core/time/zoned';
 import { createAccount, findAccount } from '../accounts/accounts';
 import { checkPassword, findPasswordHash } from '../accounts/passwords';
 import type { Account, Context } from '../app/context';
 import { perServer } from '../app/perServer';
+import { defineSettings } from '../config/settings';
 import { HttpError } from '../http/errors';
+import { findKnownSource, type Source } from './knownSources';
 import {
   countAttempt,
   publicNetworkOf,
@@ -15,22 +18,42 @@ import {
 
 const QUARTER_HOUR = 15 * MINUTE;
 
+export const authSettings = defineSettings({
+  SIGNUPS: z.enum(['open', 'closed'], 'Must be open or closed').default('open'),
+});
+
+export const signUpsClosed = (context: Context) =>
+  !context.config.demo && authSettings(context).SIGNUPS === 'closed';
+
+const perQuarterHour = (maxima: Record<string, number>): RateLimit[] =>
+  Object.entries(maxima).map(([key, max]) => ({
+    key,
+    max,
+    windowMs: QUARTER_HOUR,
+  }));
+
 /**
- * One guesser is stopped well before the owner elsewhere is. Guesses count
- * against the password, so an owner who resets it can sign in at once.
+ * Where the owner has signed in before, only guesses from there count. They
+ * count against the password, so a new one starts afresh. The server's ceiling
+ * holds where a proxy hides addresses, or passes on made-up ones.
  */
 async function failureLimits(
   context: Context,
   email: string,
-  ip: string,
-): Promise<RateLimit[]> {
+  account: Account | undefined,
+  source: Source,
+) {
   const target = `${email} ${await findPasswordHash(context, email)}`;
-  const network = publicNetworkOf(ip);
-  return [
-    { key: `sign-in ${target} from ${network}`, max: 10 },
-    { key: `sign-in ${target}`, max: 30 },
-    ...(network ? [{ key: `sign-in from ${network}`, max: 100 }] : []),
-  ].map((limit) => ({ ...limit, windowMs: QUARTER_HOUR }));
+  const known = account && (await findKnownSource(context, account, source));
+  if (known)
+    return perQuarterHour({ [`sign-in ${target} from ${known.hash}`]: 10 });
+  const network = publicNetworkOf(source.ip);
+  return perQuarterHour({
+    [`sign-in ${target} from ${network ?? source.ip}`]: 10,
+    [`sign-in ${target}`]: 30,
+    ...(network && { [`sign-in from ${network}`]: 100 }),
+    'sign-in from anywhere': 1_000,
+  });
 }
 
 const attemptsUnderWay = perServer(() => new Map<string, Promise<unknown>>());
@@ -48,20 +71,17 @@ function inTurn<T>(context: Context, email: string, attempt: () => Promise<T>) {
 export const signIn = (
   context: Context,
   credentials: Credentials,
-  ip: string,
+  source: Source,
 ): Promise<Account> =>
   inTurn(context, credentials.email, async () => {
-    const limits = await failureLimits(context, credentials.email, ip);
+    const { email } = credentials;
+    const account = await findAccount(context, { email });
+    const limits = await failureLimits(context, email, account, source);
     for (const limit of limits) await refuseIfSpent(context, limit);
-    const account = await findAccount(context, { email: credentials.email });
     if (!account && context.config.demo) {
-      return signUp(context, credentials, ip);
+      return signUp(context, credentials, source);
     }
-    const right = await checkPassword(
-      context,
-      credentials.email,
-      credentials.password,
-    );
+    const right = await checkPassword(context, email, credentials.password);
     if (account && right) return account;
     for (const limit of limits) await countAttempt(context, limit);
     throw new HttpError(
@@ -74,16 +94,21 @@ export const signIn = (
 export async function signUp(
   context: Context,
   credentials: Credentials,
-  ip: string,
+  { ip }: Source,
 ): Promise<Account> {
-  const network = publicNetworkOf(ip);
-  if (network) {
-    await spendAttempt(context, {
-      key: `sign-up from ${network}`,
-      max: 30,
-      windowMs: QUARTER_HOUR,
-    });
+  if (signUpsClosed(context)) {
+    throw new HttpError(
+      403,
+      'signups_closed',
+      'This server takes no new accounts. Ask whoever runs it',
+    );
   }
+  const network = publicNetworkOf(ip);
+  const limits = perQuarterHour({
+    ...(network && { [`sign-up from ${network}`]: 30 }),
+    'sign-up from anywhere': 500,
+  });
+  for (const limit of limits) await spendAttempt(context, limit);
   const account = await createAccount(context, credentials);
   if (account) return account;
   throw new HttpError(
@@ -91,4 +116,20 @@ export async function signUp(
     'email_taken',
     'This e-mail address already has an account. Sign in instead',
   );
+}
+
+/** For what a signed-in keeper must give the password for again. */
+export async function requirePassword(
+  context: Context,
+  account: Account,
+  password: string,
+) {
+  await spendAttempt(context, {
+    key: `password of ${account.id}`,
+    max: 10,
+    windowMs: QUARTER_HOUR,
+  });
+  // Not 401, which would tell the app that its session had ended.
+  if (!(await checkPassword(context, account.email, password)))
+    throw new HttpError(403, 'wrong_password', 'The password is wrong');
 }

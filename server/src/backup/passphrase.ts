@@ -1,7 +1,7 @@
 import { createInterface } from 'node:readline';
 import { Writable } from 'node:stream';
 import { OperatorError } from '../app/operatorError';
-import type { Env } from '../config/settings';
+import type { Env } from '../config/env';
 
 /** Reads a line for each prompt without showing what is typed. */
 async function askHidden(prompts: string[]) {

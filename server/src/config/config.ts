@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
 import * as z from 'zod';
-import { parseEnv, type Env } from './settings';
+import { parseEnv, type Env } from './env';
 
 export interface Config {
   demo: boolean;

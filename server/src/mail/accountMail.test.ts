@@ -1,12 +1,12 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { simpleParser } from 'mailparser';
-import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { HOUR } from '@reef/core/time/zoned';
 import { tankChange } from '../testing/changes';
 import { serverForTest } from '../testing/forTest';
 import { startTestServer } from '../testing/testServer';
-import { finishSending } from './mailer';
+import { checkLinkAddress, finishSending } from './mailer';
 import { linkIn, startSmtpServer } from './testing/smtpServer';
 
 const smtp = await startSmtpServer();
@@ -83,9 +83,23 @@ describe('resetting a password', () => {
   test('works once, also in a race, and ends the earlier links', async () => {
     const user = await server.signUp();
     const [earlier, link] = [await resetLink(user), await resetLink(user)];
-    const replies = await Promise.all([choose(link), choose(link)]);
+    const replies = await Promise.all([
+      choose(link),
+      choose(link, 'another password'),
+    ]);
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 410]);
     expect((await choose(earlier)).status).toBe(410);
+  });
+
+  test('a double tap is told that the password changed', async () => {
+    const link = await resetLink(await server.signUp());
+    const replies = [
+      ...(await Promise.all([choose(link), choose(link)])),
+      await choose(link),
+    ];
+    for (const { body } of replies)
+      expect(body).toContain('Your password is changed');
+    expect((await server.get(link)).status).toBe(410);
   });
 
   test('a short password is explained and does not spend the link', async () => {
@@ -122,6 +136,35 @@ describe('resetting a password', () => {
       expect(statuses).toEqual([202, 202, 202, 202, 202, 429]);
       expect(smtp.mailTo(address, /Reset/)).toHaveLength(sent);
     }
+  });
+});
+
+describe('without PUBLIC_URL', () => {
+  test.each([{ HOST: '192.0.2.1' }, { TRUST_PROXY: 'loopback' }])(
+    '%o stops the start',
+    async (more) => {
+      await expect(
+        startTestServer({ env: { ...smtp.env, ...more } }),
+      ).rejects.toThrow('PUBLIC_URL: Needed');
+    },
+  );
+
+  test('a server on loopback starts, and says where its links open', () => {
+    const warn = vi.fn();
+    checkLinkAddress({ ...server.context, log: { warn } });
+    expect(warn).toHaveBeenCalledWith(
+      expect.stringContaining('this machine only'),
+    );
+  });
+
+  test('once it is set, links start with it', async () => {
+    const PUBLIC_URL = 'https://reef.example.com';
+    const proxied = await serverForTest({
+      env: { ...smtp.env, TRUST_PROXY: 'loopback', PUBLIC_URL },
+    });
+    const { email } = await proxied.signUp();
+    await finishSending(proxied.context);
+    expect(smtp.mailTo(email)[0].text).toContain(`${PUBLIC_URL}/mail/confirm`);
   });
 });
 

@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import { HOUR } from '@reef/core/time/zoned';
-import type { Account, Api, Context } from '../app/context';
+import type { Account, AccountTransaction, Api, Context } from '../app/context';
 import { spendAttempt } from '../auth/rateLimit';
 import { HttpError } from '../http/errors';
 import { html } from '../pages/html';
 import { createLink, type LinkPage, serveLinkPage, spendLinks } from './links';
 import { requireMailer, sendLetter } from './mailer';
+import { addressChanged, confirmAddress } from './notices';
+import { queueLetter } from './outbox';
 
 export async function isConfirmed({ db }: Context, account: Account) {
   const row = await db
@@ -16,20 +18,20 @@ export async function isConfirmed({ db }: Context, account: Account) {
   return row !== undefined;
 }
 
-export const sendConfirmationLink = async (
-  context: Context,
-  account: Account,
-) =>
-  sendLetter(context, account, {
-    subject: 'Confirm your e-mail address',
-    intro: 'Tank summaries go only to an address that you have confirmed.',
-    link: {
-      label: 'Confirm address',
-      url: await createLink(context, account, 'confirm'),
-    },
-    outro:
-      "The link works for 7 days. If this account isn't yours, ignore this e-mail.",
-  });
+/** The old address keeps no way into the account, and the new one is asked. */
+export async function replaceAddress(
+  transaction: AccountTransaction,
+  email: string,
+) {
+  const { db, account } = transaction;
+  // An unconfirmed one may be a stranger's, by a slip of the finger.
+  if (await isConfirmed(transaction, account))
+    await queueLetter(transaction, addressChanged(email));
+  for (const table of ['confirmedAddresses', 'mailLinks'] as const) {
+    await db.deleteFrom(table).where('accountId', '=', account.id).execute();
+  }
+  await queueLetter(transaction, confirmAddress, email);
+}
 
 const confirmPage: LinkPage = {
   purpose: 'confirm',
@@ -39,16 +41,15 @@ const confirmPage: LinkPage = {
   instead:
     'If your address still needs confirming, Settings offers a new link.',
   form: ({ email }) => html`<div>Is ${email} yours?</div>`,
-  async submit(context, account) {
-    await context.db
+  done: 'Choose how often you get a summary in Settings.',
+  async submit(transaction) {
+    const { db, account } = transaction;
+    await db
       .insertInto('confirmedAddresses')
       .values({ accountId: account.id })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    await spendLinks(context, account, 'confirm');
-    return {
-      done: 'Choose how often you get a summary in Settings.',
-    };
+    await spendLinks(transaction, account, 'confirm');
   },
 };
 
@@ -69,14 +70,19 @@ export function confirmationRoutes(api: Api, context: Context) {
         max: 5,
         windowMs: HOUR,
       });
-      await sendConfirmationLink(context, account).catch((err: unknown) => {
-        log.error({ err }, 'An e-mail was not sent');
-        throw new HttpError(
-          502,
-          'mail_failed',
-          "The mail server didn't take the e-mail. Try again later",
-        );
-      });
+      // Not queued: the keeper is waiting, and can be told of a failure.
+      const url = await createLink(context, account, 'confirm');
+      const link = { label: confirmAddress.link.label, url };
+      await sendLetter(context, account, { ...confirmAddress, link }).catch(
+        (err: unknown) => {
+          log.error({ err }, 'An e-mail was not sent');
+          throw new HttpError(
+            502,
+            'mail_failed',
+            "The mail server didn't take the e-mail. Try again later",
+          );
+        },
+      );
       return reply.code(202).send({});
     },
   );

@@ -1,26 +1,31 @@
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
-import { DAY, HOUR } from '@reef/core/time/zoned';
+import { DAY, HOUR, MINUTE } from '@reef/core/time/zoned';
 import { findAccount } from '../accounts/accounts';
-import type { Account, Api, Context } from '../app/context';
+import { withAccount } from '../accounts/withAccount';
+import type { Account, AccountTransaction, Api, Context } from '../app/context';
 import { hashToken, randomToken } from '../crypto/tokens';
+import type { Tables } from '../db/tables';
 import { type Html, html } from '../pages/html';
 import { sendPage } from '../pages/page';
 import type { LinkPurpose } from './tables';
 
-const LIFETIMES: Record<LinkPurpose, number> = {
+type StoredPurpose = Tables['mailLinks']['purpose'];
+
+const LIFETIMES: Record<StoredPurpose, number> = {
   reset: HOUR,
   confirm: 7 * DAY,
   unsubscribe: 365 * DAY,
+  answered: 5 * MINUTE,
 };
 
-export async function createLink(
-  { db, config, now }: Context,
+const keepToken = (
+  { db, now }: Context,
   account: Account,
-  purpose: LinkPurpose,
-) {
-  const token = randomToken();
-  await db
+  purpose: StoredPurpose,
+  token: string,
+) =>
+  db
     .insertInto('mailLinks')
     .values({
       tokenHash: hashToken(token),
@@ -28,29 +33,39 @@ export async function createLink(
       purpose,
       expiresAt: now() + LIFETIMES[purpose],
     })
+    .onConflict((conflict) =>
+      conflict
+        .column('tokenHash')
+        .doUpdateSet((row) => ({ expiresAt: row.ref('excluded.expiresAt') })),
+    )
     .execute();
-  return `${config.publicUrl}/mail/${purpose}?token=${token}`;
-}
 
-/** False when there were none left, as for the loser of a race. */
-export async function spendLinks(
-  { db }: Context,
+export async function createLink(
+  context: Context,
   account: Account,
   purpose: LinkPurpose,
 ) {
-  const { numDeletedRows } = await db
+  const token = randomToken();
+  await keepToken(context, account, purpose, token);
+  return `${context.config.publicUrl}/mail/${purpose}?token=${token}`;
+}
+
+export const spendLinks = (
+  { db }: Context,
+  account: Account,
+  purpose: LinkPurpose,
+) =>
+  db
     .deleteFrom('mailLinks')
     .where((is) => is.and({ accountId: account.id, purpose }))
-    .executeTakeFirst();
-  return numDeletedRows > 0;
-}
+    .execute();
 
 export const forgetExpiredLinks = ({ db, now }: Context) =>
   db.deleteFrom('mailLinks').where('expiresAt', '<=', now()).execute();
 
 async function findLinkAccount(
   context: Context,
-  purpose: LinkPurpose,
+  purpose: StoredPurpose,
   token: string,
 ) {
   const link = await context.db
@@ -62,22 +77,27 @@ async function findLinkAccount(
   return link && findAccount(context, { id: link.accountId });
 }
 
-type FormOutcome = { done: string } | { problem: string } | 'spent';
-
 export interface LinkPage {
   purpose: LinkPurpose;
   title: string;
   button: string;
   doneTitle: string;
+  done: string;
   /** What to do when the link has expired or was used. */
   instead: string;
   /** What stands above the button. */
   form(account: Account): Html;
+  /** Returns what is wrong with the fields, if anything. */
   submit(
+    transaction: AccountTransaction,
+    fields: unknown,
+  ): Promise<string | void>;
+  /** Runs before each answer that says it is done. */
+  onDone?(
     context: Context,
     account: Account,
-    fields: unknown,
-  ): Promise<FormOutcome>;
+    reply: FastifyReply,
+  ): Promise<void>;
 }
 
 /** Opening a link only shows a form, because mail scanners open links too. */
@@ -106,6 +126,19 @@ export function serveLinkPage(api: Api, context: Context, page: LinkPage) {
       </form>`,
     );
 
+  const submit = (
+    account: Account,
+    token: string,
+    fields: unknown,
+    answer: string,
+  ) =>
+    withAccount(context, account, async (transaction) => {
+      if (!(await findLinkAccount(transaction, page.purpose, token))) return;
+      const problem = await page.submit(transaction, fields);
+      if (!problem) await keepToken(transaction, account, 'answered', answer);
+      return problem;
+    });
+
   api.route({
     method: ['GET', 'POST'],
     url: `/mail/${page.purpose}`,
@@ -114,18 +147,23 @@ export function serveLinkPage(api: Api, context: Context, page: LinkPage) {
       summary: `${page.title}, as the page behind a link`,
       querystring: z.object({ token: z.string().default('') }),
     },
-    async handler({ method, query, body }, reply) {
-      const account = await findLinkAccount(context, page.purpose, query.token);
-      if (!account) return sendSpent(reply);
-      if (method !== 'POST') return sendForm(reply, account);
-      const outcome = await page.submit(context, account, body);
-      if (outcome === 'spent') return sendSpent(reply);
-      if ('problem' in outcome)
-        return sendForm(reply.code(400), account, outcome.problem);
+    async handler({ method, query: { token }, body }, reply) {
+      const account = await findLinkAccount(context, page.purpose, token);
+      if (method !== 'POST')
+        return account ? sendForm(reply, account) : sendSpent(reply);
+      // A double tap sends the form twice, and the browser shows the second answer.
+      const answer = JSON.stringify([page.purpose, token, body]);
+      if (account) {
+        const problem = await submit(account, token, body, answer);
+        if (problem) return sendForm(reply.code(400), account, problem);
+      }
+      const answered = await findLinkAccount(context, 'answered', answer);
+      if (!answered) return sendSpent(reply);
+      await page.onDone?.(context, answered, reply);
       return sendPage(
         reply,
         page.doneTitle,
-        html`<p>${outcome.done}</p>
+        html`<p>${page.done}</p>
           ${appLink()}`,
       );
     },

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import ipaddr from 'ipaddr.js';
 import { createTransport, type SendMailOptions } from 'nodemailer';
 import * as z from 'zod';
 import type { Account, Context } from '../app/context';
 import { OperatorError } from '../app/operatorError';
 import { perServer } from '../app/perServer';
-import { parseEnv } from '../config/settings';
+import { parseEnv } from '../config/env';
 import { HttpError } from '../http/errors';
 import { type Letter, renderLetter } from './letter';
 
@@ -64,6 +65,23 @@ export const mailerOf = perServer(({ config }) => {
   return smtpMailer(SMTP_URL, MAIL_FROM);
 });
 
+/** Links made from a listening address open on the server's own machine only. */
+export function checkLinkAddress({ config, log }: Context) {
+  if (config.demo || !mailerOf({ config }) || config.env.PUBLIC_URL) return;
+  const { host } = config;
+  const isLoopback =
+    host === 'localhost' ||
+    (ipaddr.isValid(host) && ipaddr.process(host).range() === 'loopback');
+  if (!isLoopback || config.env.TRUST_PROXY) {
+    throw new OperatorError(
+      'PUBLIC_URL: Needed with SMTP_URL, as the address that links in e-mails start with',
+    );
+  }
+  log.warn(
+    'PUBLIC_URL is not set, so links in e-mails open on this machine only',
+  );
+}
+
 export function requireMailer(context: Context) {
   const mailer = mailerOf(context);
   if (mailer) return mailer;
@@ -76,11 +94,11 @@ export function requireMailer(context: Context) {
 
 export const sendLetter = (
   context: Context,
-  account: Account,
+  { email }: Pick<Account, 'email'>,
   letter: Letter,
 ) =>
   requireMailer(context).send({
-    to: account.email,
+    to: email,
     ...renderLetter(letter),
     ...(letter.unsubscribeUrl && {
       list: { unsubscribe: letter.unsubscribeUrl },
@@ -101,5 +119,6 @@ export function inBackground(context: Context, sending: Promise<unknown>) {
 }
 
 export async function finishSending(context: Context) {
-  await Promise.all(underWay(context));
+  // One piece of work may start another.
+  while (underWay(context).size > 0) await Promise.all(underWay(context));
 }

@@ -3,14 +3,17 @@ import { newPasswordSchema } from '@reef/core/account/contract';
 import { forgotPasswordSchema } from '@reef/core/mail/contract';
 import { HOUR } from '@reef/core/time/zoned';
 import { findAccount } from '../accounts/accounts';
-import { setPassword } from '../accounts/passwords';
 import { withAccount } from '../accounts/withAccount';
 import type { Api, Context } from '../app/context';
+import { replacePassword } from '../auth/credentials';
+import { rememberBrowser } from '../auth/knownSources';
 import { publicNetworkOf, spendAttempt } from '../auth/rateLimit';
-import { revokeSessions } from '../auth/sessions';
 import { html } from '../pages/html';
-import { createLink, type LinkPage, serveLinkPage, spendLinks } from './links';
-import { inBackground, requireMailer, sendLetter } from './mailer';
+import { showPassword } from '../pages/page';
+import { type LinkPage, serveLinkPage } from './links';
+import { inBackground, requireMailer } from './mailer';
+import { resetPassword } from './notices';
+import { queueLetter } from './outbox';
 
 const formSchema = z.object(
   { password: newPasswordSchema },
@@ -33,33 +36,24 @@ const resetPage: LinkPage = {
         type="password"
         autocomplete="new-password"
         required
-      />`,
-  async submit(context, account, fields) {
+      />
+      ${showPassword('password')}`,
+  done: 'Sign in with it on each of your devices.',
+  async submit(transaction, fields) {
     const { data, error } = formSchema.safeParse(fields);
-    if (error) return { problem: error.issues[0]!.message };
-    return withAccount(context, account, async (transaction) => {
-      if (!(await spendLinks(transaction, account, 'reset'))) return 'spent';
-      await setPassword(transaction, account, data.password);
-      await revokeSessions(transaction, account);
-      return {
-        done: 'Sign in with it on each of your devices.',
-      };
-    });
+    if (error) return error.issues[0]!.message;
+    return replacePassword(transaction, data.password);
   },
+  // Strangers' guesses must not keep the owner from using the new password.
+  onDone: rememberBrowser,
 };
 
 async function sendResetLink(context: Context, email: string) {
   const account = await findAccount(context, { email });
   if (!account) return;
-  await sendLetter(context, account, {
-    subject: 'Reset your password',
-    intro: 'This link works once, within an hour. Your records are kept.',
-    link: {
-      label: 'Choose a new password',
-      url: await createLink(context, account, 'reset'),
-    },
-    outro: "If you didn't ask for it, ignore this e-mail: nothing has changed.",
-  });
+  await withAccount(context, account, (transaction) =>
+    queueLetter(transaction, resetPassword),
+  );
 }
 
 export function passwordResetRoutes(api: Api, context: Context) {

@@ -1,14 +1,13 @@
 import formbody from '@fastify/formbody';
 import { DAY, MINUTE } from '@reef/core/time/zoned';
 import { lookUpAccount } from '../accounts/operatorLookup';
+import { withAccount } from '../accounts/withAccount';
 import type { Subject } from '../app/context';
-import {
-  confirmationRoutes,
-  isConfirmed,
-  sendConfirmationLink,
-} from './confirmation';
+import { confirmationRoutes, isConfirmed } from './confirmation';
 import { createLink, forgetExpiredLinks } from './links';
-import { finishSending, inBackground, mailerOf } from './mailer';
+import { checkLinkAddress, finishSending, mailerOf } from './mailer';
+import { accountWiped, confirmAddress } from './notices';
+import { queueLetter, sendQueuedLetters } from './outbox';
 import { passwordResetRoutes } from './passwordReset';
 import { summaryRoutes } from './summaries/routes';
 import { sendDueSummaries } from './summaries/send';
@@ -20,6 +19,7 @@ export const mailSubject: Subject = {
   settings: mailerOf,
   onClose: finishSending,
   jobs: [
+    { name: 'send queued letters', everyMs: MINUTE, run: sendQueuedLetters },
     { name: 'send summaries', everyMs: 15 * MINUTE, run: sendDueSummaries },
     { name: 'forget expired links', everyMs: DAY, run: forgetExpiredLinks },
   ],
@@ -31,11 +31,16 @@ export const mailSubject: Subject = {
   }),
 
   async onSignUp(context, account) {
-    if (mailerOf(context) && !context.config.demo)
-      inBackground(context, sendConfirmationLink(context, account));
+    if (context.config.demo) return;
+    await withAccount(context, account, (transaction) =>
+      queueLetter(transaction, confirmAddress),
+    );
   },
 
+  onAccountWiped: (transaction) => queueLetter(transaction, accountWiped),
+
   async routes(api, context) {
+    checkLinkAddress(context);
     await api.register(formbody);
     confirmationRoutes(api, context);
     passwordResetRoutes(api, context);

@@ -1,4 +1,9 @@
-import { ownedByAccount, required, type Migrations } from '../db/migrate';
+import {
+  binaryType,
+  ownedByAccount,
+  required,
+  type Migrations,
+} from '../db/migrate';
 
 export type LinkPurpose = 'reset' | 'confirm' | 'unsubscribe';
 
@@ -7,8 +12,17 @@ declare module '../db/tables' {
     mailLinks: {
       tokenHash: string;
       accountId: string;
-      purpose: LinkPurpose;
+      /** `answered` marks a form that was sent, so that a repeat is known. */
+      purpose: LinkPurpose | 'answered';
       expiresAt: number;
+    };
+    outbox: {
+      id: string;
+      /** Null unless the letter's link needs the account. */
+      accountId: string | null;
+      sealed: Buffer;
+      queuedAt: number;
+      dueAt: number;
     };
     confirmedAddresses: { accountId: string };
     summariesSent: { accountId: string; period: string };
@@ -37,4 +51,15 @@ export const mailMigrations: Migrations = {
       .addPrimaryKeyConstraint('summariesByPeriod', ['accountId', 'period'])
       .execute();
   },
+  '002': (db, engine) =>
+    db.schema
+      .createTable('outbox')
+      .addColumn('id', 'text', (column) => column.primaryKey())
+      .addColumn('accountId', 'text', (column) =>
+        column.references('accounts.id').onDelete('cascade'),
+      )
+      .addColumn('sealed', binaryType(engine), required)
+      .addColumn('queuedAt', 'bigint', required)
+      .addColumn('dueAt', 'bigint', required)
+      .execute(),
 };

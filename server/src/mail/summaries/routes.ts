@@ -5,7 +5,6 @@ import {
 } from '@reef/core/mail/contract';
 import { SETTINGS_ID } from '@reef/core/records/settings';
 import { readSettings } from '../../accounts/user';
-import { withAccount } from '../../accounts/withAccount';
 import type { Api, Context } from '../../app/context';
 import { html } from '../../pages/html';
 import { writeRecords } from '../../records/write';
@@ -20,18 +19,18 @@ const unsubscribePage: LinkPage = {
   doneTitle: 'Summaries are off',
   instead: 'You can turn summaries off in Settings.',
   form: ({ email }) => html`<div>No more summaries will go to ${email}.</div>`,
-  submit: (context, account) =>
-    withAccount(context, account, async (transaction) => {
-      const settings = await readSettings(transaction, account);
-      await writeRecords(transaction, account, [
-        {
-          kind: 'settings',
-          id: SETTINGS_ID,
-          data: { ...settings, summaryFrequency: 'off' },
-        },
-      ]);
-      return { done: 'You can turn them on again in Settings.' };
-    }),
+  done: 'You can turn them on again in Settings.',
+  async submit(transaction) {
+    const { account } = transaction;
+    const settings = await readSettings(transaction, account);
+    await writeRecords(transaction, account, [
+      {
+        kind: 'settings',
+        id: SETTINGS_ID,
+        data: { ...settings, summaryFrequency: 'off' },
+      },
+    ]);
+  },
 };
 
 export function summaryRoutes(api: Api, context: Context) {
