@@ -1,5 +1,6 @@
 import { afterAll, describe, expect, test } from 'vitest';
 import { DAY } from '@reef/core/time/zoned';
+import { restartGracePeriods } from '../deletion/deletions';
 import { finishSending } from '../mail/mailer';
 import { linkIn, startSmtpServer } from '../mail/testing/smtpServer';
 import { startTestServer } from '../testing/testServer';
@@ -137,6 +138,11 @@ test('a deletion is mailed at the request and the wipe, and other devices learn 
   expect(await ending(other)).toEqual({ reason: 'account_deleted', wipeAt });
   const [request] = await mailTo(user.email, /will be wiped/);
   expect(request.text).toContain(new Date(wipeAt).toUTCString());
+
+  // As the first start on a backup does.
+  await restartGracePeriods(server.context);
+  await server.runJobs();
+  expect(await mailTo(user.email, /will be wiped/)).toHaveLength(2);
 
   await user.signIn();
   await user.post('/account/keep');

@@ -5,6 +5,8 @@ import { withAccount } from '../accounts/withAccount';
 import type { Account, Context } from '../app/context';
 import { revokeSessions } from '../auth/sessions';
 import { ownedByAccount, required, type Migrations } from '../db/migrate';
+import { deletionRequested } from '../mail/notices';
+import { queueLetter, storeLetter } from '../mail/outbox';
 
 declare module '../db/tables' {
   interface Tables {
@@ -35,15 +37,14 @@ export async function findWipeTime({ db }: Context, account: Account) {
 /** Asking again does not move the date. */
 export const scheduleWipe = (context: Context, account: Account) =>
   withAccount(context, account, async (transaction) => {
+    await revokeSessions(transaction, account, 'deletion');
+    if (await findWipeTime(transaction, account)) return;
+    const wipeAt = context.now() + DAYS_BEFORE_WIPE * DAY;
     await transaction.db
       .insertInto('deletions')
-      .values({
-        accountId: account.id,
-        wipeAt: context.now() + DAYS_BEFORE_WIPE * DAY,
-      })
-      .onConflict((conflict) => conflict.doNothing())
+      .values({ accountId: account.id, wipeAt })
       .execute();
-    await revokeSessions(transaction, account);
+    await queueLetter(transaction, deletionRequested(wipeAt));
   });
 
 export const keepAccount = (context: Context, account: Account) =>
@@ -52,11 +53,18 @@ export const keepAccount = (context: Context, account: Account) =>
   );
 
 /** A backup can't know who has since chosen to keep their account. */
-export const restartGracePeriods = ({ db, now }: Context) =>
-  db
-    .updateTable('deletions')
-    .set({ wipeAt: now() + DAYS_BEFORE_WIPE * DAY })
+export async function restartGracePeriods(context: Context) {
+  const { db, now } = context;
+  const wipeAt = now() + DAYS_BEFORE_WIPE * DAY;
+  await db.updateTable('deletions').set({ wipeAt }).execute();
+  const accounts = await db
+    .selectFrom('deletions')
+    .innerJoin('accounts', 'accounts.id', 'deletions.accountId')
+    .select(['id', 'email'])
     .execute();
+  for (const account of accounts)
+    await storeLetter(context, account, deletionRequested(wipeAt));
+}
 
 async function wipeIfStillDue(context: Context, id: string) {
   const account = await findAccount(context, { id });

@@ -1,11 +1,9 @@
 import { userSchema } from '@reef/core/account/contract';
 import { DAYS_BEFORE_WIPE, deletionSchema } from '@reef/core/account/deletion';
 import { MINUTE } from '@reef/core/time/zoned';
-import { checkPassword } from '../accounts/passwords';
 import { describeUser } from '../accounts/user';
 import type { Subject } from '../app/context';
-import { spendAttempt } from '../auth/rateLimit';
-import { HttpError } from '../http/errors';
+import { requirePassword } from '../auth/signIn';
 import {
   deletionMigrations,
   findWipeTime,
@@ -14,12 +12,14 @@ import {
   scheduleWipe,
   wipeDueAccounts,
 } from './deletions';
+import { addRemoveCommand } from './removeCommand';
 
 const response = { 200: userSchema };
 
 export const deletionSubject: Subject = {
   name: 'deletion',
   migrations: deletionMigrations,
+  commands: addRemoveCommand,
   jobs: [
     {
       name: 'wipe deleted accounts',
@@ -45,14 +45,7 @@ export const deletionSubject: Subject = {
         },
       },
       async ({ account, body }) => {
-        await spendAttempt(context, {
-          key: `deletion ${account.id}`,
-          max: 10,
-          windowMs: 15 * MINUTE,
-        });
-        // Not 401, which would tell the app that its session had ended.
-        if (!(await checkPassword(context, account.email, body.password)))
-          throw new HttpError(403, 'wrong_password', 'The password is wrong');
+        await requirePassword(context, account, body.password);
         await scheduleWipe(context, account);
         return describeUser(context, account);
       },

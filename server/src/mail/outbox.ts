@@ -3,7 +3,7 @@ import type { Selectable } from 'kysely';
 import { DAY, HOUR, MINUTE } from '@reef/core/time/zoned';
 import { findAccount } from '../accounts/accounts';
 import { withAccount } from '../accounts/withAccount';
-import type { AccountTransaction, Context } from '../app/context';
+import type { Account, AccountTransaction, Context } from '../app/context';
 import type { Tables } from '../db/tables';
 import { createLink } from './links';
 import { inBackground, mailerOf, sendLetter } from './mailer';
@@ -79,30 +79,40 @@ export async function sendQueuedLetters(context: Context) {
   for (const row of due) await deliver(context, row);
 }
 
-/**
- * Sends a notice to the transaction's account once that commits, and tries
- * again while the mail server is down. Without mail it does nothing.
- */
+/** Leaves a notice for the timed job to send. Without mail it does nothing. */
+export async function storeLetter(
+  context: Context,
+  account: Pick<Account, 'id' | 'email'>,
+  notice: Notice,
+) {
+  if (!mailerOf(context)) return undefined;
+  const { db, masterKey, now } = context;
+  const id = randomUUID();
+  const envelope: Envelope = { email: account.email, notice };
+  const row = {
+    id,
+    accountId: notice.link.purpose ? account.id : null,
+    sealed: masterKey.seal(Buffer.from(JSON.stringify(envelope)), labelOf(id)),
+    queuedAt: now(),
+    dueAt: now(),
+  };
+  await db.insertInto('outbox').values(row).execute();
+  return row;
+}
+
+/** Stores a notice for the transaction's account, and first tries it on commit. */
 export async function queueLetter(
   transaction: AccountTransaction,
   notice: Notice,
   email = transaction.account.email,
 ) {
-  if (!mailerOf(transaction)) return;
-  const { db, masterKey, account, now } = transaction;
-  const id = randomUUID();
-  const row = {
-    id,
-    accountId: notice.link.purpose ? account.id : null,
-    sealed: masterKey.seal(
-      Buffer.from(JSON.stringify({ email, notice })),
-      labelOf(id),
-    ),
-    queuedAt: now(),
-    dueAt: now(),
-  };
-  await db.insertInto('outbox').values(row).execute();
-  transaction.afterCommit(async (context) =>
-    inBackground(context, deliver(context, row)),
+  const row = await storeLetter(
+    transaction,
+    { ...transaction.account, email },
+    notice,
   );
+  if (row)
+    transaction.afterCommit(async (context) =>
+      inBackground(context, deliver(context, row)),
+    );
 }
