@@ -11,7 +11,7 @@ import {
   sampleTime,
 } from '@reef/core/parameters/labReports';
 import {
-  overlayRows,
+  draftedRows,
   readingChanges,
   rowOfReading,
   type ValueRow,
@@ -27,6 +27,7 @@ import type { RecordStore, Saved, Write } from '@/lib/store/recordStore';
 import { type Draft, useDraft } from './drafts';
 import { useCatalogue } from './parameters';
 import type { RowsDraft } from './readings';
+import { useSettings } from './settings';
 import { useStoreQuery } from './store';
 
 export type LabReport = Saved<'icpReport'>;
@@ -112,6 +113,7 @@ export function useLabForm(
   { typed }: Draft<LabDraft>,
 ) {
   const catalogue = useCatalogue();
+  const settings = useSettings();
   const [id] = useState(() => report?.id ?? newId());
 
   const { base, previousOf, blankRow } = useMemo(() => {
@@ -120,11 +122,13 @@ export function useLabForm(
     const blankRow = (parameter: Parameter): ValueRow => ({
       paramKey: parameter.key,
       text: '',
-      unitId: labUnit(parameter, previousOf(parameter.key)).id,
+      unitId: labUnit(parameter, previousOf(parameter.key), settings).id,
     });
     const offered = new Set([
       ...labParameters(catalogue).map(({ key }) => key),
-      ...previousResults.map(({ paramKey }) => paramKey),
+      ...previousResults
+        .map(({ paramKey }) => paramKey)
+        .filter((key) => !catalogue.get(key).isUnknown),
     ]);
     results.forEach(({ paramKey }) => offered.delete(paramKey));
     const rows = [
@@ -134,9 +138,9 @@ export function useLabForm(
       ...[...offered].map((key) => blankRow(catalogue.get(key))),
     ];
     return { base: inCatalogueOrder(rows, catalogue), previousOf, blankRow };
-  }, [catalogue, results, previousResults]);
+  }, [catalogue, settings, results, previousResults]);
 
-  const unsorted = overlayRows(base, typed.rows ?? []);
+  const unsorted = draftedRows(base, typed.rows ?? [], catalogue);
   const sections = Object.entries(LAB_SECTIONS).map(([section, title]) => ({
     title,
     rows: unsorted.filter(

@@ -2,6 +2,8 @@ import {
   inCatalogueOrder,
   type Parameter,
 } from '@reef/core/parameters/catalogue';
+import type { Match } from '@reef/core/parameters/search';
+import { CYCLE_KEYS } from '@reef/core/parameters/tankKinds';
 import {
   chooseEntryUnit,
   entryUnit,
@@ -10,13 +12,14 @@ import {
 import { usualParameterKeys } from '@reef/core/parameters/usualParameters';
 import {
   isFilled,
+  matchedRow,
   needsAttention,
   overlayRows,
   readRow,
   rowKey,
   type ValueRow,
 } from '@reef/core/parameters/valueRows';
-import { systemClock } from '@reef/core/time/zoned';
+import { correctedNow } from '@reef/core/time/zoned';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, Platform, type TextInput, type View } from 'react-native';
@@ -25,7 +28,7 @@ import {
   type HistoryFilter,
   loadHistoryPage,
 } from '@/lib/readings/history';
-import type { SeriesHead } from '@/lib/store/recordStore';
+import type { Saved, SeriesHead } from '@/lib/store/recordStore';
 import type { Draft } from './drafts';
 import { useCatalogue } from './parameters';
 import { useSettings, useUpdateSettings } from './settings';
@@ -60,7 +63,11 @@ export function useHistory(filter: HistoryFilter, before?: number) {
 const lastAt = ({ newest }: SeriesHead) => Date.parse(newest.takenAt);
 
 /** The blank rows of a new test, from what a tank's history shows of the keeper. */
-export function useNewTest(heads: SeriesHead[], askedKey?: string) {
+export function useNewTest(
+  tank: Saved<'tank'>,
+  heads: SeriesHead[],
+  askedKey?: string,
+) {
   const catalogue = useCatalogue();
   const settings = useSettings();
   const { mutate: updateSettings } = useUpdateSettings();
@@ -69,7 +76,7 @@ export function useNewTest(heads: SeriesHead[], askedKey?: string) {
     const tested = heads
       .filter(({ source }) => source === 'manual')
       .map((head) => ({ ...head, lastAt: lastAt(head) }));
-    const keys = new Set(usualParameterKeys(tested));
+    const keys = new Set(usualParameterKeys(tested, tank));
     if (askedKey) keys.add(askedKey);
     const known = [...keys].filter((key) => !catalogue.get(key).isUnknown);
     const blanks = known.map((paramKey): ValueRow => ({
@@ -77,8 +84,12 @@ export function useNewTest(heads: SeriesHead[], askedKey?: string) {
       text: '',
       unitId: entryUnit(catalogue.get(paramKey), settings).id,
     }));
-    return inCatalogueOrder(blanks, catalogue);
-  }, [heads, askedKey, catalogue, settings]);
+    const leading = tank.kind === 'cycling' ? CYCLE_KEYS.length : 0;
+    return [
+      ...blanks.slice(0, leading),
+      ...inCatalogueOrder(blanks.slice(leading), catalogue),
+    ];
+  }, [tank, heads, askedKey, catalogue, settings]);
 
   return {
     rows,
@@ -109,7 +120,7 @@ export interface RowsDraft {
 export const useRowChange = ({ change }: Pick<Draft<RowsDraft>, 'change'>) =>
   useCallback(
     (...changed: ValueRow[]) => {
-      const { now } = systemClock();
+      const now = correctedNow();
       change(({ rows = [], typedAt }) => ({
         typedAt: rows.some(isFilled) ? typedAt : now,
         rows: overlayRows(rows, changed),
@@ -169,5 +180,13 @@ export function useRowFocus(rows: ValueRow[], fromLab = false) {
     return `Check ${catalogue.get(row.paramKey).label} before saving.`;
   }
 
-  return { cursor, saveButton, firstProblem };
+  /** Takes the cursor to a search's match, and returns its row if that changes. */
+  function seek(match: Match, blank: ValueRow) {
+    const shown = rows.find(({ paramKey }) => paramKey === blank.paramKey);
+    const row = matchedRow(shown ?? blank, match, fromLab);
+    cursor.focus(rowKey(row));
+    return row.unitId === shown?.unitId ? [] : [row];
+  }
+
+  return { cursor, saveButton, firstProblem, seek };
 }

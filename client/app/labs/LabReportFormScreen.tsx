@@ -1,4 +1,3 @@
-import type { Parameter } from '@reef/core/parameters/catalogue';
 import { isFilled, rowKey } from '@reef/core/parameters/valueRows';
 import { useState } from 'react';
 import { ListCard } from '@/components/Card';
@@ -66,7 +65,7 @@ function OpenForm({ title, tankId, compared, draft }: OpenFormProps) {
   const form = useLabForm(tankId, compared, draft);
   const { details, rows } = form;
   const changeRow = useRowChange(draft);
-  const { cursor, saveButton, firstProblem } = useRowFocus(rows, true);
+  const { cursor, saveButton, firstProblem, seek } = useRowFocus(rows, true);
   const [refusal, setRefusal] = useState<{ typed: object; problem: string }>();
   const labError = refusal && form.errors?.lab?.[0];
   const dateError = refusal && form.errors?.sampledAt?.[0];
@@ -87,12 +86,6 @@ function OpenForm({ title, tankId, compared, draft }: OpenFormProps) {
       { writes: form.writes(), done: 'Report saved', draftKey: draft.key },
       { onSuccess },
     );
-  }
-
-  function add(parameter: Parameter) {
-    const row = rows.find(({ paramKey }) => paramKey === parameter.key);
-    if (!row) changeRow(form.blankRow(parameter));
-    cursor.focus(row ? rowKey(row) : parameter.key);
   }
 
   return (
@@ -166,7 +159,9 @@ function OpenForm({ title, tankId, compared, draft }: OpenFormProps) {
       <ParameterSearch
         title="Anything else on the report?"
         shownKeys={rows.map(({ paramKey }) => paramKey)}
-        onPick={add}
+        onPick={(match) =>
+          changeRow(...seek(match, form.blankRow(match.parameter)))
+        }
       />
     </Screen>
   );

@@ -2,11 +2,12 @@ import type { Catalogue, Parameter } from '@reef/core/parameters/catalogue';
 import { exactValue } from '@reef/core/parameters/exactValue';
 import { rangeOf, type Target } from '@reef/core/parameters/targets';
 import {
+  draftedRows,
   isFilled,
   readingChanges,
   type ReadingChanges,
 } from '@reef/core/parameters/valueRows';
-import { HOUR } from '@reef/core/time/zoned';
+import { correctedNow, HOUR } from '@reef/core/time/zoned';
 import { useState } from 'react';
 import {
   NOW,
@@ -37,8 +38,10 @@ const SAME_SITTING = 3 * HOUR;
 
 const draftKey = (tankId: string) => `draft:test:${tankId}`;
 
-const hasContent = (draft?: TestDraft | null) =>
-  !!draft?.rows?.some(isFilled) || !!draft?.note;
+const hasContent = (
+  catalogue: Catalogue,
+  { rows = [], note }: TestDraft = {},
+) => draftedRows([], rows, catalogue).some(isFilled) || !!note;
 
 function savedMessage(
   { save }: ReadingChanges,
@@ -89,9 +92,10 @@ export function LogTestScreen() {
 
 function TankLog(props: TankLogProps) {
   const heads = useSeriesHeads(props.tank.id);
+  const catalogue = useCatalogue();
   // A date alone is not kept: it would misfile the next test.
   const draft = useDraft<TestDraft>(draftKey(props.tank.id), {
-    isWorthKeeping: hasContent,
+    isWorthKeeping: (typed) => hasContent(catalogue, typed),
     carried: props.carried,
   });
   if (heads.data && draft)
@@ -114,8 +118,8 @@ function OpenLog({
   const catalogue = useCatalogue();
   const targetOf = useTargets(tank.id);
   const { setTankId } = useCurrentTank();
-  const { rows, previousOf, rememberUnit } = useNewTest(heads, paramKey);
-  const [openedAt] = useState(Date.now);
+  const { rows, previousOf, rememberUnit } = useNewTest(tank, heads, paramKey);
+  const [openedAt] = useState(correctedNow);
 
   const { restored } = draft;
   const typedAt = restored?.typedAt ?? openedAt;
@@ -142,7 +146,8 @@ function OpenLog({
   // Values typed under the wrong tank follow, unless that would replace others.
   const switchTank = useAction(async (tankId: string, store) => {
     const waiting = await store.getLocal<TestDraft>(draftKey(tankId));
-    const follows = tankId !== tank.id && !restored && !hasContent(waiting);
+    const follows =
+      tankId !== tank.id && !restored && !hasContent(catalogue, waiting);
     if (follows) draft.forget();
     onSwitch({ tankId, carried: follows ? draft.typed : undefined });
   });

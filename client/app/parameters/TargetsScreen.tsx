@@ -1,31 +1,24 @@
 import type { Parameter } from '@reef/core/parameters/catalogue';
 import { formatRange, withUnit } from '@reef/core/parameters/format';
-import {
-  isSameTarget,
-  presetTarget,
-  type TargetPreset,
-} from '@reef/core/parameters/targets';
+import { presetTarget, type TankKind } from '@reef/core/parameters/tankKinds';
+import { isSameTarget } from '@reef/core/parameters/targets';
 import { displayUnit } from '@reef/core/parameters/units';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card, ListCard } from '@/components/Card';
-import { Segmented } from '@/components/Choices';
+import { ChipGroup } from '@/components/Choices';
 import { Columns } from '@/components/Grid';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { KIND_OPTIONS } from '@/components/targets/kindOptions';
 import { TargetSheet } from '@/components/targets/TargetSheet';
 import { parameterLook } from '@/components/verdict/parameterLook';
 import { useCatalogue, useTargets, useSetTargets } from '@/hooks/parameters';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useSettings } from '@/hooks/settings';
-
-const PRESETS = [
-  { value: 'mixed', label: 'Mixed reef' },
-  { value: 'sps', label: 'SPS' },
-] as const;
 
 export function TargetsScreen() {
   const { tankId } = useParams<'Targets'>();
@@ -39,12 +32,12 @@ export function TargetsScreen() {
   const inGroup = (group: Parameter['group']) =>
     all.filter((each) => each.group === group);
   const water = inGroup('water');
-  const preset = PRESETS.find(({ value }) =>
+  const preset = KIND_OPTIONS.find(({ value }) =>
     water.every((each) =>
       isSameTarget(targetOf(each), presetTarget(each, value)),
     ),
   );
-  const apply = (parameters: Parameter[], to: TargetPreset, done: string) =>
+  const apply = (parameters: Parameter[], to: TankKind, done: string) =>
     setTargets(
       parameters.map((each) => [each, presetTarget(each, to)]),
       done,
@@ -77,9 +70,9 @@ export function TargetsScreen() {
     <>
       <Section title="Preset">
         <Card>
-          <Segmented
+          <ChipGroup
             label="Preset"
-            options={PRESETS}
+            options={KIND_OPTIONS}
             value={preset?.value}
             onChange={(to) => apply(water, to, 'Preset applied')}
           />

@@ -1,5 +1,4 @@
-import type { Parameter } from '@reef/core/parameters/catalogue';
-import { searchParameters } from '@reef/core/parameters/search';
+import { type Match, searchParameters } from '@reef/core/parameters/search';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useCatalogue } from '@/hooks/parameters';
@@ -14,7 +13,7 @@ interface ParameterSearchProps {
   title: string;
   /** Those that the form has already: found by a search, but not suggested. */
   shownKeys: string[];
-  onPick: (parameter: Parameter) => void;
+  onPick: (match: Match) => void;
 }
 
 export function ParameterSearch({
@@ -26,13 +25,15 @@ export function ParameterSearch({
   const [query, setQuery] = useState('');
   const [creating, setCreating] = useState(false);
   const wanted = query.trim();
-  const matches = wanted
+  const matches: Match[] = wanted
     ? searchParameters(all, wanted)
-    : all.filter(({ key }) => !shownKeys.includes(key));
+    : all
+        .filter(({ key }) => !shownKeys.includes(key))
+        .map((parameter) => ({ parameter }));
 
-  const pick = (parameter: Parameter) => {
+  const pick = (match: Match) => {
     setQuery('');
-    onPick(parameter);
+    onPick(match);
   };
 
   return (
@@ -45,11 +46,11 @@ export function ParameterSearch({
         className="-mx-4 wide:mx-0"
         contentContainerClassName="gap-2 px-4 wide:flex-1 wide:flex-wrap wide:px-0"
       >
-        {matches.slice(0, MOST_MATCHES).map((parameter) => (
+        {matches.slice(0, MOST_MATCHES).map((match) => (
           <Chip
-            key={parameter.key}
-            label={`+ ${parameter.label}`}
-            onPress={() => pick(parameter)}
+            key={`${match.parameter.key} ${match.measure?.label}`}
+            label={`+ ${(match.measure ?? match.parameter).label}`}
+            onPress={() => pick(match)}
           />
         ))}
         <Chip label="New custom parameter" onPress={() => setCreating(true)} />
@@ -74,7 +75,7 @@ export function ParameterSearch({
       {creating && (
         <CustomParameterSheet
           label={wanted}
-          onSaved={pick}
+          onSaved={(parameter) => pick({ parameter })}
           onClose={() => setCreating(false)}
         />
       )}

@@ -1,15 +1,16 @@
-import type { Parameter } from '@reef/core/parameters/catalogue';
+import type { Match } from '@reef/core/parameters/search';
 import { entryUnit } from '@reef/core/parameters/units';
 import {
+  draftedRows,
   isFilled,
-  overlayRows,
   rowKey,
   type ValueRow,
 } from '@reef/core/parameters/valueRows';
-import { MINUTE } from '@reef/core/time/zoned';
+import { correctedNow, MINUTE, nowInstant } from '@reef/core/time/zoned';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import type { Draft } from '@/hooks/drafts';
+import { useCatalogue } from '@/hooks/parameters';
 import { type RowsDraft, useRowChange, useRowFocus } from '@/hooks/readings';
 import { useSettings } from '@/hooks/settings';
 import type { Saved } from '@/lib/store/recordStore';
@@ -17,6 +18,7 @@ import { ListCard } from '../Card';
 import { Input } from '../form/Input';
 import { Screen, type ScreenProps } from '../Screen';
 import { Section } from '../Section';
+import { ClockNotice } from './ClockNotice';
 import { ParameterSearch } from './ParameterSearch';
 import { SaveFooter } from './SaveFooter';
 import { TestTime } from './TestTime';
@@ -56,7 +58,7 @@ interface TestFormProps extends Pick<
 
 function timeProblem(takenAt: string | null) {
   if (!takenAt) return 'Enter the date and the time.';
-  return Date.parse(takenAt) > Date.now() + MINUTE
+  return Date.parse(takenAt) > correctedNow() + MINUTE
     ? "A test can't be in the future."
     : undefined;
 }
@@ -78,10 +80,10 @@ export function TestForm({
   const settings = useSettings();
   const { typed, change } = draft;
   const changeRow = useRowChange(draft);
-  const rows = overlayRows(base.rows, typed.rows ?? []);
+  const rows = draftedRows(base.rows, typed.rows ?? [], useCatalogue());
   const takenAt = typed.takenAt === undefined ? base.takenAt : typed.takenAt;
   const note = typed.note ?? base.note ?? '';
-  const { cursor, saveButton, firstProblem } = useRowFocus(rows);
+  const { cursor, saveButton, firstProblem, seek } = useRowFocus(rows);
   const [refusal, setRefusal] = useState<{
     typed: TestDraft;
     problem: string;
@@ -96,28 +98,22 @@ export function TestForm({
     if (problem) return setRefusal({ typed, problem });
     onSave({
       rows,
-      takenAt: takenAt && takenAt !== NOW ? takenAt : new Date().toISOString(),
+      takenAt: takenAt && takenAt !== NOW ? takenAt : nowInstant(),
       note: note.trim() || undefined,
     });
   }
 
-  function add(parameter: Parameter) {
-    const row = rows.find(({ paramKey }) => paramKey === parameter.key);
-    if (!row) {
-      changeRow({
-        paramKey: parameter.key,
-        text: '',
-        unitId: entryUnit(parameter, settings).id,
-      });
-    }
-    cursor.focus(row ? rowKey(row) : parameter.key);
+  function add(match: Match) {
+    const { parameter } = match;
+    const unitId = entryUnit(parameter, settings).id;
+    changeRow(...seek(match, { paramKey: parameter.key, text: '', unitId }));
   }
 
   const backdate = {
     label: 'Now',
     name: 'Tested now. Change the time',
     icon: Clock,
-    onPress: () => change({ takenAt: new Date().toISOString() }),
+    onPress: () => change({ takenAt: nowInstant() }),
   };
 
   return (
@@ -135,6 +131,7 @@ export function TestForm({
       }
     >
       {children}
+      {isNew && <ClockNotice />}
       {takenAt !== NOW && (
         <TestTime
           value={takenAt}

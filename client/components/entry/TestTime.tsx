@@ -1,3 +1,4 @@
+import { correctedNow } from '@reef/core/time/zoned';
 import { subDays } from 'date-fns/subDays';
 import { View } from 'react-native';
 import { Card } from '../Card';
@@ -29,7 +30,7 @@ export function TestTime({ value, error, onChange, onNow }: TestTimeProps) {
           <Chip
             label="A day earlier"
             onPress={() =>
-              onChange(subDays(value ?? Date.now(), 1).toISOString())
+              onChange(subDays(value ?? correctedNow(), 1).toISOString())
             }
           />
           <Chip label="Now" onPress={onNow} />

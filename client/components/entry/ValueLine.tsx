@@ -23,6 +23,7 @@ import {
 } from '@reef/core/parameters/valueRows';
 import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { useToday } from '@/hooks/clock';
 import { useCatalogue, useTargets } from '@/hooks/parameters';
 import { useIsCramped } from '@/hooks/theme';
 import type { RowFocus } from '@/hooks/readings';
@@ -90,6 +91,7 @@ export const ValueLine = memo(function ValueLine({
   const shownIn = displayUnit(parameter, useSettings());
   const { isTyping, typed, finished } = useTyping();
   const isCramped = useIsCramped();
+  const today = useToday();
 
   const key = rowKey(row);
   const unit = rowUnit(row, parameter);
@@ -146,13 +148,16 @@ export const ValueLine = memo(function ValueLine({
               {previous.belowDetection
                 ? NOT_DETECTED_TEXT
                 : formatReading(previous, unit)}{' '}
-              · {dayOf(previous.takenAt)}
+              · {dayOf(previous.takenAt, today)}
             </AppText>
           )}
-          {stored && !fromLab && unit !== shownIn && (
+          {stored && !notDetected && unit !== shownIn && (
             <AppText variant="small" colour="ink">
               ={' '}
-              {withUnit(formatReading({ ...row, ...stored }, shownIn), shownIn)}
+              {withUnit(
+                formatReading({ ...row, ...stored }, shownIn, target),
+                shownIn,
+              )}
             </AppText>
           )}
         </View>

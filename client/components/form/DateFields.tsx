@@ -28,7 +28,7 @@ export function DateField<T extends FieldValues>({
             invalid={!!error}
           />
         </View>
-        {optional && !!value && (
+        {optional && value !== undefined && (
           <IconButton
             icon={X}
             label={`Clear ${label.toLowerCase()}`}
@@ -60,8 +60,7 @@ export function DateTimeInput({
     const next = { ...halves, ...half };
     const moment = new Date(`${next.date}T${next.time}`);
     setTyped(next);
-    // A browser reports each keystroke of a year: 0002, 0020, 0202, 2026.
-    onChange(moment.getFullYear() >= 1900 ? moment.toISOString() : undefined);
+    onChange(next.date && next.time ? moment.toISOString() : undefined);
   };
   return (
     <View className="flex-row gap-3">

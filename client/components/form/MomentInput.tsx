@@ -1,4 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { correctedNow } from '@reef/core/time/zoned';
 import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { Platform, Pressable } from 'react-native';
@@ -42,7 +43,9 @@ export function MomentInput({
       <Pressable
         role="button"
         aria-label={`${label}: ${text}`}
-        onPress={() => setPicking(value ? read(value) : new Date())}
+        onPress={() =>
+          setPicking(value ? read(value) : new Date(correctedNow()))
+        }
         className={`px-3 ${fieldBox(invalid)} ${PRESSABLE}`}
       >
         <AppText colour={value ? 'ink' : 'muted'}>{text}</AppText>

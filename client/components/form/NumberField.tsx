@@ -19,6 +19,8 @@ type NumberFieldProps<T extends FieldValues> = BoundField<T> &
 
 const MOST_DECIMALS = 6;
 
+const isTooLarge = (figure: number) => Math.abs(figure) > 1e9;
+
 /** Holds a number; undefined when blank and NaN when it can't be read. */
 export function NumberField<T extends FieldValues>({
   control,
@@ -49,7 +51,7 @@ export function NumberField<T extends FieldValues>({
 
   const type = (text: string) => {
     const [figure = NaN, other] = figuresIn(text);
-    const read = other === undefined ? figure : NaN;
+    const read = other === undefined && !isTooLarge(figure) ? figure : NaN;
     const next = text.trim() ? (unit?.toCanonical(read) ?? read) : undefined;
     setTyped({ text, value: next, unitId: unit?.id });
     onChange(next);
@@ -68,13 +70,14 @@ export function NumberField<T extends FieldValues>({
       : shown(value);
   const readings = figuresIn(text);
   const ambiguous = readings.length > 1;
+  const doubt = ambiguous
+    ? `${text} can be read two ways. Which is it?`
+    : readings.some(isTooLarge)
+      ? 'That number is too large'
+      : undefined;
 
   return (
-    <Field
-      label={label}
-      hint={hint}
-      error={ambiguous ? `${text} can be read two ways. Which is it?` : error}
-    >
+    <Field label={label} hint={hint} error={doubt ?? error}>
       <Input
         inputMode={whole ? 'numeric' : 'decimal'}
         {...input}

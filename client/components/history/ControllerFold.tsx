@@ -1,5 +1,6 @@
 import { counted } from '@reef/core/verdict/wording';
 import Cpu from 'lucide-react-native/icons/cpu';
+import { useToday } from '@/hooks/clock';
 import { momentOf } from '@/lib/readings/wording';
 import type { SeriesHead } from '@/lib/store/recordStore';
 import { ListCard } from '../Card';
@@ -13,6 +14,7 @@ export function ControllerFold({
   heads: SeriesHead[];
   onOpen: () => void;
 }) {
+  const today = useToday();
   if (heads.length === 0) return null;
   const count = heads.reduce((sum, head) => sum + head.count, 0);
   const latest = Math.max(
@@ -24,7 +26,7 @@ export function ControllerFold({
         icon={Cpu}
         tone="teal"
         title={counted(count, 'controller reading')}
-        detail={`Latest: ${momentOf(latest)}`}
+        detail={`Latest: ${momentOf(latest, today)}`}
         onPress={onOpen}
       />
     </ListCard>

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useToday } from '@/hooks/clock';
 import { useCatalogue, useTargets } from '@/hooks/parameters';
 import { useGo } from '@/hooks/navigation';
 import { useWrite } from '@/hooks/records';
@@ -45,7 +46,7 @@ export const GroupCard = memo(function GroupCard({
   const targetOf = useTargets(tankId);
   const write = useWrite();
   const isCramped = useIsCramped();
-  const when = momentOf(time);
+  const when = momentOf(time, useToday());
   const note = notesOf(readings);
   // A daily alkalinity test takes one line, not a card of empty cells.
   const isLone = readings.length === 1 && !isCramped;

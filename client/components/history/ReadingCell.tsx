@@ -1,6 +1,10 @@
 import type { Parameter } from '@reef/core/parameters/catalogue';
 import { exactValue } from '@reef/core/parameters/exactValue';
-import { formatReading, withUnit } from '@reef/core/parameters/format';
+import {
+  formatReading,
+  kitFigure,
+  withUnit,
+} from '@reef/core/parameters/format';
 import { rangeOf, type Target } from '@reef/core/parameters/targets';
 import type { Unit } from '@reef/core/parameters/units';
 import { Pressable } from 'react-native';
@@ -28,7 +32,8 @@ export function ReadingCell({
   const range = parameter.isUnknown
     ? undefined
     : rangeOf(exactValue(reading), target);
-  const figure = formatReading(reading, unit);
+  const figure = formatReading(reading, unit, target);
+  const typed = kitFigure(reading, parameter, unit);
   return (
     <Pressable
       role="button"
@@ -44,6 +49,7 @@ export function ReadingCell({
           {withUnit(figure, unit).slice(figure.length)}
         </AppText>
       </AppText>
+      {typed && <AppText variant="small">{typed}</AppText>}
       {range && <RangeMark range={range} />}
     </Pressable>
   );

@@ -3,6 +3,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useToday } from '@/hooks/clock';
 import { useCatalogue } from '@/hooks/parameters';
 import { useGo } from '@/hooks/navigation';
 import { useWrite } from '@/hooks/records';
@@ -28,6 +29,7 @@ export function ReadingSheet({ reading, onClose }: ReadingSheetProps) {
   const go = useGo();
   const catalogue = useCatalogue();
   const write = useWrite();
+  const today = useToday();
   const fromLab = source === 'icp';
   const [opened] = useState(() =>
     rowOfReading(reading, catalogue.get(paramKey)),
@@ -60,7 +62,7 @@ export function ReadingSheet({ reading, onClose }: ReadingSheetProps) {
   return (
     <Sheet
       visible
-      title={momentOf(takenAt)}
+      title={momentOf(takenAt, today)}
       unsaved={row.text !== opened.text}
       onClose={onClose}
       footer={

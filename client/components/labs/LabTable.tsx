@@ -1,10 +1,11 @@
 import {
   formatRange,
   formatReading,
+  kitFigure,
   withUnit,
 } from '@reef/core/parameters/format';
 import type { LabLine } from '@reef/core/parameters/labReports';
-import { displayUnit, findUnit } from '@reef/core/parameters/units';
+import { displayUnit } from '@reef/core/parameters/units';
 import { Pressable, View } from 'react-native';
 import { useGo } from '@/hooks/navigation';
 import { useSettings } from '@/hooks/settings';
@@ -31,10 +32,8 @@ export function LabTable({ title, lines, previousDay }: LabTableProps) {
   if (lines.length === 0) return null;
 
   function row({ parameter, reading, previous, target, range }: LabLine) {
-    // In the lab's own unit, so that it can be checked against the printout.
-    const unit =
-      findUnit(parameter, reading.entered?.unit) ??
-      displayUnit(parameter, settings);
+    const unit = displayUnit(parameter, settings);
+    const printed = kitFigure(reading, parameter, unit);
     const before = previous ? formatReading(previous, unit) : 'Not tested';
     return (
       <Pressable
@@ -60,8 +59,9 @@ export function LabTable({ title, lines, previousDay }: LabTableProps) {
             variant={reading.belowDetection ? 'label' : 'heading'}
             colour="ink"
           >
-            {formatReading(reading, unit)}
+            {formatReading(reading, unit, target)}
           </AppText>
+          {printed && <AppText variant="small">{printed}</AppText>}
           <RangeMark range={range} />
         </View>
         {!!previousDay && (

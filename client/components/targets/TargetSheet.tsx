@@ -1,16 +1,18 @@
 import { refusalMessage } from '@reef/core/parameters/believable';
 import { formatRange, withUnit } from '@reef/core/parameters/format';
 import {
+  isSameTarget,
   isWithin,
-  presetTarget,
   type Target,
 } from '@reef/core/parameters/targets';
+import { KIND_FACTS, presetTarget } from '@reef/core/parameters/tankKinds';
 import { displayUnit } from '@reef/core/parameters/units';
 import { tankTargetSchema } from '@reef/core/records/parameters';
 import { View } from 'react-native';
 import { useCatalogue, useTargets, useSetTargets } from '@/hooks/parameters';
 import { useZodForm } from '@/hooks/forms';
 import { useSettings } from '@/hooks/settings';
+import { useTank } from '@/hooks/tanks';
 import { Button } from '../Button';
 import { Chip } from '../Choices';
 import { keypadFor } from '../entry/ValueField';
@@ -28,6 +30,10 @@ export function TargetSheet({ tankId, paramKey, onClose }: TargetSheetProps) {
   const parameter = useCatalogue().get(paramKey);
   const unit = displayUnit(parameter, useSettings());
   const setTargets = useSetTargets(tankId);
+
+  const { kind = 'mixed' } = useTank(tankId) ?? {};
+  const otherKind = kind === 'mixed' ? 'sps' : kind;
+  const otherTarget = presetTarget(parameter, otherKind);
 
   const schema = tankTargetSchema.superRefine((typed, context) => {
     for (const bound of ['min', 'max'] as const) {
@@ -75,7 +81,8 @@ export function TargetSheet({ tankId, paramKey, onClose }: TargetSheetProps) {
       />
       <View className="flex-row flex-wrap gap-2">
         {suggestion('Default', presetTarget(parameter, 'mixed'))}
-        {parameter.spsTarget && suggestion('SPS', parameter.spsTarget)}
+        {!isSameTarget(otherTarget, parameter) &&
+          suggestion(KIND_FACTS[otherKind].label, otherTarget)}
       </View>
     </Sheet>
   );

@@ -75,6 +75,30 @@ test.each([
   },
 );
 
+test.each([
+  ['0.05', 'phosphate', 'ppb P'],
+  ['0.05', 'nitrite', 'ppb N'],
+  ['0.02', 'iodine', 'µg/L'],
+  ['0.15', 'silicon', 'µg/L'],
+  ['0.015', 'molybdenum', 'µg/L'],
+])('%s for %s is too small for %s, and is offered in ppm', (text, key, id) => {
+  expect(read(text, key, id)).toMatchObject({
+    status: 'unusual',
+    offers: [{ figure: Number(text), unit: { id: 'ppm' } }],
+  });
+});
+
+test.each([
+  ['0', 'phosphate', 'ppb P'],
+  ['1', 'phosphate', 'ppb P'],
+  ['0.004', 'phosphate', 'ppm'],
+  ['0.01', 'nitrate', 'ppm'],
+  ['0.05', 'cobalt', 'µg/L'],
+  ['0.2', 'zinc', 'µg/L'],
+])('%s for %s in %s is a real trace', (text, key, id) => {
+  expect(read(text, key, id).status).toBe('ok');
+});
+
 test('an unusual value is named, and an impossible one gets the limits in its unit', () => {
   expect(read('15.5', 'alkalinity')).toEqual({
     status: 'unusual',

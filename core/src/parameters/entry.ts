@@ -6,7 +6,7 @@ import {
 } from './believable';
 import { formatTyped, withUnit } from './format';
 import type { Parameter } from './parameter';
-import { slipOffers, type Offer } from './slips';
+import { largerUnitOffers, type Offer, slipOffers } from './slips';
 import type { Unit } from './unit';
 
 export type Entry =
@@ -32,7 +32,14 @@ export function readEntry(
     const offers = figures.map((each) => ({ figure: each, unit, message }));
     return { status: 'refused', message, offers };
   }
-  if (isUsual(figure, parameter, unit)) return { status: 'ok', figure };
+  const unusually = (way: string) =>
+    `${withUnit(formatTyped(figure, unit), unit)} is unusually ${way}`;
+  if (isUsual(figure, parameter, unit)) {
+    const offers = largerUnitOffers(figure, parameter, unit);
+    return offers.length > 0
+      ? { status: 'unusual', figure, message: unusually('low'), offers }
+      : { status: 'ok', figure };
+  }
 
   const offers = slipOffers(figure, parameter, unit);
   if (!isPossible(figure, parameter, unit)) {
@@ -40,6 +47,5 @@ export function readEntry(
     return { status: 'refused', message, offers };
   }
   const way = unit.toCanonical(figure) < parameter.usual.min ? 'low' : 'high';
-  const message = `${withUnit(formatTyped(figure, unit), unit)} is unusually ${way}`;
-  return { status: 'unusual', figure, message, offers };
+  return { status: 'unusual', figure, message: unusually(way), offers };
 }

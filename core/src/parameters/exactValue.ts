@@ -11,6 +11,7 @@ export interface StoredValue {
 export interface Measured extends StoredValue {
   paramKey: string;
   belowDetection?: boolean;
+  source?: string;
 }
 
 const TEMPERATURE_DECIMALS = 1;

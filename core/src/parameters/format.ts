@@ -1,11 +1,13 @@
 import { formatNumber, roundTo } from '../numbers/formatNumber';
 import { exactValue, type Measured } from './exactValue';
-import type { Bounds } from './parameter';
+import type { Bounds, Parameter } from './parameter';
+import { rangeOf } from './targets';
 import type { Unit } from './unit';
 
 export const NOT_DETECTED = 'Not detected';
 
 const MOST_DECIMALS = 7;
+const MOST_TYPED_DIGITS = 7;
 
 /** Takes more decimals where the usual number would show a trace as zero. */
 function formatFigure(figure: number, decimals: number, least: number) {
@@ -25,27 +27,71 @@ export const formatValue = (canonical: number, unit: Unit) =>
 
 /** A figure that is already in `unit`, with the digits that were typed. */
 export const formatTyped = (figure: number, unit: Unit) =>
-  formatFigure(figure, unit.decimals + 2, leastDecimals(unit));
+  formatNumber(figure, MOST_DECIMALS, leastDecimals(unit));
 
-/** The number alone, as typed where it was typed in this unit. */
-export function formatReading(reading: Measured, unit: Unit) {
+const isExactly = (rounded: number, figure: number) =>
+  Math.abs(rounded - figure) <= Math.abs(figure) * 1e-12;
+
+/** Arithmetic leaves a long tail of digits, which typing does not. */
+const looksTyped = (figure: number) =>
+  isExactly(Number(figure.toPrecision(MOST_TYPED_DIGITS)), figure) ||
+  isExactly(roundTo(figure, 2), figure);
+
+function usualDecimals(reading: Measured, figure: number, unit: Unit) {
+  const converted = unit.convertedDecimals ?? unit.decimals;
+  if (reading.entered) return converted;
+  if (reading.source !== 'controller' && looksTyped(figure))
+    return MOST_DECIMALS;
+  const finer = unit.decimals + 1;
+  return isExactly(roundTo(figure, finer), figure) ? finer : converted;
+}
+
+/**
+ * The number alone, as it was typed. Given the target, a converted figure is
+ * never rounded to the other side of it.
+ */
+export function formatReading(reading: Measured, unit: Unit, target?: Bounds) {
   if (reading.belowDetection) return NOT_DETECTED;
   if (reading.entered?.unit === unit.id) {
     return formatTyped(reading.entered.value, unit);
   }
-  const figure = unit.fromCanonical(exactValue(reading));
-  const looksTyped =
-    Math.abs(roundTo(figure, unit.decimals + 1) - figure) < 1e-9;
-  const decimals =
-    looksTyped && !reading.entered
-      ? unit.decimals + 1
-      : (unit.convertedDecimals ?? unit.decimals);
+  const value = exactValue(reading);
+  const figure = unit.fromCanonical(value);
+  const misleads = (decimals: number) =>
+    target &&
+    rangeOf(unit.toCanonical(roundTo(figure, decimals)), target) !==
+      rangeOf(value, target);
+  let decimals = usualDecimals(reading, figure, unit);
+  while (decimals < MOST_DECIMALS && misleads(decimals)) decimals += 1;
   return formatFigure(figure, decimals, leastDecimals(unit));
 }
 
-/** One decimal finer than a value, so that a bound is never misread. */
-export const formatBound = (canonical: number, unit: Unit) =>
-  formatFigure(unit.fromCanonical(canonical), unit.decimals + 1, 0);
+/** What the kit showed, where that measures something else: "25 ppb P". */
+export function kitFigure(reading: Measured, parameter: Parameter, unit: Unit) {
+  const { entered } = reading;
+  const kitUnit = parameter.units.find(({ id }) => id === entered?.unit);
+  if (!entered || !kitUnit?.kitOnly || kitUnit === unit) return undefined;
+  return withUnit(formatTyped(entered.value, kitUnit), kitUnit);
+}
+
+/** A reading with its unit and its kit's figure: "0.077 ppm (25 ppb P)". */
+export function formatMeasured(
+  reading: Measured,
+  parameter: Parameter,
+  unit: Unit,
+  target?: Bounds,
+) {
+  const shown = withUnit(formatReading(reading, unit, target), unit);
+  const typed = kitFigure(reading, parameter, unit);
+  return typed ? `${shown} (${typed})` : shown;
+}
+
+/** As typed, else one decimal finer than a value, so that it is never misread. */
+export function formatBound(canonical: number, unit: Unit) {
+  const figure = unit.fromCanonical(canonical);
+  const decimals = looksTyped(figure) ? MOST_DECIMALS : unit.decimals + 1;
+  return formatFigure(figure, decimals, 0);
+}
 
 export const formatRange = ({ min, max }: Bounds, unit: Unit) =>
   [min, max]

@@ -26,14 +26,16 @@ test('the worst excess comes first, each beside its previous result', () => {
   ]);
 });
 
-test("iodine starts in µg/L, then follows the last report's unit", () => {
+test('a row is in the unit that its parameter is shown in', () => {
   const iodine = catalogue.get('iodine');
-  expect(labUnit(iodine, undefined).id).toBe('µg/L');
-  expect(labUnit(iodine, { value: 0.07 }).id).toBe('ppm');
+  expect(labUnit(iodine, { value: 0.07 }).id).toBe('µg/L');
+  const settings = { unitSystem: 'metric', units: { iodine: 'ppm' } };
+  expect(labUnit(iodine, undefined, settings).id).toBe('ppm');
 });
 
-test('other traces stay in µg/L however the last one was stored', () => {
-  expect(labUnit(catalogue.get('tin'), { value: 0.002 }).id).toBe('µg/L');
+test('a lab that reported phosphorus is expected to again', () => {
+  const previous = { entered: { value: 0.04, unit: 'ppm P' } };
+  expect(labUnit(catalogue.get('phosphate'), previous).id).toBe('ppm P');
 });
 
 test('a sample is dated at local midday, but never in the future', () => {

@@ -1,10 +1,11 @@
 import type { Identified } from '../records/kinds';
+import { DEFAULT_SETTINGS } from '../records/settings';
 import { type Clock, localInstant } from '../time/zoned';
 import { type Catalogue, inCatalogueOrder } from './catalogue';
 import { exactValue } from './exactValue';
 import type { Parameter } from './parameter';
 import { rangeOf, type RangeStatus, type Target } from './targets';
-import { canonicalUnitOf, findUnit } from './units';
+import { displayUnit, findUnit, type UnitSettings } from './units';
 
 type Reading = Identified<'reading'>;
 
@@ -28,19 +29,17 @@ export const labParameters = (catalogue: Catalogue) =>
     ({ key, labSection }) => labSection || ALSO_REPORTED.includes(key),
   );
 
-const IN_MILLIGRAMS_AT_SOME_LABS = ['iodine', 'silicon'];
-
-/** Where labs differ, the unit of the last report is the best guess. */
-export function labUnit(parameter: Parameter, previous: Reading | undefined) {
-  const isTrace = ['trace', 'pollutant'].includes(labSectionOf(parameter));
-  const labsDiffer =
-    !isTrace || IN_MILLIGRAMS_AT_SOME_LABS.includes(parameter.key);
-  if (labsDiffer && previous && !previous.belowDetection) {
-    return (
-      findUnit(parameter, previous.entered?.unit) ?? canonicalUnitOf(parameter)
-    );
-  }
-  return (isTrace && findUnit(parameter, 'µg/L')) || parameter.units[0];
+/**
+ * The unit that the parameter is shown in, unless the lab measured something
+ * else last time, such as phosphorus.
+ */
+export function labUnit(
+  parameter: Parameter,
+  previous: Reading | undefined,
+  settings: UnitSettings = DEFAULT_SETTINGS,
+) {
+  const printed = findUnit(parameter, previous?.entered?.unit);
+  return printed?.kitOnly ? printed : displayUnit(parameter, settings);
 }
 
 /** A sample has only a date: midday, unless that is still to come. */
@@ -84,7 +83,9 @@ export function labLines<R extends Reading>(
           (each) => each.paramKey === parameter.key,
         ),
         target,
-        range: rangeOf(exactValue(reading), target),
+        range: parameter.isUnknown
+          ? 'in'
+          : rangeOf(exactValue(reading), target),
       };
     })
     .sort((a, b) => excess(b) - excess(a));

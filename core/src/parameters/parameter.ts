@@ -5,6 +5,16 @@ export interface Bounds {
   max: number;
 }
 
+/** A name that also says what unit its figure is in. */
+export interface Measure {
+  label: string;
+  /** In lower case. */
+  aliases: string[];
+  unitId: string;
+  /** Where labs print it in another unit than kits do. */
+  labUnitId?: string;
+}
+
 /** All figures are in the canonical unit. `min` and `max` are the default target. */
 export interface Parameter extends Bounds {
   key: string;
@@ -15,15 +25,16 @@ export interface Parameter extends Bounds {
   symbol?: string;
   /** Other names that it is searched by, in lower case. */
   aliases: string[];
+  measures?: Measure[];
   group: 'water' | 'lab' | 'custom';
   /** Where a lab report prints it. */
   labSection?: 'major' | 'trace' | 'pollutant';
   canonicalUnit: string;
-  /** The first is the default. */
   units: readonly [Unit, ...Unit[]];
+  /** Without it, the first unit is the default. */
+  defaultUnitId?: string;
   /** Only too much is a worry, so a fall is good news. */
   ceilingOnly: boolean;
-  spsTarget?: Bounds;
   /** A value outside these is refused. */
   possible: Bounds;
   /** A value outside these needs the keeper's confirmation. */

@@ -1,4 +1,4 @@
-import type { Parameter } from './parameter';
+import type { Measure, Parameter } from './parameter';
 
 /** NFKD turns NO₃ into NO3 and sets accents apart. */
 const plain = (text: string) =>
@@ -8,15 +8,33 @@ const plain = (text: string) =>
     .trim()
     .toLowerCase();
 
-const namesOf = ({ label, shortLabel, symbol = '', aliases }: Parameter) =>
-  [label, shortLabel, symbol, ...aliases].map(plain);
+/** With a measure, the row must be in that measure's unit. */
+export interface Match {
+  parameter: Parameter;
+  measure?: Measure;
+}
+
+const namesOfMeasure = ({ label, aliases }: Measure) =>
+  [label, ...aliases].map(plain);
+
+function namesOf({ parameter, measure }: Match) {
+  if (measure) return namesOfMeasure(measure);
+  const { label, shortLabel, symbol = '', aliases, measures = [] } = parameter;
+  const ofMeasures = measures.flatMap(namesOfMeasure);
+  return [label, shortLabel, symbol, ...aliases]
+    .map(plain)
+    .filter((name) => !ofMeasures.includes(name));
+}
 
 /** Whole names and symbols first, then beginnings, then any part. */
 export function searchParameters(parameters: Parameter[], query: string) {
   const wanted = plain(query);
-  if (!wanted) return parameters;
+  const all = parameters.flatMap((parameter): Match[] => [
+    { parameter },
+    ...(parameter.measures ?? []).map((measure) => ({ parameter, measure })),
+  ]);
   const matching = (matches: (name: string) => boolean) =>
-    parameters.filter((parameter) => namesOf(parameter).some(matches));
+    all.filter((match) => namesOf(match).some(matches));
   return [
     ...new Set([
       ...matching((name) => name === wanted),

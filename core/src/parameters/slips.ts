@@ -19,6 +19,27 @@ function withLostPoint(figure: number, parameter: Parameter, unit: Unit) {
     .find((shifted) => isUsual(shifted, parameter, unit));
 }
 
+/** Units that differ by less than this are not told apart by a figure's size. */
+const MUCH_LARGER = 100;
+
+/**
+ * For a figure too small to be meant in its unit, such as 0.05 ppb, the larger
+ * units in which it would be ordinary.
+ */
+export function largerUnitOffers(
+  figure: number,
+  parameter: Parameter,
+  unit: Unit,
+) {
+  const value = unit.toCanonical(figure);
+  const isTooSmall =
+    figure < 10 ** -unit.decimals || value < parameter.min / MUCH_LARGER;
+  if (figure <= 0 || !isTooSmall) return [];
+  return slipOffers(figure, parameter, unit).filter(
+    (offer) => offer.unit.toCanonical(offer.figure) > value * MUCH_LARGER,
+  );
+}
+
 /** Explanations of an unusual figure: another unit, or a lost decimal point. */
 export function slipOffers(figure: number, parameter: Parameter, unit: Unit) {
   const others = parameter.units.filter(

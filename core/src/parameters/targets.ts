@@ -4,8 +4,6 @@ export type Target = Bounds;
 
 export type RangeStatus = 'low' | 'in' | 'high';
 
-export type TargetPreset = 'mixed' | 'sps';
-
 const FLOATING_POINT_SLACK = 1e-9;
 
 /** `tankTargets` are the `tankTarget` records of one tank. */
@@ -25,10 +23,6 @@ export function rangeOf(value: number, { min, max }: Target): RangeStatus {
 
 export const isWithin = (value: number, bounds: Bounds) =>
   rangeOf(value, bounds) === 'in';
-
-/** The mixed-reef preset is the default target. */
-export const presetTarget = (parameter: Parameter, preset: TargetPreset) =>
-  (preset === 'sps' && parameter.spsTarget) || targetFor(parameter, []);
 
 export const isSameTarget = (a: Target, b: Target) =>
   Math.abs(a.min - b.min) < FLOATING_POINT_SLACK &&

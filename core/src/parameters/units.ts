@@ -16,13 +16,16 @@ export const findUnit = (parameter: Parameter, id: string | undefined) =>
 export const canonicalUnitOf = (parameter: Parameter) =>
   findUnit(parameter, parameter.canonicalUnit) ?? parameter.units[0];
 
+export const defaultUnit = (parameter: Parameter) =>
+  findUnit(parameter, parameter.defaultUnitId) ?? parameter.units[0];
+
 /** The keeper's choice for this parameter, else their unit system's. */
 export const displayUnit = (parameter: Parameter, settings: UnitSettings) =>
   findUnit(parameter, settings.units?.[parameter.key]) ??
   (settings.unitSystem === 'imperial'
     ? findUnit(parameter, FAHRENHEIT.id)
     : undefined) ??
-  parameter.units[0];
+  defaultUnit(parameter);
 
 /** Converts a difference around `near`: a rise of 1 °C is 1.8 °F, not 33.8. */
 export const changeInUnit = (change: number, near: number, unit: Unit) =>

@@ -1,14 +1,7 @@
+import type { RecordData } from '../records/kinds';
 import { DAY } from '../time/zoned';
+import { CYCLE_KEYS, KIND_FACTS } from './tankKinds';
 
-const STARTER_KEYS = [
-  'alkalinity',
-  'calcium',
-  'magnesium',
-  'nitrate',
-  'phosphate',
-  'salinity',
-  'temperature',
-];
 const HABIT_DAYS = 60;
 const SETTLING_DAYS = 21;
 
@@ -21,14 +14,26 @@ interface Tested {
 
 /**
  * What a new test offers: whatever was tested in the two months up to the last
- * test, and the common parameters too until a habit has had time to show.
+ * test, and the rows of the tank's kind too until a habit has had time to show.
+ * Tests from before the tank was added, or changed its kind, show no habit.
  */
-export function usualParameterKeys(tested: Tested[]) {
+export function usualParameterKeys(
+  tested: Tested[],
+  tank: Pick<RecordData<'tank'>, 'kind' | 'kindSince' | 'createdAt'>,
+) {
+  const { kind = 'mixed', kindSince = tank.createdAt } = tank;
   const firstAt = Math.min(...tested.map((each) => each.firstAt));
   const lastAt = Math.max(...tested.map((each) => each.lastAt));
   const habit = tested
     .filter((each) => lastAt - each.lastAt <= HABIT_DAYS * DAY)
     .map(({ paramKey }) => paramKey);
-  const isSettled = lastAt - firstAt >= SETTLING_DAYS * DAY;
-  return [...new Set([...(isSettled ? [] : STARTER_KEYS), ...habit])];
+  const settlingFrom = Math.max(firstAt, Date.parse(kindSince));
+  const isSettled = lastAt - settlingFrom >= SETTLING_DAYS * DAY;
+  return [
+    ...new Set([
+      ...(kind === 'cycling' ? CYCLE_KEYS : []),
+      ...(isSettled ? [] : KIND_FACTS[kind].starterKeys),
+      ...habit,
+    ]),
+  ];
 }

@@ -1,6 +1,13 @@
 import { expect, test } from 'vitest';
+import { searchParameters } from './search';
 import { catalogue } from './testing/lookUp';
-import { readingChanges, readRow, rowOfReading } from './valueRows';
+import {
+  draftedRows,
+  matchedRow,
+  readingChanges,
+  readRow,
+  rowOfReading,
+} from './valueRows';
 
 const TEST = {
   tankId: 'tank',
@@ -96,4 +103,38 @@ test('"not measured" is not taken for "not detected"', () => {
     readRow(row('copper', 'n.b.', 'µg/L'), catalogue.get('copper'), true)
       .status,
   ).toBe('refused');
+});
+
+test('a draft loses the row of a custom parameter that was deleted', () => {
+  const typed = [row('custom:gone', '4', ''), row('calcium', '430', 'ppm')];
+  expect(draftedRows([], typed, catalogue)).toEqual([typed[1]]);
+});
+
+test('a drafted row edits the reading that has since arrived, unless it is blank', () => {
+  const drafting = (text) =>
+    draftedRows(rowsOf(SAVED), [row('temperature', text, '°C')], catalogue);
+  expect(drafting('25')).toMatchObject([
+    { readingId: 'a' },
+    { readingId: 't', text: '25' },
+  ]);
+  expect(drafting('')).toEqual(rowsOf(SAVED));
+});
+
+const searching = (query, typed) =>
+  matchedRow(typed, searchParameters(catalogue.all, query)[0], true);
+
+test("a lab's 0.04 mg/L phosphorus is 0.123 ppm phosphate", () => {
+  const found = searching('phosphorus', row('phosphate', '', 'ppm'));
+  const { save } = readingChanges(
+    [{ ...found, text: '0.04' }],
+    { ...TEST, source: 'icp' },
+    catalogue,
+  );
+  expect(save[0].data.value).toBeCloseTo(0.123, 3);
+});
+
+test('a row keeps its value when a search changes its measure', () => {
+  expect(searching('phosphate', row('phosphate', '0.04', 'ppm P'))).toEqual(
+    row('phosphate', '0.123', 'ppm'),
+  );
 });

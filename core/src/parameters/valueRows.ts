@@ -4,7 +4,8 @@ import type { Catalogue } from './catalogue';
 import { readEntry, type Entry } from './entry';
 import { storedValue } from './exactValue';
 import type { Parameter } from './parameter';
-import { canonicalUnitOf, findUnit } from './units';
+import type { Match } from './search';
+import { canonicalUnitOf, defaultUnit, findUnit } from './units';
 
 type Reading = Identified<'reading'>;
 
@@ -38,6 +39,52 @@ export const overlayRows = (base: ValueRow[], typed: ValueRow[]) => [
   ...new Map([...base, ...typed].map((row) => [rowKey(row), row])).values(),
 ];
 
+/**
+ * A form's rows with a draft laid over them. The draft may be older than the
+ * form: a reading or a custom parameter may since have come or gone.
+ */
+export function draftedRows(
+  base: ValueRow[],
+  typed: ValueRow[],
+  catalogue: Catalogue,
+) {
+  const current = typed.flatMap((row) => {
+    const own =
+      base.find((each) => rowKey(each) === rowKey(row)) ??
+      base.find(({ paramKey }) => paramKey === row.paramKey);
+    const isOrphan = !own && catalogue.get(row.paramKey).isUnknown;
+    // A row that was added but left blank must not delete a reading that came later.
+    const isUnused = !isFilled(row) && own && own.readingId !== row.readingId;
+    return isOrphan || isUnused ? [] : { ...row, readingId: own?.readingId };
+  });
+  return overlayRows(base, current);
+}
+
+/**
+ * The row that a search leads to. Its unit is the one that the name implies:
+ * "phosphorus" and "phosphate" share a row. A value in it is converted.
+ */
+export function matchedRow(
+  row: ValueRow,
+  { parameter, measure }: Match,
+  fromLab = false,
+): ValueRow {
+  const from = rowUnit(row, parameter);
+  const named = (fromLab && measure?.labUnitId) || measure?.unitId;
+  // A keeper's own kit is remembered, but a lab's other line is another measure.
+  const unit =
+    findUnit(parameter, named) ??
+    (fromLab && from.kitOnly ? defaultUnit(parameter) : from);
+  const entry = readEntry(row.text, parameter, from);
+  if (unit === from || !('figure' in entry)) return { ...row, unitId: unit.id };
+  const figure = unit.fromCanonical(from.toCanonical(entry.figure));
+  return {
+    ...row,
+    text: formatNumber(figure, unit.decimals + 1),
+    unitId: unit.id,
+  };
+}
+
 export function readRow(
   row: ValueRow,
   parameter: Parameter,
@@ -66,7 +113,7 @@ export function rowOfReading(reading: Reading, parameter: Parameter): ValueRow {
   return {
     paramKey: reading.paramKey,
     text: belowDetection ? NOT_DETECTED_TEXT : formatNumber(typed.value, 7),
-    unitId: belowDetection ? parameter.units[0].id : typed.unit,
+    unitId: belowDetection ? defaultUnit(parameter).id : typed.unit,
     confirmed: true,
     readingId: reading.id,
   };

@@ -10,8 +10,25 @@ export interface Clock {
   timeZone: string;
 }
 
+let correction = 0;
+
+/**
+ * Takes how far the server's clock is ahead of this one. Under a minute is
+ * left alone, so that times agree with those that the device shows.
+ */
+export function correctSystemClock(offset: number) {
+  correction = Math.abs(offset) < MINUTE ? 0 : offset;
+}
+
+export const clockCorrection = () => correction;
+
+/** The time to date a record with. `Date.now()` is only for durations. */
+export const correctedNow = () => Date.now() + correction;
+
+export const nowInstant = () => new Date(correctedNow()).toISOString();
+
 export const systemClock = (): Clock => ({
-  now: Date.now(),
+  now: correctedNow(),
   timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
 });
 
