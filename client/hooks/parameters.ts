@@ -27,16 +27,11 @@ export function useTargets(tankId: string | undefined) {
   }, [data, tankId]);
 }
 
-/** Sets a tank's targets, with an undo. The default needs no record. */
-export function useSetTargets(tankId: string) {
+/** The writes that set a tank's targets, and their undo. The default needs no record. */
+export function useTargetWrites() {
   const records = useRecords('tankTarget').data ?? [];
-  const write = useWrite();
 
-  return (
-    targets: [Parameter, Target][],
-    done: string,
-    onSuccess?: () => void,
-  ) => {
+  return (tankId: string, targets: [Parameter, Target][]) => {
     const writes: Write[] = [];
     const undo: Write[] = [];
     for (const [parameter, { min, max }] of targets) {
@@ -57,6 +52,20 @@ export function useSetTargets(tankId: string) {
       );
       undo.push(before ? { ...record, data: before } : removal);
     }
+    return { writes, undo };
+  };
+}
+
+export function useSetTargets(tankId: string) {
+  const targetWrites = useTargetWrites();
+  const write = useWrite();
+
+  return (
+    targets: [Parameter, Target][],
+    done: string,
+    onSuccess?: () => void,
+  ) => {
+    const { writes, undo } = targetWrites(tankId, targets);
     if (writes.length > 0)
       return write.mutate({ writes, undo, done }, { onSuccess });
     toast.success('Nothing to change');

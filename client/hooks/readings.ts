@@ -23,11 +23,8 @@ import { correctedNow } from '@reef/core/time/zoned';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, Platform, type TextInput, type View } from 'react-native';
-import {
-  atInstant,
-  type HistoryFilter,
-  loadHistoryPage,
-} from '@/lib/readings/history';
+import { type HistoryFilter, loadHistoryPage } from '@/lib/readings/history';
+import { readTest } from '@/lib/readings/testEdits';
 import type { Saved, SeriesHead } from '@/lib/store/recordStore';
 import type { Draft } from './drafts';
 import { useCatalogue } from './parameters';
@@ -42,7 +39,7 @@ export const useSeriesHeads = (tankId: string) =>
 /** The readings of the test taken at `time`. */
 export const useTest = (tankId: string, time: number) =>
   useStoreQuery(['reading'], ['test', tankId, time], (store) =>
-    store.readings({ tankId, source: 'manual', ...atInstant(time) }),
+    readTest(store, tankId, time),
   );
 
 /** Pages of history, from the newest that is earlier than `before`. */

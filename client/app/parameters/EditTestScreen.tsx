@@ -1,14 +1,9 @@
-import { inCatalogueOrder } from '@reef/core/parameters/catalogue';
-import { readingChanges, rowOfReading } from '@reef/core/parameters/valueRows';
+import { rowsOfReadings } from '@reef/core/parameters/valueRows';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
-import {
-  type TestDraft,
-  TestForm,
-  type TestValues,
-} from '@/components/entry/TestForm';
+import { type TestDraft, TestForm } from '@/components/entry/TestForm';
 import { DraftNotice } from '@/components/form/DraftNotice';
 import { IconButton } from '@/components/IconButton';
 import { Loaded, Spinner } from '@/components/Loaded';
@@ -18,7 +13,10 @@ import { useGo, useParams } from '@/hooks/navigation';
 import { type Draft, useDraft } from '@/hooks/drafts';
 import { useTest } from '@/hooks/readings';
 import { useWrite } from '@/hooks/records';
+import { useAction } from '@/hooks/store';
+import { usePlanTest } from '@/hooks/tests';
 import { notesOf } from '@/lib/readings/history';
+import type { TestEdit } from '@/lib/readings/testEdits';
 import { readingRemoval, readingWrites } from '@/lib/readings/writes';
 import type { Saved } from '@/lib/store/recordStore';
 
@@ -62,12 +60,10 @@ function OpenTest({
   const go = useGo();
   const catalogue = useCatalogue();
   const write = useWrite();
+  const planTest = usePlanTest();
   const { tankId, takenAt } = saved[0]!;
   const rows = useMemo(
-    () =>
-      inCatalogueOrder(saved, catalogue).map((reading) =>
-        rowOfReading(reading, catalogue.get(reading.paramKey)),
-      ),
+    () => rowsOfReadings(saved, catalogue),
     [saved, catalogue],
   );
 
@@ -82,22 +78,10 @@ function OpenTest({
       },
     );
 
-  function save({ rows, takenAt, note }: TestValues) {
-    // Imported readings may each have a note, which only retyping replaces.
-    const keepsNotes =
-      draft.typed.note === undefined &&
-      saved.some((each) => each.note !== note);
-    const shared = {
-      tankId,
-      takenAt,
-      source: 'manual' as const,
-      ...(!keepsNotes && { note }),
-    };
-    finish(
-      readingWrites(readingChanges(rows, shared, catalogue, saved), saved),
-      'Test updated',
-    );
-  }
+  const save = useAction(async (edit: TestEdit, store) => {
+    const plan = await planTest({ ...edit, shown: saved }, store);
+    if (plan) finish(plan, 'Test updated');
+  });
 
   return (
     <TestForm
@@ -113,8 +97,8 @@ function OpenTest({
       tankId={tankId}
       base={{ rows, takenAt, note: notesOf(saved) }}
       draft={draft}
-      saving={write.isPending || write.isSuccess}
-      onSave={save}
+      saving={save.isPending || write.isPending || write.isSuccess}
+      onSave={save.mutate}
     >
       <DraftNotice draft={draft} />
     </TestForm>

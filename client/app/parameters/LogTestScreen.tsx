@@ -1,20 +1,10 @@
 import type { Catalogue, Parameter } from '@reef/core/parameters/catalogue';
 import { exactValue } from '@reef/core/parameters/exactValue';
 import { rangeOf, type Target } from '@reef/core/parameters/targets';
-import {
-  draftedRows,
-  isFilled,
-  readingChanges,
-  type ReadingChanges,
-} from '@reef/core/parameters/valueRows';
+import { draftedRows, isFilled } from '@reef/core/parameters/valueRows';
 import { correctedNow, HOUR } from '@reef/core/time/zoned';
 import { useState } from 'react';
-import {
-  NOW,
-  type TestDraft,
-  TestForm,
-  type TestValues,
-} from '@/components/entry/TestForm';
+import { NOW, type TestDraft, TestForm } from '@/components/entry/TestForm';
 import { DraftNotice } from '@/components/form/DraftNotice';
 import { Loaded, Spinner } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
@@ -28,8 +18,9 @@ import { useAction } from '@/hooks/store';
 import { useCurrentTank } from '@/hooks/tanks';
 import { hapticTick } from '@/lib/feedback/haptics';
 import { toast } from '@/lib/feedback/toast';
-import { readingWrites } from '@/lib/readings/writes';
-import type { Saved, SeriesHead } from '@/lib/store/recordStore';
+import type { TestEdit } from '@/lib/readings/testEdits';
+import { usePlanTest } from '@/hooks/tests';
+import type { Saved, SeriesHead, Write } from '@/lib/store/recordStore';
 
 const TITLE = 'Log test';
 
@@ -44,11 +35,13 @@ const hasContent = (
 ) => draftedRows([], rows, catalogue).some(isFilled) || !!note;
 
 function savedMessage(
-  { save }: ReadingChanges,
+  writes: Write[],
   catalogue: Catalogue,
   targetOf: (parameter: Parameter) => Target,
 ) {
-  const outside = save.flatMap(({ data }) => {
+  const outside = writes.flatMap((write) => {
+    if (write.kind !== 'reading' || !('data' in write)) return [];
+    const { data } = write;
     const parameter = catalogue.get(data.paramKey);
     const range = rangeOf(exactValue(data), targetOf(parameter));
     return range === 'in' ? [] : `${parameter.label} is ${range}`;
@@ -126,21 +119,20 @@ function OpenLog({
   const takenAt =
     openedAt - typedAt > SAME_SITTING ? new Date(typedAt).toISOString() : NOW;
 
-  const save = useAction(async ({ rows, ...shared }: TestValues, store) => {
-    const changes = readingChanges(
-      rows,
-      { ...shared, tankId: tank.id, source: 'manual' },
-      catalogue,
-    );
-    await store.write(readingWrites(changes).writes, draft.key);
+  const planTest = usePlanTest();
+  const save = useAction(async (edit: TestEdit, store) => {
+    const plan = await planTest(edit, store);
+    if (!plan) return;
+    await store.write(plan.writes, draft.key);
     draft.forget();
     setTankId(tank.id);
     hapticTick();
     go.back();
-    toast.success(savedMessage(changes, catalogue, targetOf), {
+    toast.success(savedMessage(plan.writes, catalogue, targetOf), {
       label: 'Verdict',
       onPress: () => go.to('TankDashboard', { tankId: tank.id }),
     });
+    return plan;
   });
 
   // Values typed under the wrong tank follow, unless that would replace others.
@@ -163,7 +155,7 @@ function OpenLog({
       focusKey={paramKey ?? rows[0]?.paramKey}
       previousOf={previousOf}
       onUnit={rememberUnit}
-      saving={save.isPending || save.isSuccess}
+      saving={save.isPending || !!save.data}
       onSave={save.mutate}
     >
       <TankSwitcher tankId={tank.id} onChange={switchTank.mutate} />

@@ -13,7 +13,7 @@ import { Columns } from '@/components/Grid';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { KIND_OPTIONS } from '@/components/targets/kindOptions';
+import { KIND_OPTIONS } from '@/components/targets/options';
 import { TargetSheet } from '@/components/targets/TargetSheet';
 import { parameterLook } from '@/components/verdict/parameterLook';
 import { useCatalogue, useTargets, useSetTargets } from '@/hooks/parameters';

@@ -1,3 +1,4 @@
+import { CyclePanel } from '@/components/entry/CyclePanel';
 import { TargetsLink } from '@/components/targets/TargetsLink';
 import { UnitsPanel } from '@/components/targets/UnitsPanel';
 import type { Subject } from '@/lib/navigation/screens';
@@ -51,5 +52,6 @@ export const parametersSubject: Subject = {
     Units: { path: 'units', title: 'Parameter units', component: UnitsScreen },
   },
   tankLinks: [TargetsLink],
+  tankPanels: [CyclePanel],
   settingsPanels: [UnitsPanel],
 };

@@ -13,6 +13,7 @@ import type { Draft } from '@/hooks/drafts';
 import { useCatalogue } from '@/hooks/parameters';
 import { type RowsDraft, useRowChange, useRowFocus } from '@/hooks/readings';
 import { useSettings } from '@/hooks/settings';
+import type { TestEdit } from '@/lib/readings/testEdits';
 import type { Saved } from '@/lib/store/recordStore';
 import { ListCard } from '../Card';
 import { Input } from '../form/Input';
@@ -30,7 +31,7 @@ export interface TestDraft extends RowsDraft {
   note?: string;
 }
 
-export interface TestValues {
+interface TestValues {
   rows: ValueRow[];
   takenAt: string;
   note: string | undefined;
@@ -51,7 +52,7 @@ interface TestFormProps extends Pick<
   previousOf?: (paramKey: string) => Saved<'reading'> | undefined;
   onUnit?: ValueLineProps['onUnit'];
   saving: boolean;
-  onSave: (values: TestValues) => void;
+  onSave: (edit: TestEdit) => void;
   /** Goes above the values. */
   children?: ReactNode;
 }
@@ -96,10 +97,12 @@ export function TestForm({
         ? timeProblem(takenAt)
         : 'Enter at least one value.');
     if (problem) return setRefusal({ typed, problem });
+    const chosenTime = (isNew ? takenAt : typed.takenAt) ?? NOW;
     onSave({
-      rows,
-      takenAt: takenAt && takenAt !== NOW ? takenAt : nowInstant(),
-      note: note.trim() || undefined,
+      tankId,
+      rows: typed.rows,
+      takenAt: chosenTime === NOW ? undefined : chosenTime,
+      note: typed.note,
     });
   }
 

@@ -9,11 +9,7 @@ import { ListCard } from '../Card';
 import { Segmented } from '../Choices';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
-
-const UNIT_SYSTEMS = [
-  { value: 'metric', label: 'Metric' },
-  { value: 'imperial', label: 'Imperial' },
-] as const;
+import { UNIT_SYSTEMS } from './options';
 
 const GALLONS = [
   { value: 'us', label: 'US gallons' },

@@ -89,5 +89,5 @@ export const worstSyncState = (records: { sync: SyncState }[]): SyncState =>
     records.some(({ sync }) => sync === state),
   ) ?? 'synced';
 
-export const notesOf = (readings: Reading[]) =>
+export const notesOf = (readings: Pick<Reading, 'note'>[]) =>
   [...new Set(readings.flatMap(({ note }) => note || []))].join('\n');

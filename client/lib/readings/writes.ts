@@ -1,5 +1,5 @@
+import { addedReadingId } from '@reef/core/parameters/testIdentity';
 import type { ReadingChanges } from '@reef/core/parameters/valueRows';
-import { newId } from '../store/newId';
 import type { Saved, Write } from '../store/recordStore';
 
 const deletion = (id: string): Write => ({
@@ -14,7 +14,7 @@ export function readingWrites(
   saved: Saved<'reading'>[] = [],
 ) {
   const writes = [
-    ...save.map(({ id = newId(), data }): Write => ({
+    ...save.map(({ data, id = addedReadingId(data) }): Write => ({
       kind: 'reading',
       id,
       data,

@@ -1,6 +1,6 @@
 import { formatNumber } from '../numbers/formatNumber';
 import type { Identified, RecordData } from '../records/kinds';
-import type { Catalogue } from './catalogue';
+import { type Catalogue, inCatalogueOrder } from './catalogue';
 import { readEntry, type Entry } from './entry';
 import { storedValue } from './exactValue';
 import type { Parameter } from './parameter';
@@ -119,10 +119,15 @@ export function rowOfReading(reading: Reading, parameter: Parameter): ValueRow {
   };
 }
 
+export const rowsOfReadings = (readings: Reading[], catalogue: Catalogue) =>
+  inCatalogueOrder(readings, catalogue).map((reading) =>
+    rowOfReading(reading, catalogue.get(reading.paramKey)),
+  );
+
 /** What all the readings of one test or report have in common. */
 type SharedFields = Pick<
   RecordData<'reading'>,
-  'tankId' | 'takenAt' | 'source' | 'icpReportId' | 'note'
+  'tankId' | 'takenAt' | 'source' | 'icpReportId' | 'testId' | 'note'
 >;
 
 export interface ReadingChanges {
@@ -149,13 +154,15 @@ function measuredFields(row: ValueRow, parameter: Parameter, fromLab: boolean) {
 /**
  * What saving the rows changes. A value that was not retyped stays exactly as
  * it is, and a reading with no change at all is not written, so that it can't
- * overrule an edit made on another device.
+ * overrule an edit made on another device. New readings get all of `shared`,
+ * and saved ones only `changed`.
  */
 export function readingChanges(
   rows: ValueRow[],
   shared: SharedFields,
   catalogue: Catalogue,
   saved: Reading[] = [],
+  changed: Partial<SharedFields> = shared,
 ): ReadingChanges {
   const fromLab = shared.source === 'icp';
   const save = rows.filter(isFilled).flatMap((row): ReadingChanges['save'] => {
@@ -167,12 +174,12 @@ export function readingChanges(
     }
     const was = rowOfReading(before, parameter);
     const retyped = was.text !== row.text || was.unitId !== row.unitId;
-    const moved = Object.entries(shared).some(
+    const moved = Object.entries(changed).some(
       ([field, value]) => before[field as keyof SharedFields] !== value,
     );
     if (!retyped && !moved) return [];
     const { id, ...data } = before;
-    return [{ id, data: { ...data, ...shared, ...(retyped && measured()) } }];
+    return [{ id, data: { ...data, ...changed, ...(retyped && measured()) } }];
   });
   const remove = rows
     .filter((row) => !isFilled(row))

@@ -20,3 +20,11 @@ export const volumeUnit = (
   settings: Pick<Settings, 'unitSystem' | 'gallon'>,
 ) =>
   settings.unitSystem === 'metric' ? LITRES : GALLONS[settings.gallon ?? 'us'];
+
+/** The United States, its territories, and the few others that use °F. */
+const IMPERIAL_REGIONS = 'US AS GU MP PR VI BS BZ KY LR PW'.split(' ');
+
+export const regionalUnitSystem = (
+  region: string | null,
+): Settings['unitSystem'] =>
+  IMPERIAL_REGIONS.includes(region ?? '') ? 'imperial' : 'metric';

@@ -54,6 +54,8 @@ export const readingSchema = z
     source: z.enum(['manual', 'controller', 'icp']),
     controllerId: recordId.optional(),
     icpReportId: recordId.optional(),
+    /** Names its test, whatever time that is moved to. */
+    testId: recordId.optional(),
     /** The figure as typed, when that was not in the canonical unit. */
     entered: z
       .object({ value: finiteNumber, unit: z.string().max(32) })

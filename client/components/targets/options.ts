@@ -4,3 +4,8 @@ export const KIND_OPTIONS = TANK_KINDS.map((value) => ({
   value,
   label: KIND_FACTS[value].label,
 }));
+
+export const UNIT_SYSTEMS = [
+  { value: 'metric', label: 'Metric' },
+  { value: 'imperial', label: 'Imperial' },
+] as const;
