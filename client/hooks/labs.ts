@@ -1,182 +1,86 @@
 import {
-  inCatalogueOrder,
-  type Parameter,
-} from '@reef/core/parameters/catalogue';
-import {
-  LAB_SECTIONS,
-  labParameters,
-  labSectionOf,
-  labUnit,
-  newestSampleFirst,
-  sampleTime,
-} from '@reef/core/parameters/labReports';
-import {
-  draftedRows,
-  readingChanges,
-  rowOfReading,
-  type ValueRow,
-} from '@reef/core/parameters/valueRows';
-import type { RecordData } from '@reef/core/records/kinds';
-import { icpReportSchema } from '@reef/core/records/parameters';
-import { DAY, localDate, systemClock } from '@reef/core/time/zoned';
-import { useMemo, useState } from 'react';
-import * as z from 'zod';
-import { readingWrites } from '@/lib/readings/writes';
-import { newId } from '@/lib/store/newId';
-import type { RecordStore, Saved, Write } from '@/lib/store/recordStore';
-import { type Draft, useDraft } from './drafts';
-import { useCatalogue } from './parameters';
-import type { RowsDraft } from './readings';
-import { useSettings } from './settings';
+  kitDisagreements,
+  labCourses,
+  SAME_DAYS,
+} from '@reef/core/parameters/labFollowUp';
+import { newestSampleFirst } from '@reef/core/parameters/labReports';
+import { DAY } from '@reef/core/time/zoned';
+import type { RecordStore, Saved } from '@/lib/store/recordStore';
+import { useCatalogue, useTargets } from './parameters';
 import { useStoreQuery } from './store';
 
 export type LabReport = Saved<'icpReport'>;
 
-/** Wide enough for the sample's date in any time zone. */
-const AROUND_SAMPLE = 2 * DAY;
-
-async function resultsOf(store: RecordStore, report: LabReport | undefined) {
-  if (!report) return [];
-  const day = Date.parse(report.sampledAt);
-  const near = await store.readings({
-    tankId: report.tankId,
-    source: 'icp',
-    from: day - AROUND_SAMPLE,
-    to: day + AROUND_SAMPLE,
-  });
-  return near.filter(({ icpReportId }) => icpReportId === report.id);
+export interface ReportResults {
+  report: LabReport;
+  results: Saved<'reading'>[];
 }
 
-const reportsOf = async (store: RecordStore, tankId: string) =>
-  (await store.list('icpReport', { tankId })).sort(newestSampleFirst);
+/** Wide enough for the sample's date in any time zone. */
+const ANY_ZONE = 2 * DAY;
 
-export const useLabReports = (tankId: string) =>
-  useStoreQuery(['icpReport'], ['labReports', tankId], (store) =>
-    reportsOf(store, tankId),
-  );
+function around({ tankId, sampledAt }: LabReport, margin: number) {
+  const day = Date.parse(sampledAt);
+  return { tankId, from: day - margin, to: day + margin };
+}
 
-export const useLabResults = (report: LabReport) =>
-  useStoreQuery(
-    ['reading'],
-    ['labResults', report.id, report.sampledAt],
-    (store) => resultsOf(store, report),
-  );
+async function withResults(
+  store: RecordStore,
+  report: LabReport,
+): Promise<ReportResults> {
+  const near = await store.readings({
+    ...around(report, ANY_ZONE),
+    source: 'icp',
+  });
+  return {
+    report,
+    results: near.filter(({ icpReportId }) => icpReportId === report.id),
+  };
+}
 
-/** A report and the one before it. With no id, that is the newest. */
-export const useLabReport = (tankId: string, reportId: string | undefined) =>
+/**
+ * The results of `count` reports, from `reportId` or the newest backward, and
+ * the reports before those. There are none if `reportId` is missing.
+ */
+export const useLabReports = (
+  tankId: string,
+  count: number,
+  reportId?: string,
+) =>
   useStoreQuery(
     ['icpReport', 'reading'],
-    ['labReport', tankId, reportId],
+    ['labReports', tankId, count, reportId],
     async (store) => {
-      const reports = await reportsOf(store, tankId);
-      const index = reports.findIndex(({ id }) => id === reportId);
-      const report = reports[index];
-      const previous = reports[index + 1];
+      const all = (await store.list('icpReport', { tankId })).sort(
+        newestSampleFirst,
+      );
+      const first = reportId ? all.findIndex(({ id }) => id === reportId) : 0;
+      const reports = first < 0 ? [] : all.slice(first);
       return {
-        report,
-        results: await resultsOf(store, report),
-        previous,
-        previousResults: await resultsOf(store, previous),
+        read: await Promise.all(
+          reports.slice(0, count).map((each) => withResults(store, each)),
+        ),
+        earlier: reports.slice(count),
       };
     },
   );
 
-export type ComparedReport = NonNullable<
-  ReturnType<typeof useLabReport>['data']
->;
+export const useLabCourses = (tankId: string, reports: ReportResults[]) =>
+  labCourses(
+    reports.map(({ results }) => results),
+    useCatalogue(),
+    useTargets(tankId),
+  );
 
-type ReportData = RecordData<'icpReport'>;
-
-export interface LabDraft
-  extends RowsDraft, Pick<ReportData, 'lab' | 'sampledAt' | 'notes'> {}
-
-function today() {
-  const { now, timeZone } = systemClock();
-  return localDate(now, timeZone);
-}
-
-const formSchema = icpReportSchema.refine(
-  ({ sampledAt }) => sampledAt <= today(),
-  {
-    path: ['sampledAt'],
-    error: "A sample can't be in the future",
-  },
-);
-
-export const useLabDraft = (tankId: string, reportId = 'new') =>
-  useDraft<LabDraft>(`draft:lab:${tankId}:${reportId}`);
-
-/** The state of the form that adds or edits a lab report. */
-export function useLabForm(
-  tankId: string,
-  { report, results, previous, previousResults }: ComparedReport,
-  { typed }: Draft<LabDraft>,
-) {
-  const catalogue = useCatalogue();
-  const settings = useSettings();
-  const [id] = useState(() => report?.id ?? newId());
-
-  const { base, previousOf, blankRow } = useMemo(() => {
-    const previousOf = (key: string) =>
-      previousResults.find(({ paramKey }) => paramKey === key);
-    const blankRow = (parameter: Parameter): ValueRow => ({
-      paramKey: parameter.key,
-      text: '',
-      unitId: labUnit(parameter, previousOf(parameter.key), settings).id,
-    });
-    const offered = new Set([
-      ...labParameters(catalogue).map(({ key }) => key),
-      ...previousResults
-        .map(({ paramKey }) => paramKey)
-        .filter((key) => !catalogue.get(key).isUnknown),
-    ]);
-    results.forEach(({ paramKey }) => offered.delete(paramKey));
-    const rows = [
-      ...results.map((reading) =>
-        rowOfReading(reading, catalogue.get(reading.paramKey)),
-      ),
-      ...[...offered].map((key) => blankRow(catalogue.get(key))),
-    ];
-    return { base: inCatalogueOrder(rows, catalogue), previousOf, blankRow };
-  }, [catalogue, settings, results, previousResults]);
-
-  const unsorted = draftedRows(base, typed.rows ?? [], catalogue);
-  const sections = Object.entries(LAB_SECTIONS).map(([section, title]) => ({
-    title,
-    rows: unsorted.filter(
-      ({ paramKey }) => labSectionOf(catalogue.get(paramKey)) === section,
-    ),
-  }));
-  const rows = sections.flatMap((section) => section.rows);
-
-  const details = {
-    tankId,
-    lab: typed.lab ?? (report ?? previous)?.lab ?? '',
-    // The day a report arrives is seldom the day of its sample: no default.
-    sampledAt: typed.sampledAt ?? report?.sampledAt ?? '',
-    notes: typed.notes ?? report?.notes ?? '',
-  };
-  const checked = formSchema.safeParse(details);
-
-  function edit(data: ReportData) {
-    const takenAt =
-      (data.sampledAt === report?.sampledAt && results[0]?.takenAt) ||
-      new Date(sampleTime(data.sampledAt, systemClock())).toISOString();
-    const shared = { tankId, takenAt, source: 'icp', icpReportId: id } as const;
-    const { writes } = readingWrites(
-      readingChanges(rows, shared, catalogue, results),
-    );
-    return [{ kind: 'icpReport', id, data }, ...writes] satisfies Write[];
-  }
-
-  return {
-    id,
-    details,
-    errors: checked.error && z.flattenError(checked.error).fieldErrors,
-    sections,
-    rows,
-    previousOf,
-    blankRow,
-    writes: () => edit(formSchema.parse(details)),
-  };
+export function useKitDisagreements({ report, results }: ReportResults) {
+  const { data: tests = [] } = useStoreQuery(
+    ['reading'],
+    ['testsAroundSample', report.tankId, report.sampledAt],
+    (store) =>
+      store.readings({
+        ...around(report, ANY_ZONE + SAME_DAYS),
+        source: 'manual',
+      }),
+  );
+  return kitDisagreements(results, tests, useCatalogue());
 }

@@ -15,30 +15,27 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import type { Draft } from '@/hooks/drafts';
-import {
-  type ComparedReport,
-  type LabDraft,
-  useLabDraft,
-  useLabForm,
-  useLabReport,
-} from '@/hooks/labs';
+import { type LabDraft, useLabDraft, useLabForm } from '@/hooks/labForm';
+import { type ReportResults, useLabReports } from '@/hooks/labs';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useWrite } from '@/hooks/records';
 import { useRowChange, useRowFocus } from '@/hooks/readings';
 
 export function LabReportFormScreen() {
   const { tankId, reportId } = useParams<'LabReportForm'>();
-  const query = useLabReport(tankId, reportId);
+  const query = useLabReports(tankId, 2, reportId);
   const draft = useLabDraft(tankId, reportId);
   const title = reportId ? 'Edit lab report' : 'Add lab report';
-  const isMissing = !!reportId && !query.data?.report;
+  const [first, second] = query.data?.read ?? [];
+  const isMissing = !!reportId && !first;
 
   if (query.data && draft && !isMissing) {
     return (
       <OpenForm
         title={title}
         tankId={tankId}
-        compared={query.data}
+        edited={reportId ? first : undefined}
+        before={reportId ? second : first}
         draft={draft}
       />
     );
@@ -55,14 +52,15 @@ export function LabReportFormScreen() {
 interface OpenFormProps {
   title: string;
   tankId: string;
-  compared: ComparedReport;
+  edited?: ReportResults;
+  before?: ReportResults;
   draft: Draft<LabDraft>;
 }
 
-function OpenForm({ title, tankId, compared, draft }: OpenFormProps) {
+function OpenForm({ title, tankId, edited, before, draft }: OpenFormProps) {
   const go = useGo();
   const write = useWrite();
-  const form = useLabForm(tankId, compared, draft);
+  const form = useLabForm(tankId, edited, before, draft);
   const { details, rows } = form;
   const changeRow = useRowChange(draft);
   const { cursor, saveButton, firstProblem, seek } = useRowFocus(rows, true);
@@ -79,7 +77,7 @@ function OpenForm({ title, tankId, compared, draft }: OpenFormProps) {
     if (problem) return setRefusal({ typed: draft.typed, problem });
     const onSuccess = () => {
       draft.forget();
-      if (compared.report) go.back();
+      if (edited) go.back();
       else go.replace('LabReport', { tankId, reportId: form.id });
     };
     write.mutate(

@@ -1,6 +1,6 @@
 import {
+  furthestOutFirst,
   LAB_SECTIONS,
-  labLines,
   labSectionOf,
 } from '@reef/core/parameters/labReports';
 import { dateText } from '@reef/core/time/dateText';
@@ -8,28 +8,29 @@ import { counted } from '@reef/core/verdict/wording';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
+import { KitCheck } from '@/components/labs/KitCheck';
 import { LabTable } from '@/components/labs/LabTable';
 import { MissingReport } from '@/components/labs/MissingReport';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { SyncBadge } from '@/components/SyncBadge';
-import { useCatalogue, useTargets } from '@/hooks/parameters';
-import {
-  type ComparedReport,
-  type LabReport,
-  useLabReport,
-} from '@/hooks/labs';
+import { type ReportResults, useLabCourses, useLabReports } from '@/hooks/labs';
 import { useGo, useParams } from '@/hooks/navigation';
+import { useCatalogue } from '@/hooks/parameters';
 import { useRemove } from '@/hooks/records';
 import { worstSyncState } from '@/lib/readings/history';
+
+/** This one, and enough before it to tell a run from scatter. */
+const REPORTS_READ = 3;
 
 export function LabReportScreen() {
   const { tankId, reportId } = useParams<'LabReport'>();
   const go = useGo();
   const remove = useRemove();
-  const query = useLabReport(tankId, reportId);
+  const query = useLabReports(tankId, REPORTS_READ, reportId);
 
   const deleteReport = () =>
     remove.mutate({
@@ -39,7 +40,7 @@ export function LabReportScreen() {
       consequence: 'Its results go with it.',
       onDeleted: go.back,
     });
-  const actions = query.data?.report && (
+  const actions = query.data?.read[0] && (
     <>
       <IconButton
         onHeader
@@ -59,8 +60,8 @@ export function LabReportScreen() {
   return (
     <Screen narrow title="Lab report" actions={actions}>
       <Loaded query={query}>
-        {({ report, ...rest }) =>
-          report ? <Results report={report} {...rest} /> : <MissingReport />
+        {({ read }) =>
+          read[0] ? <Results {...read[0]} read={read} /> : <MissingReport />
         }
       </Loaded>
     </Screen>
@@ -70,18 +71,23 @@ export function LabReportScreen() {
 function Results({
   report,
   results,
-  previous,
-  previousResults,
-}: ComparedReport & { report: LabReport }) {
-  const lines = labLines(
-    results,
-    previousResults,
-    useCatalogue(),
-    useTargets(report.tankId),
-  );
-  const outside = lines.filter(({ range }) => range !== 'in');
-  const previousDay = previous && dateText(previous.sampledAt);
-  const tone = outside.length > 0 ? 'bad' : 'good';
+  read,
+}: ReportResults & { read: ReportResults[] }) {
+  const { tankId } = report;
+  const go = useGo();
+  const { all } = useCatalogue();
+  const previous = read[1]?.report;
+  const reports = previous ? [report, previous] : [report];
+  const lines = useLabCourses(tankId, read).filter((each) => each.results[0]);
+  const outside = lines
+    .filter(({ range }) => range !== 'in')
+    .sort(furthestOutFirst);
+  const moved = lines.filter(({ range, news }) => range === 'in' && news);
+  const nearing = moved.filter(({ news }) => news !== 'back').length;
+  const quiet = lines
+    .filter(({ range, news }) => range === 'in' && !news)
+    .sort((a, b) => all.indexOf(a.parameter) - all.indexOf(b.parameter));
+  const tone = outside.length > 0 ? 'bad' : nearing > 0 ? 'warn' : 'good';
   const total = counted(lines.length, 'result');
   const summary = (
     <>
@@ -89,6 +95,7 @@ function Results({
         {outside.length > 0
           ? `${outside.length} of ${total} out of range`
           : `${total}, all in range`}
+        {nearing > 0 && `; ${nearing} heading out`}
       </AppText>
       <SyncBadge state={worstSyncState([report, ...results])} />
     </>
@@ -102,27 +109,31 @@ function Results({
         </AppText>
         {previous && (
           <AppText variant="caption">
-            Compared with {previous.lab}, {previousDay}
+            Compared with {previous.lab}, {dateText(previous.sampledAt)}
           </AppText>
         )}
         {!!report.notes && <AppText>{report.notes}</AppText>}
       </Card>
-      <LabTable
-        title="Out of range"
-        lines={outside}
-        previousDay={previousDay}
-      />
+      <KitCheck report={report} results={results} />
+      <LabTable title="Out of range" courses={outside} reports={reports} />
+      <LabTable title="On the move" courses={moved} reports={reports} />
       {Object.entries(LAB_SECTIONS).map(([section, title]) => (
         <LabTable
           key={section}
           title={title}
-          lines={lines.filter(
-            ({ range, parameter }) =>
-              range === 'in' && labSectionOf(parameter) === section,
+          courses={quiet.filter(
+            ({ parameter }) => labSectionOf(parameter) === section,
           )}
-          previousDay={previousDay}
+          reports={reports}
         />
       ))}
+      {previous && (
+        <Button
+          variant="secondary"
+          label="Compare reports"
+          onPress={() => go.to('LabComparison', { tankId })}
+        />
+      )}
     </>
   );
 }

@@ -1,26 +1,28 @@
+import { dateText } from '@reef/core/time/dateText';
 import Microscope from 'lucide-react-native/icons/microscope';
 import Plus from 'lucide-react-native/icons/plus';
+import Table from 'lucide-react-native/icons/table';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { ListCard } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { LabReportCard } from '@/components/labs/LabReportCard';
+import { ListRow } from '@/components/ListRow';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
-import { type LabReport, useLabReports, useLabResults } from '@/hooks/labs';
+import { Section } from '@/components/Section';
+import { useLabReports } from '@/hooks/labs';
 import { useGo, useParams } from '@/hooks/navigation';
 
-const PAGE = 12;
-
-const Report = ({ report }: { report: LabReport }) => (
-  <LabReportCard report={report} readings={useLabResults(report).data} />
-);
+const FIRST_ROWS = 3;
+const MORE_ROWS = 24;
 
 export function LabReportsScreen() {
   const { tankId } = useParams<'LabReports'>();
   const go = useGo();
-  const reports = useLabReports(tankId);
-  const [shown, setShown] = useState(PAGE);
+  const reports = useLabReports(tankId, 1);
+  const [shown, setShown] = useState(FIRST_ROWS);
   const add = {
     label: 'Add lab report',
     icon: Plus,
@@ -31,12 +33,14 @@ export function LabReportsScreen() {
     <Screen
       narrow
       title="Lab reports"
-      footer={!!reports.data?.length && <Button {...add} />}
+      footer={!!reports.data?.read.length && <Button {...add} />}
     >
       <Loaded query={reports}>
-        {(all) => (
+        {({ read: [newest], earlier }) => (
           <View className="gap-3">
-            {all.length === 0 && (
+            {newest ? (
+              <LabReportCard report={newest.report} readings={newest.results} />
+            ) : (
               <EmptyState
                 icon={Microscope}
                 title="No lab reports yet"
@@ -44,15 +48,38 @@ export function LabReportsScreen() {
                 action={add}
               />
             )}
-            {all.slice(0, shown).map((report) => (
-              <Report key={report.id} report={report} />
-            ))}
-            {all.length > shown && (
-              <Button
-                variant="secondary"
-                label="Show earlier reports"
-                onPress={() => setShown(shown + PAGE)}
-              />
+            {earlier.length > 0 && (
+              <>
+                <Button
+                  variant="secondary"
+                  icon={Table}
+                  label="Compare reports"
+                  onPress={() => go.to('LabComparison', { tankId })}
+                />
+                <Section
+                  title="Earlier"
+                  action={
+                    earlier.length > shown
+                      ? {
+                          label: 'Show more',
+                          onPress: () => setShown(shown + MORE_ROWS),
+                        }
+                      : undefined
+                  }
+                >
+                  <ListCard>
+                    {earlier.slice(0, shown).map(({ id, lab, sampledAt }) => (
+                      <ListRow
+                        key={id}
+                        title={`${lab}, ${dateText(sampledAt)}`}
+                        onPress={() =>
+                          go.to('LabReport', { tankId, reportId: id })
+                        }
+                      />
+                    ))}
+                  </ListCard>
+                </Section>
+              </>
             )}
             <Button
               variant="plain"

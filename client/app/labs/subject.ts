@@ -1,5 +1,6 @@
 import { LabReportsLink } from '@/components/labs/LabReportsLink';
 import type { Subject } from '@/lib/navigation/screens';
+import { LabComparisonScreen } from './LabComparisonScreen';
 import { LabReportFormScreen } from './LabReportFormScreen';
 import { LabReportScreen } from './LabReportScreen';
 import { LabReportsScreen } from './LabReportsScreen';
@@ -7,6 +8,7 @@ import { LabReportsScreen } from './LabReportsScreen';
 declare module '@/lib/navigation/screens' {
   interface ScreenParams {
     LabReports: { tankId: string };
+    LabComparison: { tankId: string };
     LabReport: { tankId: string; reportId: string };
     LabReportForm: { tankId: string; reportId?: string };
   }
@@ -18,6 +20,11 @@ export const labsSubject: Subject = {
       path: 'tanks/:tankId/labs',
       title: 'Lab reports',
       component: LabReportsScreen,
+    },
+    LabComparison: {
+      path: 'tanks/:tankId/lab-comparison',
+      title: 'Compare reports',
+      component: LabComparisonScreen,
     },
     LabReport: {
       path: 'tanks/:tankId/labs/:reportId',

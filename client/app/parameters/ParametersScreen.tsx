@@ -1,3 +1,5 @@
+import Funnel from 'lucide-react-native/icons/funnel';
+import FunnelX from 'lucide-react-native/icons/funnel-x';
 import Microscope from 'lucide-react-native/icons/microscope';
 import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
@@ -5,12 +7,18 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { TankCharts } from '@/components/charts/TankCharts';
 import { Segmented } from '@/components/Choices';
+import { Select } from '@/components/form/ChoiceFields';
+import {
+  type Filters,
+  HistoryFilters,
+} from '@/components/history/HistoryFilters';
 import { HistoryList } from '@/components/history/HistoryList';
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { NoTanks } from '@/components/tanks/NoTanks';
-import { TankSwitcher } from '@/components/tanks/TankSwitcher';
 import { useGo } from '@/hooks/navigation';
 import { useCurrentTank } from '@/hooks/tanks';
+import { useIsWide } from '@/hooks/theme';
 
 const TITLE = 'Parameters';
 
@@ -19,10 +27,18 @@ const VIEWS = [
   { value: 'charts', label: 'Charts' },
 ] as const;
 
+const LINKS = [
+  { screen: 'Targets', label: 'Targets', icon: Target },
+  { screen: 'LabReports', label: 'Lab reports', icon: Microscope },
+] as const;
+
 export function ParametersScreen() {
   const go = useGo();
-  const { tank, setTankId } = useCurrentTank();
+  const isWide = useIsWide();
+  const { tank, tanks, setTankId } = useCurrentTank();
   const [view, setView] = useState<'tests' | 'charts'>('tests');
+  // They are undefined while they are folded away.
+  const [filters, setFilters] = useState<Filters>();
   if (!tank) {
     return (
       <Screen title={TITLE}>
@@ -32,16 +48,34 @@ export function ParametersScreen() {
   }
 
   const tankId = tank.id;
-  const link = {
-    compact: true,
-    variant: 'secondary',
-    className: 'flex-1 wide:flex-none',
-  } as const;
-  const header = (
+  const links = LINKS.map(({ screen, ...link }) => {
+    const props = { ...link, onPress: () => go.to(screen, { tankId }) };
+    return isWide ? (
+      <Button key={screen} compact variant="secondary" {...props} />
+    ) : (
+      <IconButton key={screen} onHeader {...props} />
+    );
+  });
+  const controls = (
     <View className="gap-3">
-      <TankSwitcher tankId={tankId} onChange={setTankId} />
-      <View className="gap-3 wide:flex-row wide:justify-between">
-        <View className="wide:w-80">
+      <View className="flex-row items-center gap-2">
+        {tanks.length > 1 && (
+          <View className="max-w-56 flex-1">
+            <Select
+              label="Tank"
+              options={tanks.map(({ id, name }) => ({
+                value: id,
+                label: name,
+              }))}
+              value={tankId}
+              onChange={(id) => {
+                setTankId(id);
+                setFilters(undefined);
+              }}
+            />
+          </View>
+        )}
+        <View className="flex-1 wide:max-w-64">
           <Segmented
             label="View"
             options={VIEWS}
@@ -49,31 +83,44 @@ export function ParametersScreen() {
             onChange={setView}
           />
         </View>
-        <View className="flex-row gap-3">
-          <Button
-            {...link}
-            icon={Target}
-            label="Targets"
-            onPress={() => go.to('Targets', { tankId })}
+        {view === 'tests' && (
+          <IconButton
+            icon={filters ? FunnelX : Funnel}
+            colour="primary"
+            label={filters ? 'Stop filtering' : 'Filter'}
+            onPress={() => setFilters(filters ? undefined : {})}
           />
-          <Button
-            {...link}
-            icon={Microscope}
-            label="Lab reports"
-            onPress={() => go.to('LabReports', { tankId })}
-          />
-        </View>
+        )}
+        {isWide && <View className="ml-auto flex-row gap-2">{links}</View>}
       </View>
+      {view === 'tests' && filters && (
+        <HistoryFilters
+          tankId={tankId}
+          filters={filters}
+          onChange={setFilters}
+        />
+      )}
     </View>
   );
 
   return (
-    <Screen title={TITLE} eyebrow={tank.name} ownScroll={view === 'tests'}>
+    <Screen
+      title={TITLE}
+      eyebrow={tank.name}
+      actions={!isWide && links}
+      ownScroll={view === 'tests'}
+    >
       {view === 'tests' ? (
-        <HistoryList key={tankId} tankId={tankId} header={header} />
+        <HistoryList
+          key={tankId}
+          tankId={tankId}
+          controls={controls}
+          filters={filters}
+          onFilter={setFilters}
+        />
       ) : (
         <>
-          {header}
+          {controls}
           <TankCharts tankId={tankId} />
         </>
       )}

@@ -4,8 +4,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useCatalogue } from '@/hooks/parameters';
+import { useSeriesHeads } from '@/hooks/readings';
 import type { HistoryFilter } from '@/lib/readings/history';
-import type { SeriesHead } from '@/lib/store/recordStore';
 import { Select } from '../form/ChoiceFields';
 import { Field } from '../form/Field';
 import { MomentInput } from '../form/MomentInput';
@@ -24,17 +24,18 @@ const SOURCES = [
 ] as const;
 
 interface HistoryFiltersProps {
-  heads: SeriesHead[];
+  tankId: string;
   filters: Filters;
   onChange: (filters: Filters) => void;
 }
 
 export function HistoryFilters({
-  heads,
+  tankId,
   filters,
   onChange,
 }: HistoryFiltersProps) {
   const catalogue = useCatalogue();
+  const { data: heads = [] } = useSeriesHeads(tankId);
   const [dating, setDating] = useState(false);
   const keys = new Set(
     inCatalogueOrder(heads, catalogue).map(({ paramKey }) => paramKey),

@@ -17,19 +17,13 @@ const MOST_NAMED = 3;
 
 interface LabReportCardProps {
   report: LabReport;
-  /** Undefined while they load. */
-  readings: Saved<'reading'>[] | undefined;
+  readings: Saved<'reading'>[];
 }
 
 export function LabReportCard({ report, readings }: LabReportCardProps) {
   const { tankId, id: reportId, lab, sampledAt } = report;
   const go = useGo();
-  const lines = labLines(
-    readings ?? [],
-    [],
-    useCatalogue(),
-    useTargets(tankId),
-  );
+  const lines = labLines(readings, useCatalogue(), useTargets(tankId));
   const outside = lines.filter(({ range }) => range !== 'in');
   const badges = (
     <>
@@ -46,7 +40,7 @@ export function LabReportCard({ report, readings }: LabReportCardProps) {
       {lines.length > 0 && outside.length === 0 && (
         <Pill {...RANGE_LOOKS.in} label="All in range" />
       )}
-      <SyncBadge state={worstSyncState([report, ...(readings ?? [])])} />
+      <SyncBadge state={worstSyncState([report, ...readings])} />
     </>
   );
   return (
@@ -55,7 +49,7 @@ export function LabReportCard({ report, readings }: LabReportCardProps) {
         icon={Microscope}
         tone="violet"
         title={`${lab}, ${dateText(sampledAt)}`}
-        detail={readings && counted(readings.length, 'lab result')}
+        detail={counted(readings.length, 'lab result')}
         badges={badges}
         onPress={() => go.to('LabReport', { tankId, reportId })}
       />

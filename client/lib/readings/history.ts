@@ -1,3 +1,8 @@
+import { groupBy } from '@reef/core/groupBy';
+import {
+  type Catalogue,
+  inCatalogueOrder,
+} from '@reef/core/parameters/catalogue';
 import type {
   ReadingQuery,
   RecordStore,
@@ -81,6 +86,20 @@ export async function loadHistoryPage(
   const newer = lists.flat().filter((reading) => timeOf(reading) > edge);
   const atEdge = (await read(atInstant(edge))).flat();
   return { groups: groupReadings([...newer, ...atEdge]), before: edge };
+}
+
+const MOST_COLUMNS = 8;
+
+/** The parameters that these groups have most often, in the catalogue's order. */
+export function tableColumns(groups: ReadingGroup[], catalogue: Catalogue) {
+  const readings = groups.flatMap((group) => group.readings);
+  const commonest = [...groupBy(readings, ({ paramKey }) => paramKey)]
+    .sort(([, a], [, b]) => b.length - a.length)
+    .slice(0, MOST_COLUMNS)
+    .map(([paramKey]) => ({ paramKey }));
+  return inCatalogueOrder(commonest, catalogue).map(({ paramKey }) =>
+    catalogue.get(paramKey),
+  );
 }
 
 /** The state that most needs the keeper's eye. */

@@ -1,8 +1,10 @@
 import { createCatalogue } from '@reef/core/parameters/catalogue';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { createStore } from '../store/createStore';
 import { memoryStorage } from '../store/testing/memoryStorage';
 import { planTest } from './testEdits';
+
+vi.mock('../store/newId', () => ({ newId: () => crypto.randomUUID() }));
 
 const catalogue = createCatalogue();
 const tankId = crypto.randomUUID();

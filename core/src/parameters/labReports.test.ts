@@ -5,24 +5,17 @@ import { catalogue } from './testing/lookUp';
 const results = (values) =>
   Object.entries(values).map(([paramKey, value]) => ({ paramKey, value }));
 
-test('the worst excess comes first, each beside its previous result', () => {
+test('the worst excess comes first', () => {
   const lines = labLines(
     results({ iron: 0.001, calcium: 460, tin: 0.05, potassium: 400 }),
-    results({ tin: 0.002 }),
     catalogue,
     (parameter) => parameter,
   );
-  expect(
-    lines.map(({ parameter, range, previous }) => [
-      parameter.key,
-      range,
-      previous?.value,
-    ]),
-  ).toEqual([
-    ['tin', 'high', 0.002],
-    ['calcium', 'high', undefined],
-    ['potassium', 'in', undefined],
-    ['iron', 'in', undefined],
+  expect(lines.map(({ parameter, range }) => [parameter.key, range])).toEqual([
+    ['tin', 'high'],
+    ['calcium', 'high'],
+    ['potassium', 'in'],
+    ['iron', 'in'],
   ]);
 });
 

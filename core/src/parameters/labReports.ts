@@ -54,7 +54,6 @@ export const newestSampleFirst = (
 export interface LabLine<R = Reading> {
   parameter: Parameter;
   reading: R;
-  previous?: R;
   target: Target;
   range: RangeStatus;
 }
@@ -65,28 +64,29 @@ function excess({ reading, target: { min, max }, range }: LabLine) {
   return range === 'in' ? 0 : Math.max(min - value, value - max) / (max - min);
 }
 
+export const labLine = <R extends Reading>(
+  reading: R,
+  parameter: Parameter,
+  target: Target,
+): LabLine<R> => ({
+  parameter,
+  reading,
+  target,
+  range: parameter.isUnknown ? 'in' : rangeOf(exactValue(reading), target),
+});
+
+export const furthestOutFirst = (a: LabLine, b: LabLine) =>
+  excess(b) - excess(a);
+
 /** The furthest out of range first, then in the catalogue's order. */
-export function labLines<R extends Reading>(
+export const labLines = <R extends Reading>(
   readings: R[],
-  previousReadings: R[],
   catalogue: Catalogue,
   targetOf: (parameter: Parameter) => Target,
-): LabLine<R>[] {
-  return inCatalogueOrder(readings, catalogue)
+) =>
+  inCatalogueOrder(readings, catalogue)
     .map((reading) => {
       const parameter = catalogue.get(reading.paramKey);
-      const target = targetOf(parameter);
-      return {
-        parameter,
-        reading,
-        previous: previousReadings.find(
-          (each) => each.paramKey === parameter.key,
-        ),
-        target,
-        range: parameter.isUnknown
-          ? 'in'
-          : rangeOf(exactValue(reading), target),
-      };
+      return labLine(reading, parameter, targetOf(parameter));
     })
-    .sort((a, b) => excess(b) - excess(a));
-}
+    .sort(furthestOutFirst);
