@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { inDays, startAtNoon } from './support/fixedDay';
 import { expect, test } from './support/fixtures';
 import { daysAgo } from './support/keeper';
 import { fillValues, saveTest, valueField } from './support/logTest';
@@ -109,6 +110,7 @@ test('controller readings fold into one row, and filters reach everything', asyn
   await expect(cards).toHaveCount(2);
   await expect(cards.first()).toBeInViewport();
 
+  await button(page, /^Filter$/).click();
   await filterBy(page, 'Parameter', /^pH/);
   await expect(cards).toHaveText([/8\.25/]);
   await button(page, '1,500 controller readings').click();
@@ -139,6 +141,7 @@ test('a long history loads as it scrolls, and a date jumps into it', async ({
     ).flat(),
   );
   await keeper.open(page, '/parameters');
+  await button(page, /^Filter$/).click();
   await button(page, 'Go to a date').click();
   await page.getByLabel('On or before').fill(daysAgo(30).slice(0, 10));
   await expect(page.getByTestId('test').first()).toContainText('Day 30.');
@@ -151,4 +154,67 @@ test('a long history loads as it scrolls, and a date jumps into it', async ({
       .evaluate((list) => list.scrollBy(0, 2000));
     await expect(page.getByText('Day 49.')).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [100] });
+});
+
+test("moving a test onto another's minute asks, and makes one test", async ({
+  page,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  await keeper.addMany('reading', [
+    ...testOf(tankId, '2026-03-09T18:30:42Z', {
+      alkalinity: 8.3,
+      calcium: 430,
+    }),
+    ...testOf(tankId, '2026-03-10T18:30:00Z', { alkalinity: 8.6, nitrate: 5 }),
+  ]);
+  await keeper.open(page, '/parameters');
+  await button(page, 'Edit test of 10 Mar').click();
+  await page.getByLabel('Date', { exact: true }).fill('2026-03-09');
+  await button(page, 'Save test').click();
+  await expect(page.getByText('replaces its Alkalinity 8.3 dKH')).toBeVisible();
+  await button(page, 'Change the time').click();
+  await button(page, 'Save test').click();
+  await button(page, 'Combine').click();
+  await expect(page.getByTestId('test')).toHaveText([
+    /8\.6 dKH.*430 ppm.*5 ppm/,
+  ]);
+  await button(page, 'Undo').click();
+  await expect(page.getByTestId('test')).toHaveText([/8\.6/, /8\.3/]);
+});
+
+test('a list left open past midnight says "Yesterday"', async ({
+  page,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  await keeper.addMany(
+    'reading',
+    testOf(tankId, `${inDays(0)}T09:00:00Z`, { alkalinity: 8.3 }),
+  );
+  await startAtNoon(page);
+  await keeper.open(page, '/parameters');
+  await expect(page.getByTestId('test')).toContainText('Today, 09:00');
+  await page.clock.fastForward('12:01:00');
+  await expect(page.getByTestId('test')).toContainText('Yesterday, 09:00');
+});
+
+test('a wide window lists tests as a table, whose cells open', async ({
+  page,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  await keeper.addMany('reading', [
+    ...testOf(tankId, daysAgo(1), { calcium: 430 }),
+    ...testOf(tankId, daysAgo(8), { alkalinity: 7.495, calcium: 425 }),
+  ]);
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await keeper.open(page, '/parameters');
+  await expect(page.getByTestId('table-head')).toHaveText(
+    'TestedAlkalinitydKHCalciumppm',
+  );
+  const left = async (name) => (await button(page, name).boundingBox()).x;
+  expect(await left('Calcium 430')).toBe(await left('Calcium 425'));
+  await button(page, 'Alkalinity 7.495 dKH Low').click();
+  await expect(valueField(page, 'Alkalinity')).toHaveValue('7.495');
 });

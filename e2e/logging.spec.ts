@@ -5,18 +5,12 @@ import {
   logTest,
   openLog,
   saveTest,
+  storedValues,
   valueField,
 } from './support/logTest';
-import { exactButton } from './support/screens';
+import { exactButton, press } from './support/screens';
 
 const choose = (page, name) => page.getByRole('radio', { name }).click();
-const storedValues = (keeper) => async () =>
-  Object.fromEntries(
-    (await keeper.stored('reading')).map(({ paramKey, value }) => [
-      paramKey,
-      value,
-    ]),
-  );
 
 let tankId: string;
 
@@ -236,4 +230,53 @@ test('values follow a change of tank, and the next test opens on that tank', asy
   await choose(page, 'Display');
   await expect(page.getByRole('radio', { name: 'Display' })).toBeChecked();
   await expect(valueField(page, 'Alkalinity')).toHaveValue('');
+});
+
+test('25 ppb phosphorus is listed as typed, and 0.05 in that row is offered as ppm', async ({
+  page,
+  keeper,
+}) => {
+  await keeper.open(page, '/parameters');
+  await openLog(page);
+  await valueField(page, 'Search parameters').fill('phosphorus');
+  await page.keyboard.press('Enter');
+  await fillValues(page, { Phosphate: '25' });
+  await saveTest(page);
+  await expect(page.getByTestId('test')).toContainText('0.077 ppm25 ppb P');
+
+  await openLog(page);
+  await fillValues(page, { Phosphate: '0.05' });
+  await exactButton(page, 'Use 0.05 ppm').click();
+  await saveTest(page);
+  await expect(page.getByTestId('test').first()).toContainText('0.05 ppm');
+});
+
+test('a draft loses the row of a custom parameter that is deleted', async ({
+  page,
+  keeper,
+}) => {
+  const definition = {
+    key: 'custom:par',
+    label: 'Flow',
+    canonicalUnit: '',
+    defaultMin: 0,
+    defaultMax: 100,
+  };
+  await keeper.add('parameterDef', definition);
+  await openHome(page, keeper);
+  await openLog(page);
+  await fillValues(page, { Calcium: '430', Flow: '40' });
+  await exactButton(page, 'Back').click();
+  await exactButton(page, 'Settings').click();
+  await exactButton(page, 'Custom parameters').click();
+  await press(page, 'Flow');
+  await press(page, 'Delete');
+  await exactButton(page, 'Delete').click();
+  await expect.poll(() => keeper.stored('parameterDef')).toEqual([]);
+  await exactButton(page, 'Back').click();
+
+  await openLog(page);
+  await expect(page.getByTestId('value-custom:par')).toBeHidden();
+  await saveTest(page);
+  await expect.poll(storedValues(keeper)).toEqual({ calcium: 430 });
 });

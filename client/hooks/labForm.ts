@@ -2,6 +2,7 @@ import {
   inCatalogueOrder,
   type Parameter,
 } from '@reef/core/parameters/catalogue';
+import { parameterDefId } from '@reef/core/parameters/customParameters';
 import {
   LAB_SECTIONS,
   labParameters,
@@ -15,19 +16,23 @@ import {
   rowOfReading,
   type ValueRow,
 } from '@reef/core/parameters/valueRows';
+import type { readPastedLab } from '@reef/core/import/readPastedLab';
 import type { RecordData } from '@reef/core/records/kinds';
 import { icpReportSchema } from '@reef/core/records/parameters';
 import { localDate, systemClock } from '@reef/core/time/zoned';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import * as z from 'zod';
 import { readingWrites } from '@/lib/readings/writes';
 import { newId } from '@/lib/store/newId';
 import type { Write } from '@/lib/store/recordStore';
+import { loadEngine } from '@/lib/transfer/loadEngine';
 import { changedFields, type Draft, useDraft } from './drafts';
 import type { ReportResults } from './labs';
 import { useCatalogue } from './parameters';
-import type { RowsDraft } from './readings';
+import { type RowsDraft, useRowChange } from './readings';
 import { useSettings } from './settings';
+import { useAction } from './store';
 
 type ReportData = RecordData<'icpReport'>;
 
@@ -133,4 +138,44 @@ export function useLabForm(
     blankRow,
     writes: () => edit(formSchema.parse(details)),
   };
+}
+
+export type PastedLab = Awaited<ReturnType<typeof readPastedLab>>;
+
+/** What the importer reads from copied text. */
+export function usePastedLab(text: string) {
+  const catalogue = useCatalogue();
+  return useQuery({
+    queryKey: ['pastedLab', text],
+    queryFn: async () =>
+      (await loadEngine()).readPastedLab(text, { ...systemClock(), catalogue }),
+    enabled: text.trim() !== '',
+    gcTime: 0,
+  });
+}
+
+/** Puts pasted results in the form, where they are checked as typed ones are. */
+export function useFillPasted(draft: Draft<LabDraft>, shown: ValueRow[]) {
+  const catalogue = useCatalogue();
+  const changeRow = useRowChange(draft);
+  return useAction(
+    ({ newParameters }: PastedLab, store) =>
+      store.write(
+        newParameters.map((data) => ({
+          kind: 'parameterDef',
+          id: parameterDefId(data.key),
+          data,
+        })),
+      ),
+    (_, { readings, date }) => {
+      const rows = readings.map((reading) => ({
+        ...rowOfReading(reading, catalogue.get(reading.paramKey)),
+        confirmed: false,
+        readingId: shown.find(({ paramKey }) => paramKey === reading.paramKey)
+          ?.readingId,
+      }));
+      changeRow(...rows);
+      if (date) draft.change({ sampledAt: date });
+    },
+  );
 }

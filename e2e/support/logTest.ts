@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import type { Keeper } from './keeper';
 
 export const valueField = (page: Page, label: string) =>
   page.getByRole('textbox', { name: label, exact: true });
@@ -34,3 +35,12 @@ export async function logTest(page: Page, values: Record<string, string>) {
   await fillValues(page, values);
   await saveTest(page);
 }
+
+/** For `expect.poll`: the server's readings, by parameter. */
+export const storedValues = (keeper: Keeper) => async () =>
+  Object.fromEntries(
+    (await keeper.stored('reading')).map(({ paramKey, value }) => [
+      paramKey,
+      value,
+    ]),
+  );

@@ -1,5 +1,7 @@
 import { isFilled, rowKey } from '@reef/core/parameters/valueRows';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useState } from 'react';
+import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { ParameterSearch } from '@/components/entry/ParameterSearch';
 import { SaveFooter } from '@/components/entry/SaveFooter';
@@ -10,12 +12,18 @@ import { FormGroup } from '@/components/form/FormGroup';
 import { Input } from '@/components/form/Input';
 import { MomentInput } from '@/components/form/MomentInput';
 import { MissingReport } from '@/components/labs/MissingReport';
+import { PasteSheet } from '@/components/labs/PasteSheet';
 import { Loaded, Spinner } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import type { Draft } from '@/hooks/drafts';
-import { type LabDraft, useLabDraft, useLabForm } from '@/hooks/labForm';
+import {
+  type LabDraft,
+  useFillPasted,
+  useLabDraft,
+  useLabForm,
+} from '@/hooks/labForm';
 import { type ReportResults, useLabReports } from '@/hooks/labs';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useWrite } from '@/hooks/records';
@@ -65,6 +73,8 @@ function OpenForm({ title, tankId, edited, before, draft }: OpenFormProps) {
   const changeRow = useRowChange(draft);
   const { cursor, saveButton, firstProblem, seek } = useRowFocus(rows, true);
   const [refusal, setRefusal] = useState<{ typed: object; problem: string }>();
+  const [isPasting, setPasting] = useState(false);
+  const fillPasted = useFillPasted(draft, rows);
   const labError = refusal && form.errors?.lab?.[0];
   const dateError = refusal && form.errors?.sampledAt?.[0];
 
@@ -101,6 +111,21 @@ function OpenForm({ title, tankId, edited, before, draft }: OpenFormProps) {
       }
     >
       <DraftNotice draft={draft} />
+      <Button
+        variant="secondary"
+        icon={ClipboardPaste}
+        label="Paste results"
+        onPress={() => setPasting(true)}
+      />
+      {isPasting && (
+        <PasteSheet
+          filledKeys={rows.filter(isFilled).map(({ paramKey }) => paramKey)}
+          onFill={(pasted) =>
+            fillPasted.mutate(pasted, { onSuccess: () => setPasting(false) })
+          }
+          onClose={() => setPasting(false)}
+        />
+      )}
       <FormGroup title="Report">
         <Field label="Lab" error={labError}>
           <Input

@@ -4,6 +4,7 @@ import {
   draftedRows,
   isFilled,
   rowKey,
+  rowUnit,
   type ValueRow,
 } from '@reef/core/parameters/valueRows';
 import { correctedNow, MINUTE, nowInstant } from '@reef/core/time/zoned';
@@ -109,7 +110,10 @@ export function TestForm({
   function add(match: Match) {
     const { parameter } = match;
     const unitId = entryUnit(parameter, settings).id;
-    changeRow(...seek(match, { paramKey: parameter.key, text: '', unitId }));
+    const rows = seek(match, { paramKey: parameter.key, text: '', unitId });
+    changeRow(...rows);
+    if (rows[0] && match.measure)
+      onUnit?.(parameter, rowUnit(rows[0], parameter));
   }
 
   const backdate = {

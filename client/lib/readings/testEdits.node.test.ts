@@ -1,7 +1,7 @@
 import { createCatalogue } from '@reef/core/parameters/catalogue';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { createStore } from '../store/createStore';
-import { memoryStorage } from '../store/testing/memoryStorage';
+import { createMemoryStorage } from '../store/testing/memoryStorage';
 import { planTest } from './testEdits';
 
 vi.mock('../store/newId', () => ({ newId: () => crypto.randomUUID() }));
@@ -13,7 +13,7 @@ const TUESDAY = '2026-03-10T09:00:00.000Z';
 
 let store;
 beforeEach(() => {
-  store = createStore(memoryStorage());
+  store = createStore(createMemoryStorage());
 });
 
 const rowsOf = (values) =>

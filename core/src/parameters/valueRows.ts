@@ -2,7 +2,7 @@ import { formatNumber } from '../numbers/formatNumber';
 import type { Identified, RecordData } from '../records/kinds';
 import { type Catalogue, inCatalogueOrder } from './catalogue';
 import { readEntry, type Entry } from './entry';
-import { storedValue } from './exactValue';
+import { type Measured, storedValue } from './exactValue';
 import type { Parameter } from './parameter';
 import type { Match } from './search';
 import { canonicalUnitOf, defaultUnit, findUnit } from './units';
@@ -104,7 +104,10 @@ export const needsAttention = (entry: RowEntry) =>
   entry.status === 'refused' || entry.status === 'unusual';
 
 /** A saved reading, in the unit that it was typed in. */
-export function rowOfReading(reading: Reading, parameter: Parameter): ValueRow {
+export function rowOfReading(
+  reading: Measured & { id?: string },
+  parameter: Parameter,
+): ValueRow {
   const { entered, value, belowDetection } = reading;
   const typed =
     entered && findUnit(parameter, entered.unit)
