@@ -164,7 +164,9 @@ export function HistoryList({
           )
         }
         stickyHeaderIndices={columns?.length ? [0] : undefined}
-        ListEmptyComponent={<Loaded query={history}>{() => empty}</Loaded>}
+        ListEmptyComponent={
+          <Loaded query={history}>{() => folded.length === 0 && empty}</Loaded>
+        }
         ListFooterComponent={history.isFetchingNextPage ? <Spinner /> : null}
       />
       {opened && (
