@@ -18,7 +18,7 @@ export function amountsIn(line: string): Amount[] {
     const before = line.slice(0, match.index);
     const after = line.slice(match.index + text.length);
     const thousands =
-      (whole.length === 3 && /(?<![\w.,])\d{1,3} $/.exec(before)?.[0]) || '';
+      (whole.length === 3 && /(?<![\d.,])\d{1,3} $/.exec(before)?.[0]) || '';
     const lead = before.slice(0, before.length - thousands.length);
     const isNegative =
       MINUS_BEFORE.test(lead) ||

@@ -1,8 +1,8 @@
 /** In order of how sure each sign is. `$` alone is many currencies. */
 const SIGNS: [currency: string, sign: RegExp][] = [
-  ...['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'NZD', 'CHF', 'SGD', 'ZAR'].map(
-    (code): [string, RegExp] => [code, new RegExp(`\\b${code}\\b`)],
-  ),
+  ...'USD EUR GBP CAD AUD NZD CHF SGD ZAR SEK DKK NOK PLN MXN INR'
+    .split(' ')
+    .map((code): [string, RegExp] => [code, new RegExp(`\\b${code}\\b`)]),
   ['AUD', /\bABN\b/],
   ['CAD', /\b(HST|PST|QST)\b|\b[A-Z]\d[A-Z] \d[A-Z]\d\b/],
   ['USD', /, ?[A-Z]{2} \d{5}\b|\b[A-Z]{2} \d{5}(-\d{4})?$/m],

@@ -7,7 +7,7 @@ import { amountsIn, type Amount } from './amounts';
 const ROLES = [
   [
     'change',
-    /\bchange\b(?! ?kit)|cash ?back|r.e?ckgeld|zur.e?ck\b|\b(rendu|wisselgeld|terug|cambio|resto|troco|v.xel|reszta)\b/i,
+    /\bchange\b(?! ?kit)|cash ?back|r.e?ckgeld|zur.e?ck\b|\b(rendu|monnaie|wisselgeld|terug|cambio|resto|troco|v.xel|reszta)\b/i,
   ],
   [
     'subtotal',
@@ -20,7 +20,7 @@ const ROLES = [
   ['tender', /tender|received|deposit|anzahlung|acompte|aanbetaling/i],
   [
     'total',
-    /grand total|tota+le? ?\(?(inc|due|to pay|ttc|iva inc)|order total|(summe|gesamt\w*) \(?inkl/i,
+    /grand total|tota+le? ?\(?(inc(?!ludes)|due|to pay|ttc|iva inc)|order total|(summe|gesamt\w*) \(?inkl/i,
   ],
   [
     'tax',
@@ -30,18 +30,19 @@ const ROLES = [
     'other',
     /total (items?|qty|quantity|points|number)|\b(card|loyalty|points|remaining|new|account)\b.*\bbal|(@|\d ?x) ?\W?\d+[.,]\d\d( ?(ea|each))?$/i,
   ],
+  ['rounding', /rounding|rundung|afronding|avrundning|arrondi/i],
   ['paid', /(total|amount) (paid|charged)/i],
   [
     'total',
-    /\bt[o0]ta+[l1i][et]?\b|(amount|balance) (due|payable)|\b(to pay|zu zahlen|te betalen|payer|a pagar|att betala|do zap.aty)\b|^\W*(balance|amount|summ?[ae]|gesamt\w*|endbetrag|montant|importe|razem)\b/i,
+    /\bt[o0]ta+[l1i][et]?\b|(amount|balance) (due|payable)|\b(to pay|zu zahlen|te betalen|payer|a pagar|betal[ae]|do zap.aty)\b|^\W*(balance|amount|sum(m?[ae])?|i alt|yhteens\S+|gesamt\w*|endbetrag|montant|importe|razem)\b/i,
   ],
   [
     'cash',
-    /\b(cash|^bar|bargeld|gegeben|esp.ces|contant[ei]?|efectivo|dinheiro|kontant|got.wka)\b/i,
+    /\b(cash|^bar|bargeld|gegeben|esp.ces|co[nm]p?tant[ei]?|efectivo|dinheiro|kontant|got.wka)\b/i,
   ],
   [
     'tender',
-    /\b(card|visa|master ?card|maestro|amex|debit|credit|eftpos|interac|paypal|contactless|paid|payment|voucher|\w*kart[ae]\w*|girocard|carte|cb|pin|tarjeta|carta|kort)\b/i,
+    /\b(card|visa|master ?card|maestro|amex|debit|credit|eftpos|interac|paypal|contactless|paid|payment|voucher|\w*kart[ae]\w*|girocard|carte|cb|pin|tarjeta|carta|\w*kort)\b/i,
   ],
 ] as const;
 

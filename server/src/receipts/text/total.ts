@@ -28,24 +28,30 @@ function additions(start: number, figures: Figure[]) {
     (figure) =>
       figure.role === 'item' || (isPayment(figure) && figure.amount > 0),
   );
-  const base = start + sum(items);
+  const base = start + sum(items) + sum(withRole(figures, 'rounding'));
   const tax = sum(withRole(figures, 'tax'));
   const discount = size(withRole(figures, 'discount'));
   return [base, base + tax, base - discount, base + tax - discount];
 }
 
-/** What the items, and each subtotal or earlier total, add up to. */
-const sumsOf = (above: Figure[]) => [
-  ...(withRole(above, 'item').length > 0 ? additions(0, above) : []),
-  ...withRole(above, 'subtotal', 'total').flatMap((start) =>
-    additions(start.amount, above.slice(above.indexOf(start) + 1)),
-  ),
-];
+/** What the items add up to, and what follows from each subtotal, labelled or not. */
+function sumsOf(above: Figure[]) {
+  const fromSubtotals = above.flatMap(({ role, amount }, index) =>
+    role === 'subtotal' ||
+    role === 'total' ||
+    amount === sum(above.slice(0, index))
+      ? additions(amount, above.slice(index + 1))
+      : [],
+  );
+  const hasItems = withRole(above, 'item').length > 0;
+  return [...(hasItems ? additions(0, above) : []), ...fromSubtotals];
+}
 
 /** What the payments say was owed. Empty when they say nothing. */
 function sumsPaid(below: Figure[], total: number) {
   const payments = below.filter(isPayment);
   const change = size(withRole(below, 'change'));
+  const rounding = size(withRole(below, 'rounding'));
   const owing = withRole(below, 'total').map(({ amount }) => amount);
   // A card slip repeats its payment, so each one counts alone as well.
   const paid = [...payments.map((one) => size([one])), size(payments)];
@@ -54,7 +60,7 @@ function sumsPaid(below: Figure[], total: number) {
     !change && withRole(below, 'cash').length > 0 && size(payments) > total;
   if (payments.length === 0 || lacksChange) return [];
   return paid.flatMap((amount) =>
-    [0, ...owing].map((rest) => amount - change + rest),
+    [0, rounding, -rounding, ...owing].map((rest) => amount - change + rest),
   );
 }
 
@@ -110,8 +116,7 @@ function supportedTotal(figures: Figure[]) {
   const isRepeated = below.some(({ amounts }) =>
     amounts.some((a, at) => a === total || a + amounts[at + 1]! === total),
   );
-  const support = [addsUp, paid.includes(total), isRepeated].filter(Boolean);
-  return support.length > 0 ? { total, support: support.length } : undefined;
+  return addsUp || paid.includes(total) || isRepeated ? total : undefined;
 }
 
 /**
@@ -120,8 +125,11 @@ function supportedTotal(figures: Figure[]) {
  */
 export function findTotal(lines: string[]) {
   if (lines.some((line) => REFUND_TITLE.test(line))) return undefined;
-  const [best] = (['withThousands', 'value'] as const)
-    .flatMap((reading) => supportedTotal(readFigures(lines, reading)) ?? [])
-    .sort((a, b) => b.support - a.support);
-  return best && best.total / 100;
+  const figures = readFigures(lines, 'withThousands');
+  const total = lastTotal(figures)?.amount;
+  // Beside an item, the number before the price may be a count.
+  const isSupported = [figures, readFigures(lines, 'value')].some(
+    (reading) => supportedTotal(reading) === total,
+  );
+  return total && isSupported ? total / 100 : undefined;
 }
