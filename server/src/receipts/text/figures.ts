@@ -28,13 +28,13 @@ const ROLES = [
   ],
   [
     'other',
-    /total (items?|qty|quantity|points|number)|\b(card|loyalty|points|remaining|new|account)\b.*\bbal|(@|\d ?x) ?\W?\d+[.,]\d\d( ?(ea|each))?$/i,
+    /rounded|total (items?|qty|quantity|points|number)|\b(card|loyalty|points|remaining|new|account)\b.*\bbal|(@|\d ?x) ?\W?\d+[.,]\d\d( ?(ea|each))?$/i,
   ],
   ['rounding', /rounding|rundung|afronding|avrundning|arrondi/i],
   ['paid', /(total|amount) (paid|charged)/i],
   [
     'total',
-    /\bt[o0]ta+[l1i][et]?\b|(amount|balance) (due|payable)|\b(to pay|zu zahlen|te betalen|payer|a pagar|betal[ae]|do zap.aty)\b|^\W*(balance|amount|sum(m?[ae])?|i alt|yhteens\S+|gesamt\w*|endbetrag|montant|importe|razem)\b/i,
+    /\bt[o0]ta+[l1i][et]?\b|(amount|balance) (due|payable)|\bnett? payable|\b(to pay|zu zahlen|te betalen|payer|a pagar|betal[ae]|do zap.aty)\b|^\W*(balance|amount|sum(m?[ae])?|i alt|yhteens\S+|gesamt\w*|\w*betrag|celkem|montant|importe|razem)\b/i,
   ],
   [
     'cash',
@@ -42,7 +42,7 @@ const ROLES = [
   ],
   [
     'tender',
-    /\b(card|visa|master ?card|maestro|amex|debit|credit|eftpos|interac|paypal|contactless|paid|payment|voucher|\w*kart[ae]\w*|girocard|carte|cb|pin|tarjeta|carta|\w*kort)\b/i,
+    /\b(card|visa|master ?card|maestro|amex|debit|credits?|eftpos|interac|paypal|contactless|paid|payments?|voucher|gift cert\w*|\w*kart[ae]\w*|girocard|carte|cb|pin|tarjeta|carta|\w*kort)\b/i,
   ],
 ] as const;
 

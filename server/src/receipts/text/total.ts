@@ -9,6 +9,9 @@ const REFUND_TITLE = new RegExp(
   'i',
 );
 
+/** Where the small coins are gone, cash is rounded to five cents. */
+const CASH_ROUNDING = 2;
+
 const withRole = (figures: Figure[], ...roles: Role[]) =>
   figures.filter(({ role }) => roles.includes(role));
 
@@ -83,32 +86,33 @@ function lastTotal(figures: Figure[]) {
   return last;
 }
 
-function supportedTotal(figures: Figure[]) {
-  const figure = lastTotal(figures);
-  if (!figure) return undefined;
+/** What speaks for a figure as the total. Undefined when anything speaks against it. */
+function supportFor(figures: Figure[], index: number) {
+  const figure = figures[index]!;
   const total = figure.amount;
-  const above = figures.slice(0, figures.indexOf(figure));
-  const below = figures.slice(above.length + 1);
+  const above = figures.slice(0, index);
+  const below = figures.slice(index + 1);
   const [sums, paid] = [sumsOf(above), sumsPaid(below, total)];
   const addsUp = sums.includes(total);
 
   const isRefund =
-    total < 0 ||
-    sums.includes(-total) ||
-    [figure, ...below].some(({ line }) => REFUND.test(line));
+    total <= 0 || [figure, ...below].some(({ line }) => REFUND.test(line));
   // What is left after a deposit, a row of a table, or a `$` read as a 5.
   const isOtherFigure =
     above.some(isPayment) ||
+    withRole(above, 'subtotal', 'total').some(({ amount }) => amount > total) ||
     total < Math.max(...figure.amounts) ||
     sums.some((other) => other > 0 && `${total}`.slice(1) === `${other}`);
   // The real total follows, under a label that wasn't understood.
   const isSuperseded = below.some(
-    ({ role, amount }, index) =>
+    ({ role, amount }, at) =>
       role === 'item' &&
       amount !== total &&
-      additions(total, below.slice(0, index)).includes(amount),
+      additions(total, below.slice(0, at)).includes(amount),
   );
-  const isMispaid = paid.length > 0 && !paid.includes(total);
+  const leeway = withRole(below, 'cash').length > 0 ? CASH_ROUNDING : 0;
+  const isMispaid =
+    paid.length > 0 && paid.every((sum) => Math.abs(sum - total) > leeway);
   if (isRefund || isSuperseded || isMispaid) return undefined;
   if (isOtherFigure && !addsUp) return undefined;
 
@@ -116,7 +120,7 @@ function supportedTotal(figures: Figure[]) {
   const isRepeated = below.some(({ amounts }) =>
     amounts.some((a, at) => a === total || a + amounts[at + 1]! === total),
   );
-  return addsUp || paid.includes(total) || isRepeated ? total : undefined;
+  return { addsUp, isPaid: paid.includes(total), isRepeated };
 }
 
 /**
@@ -126,10 +130,24 @@ function supportedTotal(figures: Figure[]) {
 export function findTotal(lines: string[]) {
   if (lines.some((line) => REFUND_TITLE.test(line))) return undefined;
   const figures = readFigures(lines, 'withThousands');
-  const total = lastTotal(figures)?.amount;
+  // A minus that isn't understood may be a discount, a deposit or a refund.
+  if (withRole(figures, 'item').some(({ amount }) => amount < 0))
+    return undefined;
+
   // Beside an item, the number before the price may be a count.
-  const isSupported = [figures, readFigures(lines, 'value')].some(
-    (reading) => supportedTotal(reading) === total,
+  const readings = [figures, readFigures(lines, 'value')];
+  const labelled = lastTotal(figures);
+  const [payment, anotherPayment] = figures.filter(isPayment);
+
+  const total = figures.find((figure, index) =>
+    readings.some((reading) => {
+      if (reading[index]?.amount !== figure.amount) return false;
+      const { addsUp, isPaid, isRepeated } = supportFor(reading, index) ?? {};
+      if (figure === labelled) return addsUp || isPaid || isRepeated;
+      // Under any other label, it must add up and be just what was paid next.
+      const isLast = figures[index + 1] === payment && !anotherPayment;
+      return addsUp && isPaid && isLast;
+    }),
   );
-  return total && isSupported ? total / 100 : undefined;
+  return total && total.amount / 100;
 }
