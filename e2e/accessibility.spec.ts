@@ -25,6 +25,8 @@ const smallControls = (page: Page) =>
   page.locator(CONTROLS).evaluateAll((controls: HTMLElement[]) =>
     controls
       .filter((each) => each.checkVisibility())
+      // A map's pins must be small to lie close together, and the map zooms.
+      .filter((each) => !/^PAR \d/.test(each.ariaLabel ?? ''))
       .filter((each) => Math.min(each.offsetWidth, each.offsetHeight) < 44)
       .map((each) => `under 44 px: ${each.ariaLabel ?? each.textContent}`),
   );

@@ -14,6 +14,7 @@ import {
   videoFixture,
 } from './support/media';
 import { grantPremium } from './support/premium';
+import { press } from './support/screens';
 
 async function correct(page: Page, strength: number) {
   await page.getByRole('button', { name: 'Correct colour' }).click();
@@ -261,4 +262,29 @@ test('correction asks a free keeper to upgrade', async ({
   await expect(
     page.getByRole('dialog', { name: 'Unlock Premium' }),
   ).toBeVisible();
+});
+
+test('Back during a video correction asks first', async ({
+  page,
+  server,
+  keeper,
+}) => {
+  const video = await videoFixture('blue-chart.mp4');
+  const id = await seedMedia(server, keeper, video, {});
+  await grantPremium(server, keeper);
+  await keeper.open(page, `/photos/${id}`);
+  await page.evaluate(() => {
+    // The encoder doesn't finish until the test lets it.
+    const { flush } = VideoEncoder.prototype;
+    const allowed = new Promise((allow) => addEventListener('finish', allow));
+    VideoEncoder.prototype.flush = function () {
+      return allowed.then(() => flush.call(this));
+    };
+  });
+  await press(page, 'Correct colour');
+  await press(page, 'Save as a copy');
+  await press(page, 'Back');
+  await press(page, 'Stay');
+  await page.evaluate(() => dispatchEvent(new Event('finish')));
+  await expect(page.getByText('Corrected at strength 70')).toBeVisible();
 });

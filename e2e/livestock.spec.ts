@@ -67,7 +67,8 @@ test('livestock is added, filtered, edited and deleted with its photos', async (
   await press(page, 'Edit livestock');
   await choose(page, 'Rehomed');
   await press(page, 'Save livestock');
-  await expect(page.getByRole('main').getByText('Rehomed')).toBeVisible();
+  await expect(button(page, 'Edit livestock')).toBeVisible();
+  await expect(page.getByRole('main').getByText('Rehomed on')).toBeVisible();
   await expect
     .poll(() => keeper.stored('livestock'))
     .toContainEqual(
@@ -109,4 +110,75 @@ test("an animal's long album opens a page at a time", async ({
   await expect(tiles).toHaveCount(12);
   await press(page, 'Show earlier');
   await expect(tiles).toHaveCount(13);
+});
+
+test('lost animals can be picked out, and filters give way to a new animal', async ({
+  page,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  const fish = { tankId, kind: 'fish', status: 'alive' };
+  await keeper.add('livestock', { ...fish, name: 'Yellow tang' });
+  await keeper.add('livestock', { ...fish, name: 'Firefish' });
+  await keeper.open(page, `/tanks/${tankId}/livestock`);
+  await button(page, /Firefish/).click();
+  await press(page, 'Edit livestock');
+  await choose(page, 'Lost');
+  await expect(page.getByLabel('Lost on', { exact: true })).not.toHaveValue('');
+  await page.getByLabel('Lost on', { exact: true }).fill('2026-03-09');
+  await press(page, 'Save livestock');
+  await expect(page.getByText('9 Mar 2026')).toBeVisible();
+  await press(page, 'Back');
+
+  await choose(page, 'Lost');
+  await expect(button(page, /Firefish/)).toBeVisible();
+  await expect(button(page, /Yellow tang/)).toBeHidden();
+  await choose(page, 'Inverts');
+  await expect(page.getByText('No lost inverts')).toBeVisible();
+  await press(page, 'Add livestock');
+  await choose(page, 'Coral');
+  await textbox(page, 'Name').fill('Gold torch');
+  await press(page, 'Save livestock');
+  await expect(button(page, /Gold torch/)).toBeVisible();
+});
+
+test('a main photo comes from Photos, and once removed none stands in', async ({
+  page,
+  server,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  const livestockId = await keeper.add('livestock', {
+    tankId,
+    kind: 'coral',
+    name: 'Gold torch',
+    status: 'alive',
+  });
+  const chart = await blueChart();
+  await seedMedia(server, keeper, chart, { tankId, livestockId });
+  const coverMediaId = await seedMedia(server, keeper, chart, {
+    tankId,
+    takenAt: '2025-03-09T12:00:00Z',
+  });
+  await keeper.open(page, `/tanks/${tankId}/livestock`);
+  const card = button(page, /Gold torch/);
+  await expect(card.locator('img')).toHaveCount(1);
+
+  await card.click();
+  await press(page, 'Edit livestock');
+  await press(page, 'From Photos');
+  await press(page, 'Use photo, 9 Mar 2025');
+  await press(page, 'Save livestock');
+  await expect
+    .poll(() => keeper.stored('livestock'))
+    .toMatchObject([{ coverMediaId }]);
+
+  await press(page, 'Edit livestock');
+  await press(page, 'Remove main photo');
+  await press(page, 'Save livestock');
+  await expect(button(page, 'Edit livestock')).toBeVisible();
+  await press(page, 'Back');
+  await expect(card).toBeVisible();
+  await expect(card.locator('img')).toHaveCount(0);
+  expect(await keeper.stored('media')).toHaveLength(2);
 });

@@ -11,7 +11,13 @@ import {
   storedWhen,
 } from './support/media';
 import { grantPremium } from './support/premium';
-import { button, deleteRecord, exactButton, press } from './support/screens';
+import {
+  button,
+  choose,
+  deleteRecord,
+  exactButton,
+  press,
+} from './support/screens';
 
 async function enterPar(page: Page, par: string) {
   await page.getByRole('textbox', { name: 'PAR' }).fill(par);
@@ -135,4 +141,45 @@ test('without Premium a map can be read but not edited, and goes with its photo'
   ).toBeVisible();
   await exactButton(page, 'Delete').click();
   await storedWhen(keeper, 'parMap', 0);
+});
+
+test('on a phone, readings go close together on a photo from Photos, which zooms', async ({
+  page,
+  server,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  const mediaId = await seedMedia(server, keeper, await blueChart(), {
+    tankId,
+  });
+  await grantPremium(server, keeper);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await keeper.open(page, `/tanks/${tankId}/par-map-form`);
+  await press(page, 'From Photos');
+  await press(page, 'Use photo');
+
+  await tapPhoto(page, 0.5, 0.5);
+  await enterPar(page, '12.5');
+  await expect(button(page, /^PAR 12\.5,/)).toHaveText('12.5');
+  const { width } = await button(page, 'Add a reading').boundingBox();
+  await tapPhoto(page, 0.5 + 22 / width, 0.5);
+  await enterPar(page, '200');
+  await choose(page, '4×');
+  await expect
+    .poll(async () => (await button(page, 'Add a reading').boundingBox()).width)
+    .toBeCloseTo(4 * width, 0);
+  await tapPhoto(page, 0.48, 0.5);
+  await enterPar(page, '300');
+  await press(page, 'Save PAR map');
+
+  const [map] = await storedWhen(keeper, 'parMap', 1);
+  expect(map).toMatchObject({
+    mediaId,
+    points: [
+      { par: 12.5 },
+      { par: 200 },
+      { par: 300, x: expect.closeTo(0.48, 2) },
+    ],
+  });
+  expect(await keeper.stored('media')).toHaveLength(1);
 });

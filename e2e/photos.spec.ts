@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
+import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
 import { submitSignIn } from './support/keeper';
 import {
@@ -8,6 +9,7 @@ import {
   filesOnDisk,
   seedMedia,
   storedWhen,
+  videoFixture,
 } from './support/media';
 import { deleteRecord, press } from './support/screens';
 
@@ -101,6 +103,11 @@ test('a photo added offline is encrypted, survives a reload and uploads', async 
     false,
   );
 
+  // Chromium puts a page back online as it leaves, and hiding it starts a sync.
+  await page.evaluate(() => {
+    XMLHttpRequest.prototype.send = () => {};
+    window.fetch = () => new Promise(() => {});
+  });
   await page.goto('about:blank');
   await context.setOffline(false);
   expect(await keeper.stored('media')).toEqual([]);
@@ -169,4 +176,63 @@ test("a cover photo is kept only if the tank is, and leaves the server's disk wi
   await press(page, 'Edit tank');
   await deleteRecord(page, 'tank');
   await expect.poll(() => filesOnDisk(server, keeper)).toEqual([]);
+});
+
+test('several files are added at once, each dated when it was taken, past one that is cut short', async ({
+  page,
+  keeper,
+}) => {
+  const chart = await blueChart();
+  const takenOn = async (DateTimeOriginal: string) => ({
+    ...chart,
+    buffer: await sharp(chart.buffer)
+      .withExif({ IFD2: { DateTimeOriginal } })
+      .toBuffer(),
+  });
+  const video = await videoFixture('located.mp4');
+  await keeper.open(page, `/tanks/${await keeper.addTank()}/photos`);
+  await chooseFile(page, ADD, [
+    await takenOn('2023:12:31 23:30:00'),
+    { ...video, name: 'cut.mp4', buffer: video.buffer.subarray(0, -50) },
+    video,
+    await takenOn('0000:00:00 00:00:00'),
+  ]);
+  await expect(page.getByRole('alert')).toContainText('“cut.mp4” is cut short');
+  await press(page, 'Close');
+  const tiles = page.getByRole('button', { name: /^(Photo|Video), / });
+  await expect(tiles).toHaveCount(3);
+  await expect(tiles.nth(1)).toHaveAccessibleName(/^Video, 9 Mar 2025/);
+  await expect(tiles.nth(2)).toHaveAccessibleName(/^Photo, 31 Dec 2023/);
+
+  await tiles.first().click();
+  await press(page, 'Change date');
+  await page.getByLabel('Taken on').fill('2999-01-01');
+  await press(page, 'Save date');
+  await expect(page.getByText("Can't be in the future")).toBeVisible();
+  await page.getByLabel('Taken on').fill('2024-06-01');
+  await press(page, 'Save date');
+  await press(page, 'Back');
+  await expect(tiles.nth(1)).toHaveAccessibleName(/^Photo, 1 Jun 2024/);
+});
+
+test("a video that the browser can't decode says so", async ({
+  page,
+  server,
+  keeper,
+}) => {
+  const id = await seedMedia(
+    server,
+    keeper,
+    await videoFixture('hevc.mp4'),
+    {},
+  );
+  await keeper.open(page, `/photos/${id}`);
+  const canPlay = await page.evaluate(() =>
+    document
+      .createElement('video')
+      .canPlayType('video/mp4; codecs="hvc1.1.6.L93.B0"'),
+  );
+  test.skip(!!canPlay, 'This browser has an HEVC decoder');
+  await expect(page.getByText("This video can't be played here")).toBeVisible();
+  await expect(page.locator('video')).toHaveCount(0);
 });

@@ -5,9 +5,9 @@ import {
 import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
 import { submitSignIn } from './support/keeper';
-import { chooseFile, download } from './support/media';
+import { blueChart, chooseFile, download, storedWhen } from './support/media';
 import { grantPremium } from './support/premium';
-import { press } from './support/screens';
+import { button, exactButton, press } from './support/screens';
 
 /** A scan starts a thread and loads its model, which is slow on a busy machine. */
 const SCAN = { timeout: 45_000 };
@@ -100,4 +100,71 @@ test('offline, Scan receipt says that it needs a connection', async ({
   await failed;
   await press(page, 'Scan receipt');
   await expect(page.getByText('Scanning needs connection')).toBeVisible();
+});
+
+test.describe('with a receipt that has been read', () => {
+  const json = {
+    vendor: 'Reef Hut',
+    date: '2026-03-04',
+    amount: 45,
+    currency: 'GBP',
+    category: 'food',
+  };
+  const amount = (page) => page.getByRole('textbox', { name: 'Amount' });
+
+  async function scanAnswered(page, ready = Promise.resolve()) {
+    await page.route('**/receipts/parse', (route) =>
+      ready.then(() => route.fulfill({ json })),
+    );
+    await scan(page, (await blueChart()).buffer);
+  }
+
+  test('Back keeps it, until it is discarded on purpose', async ({ page }) => {
+    await scanAnswered(page);
+    await amount(page).fill('46');
+    await press(page, 'Back');
+    await press(page, 'Review receipt');
+    await expect(amount(page)).toHaveValue('46');
+    await press(page, 'Back');
+    await press(page, 'Discard receipt');
+    await exactButton(page, 'Discard').click();
+    await expect(button(page, 'Review receipt')).toBeHidden();
+  });
+
+  test('Forward after saving opens the same expense', async ({
+    page,
+    keeper,
+  }) => {
+    await scanAnswered(page);
+    await press(page, 'Save expense');
+    await expect(button(page, /Reef Hut/)).toBeVisible();
+    await expect(button(page, 'Review receipt')).toBeHidden();
+    const [saved] = await storedWhen(keeper, 'expense', 1);
+    await page.goForward();
+    await expect(
+      page.getByRole('heading', { name: 'Edit expense' }),
+    ).toBeVisible();
+    await amount(page).fill('46');
+    await press(page, 'Save expense');
+    await expect
+      .poll(() => keeper.stored('expense'))
+      .toEqual([{ ...saved, amount: 46 }]);
+  });
+
+  test('a slow scan leaves the keeper in the form that they have moved on to', async ({
+    page,
+  }) => {
+    let answer;
+    await scanAnswered(page, new Promise((resolve) => (answer = resolve)));
+    await press(page, 'Add expense');
+    await amount(page).fill('7');
+    answer();
+    await expect(
+      page.getByText('receipt is waiting in Expenses'),
+    ).toBeVisible();
+    await expect(amount(page)).toHaveValue('7');
+    await press(page, 'Back');
+    await press(page, 'Review receipt');
+    await expect(amount(page)).toHaveValue('45');
+  });
 });

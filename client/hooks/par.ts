@@ -1,7 +1,7 @@
-import { newestFirst } from './media';
+import { newestFirst } from '@/lib/media/album';
 import { useStoreQuery } from './store';
 
 export const useParMaps = (tankId: string) =>
   useStoreQuery(['parMap'], ['parMaps', tankId], async (store) =>
-    (await store.list('parMap', { tankId })).sort(newestFirst),
+    newestFirst(await store.list('parMap', { tankId })),
   );

@@ -14,8 +14,8 @@ import { LoadingScreen } from '@/components/LoadingScreen';
 import { PhotoField } from '@/components/media/PhotoField';
 import { useClock } from '@/hooks/clock';
 import { useDefaultCurrency } from '@/hooks/expenses';
-import { useParams } from '@/hooks/navigation';
-import { useLastScan } from '@/hooks/receipts';
+import { useGo, useParams } from '@/hooks/navigation';
+import { useForgetScan, useReceiptOnOpening } from '@/hooks/receipts';
 import { useTanks } from '@/hooks/tanks';
 import { mediaWrites } from '@/lib/media/adding';
 
@@ -24,15 +24,17 @@ const formSchema = expenseSchema
   .superRefine(exactAmount('amount'));
 
 export function ExpenseFormScreen() {
-  const { tankId, expenseId, receiptMediaId } = useParams<'ExpenseForm'>();
+  const params = useParams<'ExpenseForm'>();
+  const go = useGo();
   const { now, timeZone } = useClock();
   const usualCurrency = useDefaultCurrency();
   const tanks = useTanks().data ?? [];
-  const [scan] = useLastScan();
-  if (scan.isPending) return <LoadingScreen title="Expense" query={scan} />;
+  const forgetScan = useForgetScan();
+  const receipt = useReceiptOnOpening(params.receiptMediaId);
+  if (!receipt.data) return <LoadingScreen title="Expense" query={receipt} />;
 
-  const draft =
-    scan.data && scan.data.mediaId === receiptMediaId ? scan.data.draft : {};
+  const { scan, expenseId = params.expenseId } = receipt.data;
+  const { mediaId: receiptMediaId, draft = {} } = scan ?? {};
   return (
     <RecordForm
       kind="expense"
@@ -42,11 +44,15 @@ export function ExpenseFormScreen() {
       draftName={receiptMediaId}
       defaults={{
         ...draft,
-        tankId,
+        tankId: params.tankId,
         receiptMediaId,
         // Today must not pass for a date that was read from a receipt.
         date: receiptMediaId ? draft.date : localDate(now, timeZone),
         currency: draft.currency ?? usualCurrency,
+      }}
+      onSaved={() => {
+        if (scan) forgetScan.mutate(scan.mediaId);
+        go.back();
       }}
       alsoWrite={(expense, id, store) =>
         mediaWrites(store, expense.receiptMediaId, {

@@ -11,10 +11,12 @@ import { MonthTotals } from '@/components/expenses/MonthTotals';
 import { Grid } from '@/components/Grid';
 import { Loaded } from '@/components/Loaded';
 import { ScanReceiptButton } from '@/components/receipts/ScanReceiptButton';
+import { WaitingScans } from '@/components/receipts/WaitingScans';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useExpenseMonths } from '@/hooks/expenses';
 import { useGo, useRouteTankId } from '@/hooks/navigation';
+import { useIsWide } from '@/hooks/theme';
 
 const SCOPES = [
   { value: false, label: 'This tank' },
@@ -26,6 +28,8 @@ export function ExpensesScreen() {
   const go = useGo();
   const [all, setAll] = useState(!tankId);
   const { query, showMore } = useExpenseMonths(all ? undefined : tankId);
+  // Not `wide:flex-none`, which on a phone leaves a flex basis of 0.
+  const share = useIsWide() ? '' : 'flex-1';
 
   return (
     <Screen
@@ -33,21 +37,17 @@ export function ExpensesScreen() {
       eyebrow={all ? 'All tanks' : undefined}
       footer={
         <View className="flex-row gap-3 wide:justify-end">
-          <ScanReceiptButton
-            className="flex-1 wide:flex-none"
-            onScanned={(receiptMediaId) =>
-              go.to('ExpenseForm', { tankId, receiptMediaId })
-            }
-          />
+          <ScanReceiptButton className={share} />
           <Button
             label="Add expense"
             icon={Plus}
-            className="flex-1 wide:flex-none"
+            className={share}
             onPress={() => go.to('ExpenseForm', { tankId })}
           />
         </View>
       }
     >
+      <WaitingScans />
       {!!tankId && (
         <Segmented
           label="Show"

@@ -10,10 +10,12 @@ import { MediaThumbnail } from '@/components/media/MediaThumbnail';
 import { RecordScreen } from '@/components/RecordScreen';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { useAlbum } from '@/hooks/media';
+import { usePortraitId } from '@/hooks/livestock';
 import { useGo, useParams } from '@/hooks/navigation';
+import type { Saved } from '@/lib/store/recordStore';
 
-function Portrait({ mediaId }: { mediaId?: string }) {
+function Portrait({ animal }: { animal: Saved<'livestock'> }) {
+  const mediaId = usePortraitId(animal);
   return (
     mediaId && (
       <MediaThumbnail mediaId={mediaId} className="aspect-video rounded-2xl" />
@@ -24,7 +26,6 @@ function Portrait({ mediaId }: { mediaId?: string }) {
 export function LivestockDetailScreen() {
   const { tankId, livestockId } = useParams<'LivestockDetail'>();
   const go = useGo();
-  const newestId = useAlbum(tankId, livestockId).data?.[0]?.id;
   return (
     <RecordScreen kind="livestock" id={livestockId} title="Livestock">
       {(animal) => (
@@ -43,7 +44,7 @@ export function LivestockDetailScreen() {
           <Columns
             main={
               <>
-                <Portrait mediaId={animal.coverMediaId ?? newestId} />
+                <Portrait animal={animal} />
                 <LivestockFacts animal={animal} />
                 {!!animal.careNotes && (
                   <Section title="Care notes">

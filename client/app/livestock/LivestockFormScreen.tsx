@@ -7,21 +7,21 @@ import { DateField } from '@/components/form/DateFields';
 import { FormGroup } from '@/components/form/FormGroup';
 import { RecordForm } from '@/components/form/RecordForm';
 import { TextField } from '@/components/form/TextField';
-import {
-  KIND_LOOKS,
-  optionsFrom,
-  STATUS_LOOKS,
-} from '@/components/livestock/looks';
+import { KIND_LOOKS, optionsFrom } from '@/components/livestock/looks';
+import { StatusFields } from '@/components/livestock/StatusFields';
 import { PhotoField } from '@/components/media/PhotoField';
 import { useDefaultCurrency } from '@/hooks/expenses';
 import { useGo, useParams } from '@/hooks/navigation';
 import { mediaWrites } from '@/lib/media/adding';
 
 const KINDS = optionsFrom(KIND_LOOKS, (look) => look.label);
-const STATUSES = optionsFrom(STATUS_LOOKS, (look) => look.label);
 
 const formSchema = livestockSchema
-  .extend({ acquiredAt: pastDate.optional() })
+  .extend({ acquiredAt: pastDate.optional(), leftAt: pastDate.optional() })
+  .refine(
+    ({ acquiredAt, leftAt }) => !acquiredAt || !leftAt || leftAt >= acquiredAt,
+    { path: ['leftAt'], message: "Can't be before it was acquired" },
+  )
   .superRefine(exactAmount('price'));
 
 export function LivestockFormScreen() {
@@ -35,13 +35,18 @@ export function LivestockFormScreen() {
       noun="livestock"
       schema={formSchema}
       defaults={{ tankId, kind, status: 'alive', currency }}
+      finish={(animal, changes) =>
+        'coverMediaId' in changes
+          ? { ...animal, coverRemoved: !animal.coverMediaId }
+          : animal
+      }
       alsoWrite={({ coverMediaId }, id, store) =>
         mediaWrites(store, coverMediaId, { tankId, livestockId: id })
       }
       deleteConsequence="Its photos and notes go with it. To keep them, mark it lost or rehomed instead."
       onDeleted={() => go.backTo('Livestock', { tankId })}
     >
-      {({ control }) => (
+      {({ control, setValue }) => (
         <>
           <FormGroup title="Animal">
             <ChipField
@@ -67,15 +72,11 @@ export function LivestockFormScreen() {
               control={control}
               name="coverMediaId"
               label="Main photo"
+              album={{ tankId, livestockId }}
             />
           </FormGroup>
           <FormGroup title="In the tank">
-            <ChipField
-              control={control}
-              name="status"
-              label="Status"
-              options={STATUSES}
-            />
+            <StatusFields control={control} setValue={setValue} />
             <TextField
               control={control}
               name="zone"

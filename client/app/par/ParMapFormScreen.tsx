@@ -38,6 +38,7 @@ export function ParMapFormScreen() {
                 control={control}
                 name="mediaId"
                 label="Tank photo"
+                album={{ tankId }}
                 hint="Best taken from above, with the whole tank in view"
               />
             </FormGroup>

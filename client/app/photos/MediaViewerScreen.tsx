@@ -1,7 +1,7 @@
-import { dateText } from '@reef/core/time/dateText';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { Button } from '@/components/Button';
 import { DeleteButton } from '@/components/DeleteButton';
+import { ChangeDateButton } from '@/components/media/ChangeDateButton';
 import { FullView } from '@/components/media/FullView';
 import { ShareMediaButton } from '@/components/media/ShareMediaButton';
 import { UploadNotice } from '@/components/media/UploadNotice';
@@ -13,7 +13,7 @@ import { useMediaFile } from '@/hooks/media';
 import { useGo, useParams } from '@/hooks/navigation';
 import { usePremiumGate } from '@/hooks/premium';
 import { useRecords } from '@/hooks/records';
-import { mediaTitle } from '@/lib/media/wording';
+import { mediaDate, mediaTitle } from '@/lib/media/wording';
 import type { Saved } from '@/lib/store/recordStore';
 
 function Viewer({ media }: { media: Saved<'media'> }) {
@@ -21,7 +21,7 @@ function Viewer({ media }: { media: Saved<'media'> }) {
   const go = useGo();
   const gate = usePremiumGate();
   const title = mediaTitle(media);
-  const date = media.createdAt && dateText(media.createdAt);
+  const date = mediaDate(media);
   const { data: original } = useMediaFile(mediaId, 'original');
   const mapped = useRecords('parMap', { tankId }).data?.some(
     (map) => map.mediaId === mediaId,
@@ -67,6 +67,7 @@ function Viewer({ media }: { media: Saved<'media'> }) {
       <WithOriginal mediaId={mediaId}>
         {(file) => <FullView file={file} kind={kind} label={title} />}
       </WithOriginal>
+      <ChangeDateButton media={media} />
       {media.correctionStrength !== undefined && (
         <Pill
           tone="accent"

@@ -3,7 +3,8 @@ import { Spinner } from '@/components/Loaded';
 import { MediaPickerSheet } from '@/components/media/MediaPickerSheet';
 import { MediaTile } from '@/components/media/MediaTile';
 import { TileScreen } from '@/components/media/TileScreen';
-import { useAlbum, useAlbumPicker } from '@/hooks/media';
+import { useAlbum } from '@/hooks/media';
+import { useAlbumPicker } from '@/hooks/picking';
 import { useParams } from '@/hooks/navigation';
 
 export function PhotosScreen() {

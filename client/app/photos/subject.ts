@@ -1,4 +1,5 @@
 import { PhotosLink } from '@/components/media/PhotosLink';
+import { ReturnToPicker } from '@/components/media/ReturnToPicker';
 import { Uploads } from '@/components/media/Uploads';
 import type { Subject } from '@/lib/navigation/screens';
 import { ColourCorrectionScreen } from './ColourCorrectionScreen';
@@ -32,5 +33,5 @@ export const photosSubject: Subject = {
     },
   },
   tankLinks: [PhotosLink],
-  background: [Uploads],
+  background: [Uploads, ReturnToPicker],
 };

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { usePortraitId } from '@/hooks/livestock';
 import { useGo } from '@/hooks/navigation';
 import type { Saved } from '@/lib/store/recordStore';
 import { TONES } from '@/lib/theme/tones';
@@ -12,7 +13,8 @@ import { KIND_LOOKS, STATUS_LOOKS } from './looks';
 
 export function LivestockCard({ animal }: { animal: Saved<'livestock'> }) {
   const go = useGo();
-  const { id: livestockId, tankId, coverMediaId, status } = animal;
+  const { id: livestockId, tankId, status } = animal;
+  const portraitId = usePortraitId(animal);
   const { icon, tone, label } = KIND_LOOKS[animal.kind];
   return (
     <Card
@@ -20,8 +22,8 @@ export function LivestockCard({ animal }: { animal: Saved<'livestock'> }) {
       className="grow"
       onPress={() => go.to('LivestockDetail', { tankId, livestockId })}
     >
-      {coverMediaId ? (
-        <MediaThumbnail mediaId={coverMediaId} className="aspect-[4/3]" />
+      {portraitId ? (
+        <MediaThumbnail mediaId={portraitId} className="aspect-[4/3]" />
       ) : (
         <View
           className={`aspect-[4/3] items-center justify-center ${TONES[tone].tint}`}

@@ -20,6 +20,9 @@ export function LivestockFacts({ animal }: { animal: Saved<'livestock'> }) {
     Acquired: acquiredAt && dateText(acquiredAt),
     Source: animal.source,
     Price: price === undefined ? '' : formatMoney({ amount: price, currency }),
+    ...(animal.leftAt && {
+      [`${STATUS_LOOKS[animal.status].label} on`]: dateText(animal.leftAt),
+    }),
   };
   const strip = (
     <>

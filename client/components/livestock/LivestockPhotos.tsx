@@ -1,23 +1,19 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
-import { useAlbum, useAlbumPicker } from '@/hooks/media';
+import { useAlbum } from '@/hooks/media';
+import { useAlbumPicker } from '@/hooks/picking';
 import type { Saved } from '@/lib/store/recordStore';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
 import { Card } from '../Card';
-import { Grid } from '../Grid';
 import { Loaded, Spinner } from '../Loaded';
 import { MediaPickerSheet } from '../media/MediaPickerSheet';
 import { MediaTile } from '../media/MediaTile';
+import { PagedAlbum } from '../media/PagedAlbum';
 import { Section } from '../Section';
-
-const PAGE = 12;
 
 export function LivestockPhotos({ animal }: { animal: Saved<'livestock'> }) {
   const { id: livestockId, tankId } = animal;
   const album = useAlbum(tankId, livestockId);
   const picker = useAlbumPicker({ tankId, livestockId });
-  const [count, setCount] = useState(PAGE);
   return (
     <Section
       title="Photos"
@@ -32,11 +28,10 @@ export function LivestockPhotos({ animal }: { animal: Saved<'livestock'> }) {
       <Loaded query={album}>
         {(items) =>
           items.length > 0 ? (
-            <Grid columns={[3, 3]}>
-              {items.slice(0, count).map((media) => (
-                <MediaTile key={media.id} media={media} />
-              ))}
-            </Grid>
+            <PagedAlbum
+              items={items}
+              tile={(media) => <MediaTile key={media.id} media={media} />}
+            />
           ) : (
             <Card>
               <AppText colour="muted">
@@ -46,13 +41,6 @@ export function LivestockPhotos({ animal }: { animal: Saved<'livestock'> }) {
           )
         }
       </Loaded>
-      {(album.data?.length ?? 0) > count && (
-        <Button
-          variant="plain"
-          label="Show earlier"
-          onPress={() => setCount(count + PAGE)}
-        />
-      )}
       <MediaPickerSheet picker={picker} />
     </Section>
   );

@@ -8,6 +8,8 @@ import Shrimp from 'lucide-react-native/icons/shrimp';
 
 export type LivestockKind = RecordData<'livestock'>['kind'];
 
+export type LivestockStatus = RecordData<'livestock'>['status'];
+
 export const KIND_LOOKS = {
   fish: { label: 'Fish', plural: 'Fish', icon: Fish, tone: 'blue' },
   coral: { label: 'Coral', plural: 'Corals', icon: Flower, tone: 'violet' },
@@ -28,3 +30,5 @@ export const optionsFrom = <V extends string, Look>(
     value,
     label: labelOf(looks[value]),
   }));
+
+export const STATUS_OPTIONS = optionsFrom(STATUS_LOOKS, (look) => look.label);

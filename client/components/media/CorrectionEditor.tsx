@@ -1,9 +1,11 @@
 import { lazy, Suspense, useState } from 'react';
 import { View } from 'react-native';
+import { useLeaveGuard } from '@/hooks/drafts';
 import { useFileBridge } from '@/hooks/media';
 import { useAction } from '@/hooks/store';
 import { toast } from '@/lib/feedback/toast';
 import { addMedia } from '@/lib/media/adding';
+import { shownTime } from '@/lib/media/album';
 import type { MediaFile } from '@/lib/media/mediaFile';
 import { prepareMedia, releasePicked } from '@/lib/media/prepare';
 import type { Saved } from '@/lib/store/recordStore';
@@ -52,24 +54,36 @@ export function CorrectionEditor({
   const keep = useAction(async (copy: MediaFile, store) => {
     setPercent(undefined);
     const picked = await prepareMedia('The copy', copy, { videos: true });
-    const id = await addMedia(store, picked, {
-      tankId: media.tankId,
-      livestockId: media.livestockId,
-      correctionStrength: strength,
-    }).finally(() => releasePicked(picked));
+    const id = await addMedia(
+      store,
+      { ...picked, takenAt: shownTime(media) },
+      {
+        tankId: media.tankId,
+        livestockId: media.livestockId,
+        correctionStrength: strength,
+      },
+    ).finally(() => releasePicked(picked));
     toast.success('Saved as a copy');
     return id;
   });
+  const ready = aspect !== undefined;
+  const rendering = percent !== undefined;
+  const busy = rendering || keep.isPending;
+  const waiveGuard = useLeaveGuard(busy);
+
   const bridge = useFileBridge(file, {
-    onResult: (copy) => keep.mutate(copy, { onSuccess: onSaved }),
+    onResult: (copy) =>
+      keep.mutate(copy, {
+        onSuccess(id) {
+          waiveGuard();
+          onSaved(id);
+        },
+      }),
     onFailed(message) {
       setPercent(undefined);
       setProblem(message);
     },
   });
-  const ready = aspect !== undefined;
-  const rendering = percent !== undefined;
-  const busy = rendering || keep.isPending;
 
   const notice = !!problem && <Notice tone="bad" message={problem} />;
   if (notice && !ready) return notice;

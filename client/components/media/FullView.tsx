@@ -1,10 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { MediaKind } from '@reef/core/media/formats';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import type { MediaFile } from '@/lib/media/mediaFile';
+import { Notice } from '../Notice';
 import { Picture } from './Picture';
 import { Stage } from './Stage';
-
-const VideoPlayer = lazy(() => import('./VideoPlayer'));
+import { VideoPlayer } from './VideoPlayer';
 
 interface FullViewProps {
   file: MediaFile;
@@ -14,12 +15,27 @@ interface FullViewProps {
 
 export function FullView({ file, kind, label }: FullViewProps) {
   const [aspect, setAspect] = useState<number>();
+  const [isUnplayable, setIsUnplayable] = useState(false);
+  // A video stops when another screen covers it.
+  const isFocused = useIsFocused();
+  if (isUnplayable) {
+    return (
+      <Notice
+        tone="warn"
+        title="This video can't be played here"
+        message="This device has no decoder for it, or the file is damaged. Open it on the phone that filmed it, or share it to a video player."
+      />
+    );
+  }
   return (
     <Stage aspect={aspect} reserved={280}>
       {kind === 'video' ? (
-        <Suspense>
-          <VideoPlayer uri={file.uri} />
-        </Suspense>
+        isFocused && (
+          <VideoPlayer
+            uri={file.uri}
+            onUnplayable={() => setIsUnplayable(true)}
+          />
+        )
       ) : (
         <Picture
           file={file}

@@ -3,7 +3,7 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
 import { Linking } from 'react-native';
-import type { MediaPicker } from '@/hooks/media';
+import type { MediaPicker } from '@/hooks/picking';
 import { HAS_DEVICE_SOURCES } from '@/lib/media/pickFromDevice';
 import { Button } from '../Button';
 import { Spinner } from '../Loaded';
@@ -15,16 +15,11 @@ const SOURCES = [
   { source: 'library', label: 'Choose from library', icon: Images },
 ] as const;
 
-const DENIALS = {
-  camera: 'Camera access is turned off for this app.',
-  library: 'Photo access is turned off for this app.',
-};
-
-function Denial({ source }: { source: keyof typeof DENIALS }) {
+function CameraDenied() {
   return HAS_DEVICE_SOURCES ? (
     <Notice
       tone="warn"
-      message={`${DENIALS[source]} Allow it in Settings, or choose a file instead.`}
+      message="Camera access is turned off for this app. Allow it in Settings, or choose a file instead."
       action={{ label: 'Settings', onPress: () => void Linking.openSettings() }}
     />
   ) : (
@@ -38,7 +33,7 @@ function Denial({ source }: { source: keyof typeof DENIALS }) {
 export function MediaPickerSheet({ picker }: { picker: MediaPicker }) {
   const { open, videos, busy, denied, problem, pickFrom, close } = picker.sheet;
   const sources = SOURCES.filter(
-    ({ source }) => HAS_DEVICE_SOURCES && source !== denied,
+    ({ source }) => HAS_DEVICE_SOURCES && !(denied && source === 'camera'),
   );
   return (
     <Sheet
@@ -49,7 +44,7 @@ export function MediaPickerSheet({ picker }: { picker: MediaPicker }) {
       {problem ? (
         <Notice tone="bad" message={problem} />
       ) : (
-        denied && <Denial source={denied} />
+        denied && <CameraDenied />
       )}
       {busy ? (
         <Spinner />

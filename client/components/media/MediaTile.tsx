@@ -1,4 +1,3 @@
-import { dateText } from '@reef/core/time/dateText';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Play from 'lucide-react-native/icons/play';
@@ -7,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { useGo } from '@/hooks/navigation';
 import { oneTap } from '@/lib/feedback/oneTap';
 import { useWaitingUploads } from '@/lib/media/uploadRunner';
-import { mediaTitle } from '@/lib/media/wording';
+import { mediaDate, mediaTitle } from '@/lib/media/wording';
 import type { Saved } from '@/lib/store/recordStore';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { IconCircle } from '../Icon';
@@ -26,11 +25,7 @@ export function MediaTile({ media }: { media: Saved<'media'> }) {
   return (
     <Pressable
       role="button"
-      aria-label={[
-        mediaTitle(media),
-        media.createdAt && dateText(media.createdAt),
-        pill?.label,
-      ]
+      aria-label={[mediaTitle(media), mediaDate(media), pill?.label]
         .filter(Boolean)
         .join(', ')}
       onPress={oneTap(() => go.to('MediaViewer', { mediaId: media.id }))}

@@ -2,11 +2,12 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { type BoundField, useField } from '@/hooks/forms';
-import { useMediaPicker } from '@/hooks/media';
+import { useMediaPicker } from '@/hooks/picking';
 import { useAction } from '@/hooks/store';
 import { stageMedia, unstageMedia } from '@/lib/media/adding';
 import { Button } from '../Button';
 import { Field } from '../form/Field';
+import { AlbumChooser, type AlbumScope } from './AlbumChooser';
 import { MediaPickerSheet } from './MediaPickerSheet';
 import { PhotoPreview } from './PhotoPreview';
 
@@ -19,7 +20,11 @@ export function PhotoField<T extends FieldValues>({
   name,
   label,
   hint,
-}: BoundField<T>) {
+  album,
+}: BoundField<T> & {
+  /** Also offers the photos that are already there. */
+  album?: AlbumScope;
+}) {
   const { value, error, onChange } = useField<string, T>({ control, name });
   const replace = useAction(async (next: string | undefined, store) => {
     onChange(next);
@@ -44,6 +49,7 @@ export function PhotoField<T extends FieldValues>({
           busy={picker.busy}
           onPress={picker.choose}
         />
+        {album && <AlbumChooser {...album} onChoose={replace.mutate} />}
         {value && (
           <Button
             compact

@@ -1,19 +1,26 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 
-function Playing({ uri }: { uri: string }) {
+export interface VideoPlayerProps {
+  uri: string;
+  onUnplayable: () => void;
+}
+
+export function VideoPlayer({ uri, onUnplayable }: VideoPlayerProps) {
+  const player = useVideoPlayer(uri);
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status === 'error') onUnplayable();
+  });
+  // With no decoder for the picture, Android plays the sound and reports no error.
+  useEventListener(player, 'sourceLoad', ({ availableVideoTracks: tracks }) => {
+    if (tracks[0]?.isSupported === false) onUnplayable();
+  });
   return (
     <VideoView
       nativeControls
-      playsInline
       fullscreenOptions={{ enable: true }}
-      player={useVideoPlayer(uri)}
+      player={player}
       style={{ width: '100%', height: '100%', backgroundColor: 'black' }}
     />
   );
-}
-
-/** Stops when another screen covers it. */
-export default function VideoPlayer({ uri }: { uri: string }) {
-  return useIsFocused() && <Playing uri={uri} />;
 }

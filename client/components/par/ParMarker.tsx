@@ -1,3 +1,4 @@
+import { parText } from '@reef/core/par/entry';
 import type { ParPoint } from '@reef/core/par/interpolate';
 import { Pressable, View } from 'react-native';
 import { oneTap } from '@/lib/feedback/oneTap';
@@ -9,37 +10,36 @@ interface ParMarkerProps {
   onPress?: () => void;
 }
 
-const CENTRED = 'absolute -ml-6 -mt-6 h-12 w-12 items-center justify-center';
-
+/** Only the label takes a tap, so that a reading can be added close beside it. */
 export function ParMarker({ point: { x, y, par }, onPress }: ParMarkerProps) {
-  const label = `PAR ${par}, ${Math.round(x * 100)}% across and ${Math.round(y * 100)}% down`;
-  const place = { left: `${x * 100}%`, top: `${y * 100}%` } as const;
+  const label = `PAR ${parText(par)}, ${Math.round(x * 100)}% across and ${Math.round(y * 100)}% down`;
+  const look =
+    'min-h-6 min-w-6 items-center justify-center rounded-full border border-outline bg-card px-1';
   const value = (
-    <View className="rounded-full border border-outline bg-card px-1.5 py-0.5">
-      <AppText variant="small" colour="ink" maxFontSizeMultiplier={1.2}>
-        {Math.round(par)}
-      </AppText>
-    </View>
+    <AppText variant="small" colour="ink" maxFontSizeMultiplier={1.2}>
+      {parText(par)}
+    </AppText>
   );
-  return onPress ? (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={oneTap(onPress)}
-      style={place}
-      className={`${CENTRED} ${PRESSABLE}`}
-    >
-      {value}
-    </Pressable>
-  ) : (
+  return (
     <View
-      accessible
-      role="img"
-      aria-label={label}
-      style={place}
-      className={CENTRED}
+      pointerEvents="box-none"
+      style={{ left: `${x * 100}%`, top: `${y * 100}%` }}
+      className="absolute -ml-8 -mt-4 h-8 w-16 items-center justify-center"
     >
-      {value}
+      {onPress ? (
+        <Pressable
+          role="button"
+          aria-label={label}
+          onPress={onPress}
+          className={`${look} ${PRESSABLE}`}
+        >
+          {value}
+        </Pressable>
+      ) : (
+        <View accessible role="img" aria-label={label} className={look}>
+          {value}
+        </View>
+      )}
     </View>
   );
 }

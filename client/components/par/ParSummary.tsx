@@ -1,3 +1,4 @@
+import { parText } from '@reef/core/par/entry';
 import { summarisePar, type ParPoint } from '@reef/core/par/interpolate';
 import { Fact } from '../Fact';
 import { Grid } from '../Grid';
@@ -9,7 +10,7 @@ export function ParSummary({ points }: { points: ParPoint[] }) {
     <Grid columns={[3, 3]}>
       {Object.entries({ Lowest: low, Average: mean, Highest: high }).map(
         ([label, par]) => (
-          <Fact key={label} label={label} value={String(Math.round(par))} />
+          <Fact key={label} label={label} value={parText(par)} />
         ),
       )}
     </Grid>

@@ -39,7 +39,6 @@ export function ReadingSheet({
       }
     >
       <NumberField
-        whole
         autoFocus
         selectTextOnFocus
         control={form.control}

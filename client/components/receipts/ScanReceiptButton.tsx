@@ -6,17 +6,9 @@ import { useSyncStatus } from '@/lib/sync/status';
 import { Button } from '../Button';
 import { MediaPickerSheet } from '../media/MediaPickerSheet';
 
-interface ScanReceiptButtonProps {
-  onScanned: (mediaId: string) => void;
-  className?: string;
-}
-
-export function ScanReceiptButton({
-  onScanned,
-  className,
-}: ScanReceiptButtonProps) {
+export function ScanReceiptButton({ className }: { className?: string }) {
   const gate = usePremiumGate();
-  const picker = useReceiptPicker(onScanned);
+  const picker = useReceiptPicker();
   const online = useSyncStatus((status) => status.online);
   const scan = () =>
     online

@@ -1,3 +1,4 @@
+import { parText } from '@reef/core/par/entry';
 import {
   cssColour,
   HEAT_OPACITY,
@@ -63,7 +64,7 @@ function drawReading(context: Context, point: ParPoint, height: number) {
   context.fillStyle = COLOURS.ink;
   context.font = font(34);
   context.textAlign = 'center';
-  context.fillText(String(point.par), x, y + 2, 2 * halfWidth - 16);
+  context.fillText(parText(point.par), x, y + 2, 2 * halfWidth - 16);
 }
 
 function drawLegend(

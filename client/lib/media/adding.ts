@@ -19,7 +19,7 @@ export const stageMedia = (store: RecordStore, picked: PickedMedia) =>
         const file = picked[variant];
         if (file) await hold(id, variant, file);
       }
-      await amend(id, { staged: picked.kind });
+      await amend(id, { staged: picked.kind, takenAt: picked.takenAt });
     } catch (error) {
       await drop(id);
       throw error;
@@ -40,11 +40,18 @@ async function recordWrites(
 ): Promise<Write[]> {
   const saved = await store.get('media', id);
   if (saved) {
+    const { expenseId } = details;
+    const isTaken =
+      expenseId && saved.expenseId && saved.expenseId !== expenseId;
+    // The first release let two expenses share a photo, and those stay editable.
+    if (isTaken && !(await store.get('expense', expenseId))) {
+      throw new Error('Not saved: this receipt is already an expense.');
+    }
     return saved.tankId === details.tankId
       ? []
       : [{ kind: 'media', id, data: { ...saved, tankId: details.tankId } }];
   }
-  const kind = (await readHoldings(store))[id]?.staged;
+  const { staged: kind, takenAt } = (await readHoldings(store))[id] ?? {};
   if (!kind) {
     throw new Error(
       'Not saved: the photo is gone. Choose it again or remove it.',
@@ -53,6 +60,7 @@ async function recordWrites(
   const data = {
     ...details,
     kind,
+    takenAt,
     storagePath: storagePathOf(id),
     corrected: details.correctionStrength !== undefined,
     createdAt: new Date().toISOString(),

@@ -13,6 +13,8 @@ export interface Holding {
   usedAt: number;
   /** Picked in a form that isn't saved yet, so it has no record. */
   staged?: MediaKind;
+  /** For the record that a staged file will get. */
+  takenAt?: string;
   /** The server doesn't have it yet, so this may be the only copy. */
   waiting?: boolean;
   /** Why the server turned it away. It is not sent again until asked. */

@@ -1,23 +1,22 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { prepareMedia, type PickedMedia } from './prepare';
-import { adoptAsset } from './scratchFiles';
+import type { PickedAsset } from './mediaFile';
 
 export interface PickOptions {
   videos: boolean;
-  /** The keeper has chosen, and the file is being read. */
-  onChosen: () => void;
+  multiple: boolean;
 }
 
-/** Needs no permission, so it is the way out when one is denied. */
-export async function pickFile(
-  options: PickOptions,
-): Promise<PickedMedia | 'cancelled'> {
+export type ChosenFile = PickedAsset & { name: string };
+
+/** Empty if it was cancelled. */
+export async function pickFiles({
+  videos,
+  multiple,
+}: PickOptions): Promise<ChosenFile[]> {
   const { assets } = await getDocumentAsync({
-    type: options.videos ? ['image/*', 'video/*'] : 'image/*',
+    type: videos ? ['image/*', 'video/*'] : 'image/*',
+    multiple,
     base64: false,
   });
-  const asset = assets?.[0];
-  if (!asset) return 'cancelled';
-  options.onChosen();
-  return prepareMedia(asset.name, await adoptAsset(asset), options);
+  return assets ?? [];
 }

@@ -1,38 +1,41 @@
 import * as ImagePicker from 'expo-image-picker';
-import type { PickOptions } from './pickFile';
-import { prepareMedia, type PickedMedia } from './prepare';
-import { adoptAsset } from './scratchFiles';
+import type { ChosenFile, PickOptions } from './pickFile';
 
 export type DeviceSource = 'camera' | 'library';
 
 export const HAS_DEVICE_SOURCES: boolean = true;
 
-const SOURCES = {
-  camera: {
-    ask: () => ImagePicker.requestCameraPermissionsAsync(),
-    launch: ImagePicker.launchCameraAsync,
-  },
-  library: {
-    ask: () => ImagePicker.requestMediaLibraryPermissionsAsync(),
-    launch: ImagePicker.launchImageLibraryAsync,
-  },
-};
+const filesIn = ({ assets }: ImagePicker.ImagePickerResult): ChosenFile[] =>
+  (assets ?? []).map(({ uri, fileName, type }) => ({
+    uri,
+    name: fileName ?? `New ${type === 'video' ? 'video' : 'photo'}`,
+  }));
 
+/** The library opens in the system's own picker, which needs no permission. */
 export async function pickFromDevice(
   source: DeviceSource,
-  options: PickOptions,
-): Promise<PickedMedia | 'cancelled' | 'denied'> {
-  const { ask, launch } = SOURCES[source];
-  if (!(await ask()).granted) return 'denied';
-  const { assets } = await launch({
-    mediaTypes: options.videos ? ['images', 'videos'] : ['images'],
+  { videos, multiple }: PickOptions,
+): Promise<ChosenFile[] | 'denied'> {
+  const options: ImagePicker.ImagePickerOptions = {
+    mediaTypes: videos ? ['images', 'videos'] : ['images'],
     quality: 1,
-    shouldDownloadFromNetwork: true,
-  });
-  const asset = assets?.[0];
-  if (!asset) return 'cancelled';
-  options.onChosen();
-  const name =
-    asset.fileName ?? `New ${asset.type === 'video' ? 'video' : 'photo'}`;
-  return prepareMedia(name, await adoptAsset(asset), options);
+  };
+  if (source === 'library') {
+    return filesIn(
+      await ImagePicker.launchImageLibraryAsync({
+        ...options,
+        allowsMultipleSelection: multiple,
+        shouldDownloadFromNetwork: true,
+      }),
+    );
+  }
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) return 'denied';
+  return filesIn(await ImagePicker.launchCameraAsync(options));
+}
+
+/** What was chosen after Android had ended the app behind the picker. It is given once. */
+export async function pickedBeforeRestart() {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? filesIn(result) : [];
 }

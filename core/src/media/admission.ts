@@ -48,4 +48,10 @@ export const unreadablePhoto = (name: string, format: MediaFormat) =>
     `“${name}” is a ${format.label} photo that can't be read here. Save it as JPEG and try again.`,
   );
 
+export const truncatedVideo = (name: string) =>
+  new MediaRefusal(
+    'damaged',
+    `“${name}” is cut short, and won't play. Copy or download it again.`,
+  );
+
 export const storagePathOf = (mediaId: string) => `media/${mediaId}`;

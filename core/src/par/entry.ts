@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { formatNumber } from '../numbers/formatNumber';
 import { nonNegativeNumber } from '../records/fields';
 import { parMapSchema } from '../records/media';
 
@@ -17,3 +18,5 @@ export const parMapFormSchema = parMapSchema.extend({
     .min(1, 'Tap the photo to add at least one reading')
     .max(MOST_POINTS, `A map holds at most ${MOST_POINTS} readings`),
 });
+
+export const parText = (par: number) => formatNumber(par, 1);

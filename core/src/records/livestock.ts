@@ -20,6 +20,10 @@ export const livestockSchema = z.object({
   currency: currencyCode.optional(),
   zone: optionalText(60),
   status: z.enum(['alive', 'lost', 'rehomed']),
+  /** When it was lost or rehomed. */
+  leftAt: calendarDate.optional(),
   coverMediaId: recordId.optional(),
+  /** The main photo was removed, so no other photo stands in for it. */
+  coverRemoved: z.boolean().optional(),
   careNotes: notes.default(''),
 });

@@ -16,6 +16,8 @@ export const mediaSchema = z.object({
   corrected: z.boolean(),
   correctionStrength: wholeNumberBetween(0, 100).optional(),
   createdAt: instant.optional(),
+  /** From the file, or as the keeper has set it. */
+  takenAt: instant.optional(),
 });
 
 const fraction = z.number().min(0).max(1);
