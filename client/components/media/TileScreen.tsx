@@ -46,7 +46,9 @@ export function TileScreen<T extends { id: string }>(
             key={count}
             data={items}
             numColumns={count}
-            initialNumToRender={6}
+            // In small batches, so that the first tiles don't wait for the rest.
+            initialNumToRender={2}
+            maxToRenderPerBatch={2}
             windowSize={3}
             contentContainerStyle={{
               padding: wide ? 26 : 10,

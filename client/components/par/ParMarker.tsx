@@ -30,7 +30,7 @@ export function ParMarker({ point: { x, y, par }, onPress }: ParMarkerProps) {
         <Pressable
           role="button"
           aria-label={label}
-          onPress={onPress}
+          onPress={oneTap(onPress)}
           className={`${look} ${PRESSABLE}`}
         >
           {value}

@@ -1,6 +1,6 @@
 import type { MediaKind } from '@reef/core/media/formats';
 import type { RecordStore } from '../store/recordStore';
-import { pieceRanges, type MediaFile } from './mediaFile';
+import { PIECE_BYTES, pieceRanges, type MediaFile } from './mediaFile';
 import { buildFile } from './scratchFiles';
 
 export const VARIANTS = ['original', 'thumbnail'] as const;
@@ -36,7 +36,11 @@ export async function openHeld(
   id: string,
   variant: Variant,
 ): Promise<MediaFile | undefined> {
-  const size = (await readHoldings(store))[id]?.sizes[variant];
+  // A thumbnail is one piece, and a grid must not read the whole index for each.
+  const size =
+    variant === 'thumbnail'
+      ? PIECE_BYTES
+      : (await readHoldings(store))[id]?.sizes[variant];
   if (!size) return undefined;
   const builder = buildFile();
   for (const { index } of pieceRanges(size)) {
