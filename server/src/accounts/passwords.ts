@@ -1,8 +1,13 @@
 import { hash, verify } from '@node-rs/argon2';
 import type { Account, Context } from '../app/context';
+import { fairQueue } from '../app/turns';
+
+/** Files and compression share Node's four threads, so these get only two. */
+const inTurn = fairQueue(2);
 
 /** Argon2id with OWASP's costs, which are the library's defaults. */
-export const hashPassword = (password: string) => hash(password);
+export const hashPassword = (password: string) =>
+  inTurn('', () => hash(password));
 
 export async function findPasswordHash({ db }: Context, email: string) {
   const row = await db
@@ -20,8 +25,9 @@ export async function checkPassword(
   password: string,
 ): Promise<boolean> {
   const stored = await findPasswordHash(context, email);
-  if (stored) return context.config.demo || verify(stored, password);
-  await hashPassword(password);
+  if (stored)
+    return context.config.demo || inTurn(email, () => verify(stored, password));
+  await inTurn(email, () => hash(password));
   return false;
 }
 

@@ -7,10 +7,11 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import { HOUR } from '@reef/core/time/zoned';
+import { HOUR, MINUTE } from '@reef/core/time/zoned';
 import type { Api, Context } from '../app/context';
 import { authenticate } from '../auth/accessTokens';
 import { sendError } from './errors';
+import { shareFairly } from './fairShare';
 import { securityHeaders, serveWebApp } from './webApp';
 
 /** `prepare` sees the server before it has routes, to list or describe them. */
@@ -24,6 +25,8 @@ export async function createApi(
     trustProxy: config.trustProxy,
     // Long enough for the largest video on a slow line.
     requestTimeout: HOUR,
+    // A device that vanished in mid-request gives its turn back.
+    connectionTimeout: 5 * MINUTE,
     // One odd key must not fail the other changes of a push.
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',
@@ -55,6 +58,7 @@ export async function createApi(
           request.headers.authorization,
         );
       });
+      shareFairly(scope);
       await subject.routes?.(scope, context);
     });
   }

@@ -74,9 +74,9 @@ async function sealPart(
 type SealedPart = Awaited<ReturnType<typeof sealPart>>;
 
 async function sealThumbnail({ name, file }: SealedPart, target: IncomingFile) {
-  const photo = await buffer((await openSealed(file.path, file.key)).read());
+  const sealed = await openSealed(file.path, file.key);
   await writeSealed(target.path, target.key, [
-    await makeThumbnail(name, photo),
+    await makeThumbnail(name, () => buffer(sealed.read())),
   ]);
   return target;
 }

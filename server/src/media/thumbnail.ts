@@ -1,28 +1,26 @@
 import {
   admitFormat,
-  admitPixels,
   THUMBNAIL_PIXELS,
   unreadablePhoto,
 } from '@reef/core/media/admission';
-import sharp from 'sharp';
+import { inDecodingTurn, openPhoto } from './decoding';
 
-/** An upright JPEG with no metadata. Making it proves the photo readable. */
-export async function makeThumbnail(name: string, photo: Buffer) {
-  // Checked first, as sharp would also open SVG and other documents.
-  const format = admitFormat(name, photo);
-  const refuse = () => Promise.reject(unreadablePhoto(name, format));
-  // Some phones write JPEGs that draw harmless warnings.
-  const image = sharp(photo, { failOn: 'truncated', limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(refuse);
-  admitPixels(name, width, height);
-  return image
-    .autoOrient()
-    .resize(THUMBNAIL_PIXELS, THUMBNAIL_PIXELS, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer()
-    .catch(refuse);
-}
+/**
+ * An upright JPEG with no metadata. Making it proves the photo readable. The
+ * photo is read when its turn comes, so those that wait take no memory.
+ */
+export const makeThumbnail = (name: string, read: () => Promise<Buffer>) =>
+  inDecodingTurn(async () => {
+    const photo = await read();
+    return (await openPhoto(name, photo))
+      .resize(THUMBNAIL_PIXELS, THUMBNAIL_PIXELS, {
+        fit: 'inside',
+        withoutEnlargement: true,
+      })
+      .flatten({ background: 'white' })
+      .jpeg()
+      .toBuffer()
+      .catch(() =>
+        Promise.reject(unreadablePhoto(name, admitFormat(name, photo))),
+      );
+  });

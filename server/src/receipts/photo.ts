@@ -1,5 +1,5 @@
-import { LIMITS } from '@reef/core/limits';
 import sharp from 'sharp';
+import { inDecodingTurn, openPhoto } from '../media/decoding';
 import { findTilt } from './tilt';
 
 const WIDTH = 1600;
@@ -13,10 +13,9 @@ const TILT_SAMPLE = 600;
  * would take a shadow for ink.
  */
 async function evenlyLit(photo: Buffer) {
-  const { data, info } = await sharp(photo, {
-    limitInputPixels: LIMITS.photoPixels,
-    autoOrient: true,
-  })
+  const { data, info } = await (
+    await openPhoto('The file', photo)
+  )
     .flatten({ background: 'white' })
     .resize(WIDTH, MAX_HEIGHT, { fit: 'inside' })
     .greyscale()
@@ -38,7 +37,7 @@ async function evenlyLit(photo: Buffer) {
 
 /** A level, evenly lit, grey copy of a photo of print. */
 export async function prepareForOcr(photo: Buffer) {
-  const image = await evenlyLit(photo);
+  const image = await inDecodingTurn(() => evenlyLit(photo));
   const { data, info } = await image
     .clone()
     .resize(TILT_SAMPLE, TILT_SAMPLE, { fit: 'inside' })

@@ -1,5 +1,4 @@
 import { LIMITS } from '@reef/core/limits';
-import { admitFormat } from '@reef/core/media/admission';
 import { HttpError } from '../http/errors';
 import { readText } from './ocr';
 import { prepareForOcr } from './photo';
@@ -10,8 +9,6 @@ const unreadable = (why: string) =>
 
 async function prepare(photo: Buffer) {
   try {
-    // sharp would also render an SVG, which is a program as much as a picture.
-    admitFormat('The file', photo);
     return await prepareForOcr(photo);
   } catch {
     throw unreadable(
@@ -25,8 +22,9 @@ export async function scanReceipt(
   today: string,
   timeLimitMs = 40_000,
 ) {
+  const prepared = await prepare(photo);
   const signal = AbortSignal.timeout(timeLimitMs);
-  const text = await readText(await prepare(photo), signal).catch((error) => {
+  const text = await readText(prepared, signal).catch((error) => {
     throw signal.aborted
       ? unreadable(
           `The photo wasn't read within ${timeLimitMs / 1000} seconds.`,
