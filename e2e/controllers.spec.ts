@@ -34,6 +34,23 @@ const test = base.extend({
     await use(pi);
     await pi.close();
   },
+  // eslint-disable-next-line no-empty-pattern
+  home: async ({}, use) => {
+    const thermometer = (name, first, second) => ({
+      name,
+      unit: '°C',
+      states: [
+        [minutesAgo(120), first],
+        [minutesAgo(60), second],
+      ],
+    });
+    const home = await mockHomeAssistant({
+      'sensor.room': thermometer('Room', 20.1, 20.3),
+      'sensor.tank': thermometer('Tank', 25.4, 25.6),
+    });
+    await use(home);
+    await home.close();
+  },
 });
 
 const pick = (page, name) => page.getByRole('radio', { name }).click();
@@ -49,6 +66,22 @@ const linkPi = (owner, pi) =>
         paramKey: 'temperature',
         sensorId: 'tcs/1',
         sensorName: 'Display',
+        unit: '°C',
+      },
+    ],
+  });
+
+const linkHome = (owner, home, sensorId) =>
+  owner.api('POST', '/controllers', {
+    tankId: owner.tankId,
+    name: 'Home hub',
+    intervalMinutes: 30,
+    access: home.access,
+    feeds: [
+      {
+        paramKey: 'temperature',
+        sensorId,
+        sensorName: home.state.entities[sensorId].name,
         unit: '°C',
       },
     ],
@@ -167,6 +200,52 @@ test('Home Assistant asks for the unit that a sensor leaves out', async ({
   }
 });
 
+test('an unavailable sensor is named, and marks the tank on Home', async ({
+  page,
+  owner,
+  home,
+}) => {
+  home.state.entities['sensor.tank'].states.push([
+    minutesAgo(30),
+    'unavailable',
+  ]);
+  await linkHome(owner, home, 'sensor.tank');
+  await owner.open(page, '/', { remember: true });
+  await expect(page.getByText('Home hub: error')).toBeVisible();
+  await expect(page.getByText('All in range')).toBeHidden();
+
+  await page.goto(new URL(`/tanks/${owner.tankId}`, page.url()).href);
+  await expect(
+    page.getByText('The sensor “Tank” is unavailable, so Temperature'),
+  ).toBeVisible();
+});
+
+test("the wrong sensor's readings are replaced by the right one's", async ({
+  page,
+  owner,
+  home,
+}) => {
+  await linkHome(owner, home, 'sensor.room');
+  await owner.open(page, owner.path, { remember: true });
+  await press(page, 'Edit Home hub');
+  await expect(page.getByText('Readings so far')).toBeHidden();
+  await press(page, 'Temperature sensor');
+  await pick(page, /^Tank/);
+  await pick(page, 'Replace them');
+  await press(page, 'Save controller');
+  await expect(page.getByText('2 readings added')).toBeVisible();
+  const readings = await owner.stored('reading');
+  expect(readings.map(({ value }) => value).sort()).toEqual([25.4, 25.6]);
+
+  await page.goto(
+    new URL(`/tanks/${owner.tankId}/parameters/temperature`, page.url()).href,
+  );
+  await press(page, 'All readings');
+  await expect(page.getByText('2 controller readings')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await expect(page.getByText('No tests match')).toBeHidden();
+});
+
 test('check 10: an expired credential shows Reconnect and adds no readings', async ({
   page,
   owner,
@@ -186,7 +265,7 @@ test('check 10: an expired credential shows Reconnect and adds no readings', asy
   expect(await owner.stored('reading')).toEqual([]);
 
   await press(page, 'Reconnect');
-  await page.getByLabel('User name').fill('reef-pi');
+  await expect(page.getByLabel('User name')).toHaveValue('reef-pi');
   await page.getByLabel('reef-pi password').fill('changed');
   await page.getByRole('button', { name: 'Connect', exact: true }).click();
   await expect(card).toContainText('Connected');

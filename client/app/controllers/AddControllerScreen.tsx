@@ -2,9 +2,10 @@ import {
   type Access,
   accessSchema,
   linkChoicesSchema,
-  PROVIDER_NAMES,
+  type LinkEdit,
   type Sensor,
 } from '@reef/core/controllers/contract';
+import { PROVIDERS } from '@reef/core/controllers/providers';
 import { useState } from 'react';
 import {
   AccessFields,
@@ -51,8 +52,8 @@ export function AddControllerScreen() {
 
 function SensorsStep({ access, sensors, onBack }: Found & { onBack(): void }) {
   const { tankId } = useParams<'AddController'>();
-  const name = PROVIDER_NAMES[access.provider];
-  const form = useZodForm(linkChoicesSchema, {
+  const { name } = PROVIDERS[access.provider];
+  const form = useZodForm<LinkEdit>(linkChoicesSchema, {
     name,
     intervalMinutes: 30,
     feeds: [],

@@ -18,10 +18,11 @@ export function ControllerSignInScreen() {
 }
 
 function SignInForm({ link }: { link: Link }) {
-  const { id, name, provider, address } = link;
+  const { id, name, provider, address, user } = link;
   const form = useZodForm(accessSchema, {
     provider,
     address,
+    user,
   } as Partial<Access>);
   return (
     <ServerForm

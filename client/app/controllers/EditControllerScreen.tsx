@@ -1,4 +1,5 @@
-import { linkChoicesSchema } from '@reef/core/controllers/contract';
+import { type LinkEdit, linkEditSchema } from '@reef/core/controllers/contract';
+import { changedFeeds } from '@reef/core/controllers/feeds';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { ListCard } from '@/components/Card';
 import { ChoicesFields } from '@/components/controllers/ChoicesFields';
@@ -26,16 +27,25 @@ export function EditControllerScreen() {
 }
 
 function EditForm({ link }: { link: Link }) {
-  const { id, tankId, name, intervalMinutes, feeds } = link;
+  const { id, tankId, name, intervalMinutes, feeds = [] } = link;
   const go = useGo();
-  const form = useZodForm(linkChoicesSchema, { name, intervalMinutes, feeds });
+  const form = useZodForm(linkEditSchema, { name, intervalMinutes, feeds });
   const sensors = useLinkSensors(link);
+
+  function save(edit: LinkEdit) {
+    // A sensor that was chosen again after all keeps its readings.
+    const replaceReadings = changedFeeds(feeds, edit.feeds)
+      .map(({ paramKey }) => paramKey)
+      .filter((key) => edit.replaceReadings?.includes(key));
+    return changeLink(id, { ...edit, replaceReadings }).then(announceRefresh);
+  }
+
   return (
     <ServerForm
       title="Edit controller"
       form={form}
       submitLabel="Save controller"
-      onSubmit={(choices) => changeLink(id, choices).then(announceRefresh)}
+      onSubmit={save}
     >
       <ListCard>
         <ListRow
@@ -56,7 +66,11 @@ function EditForm({ link }: { link: Link }) {
           action={{ label: 'Try again', onPress: () => void sensors.refetch() }}
         />
       )}
-      <ChoicesFields control={form.control} sensors={sensors.data ?? []} />
+      <ChoicesFields
+        control={form.control}
+        sensors={sensors.data ?? []}
+        saved={feeds}
+      />
     </ServerForm>
   );
 }

@@ -1,8 +1,5 @@
-import type {
-  Feed,
-  LinkChoices,
-  Sensor,
-} from '@reef/core/controllers/contract';
+import type { Feed, LinkEdit, Sensor } from '@reef/core/controllers/contract';
+import { changedFeeds } from '@reef/core/controllers/feeds';
 import { describeInterval } from '@reef/core/controllers/wording';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -16,6 +13,7 @@ import { TextField } from '../form/TextField';
 import { Notice } from '../Notice';
 import { PickerSheet } from '../PickerSheet';
 import { FeedField } from './FeedField';
+import { OldReadingsField } from './OldReadingsField';
 
 const USUALLY_PROBED = ['temperature', 'ph', 'salinity', 'orp'];
 
@@ -25,17 +23,23 @@ const INTERVALS = [15, 30, 60, 120, 240, 360, 720, 1440].map((value) => ({
 }));
 
 interface ChoicesFieldsProps {
-  control: Control<LinkChoices>;
+  control: Control<LinkEdit>;
   sensors: Sensor[];
+  /** The feeds as they are saved, when a controller is edited. */
+  saved?: Feed[];
 }
 
-export function ChoicesFields({ control, sensors }: ChoicesFieldsProps) {
+export function ChoicesFields({
+  control,
+  sensors,
+  saved = [],
+}: ChoicesFieldsProps) {
   const catalogue = useCatalogue();
   const {
     value: feeds = [],
     error,
     onChange,
-  } = useField<Feed[], LinkChoices>({
+  } = useField<Feed[], LinkEdit>({
     control,
     name: 'feeds',
   });
@@ -43,6 +47,7 @@ export function ChoicesFields({ control, sensors }: ChoicesFieldsProps) {
     ...new Set([...USUALLY_PROBED, ...feeds.map((feed) => feed.paramKey)]),
   ]);
   const [isPicking, setIsPicking] = useState(false);
+  const givenUp = changedFeeds(saved, feeds);
 
   return (
     <>
@@ -69,6 +74,19 @@ export function ChoicesFields({ control, sensors }: ChoicesFieldsProps) {
           onPress={() => setIsPicking(true)}
         />
       </FormGroup>
+      {givenUp.length > 0 && (
+        <FormGroup title="Readings so far">
+          {givenUp.map((old) => (
+            <OldReadingsField
+              key={old.paramKey}
+              control={control}
+              old={old}
+              parameter={catalogue.get(old.paramKey)}
+              hasSuccessor={feeds.some((f) => f.paramKey === old.paramKey)}
+            />
+          ))}
+        </FormGroup>
+      )}
       <FormGroup title="Details">
         <TextField control={control} name="name" label="Name" />
         <SelectField

@@ -1,7 +1,7 @@
+import { providerName } from '@reef/core/controllers/providers';
 import {
   describeInterval,
   describeSkipped,
-  providerName,
 } from '@reef/core/controllers/wording';
 import { describeAge } from '@reef/core/verdict/wording';
 import Pencil from 'lucide-react-native/icons/pencil';

@@ -6,14 +6,6 @@ import {
   wholeNumberBetween,
 } from '../records/fields';
 
-export const PROVIDER_NAMES = {
-  'reef-pi': 'reef-pi',
-  'home-assistant': 'Home Assistant',
-  demo: 'Demo controller',
-} as const;
-
-export type ProviderKey = keyof typeof PROVIDER_NAMES;
-
 const ADDRESS_HELP = 'Enter an address such as 192.168.1.20:8123';
 
 const address = requiredText('the address', 200)
@@ -55,6 +47,8 @@ export const accessSchema = z.discriminatedUnion(
 );
 
 export type Access = z.output<typeof accessSchema>;
+
+export type ProviderKey = Access['provider'];
 
 export const sensorSchema = z.object({
   /** Stays the same when the sensor is renamed. */
@@ -101,8 +95,20 @@ export const newLinkSchema = linkChoicesSchema.extend({
 
 export type NewLink = z.output<typeof newLinkSchema>;
 
+export const linkEditSchema = linkChoicesSchema.extend({
+  replaceReadings: z
+    .array(parameterKey)
+    .max(MOST_FEEDS)
+    .optional()
+    .describe(
+      'Parameters whose last sensor was the wrong one. Its readings are deleted, and that time is read again',
+    ),
+});
+
+export type LinkEdit = z.output<typeof linkEditSchema>;
+
 /** An address comes only with its credentials, so old ones never go to it. */
-export const linkChangeSchema = linkChoicesSchema
+export const linkChangeSchema = linkEditSchema
   .extend({ access: accessSchema })
   .partial();
 

@@ -1,8 +1,5 @@
 import { counted } from '../verdict/wording';
-import { PROVIDER_NAMES, type RefreshResult } from './contract';
-
-export const providerName = (provider: string) =>
-  (PROVIDER_NAMES as Record<string, string>)[provider] ?? provider;
+import type { RefreshResult } from './contract';
 
 export const describeInterval = (minutes: number) =>
   minutes % 60 === 0

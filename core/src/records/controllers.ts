@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { feedSchema, linkStatus, MOST_FEEDS } from '../controllers/contract';
 import { instant, recordId, wholeNumberBetween } from './fields';
 
-/** What devices see of a link. Its credentials stay on the server. */
+/** What devices see of a link. Its password or token stays on the server. */
 export const controllerLinkSchema = z.object({
   tankId: recordId,
   provider: z.string().max(40),
@@ -12,6 +12,7 @@ export const controllerLinkSchema = z.object({
   lastSyncAt: instant.optional(),
   name: z.string().max(60).optional(),
   address: z.string().max(255).optional(),
+  user: z.string().max(100).optional(),
   feeds: z.array(feedSchema).max(MOST_FEEDS).optional(),
   /** Why the status is not `connected`, in words for the keeper. */
   problem: z.string().max(1000).optional(),

@@ -1,86 +1,119 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Feed, Sensor } from '@reef/core/controllers/contract';
 import { createCatalogue } from '@reef/core/parameters/catalogue';
-import { controllerReadingId } from '@reef/core/records/ids';
+import { targetFor } from '@reef/core/parameters/targets';
 import { DAY, MINUTE } from '@reef/core/time/zoned';
-import type { Context } from '../app/context';
+import type { Account, Context } from '../app/context';
+import { latestRecords } from '../records/scan';
 import type { RecordWrite } from '../records/write';
 import { ControllerFailure } from './failure';
-import type { Link, Progress } from './links';
+import type { Link } from './links';
+import { NOT_STARTED, readingId, type Progress } from './progress';
 import type { Controller } from './providers/provider';
 import { lineRules } from './settings';
 import { sift } from './sifting';
 import { visitController } from './visit';
 
-/** As much as reef-pi keeps, and more than any verdict looks at. */
+/** As much as reef-pi keeps. */
 const CATCH_UP = 30 * DAY;
-
-const catalogue = createCatalogue();
+const MOST_PARAMETERS = 1_000;
 
 export interface Harvest {
   readings: RecordWrite[];
   skipped: number;
   /** Only of the parameters that were read. */
   progress: Record<string, Progress>;
-  failure?: ControllerFailure;
-}
-
-async function readFeed(
-  controller: Controller,
-  sensor: Sensor | undefined,
-  { link, feed, now }: { link: Link; feed: Feed; now: number },
-) {
-  const { paramKey } = feed;
-  const parameter = catalogue.get(paramKey);
-  if (!sensor) {
-    throw new ControllerFailure(
-      `The sensor “${feed.sensorName}” is gone. Edit the controller and choose another for ${parameter.label}.`,
-    );
-  }
-  const before = link.secrets.progress[paramKey];
-  const since = Math.max(before?.seenUntil ?? 0, now - CATCH_UP);
-  const intervalMs = link.record.intervalMinutes * MINUTE;
-  const { values, skipped, seenUntil } = sift(
-    await controller.history(sensor, since, now),
-    { parameter, feed, since, now, intervalMs },
-  );
-  const readings = values.map(({ time, ...stored }): RecordWrite => ({
-    kind: 'reading',
-    id: controllerReadingId(link.id, paramKey, time),
-    data: {
-      ...stored,
-      paramKey,
-      tankId: link.record.tankId,
-      takenAt: new Date(time).toISOString(),
-      source: 'controller',
-      controllerId: link.id,
-    },
-  }));
-  const storedUntil = values.at(-1)?.time ?? before?.storedUntil ?? 0;
-  return { readings, skipped, progress: { seenUntil, storedUntil } };
+  failures: ControllerFailure[];
 }
 
 /** Reads what is new on a controller. One failing sensor doesn't stop the rest. */
-export async function harvest(context: Context, link: Link): Promise<Harvest> {
+export async function harvest(
+  context: Context,
+  account: Account,
+  link: Link,
+): Promise<Harvest> {
   const { access, session } = link.secrets;
+  const { tankId, intervalMinutes, feeds = [] } = link.record;
   const now = context.now();
-  const gathered: Harvest = { readings: [], skipped: 0, progress: {} };
+  const most = MOST_PARAMETERS;
+  const catalogue = createCatalogue(
+    await latestRecords(context, account, 'parameterDef', { most }),
+  );
+  const targets = await latestRecords(context, account, 'tankTarget', {
+    tankId,
+    most,
+  });
+  const found: Harvest = {
+    readings: [],
+    skipped: 0,
+    progress: {},
+    failures: [],
+  };
+
+  async function readFeed(controller: Controller, feed: Feed, sensor?: Sensor) {
+    const { paramKey, sensorName } = feed;
+    const parameter = catalogue.get(paramKey);
+    const trouble = (what: string) =>
+      new ControllerFailure(`The sensor “${sensorName}” ${what}.`);
+    if (!sensor) {
+      throw trouble(
+        `is gone. Edit the controller and choose another for ${parameter.label}`,
+      );
+    }
+    let progress = link.secrets.progress[paramKey] ?? NOT_STARTED;
+    const since = () => Math.max(progress.seenUntil, now - CATCH_UP);
+    let fault: string | undefined;
+    for await (const page of controller.history(sensor, since(), now)) {
+      await setImmediate();
+      const { values, skipped, seenUntil, lastValue, hasFailed } = sift(
+        page.samples,
+        {
+          parameter,
+          target: targetFor(parameter, targets),
+          feed,
+          since: since(),
+          now,
+          intervalMs: intervalMinutes * MINUTE,
+          listsChanges: controller.listsChanges,
+          lastValue: progress.lastValue,
+        },
+      );
+      for (const { time, ...stored } of values) {
+        found.readings.push({
+          kind: 'reading',
+          id: readingId(link.id, paramKey, time, progress),
+          data: {
+            ...stored,
+            paramKey,
+            tankId,
+            takenAt: new Date(time).toISOString(),
+            source: 'controller',
+            controllerId: link.id,
+          },
+        });
+      }
+      const storedUntil = values.at(-1)?.time ?? progress.storedUntil;
+      progress = { ...progress, seenUntil, storedUntil, lastValue };
+      found.progress[paramKey] = progress;
+      found.skipped += skipped;
+      if (page.isUnavailable) fault = 'is unavailable';
+      else fault = hasFailed ? 'sends impossible values' : undefined;
+    }
+    if (fault)
+      throw trouble(`${fault}, so ${parameter.label} is not being read`);
+  }
 
   async function readFeeds(controller: Controller) {
     const sensors = await controller.sensors();
-    for (const feed of link.record.feeds ?? []) {
+    for (const feed of feeds) {
       const sensor = sensors.find(({ id }) => id === feed.sensorId);
-      try {
-        const read = await readFeed(controller, sensor, { link, feed, now });
-        gathered.readings.push(...read.readings);
-        gathered.skipped += read.skipped;
-        gathered.progress[feed.paramKey] = read.progress;
-      } catch (error) {
+      await readFeed(controller, feed, sensor).catch((error: unknown) => {
         if (!(error instanceof ControllerFailure)) throw error;
         if (error.status === 'expired') throw error;
-        gathered.failure ??= error;
-      }
+        found.failures.push(error);
+      });
     }
-    return gathered;
+    return found;
   }
 
   try {
@@ -92,6 +125,6 @@ export async function harvest(context: Context, link: Link): Promise<Harvest> {
     );
   } catch (failure) {
     if (!(failure instanceof ControllerFailure)) throw failure;
-    return { readings: [], skipped: 0, progress: {}, failure };
+    return { readings: [], skipped: 0, progress: {}, failures: [failure] };
   }
 }

@@ -1,7 +1,7 @@
 import type { LookupAddress } from 'node:dns';
 import type { LookupFunction } from 'node:net';
 import { Client, errors } from 'undici';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { allowedAddresses, type Network, type Resolver } from './addressRule';
 import { ControllerFailure } from './failure';
 
@@ -101,7 +101,10 @@ export function readReply<T>(reply: Reply, schema: z.ZodType<T>, from: string) {
     );
   }
   try {
-    return schema.parse(JSON.parse(reply.text));
+    const body: unknown = JSON.parse(reply.text);
+    // Parsing would list every fault, and a reply can hold millions.
+    if (!z.validate(schema, body)) throw new TypeError('Another shape');
+    return schema.parse(body);
   } catch {
     throw new ControllerFailure(
       `The answer from that address is not what ${from} sends. Check the address and the kind of controller.`,

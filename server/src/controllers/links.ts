@@ -5,13 +5,8 @@ import type { Account, AccountTransaction, Context } from '../app/context';
 import { HttpError } from '../http/errors';
 import { getRecord } from '../records/read';
 import { writeRecords } from '../records/write';
+import type { Progress } from './progress';
 import type { Session } from './providers/provider';
-
-/** How far one parameter has been read, in epoch milliseconds. */
-export interface Progress {
-  seenUntil: number;
-  storedUntil: number;
-}
 
 export interface Secrets {
   access: Access;
@@ -71,8 +66,14 @@ export async function saveLink(
     .values({ id, accountId: account.id, ...row })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
     .execute();
+  // Devices get the part of a sign-in that is no secret, to offer it again.
+  const { address, user } = {
+    address: undefined,
+    user: undefined,
+    ...secrets.access,
+  };
   await writeRecords(transaction, account, [
-    { kind: 'controllerLink', id, data: record },
+    { kind: 'controllerLink', id, data: { ...record, address, user } },
   ]);
 }
 

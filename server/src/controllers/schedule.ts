@@ -1,10 +1,13 @@
+import { groupBy } from '@reef/core/groupBy';
 import { MINUTE } from '@reef/core/time/zoned';
 import { findAccount } from '../accounts/accounts';
 import { describeUser } from '../accounts/user';
 import type { Context, Job } from '../app/context';
-import { refreshLink } from './refresh';
+import { refreshLink, VISITS_AT_ONCE } from './refresh';
 
 const AT_ONCE = 16;
+/** Enough that one account's links can't hide the others'. */
+const LOOK_AHEAD = 10 * AT_ONCE;
 /** A run ends after this, so that a shutdown never waits for a long queue. */
 const RUN_MS = 20_000;
 /** For a link that is passed over, or whose refresh fails on our side. */
@@ -38,11 +41,14 @@ export const refreshJob: Job = {
         .select(['id', 'accountId'])
         .where('dueAt', '<=', start)
         .orderBy('dueAt')
-        .limit(AT_ONCE)
+        .limit(LOOK_AHEAD)
         .execute();
       if (due.length === 0) return;
+      const round = [...groupBy(due, ({ accountId }) => accountId).values()]
+        .flatMap((links) => links.slice(0, VISITS_AT_ONCE))
+        .slice(0, AT_ONCE);
       await Promise.all(
-        due.map(({ id, accountId }) => refreshDue(context, id, accountId)),
+        round.map(({ id, accountId }) => refreshDue(context, id, accountId)),
       );
     }
   },

@@ -9,6 +9,7 @@ function sifted(key, samples, { unit = '', chosen = '', since = -DAY } = {}) {
     samples.map(([minute, value]) => ({ time: minute * MINUTE, value, unit })),
     {
       parameter: builtInParameter(key),
+      target: builtInParameter(key),
       feed: { unit: chosen },
       since,
       now: 100 * MINUTE,
@@ -24,6 +25,29 @@ it('keeps one sample per interval, and the newest', () => {
   expect(minutes(sifted('ph', everyMinute(0, 55)))).toEqual([
     0, 15, 30, 45, 55,
   ]);
+});
+
+it("keeps an interval's extremes only when they are out of range", () => {
+  const odd = { 5: 29.5, 6: 31, 7: 29, 9: 21, 20: 25.9, 22: 25.1, 50: 20 };
+  const heater = everyMinute(0, 55).map(([at]) => [at, odd[at] ?? 25.5]);
+  expect(minutes(sifted('temperature', heater))).toEqual([
+    0, 6, 9, 15, 30, 45, 50, 55,
+  ]);
+});
+
+it('judges an extreme in the canonical unit', () => {
+  const samples = [78, 79, 88, 78].map((value, at) => [at, value]);
+  const { values } = sifted('temperature', samples, { unit: '°F' });
+  expect(values.map(({ entered }) => entered.value)).toEqual([78, 88, 78]);
+});
+
+it('tells a probe that has failed from a glitch', () => {
+  const hasFailed = (lastGood) =>
+    sifted('temperature', [
+      [lastGood, 25.5],
+      [99, 85],
+    ]).hasFailed;
+  expect([98, 30].map(hasFailed)).toEqual([false, true]);
 });
 
 it('keeps one sample, not two, when a refresh is a minute late', () => {

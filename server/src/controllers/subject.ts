@@ -1,5 +1,6 @@
 import type { Subject } from '../app/context';
 import { forgetSecrets } from './links';
+import { forgetRemovedLinks } from './removedLinks';
 import { controllerRoutes } from './routes';
 import { refreshJob } from './schedule';
 import { controllerSettings } from './settings';
@@ -13,5 +14,6 @@ export const controllersSubject: Subject = {
   jobs: [refreshJob],
   async onRecordsDeleted(transaction, { kind, ids }) {
     if (kind === 'controllerLink') await forgetSecrets(transaction, ids);
+    if (kind === 'tank') await forgetRemovedLinks(transaction, ids);
   },
 };

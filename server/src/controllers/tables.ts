@@ -17,6 +17,13 @@ declare module '../db/tables' {
       /** Null while the credentials are refused. */
       dueAt: number | null;
     };
+    removedControllers: {
+      id: string;
+      accountId: string;
+      tankId: string;
+      removedAt: number;
+      sealed: Buffer;
+    };
   }
 }
 
@@ -37,5 +44,16 @@ export const controllerMigrations: Migrations = {
         .column(column)
         .execute();
     }
+  },
+  async '002'(db, engine) {
+    await db.schema
+      .createTable('removedControllers')
+      .addColumn('accountId', 'text', ownedByAccount)
+      .addColumn('id', 'text', required)
+      .addColumn('tankId', 'text', required)
+      .addColumn('removedAt', 'bigint', required)
+      .addColumn('sealed', binaryType(engine), required)
+      .addPrimaryKeyConstraint('removedControllersKey', ['accountId', 'id'])
+      .execute();
   },
 };

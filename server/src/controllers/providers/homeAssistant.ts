@@ -61,6 +61,8 @@ export function homeAssistant(line: Line, token: string): Controller {
   }
 
   return {
+    listsChanges: true,
+
     sensors: async () =>
       (await get('/api/states', entitiesSchema))
         .filter(({ entity_id }) => SENSOR_ID.test(entity_id))
@@ -71,18 +73,26 @@ export function homeAssistant(line: Line, token: string): Controller {
           unit: unitOf(entity)?.trim() ?? '',
         })),
 
-    async history(sensor, since, now) {
+    async *history(sensor, since, now) {
       // The present state counts too: the recorder may leave this entity out.
       const present = await get(`/api/states/${sensor.id}`, stateSchema);
-      const pages = [toSamples([present], sensor.unit)];
-      for (let start = since; start < now; start += HISTORY_PAGE) {
+      let [start, samples] = [since, [] as Sample[]];
+      while (start < now) {
+        if (samples.length > 0) yield { samples };
         const end = Math.min(start + HISTORY_PAGE, now);
         const states = await historyPage(sensor.id, start, end);
         // A state stamped with the start was carried in, not measured then.
-        const changes = states.filter((row) => row.last_changed > start);
-        pages.push(toSamples(changes, unitOf(states[0]) ?? sensor.unit));
+        // The first page's stays, to show what a later one only repeats.
+        const rows = states.filter(
+          (row) => start === since || row.last_changed > start,
+        );
+        samples = toSamples(rows, unitOf(states[0]) ?? sensor.unit);
+        start = end;
       }
-      return pages.flat();
+      yield {
+        samples: [...samples, ...toSamples([present], sensor.unit)],
+        isUnavailable: !isNumber(present.state),
+      };
     },
   };
 }

@@ -19,7 +19,9 @@ const sensorsOf = ({ access }, session = {}) =>
 const firstHistory = ({ access }, since) =>
   visitController(access, {}, rules, async (found) => {
     const [sensor] = await found.sensors();
-    const samples = await found.history(sensor, since, Date.now());
+    const samples = [];
+    for await (const page of found.history(sensor, since, Date.now()))
+      samples.push(...page.samples);
     return samples.map(({ time, value }) => [time, value]);
   });
 
@@ -93,7 +95,7 @@ describe('Home Assistant', () => {
     ]);
   });
 
-  it('reads many days, less carried-in and empty states', async () => {
+  it('reads many days from the state at their start, less empty states', async () => {
     const home = await temperature([
       [hour - 20 * DAY, 24],
       [hour - 8 * DAY, 25.1],
@@ -102,6 +104,7 @@ describe('Home Assistant', () => {
       [hour - DAY, 'unavailable'],
     ]);
     expect(await firstHistory(home, hour - 10 * DAY)).toEqual([
+      [hour - 10 * DAY, 24],
       [hour - 8 * DAY, 25.1],
       [hour - 2 * DAY, 25.2],
     ]);

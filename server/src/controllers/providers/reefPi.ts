@@ -2,7 +2,7 @@ import { HOUR, MINUTE } from '@reef/core/time/zoned';
 import * as z from 'zod';
 import { ControllerFailure } from '../failure';
 import { readReply, type Line } from '../line';
-import type { Controller, Session } from './provider';
+import type { Controller, Sample, Session } from './provider';
 
 /** The Pi's wall clock has no zone, so it is first read as if it were UTC. */
 const wallClock = (pattern: RegExp) =>
@@ -35,6 +35,9 @@ const historySchema = z.object({ current: samples, historical: samples });
 /** Zones differ by quarter hours; rounding keeps a sample's time the same. */
 const ZONE_STEP = 15 * MINUTE;
 
+/** It samples every minute by default, and stops when a sensor is off. */
+const LONGEST_SILENCE = 6 * HOUR;
+
 export function reefPi(
   line: Line,
   { user, password }: { user: string; password: string },
@@ -66,6 +69,8 @@ export function reefPi(
   }
 
   return {
+    listsChanges: false,
+
     sensors: async () => [
       ...(await get('/api/tcs', thermometers)).map((sensor) => ({
         id: `tcs/${sensor.id}`,
@@ -79,7 +84,7 @@ export function reefPi(
       })),
     ],
 
-    async history({ id, unit }, _since, now) {
+    async *history({ id, unit }, _since, now) {
       const info = await get('/api/info', infoSchema);
       const zoneOffset =
         Math.round((info.current_time - now) / ZONE_STEP) * ZONE_STEP;
@@ -90,11 +95,16 @@ export function reefPi(
       // The hourly means overlap the samples; they fill only the time before.
       const oldest = current.reduce((t, s) => Math.min(t, s.time), Infinity);
       const means = historical.filter(({ time }) => time + HOUR <= oldest);
-      return [...means, ...current].map(({ time, value }) => ({
+      const read = [...means, ...current].map(({ time, value }) => ({
         time: time - zoneOffset,
         value,
         unit,
       }));
+      const isOld = ({ time }: Sample) => now - time > LONGEST_SILENCE;
+      yield {
+        samples: read,
+        isUnavailable: read.length > 0 && read.every(isOld),
+      };
     },
   };
 }

@@ -3,7 +3,7 @@ import { onTestFinished } from 'vitest';
 import { grantPremium } from '../../premium/purchases';
 import { tankChange } from '../../testing/changes';
 import { startTestServer } from '../../testing/testServer';
-import { mockReefPi } from './mockControllers';
+import { mockHomeAssistant, mockReefPi } from './mockControllers';
 
 export const feed = (paramKey, sensorId, unit = '') => ({
   paramKey,
@@ -54,4 +54,16 @@ export async function tankWithPi({
         .map(({ data }) => data)
         .sort((a, b) => a.takenAt.localeCompare(b.takenAt)),
   };
+}
+
+/** The same, with a Home Assistant whose sensor `sensor.alk` is linked. */
+export async function tankWithHome(states, more = {}) {
+  const linked = await tankWithPi();
+  const alk = { name: 'Trident', unit: 'dKH', states, ...more };
+  const home = await mockHomeAssistant({ 'sensor.alk': alk });
+  onTestFinished(home.close);
+  const feeds = [{ ...feed('alkalinity', 'sensor.alk'), sensorName: alk.name }];
+  const link = (changes = {}) =>
+    linked.link({ access: home.access, feeds, ...changes });
+  return { ...linked, home, alk, link };
 }
