@@ -16,6 +16,13 @@ test('equipment is added, serviced, edited and deleted', async ({
   await press(page, 'Save equipment');
   await expect(page.getByText("Can't be in the future")).toBeVisible();
   await page.getByLabel('Purchase date', { exact: true }).fill(inDays(-100));
+  const lastService = page.getByLabel('Last service', { exact: true });
+  await lastService.fill(inDays(-101));
+  await press(page, 'Save equipment');
+  await expect(
+    page.getByText("Can't be before the purchase date"),
+  ).toBeVisible();
+  await lastService.fill(inDays(-100));
   await press(page, 'Save equipment');
   await expect(page.getByText('10 days overdue')).toBeVisible();
 

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { inDays, startAtNoon } from './support/fixedDay';
+import { logTest } from './support/logTest';
 import {
   choose,
   deleteRecord,
@@ -185,4 +186,97 @@ test('a tank’s card and dashboard show its own due tasks', async ({
   await expect(page.getByTestId('due-tasks')).not.toContainText('Scrape glass');
   await choose(page, 'All tanks');
   await expect(page.getByTestId('due-tasks')).toContainText('Scrape glass');
+});
+
+test('a date follows the whole history, through notes, moves and deletes', async ({
+  page,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  const taskId = await keeper.add(
+    'task',
+    dueTask(tankId, { anchorDate: inDays(-45), nextDue: inDays(-10) }),
+  );
+  await keeper.addMany(
+    'taskCompletion',
+    [-45, -17].map((days) => ({
+      tankId,
+      taskId,
+      doneAt: `${inDays(days)}T12:00:00Z`,
+    })),
+  );
+  await keeper.open(page, '/maintenance');
+  const [due, upcoming, completed] = ['due', 'upcoming', 'completed'].map(
+    (list) => page.getByTestId(`${list}-tasks`),
+  );
+  const rows = completed.getByRole('button');
+  await rows.last().click();
+  await textbox(page, 'Note').fill('30 L');
+  await press(page, 'Save completion');
+  await expect(completed).toContainText('30 L');
+  await expect(due).toContainText('10 days overdue');
+
+  await press(due, 'Change water');
+  await page.getByLabel('Next due').fill(inDays(2));
+  await press(page, 'Save task');
+  await press(upcoming, 'Done: Change water');
+  await expect(rows).toHaveCount(3);
+  await rows.first().click();
+  await page.getByLabel('Date', { exact: true }).fill(inDays(-1));
+  await press(page, 'Save completion');
+  await expect(upcoming).toContainText('Due in 6 days');
+
+  for (const left of [2, 1, 0]) {
+    await rows.last().click();
+    await deleteRecord(page, 'completion');
+    await expect(rows).toHaveCount(left);
+  }
+  await expect(upcoming).toContainText('Due in 2 days');
+  await expect.poll(nextDues(keeper)).toEqual([inDays(2)]);
+});
+
+test('Done on Wednesday for a Saturday task says why the date stays', async ({
+  page,
+  keeper,
+}) => {
+  const saturdays = {
+    scheduleType: 'weekdays',
+    weekdays: [6],
+    nextDue: inDays(3),
+  };
+  await keeper.add('task', dueTask(await keeper.addTank(), saturdays));
+  await keeper.open(page, '/maintenance');
+  await press(page, 'Done: Change water');
+  await expect(
+    page.getByText('still due 7 Mar 2026, its next chosen day'),
+  ).toBeVisible();
+  await expect(page.getByTestId('upcoming-tasks')).toContainText('Done today');
+});
+
+test('a logged test completes the Testing tasks that ask for it, once a day', async ({
+  page,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  await keeper.add(
+    'task',
+    dueTask(tankId, { title: 'Weekly tests', category: 'Testing' }),
+  );
+  await keeper.open(page, '/maintenance');
+  await press(page, 'Add task');
+  await textbox(page, 'Title').fill('Check magnesium');
+  await select(page, 'Category', 'Testing');
+  await select(page, 'Done by a test of', 'Magnesium');
+  await press(page, 'Save task');
+
+  await logTest(page, { Alkalinity: '8.2' });
+  await expect(page.getByTestId('upcoming-tasks')).toContainText(
+    'Weekly tests',
+  );
+  await expect(page.getByTestId('due-tasks')).toContainText('Check magnesium');
+  await logTest(page, { Magnesium: '1320' });
+  await expect(
+    page.getByTestId('completed-tasks').getByRole('button'),
+  ).toHaveText([/Check magnesium/, /Weekly tests/]);
+  await expect.poll(nextDues(keeper)).toEqual([inDays(7), inDays(7)]);
 });

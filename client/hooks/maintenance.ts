@@ -1,5 +1,5 @@
 import { type AgendaItem, agendaOf } from '@reef/core/maintenance/agenda';
-import { dateText } from '@reef/core/time/dateText';
+import { describeDone } from '@reef/core/maintenance/wording';
 import { systemClock } from '@reef/core/time/zoned';
 import { useMemo } from 'react';
 import { create } from 'zustand';
@@ -35,9 +35,9 @@ export function useMarkDone() {
   const store = useStore();
   return useAction(
     ({ id }: Saved<'task'>) => completeTask(store, id, systemClock()),
-    ({ completion, nextDue }, { title }) => {
+    ({ completion, nextDue }, task) => {
       hapticTick();
-      toast.undoable(`“${title}” done. Next due ${dateText(nextDue)}`, () =>
+      toast.undoable(describeDone(task, completion.wasDue, nextDue), () =>
         undoCompletion(store, completion),
       );
     },

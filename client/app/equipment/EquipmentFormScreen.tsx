@@ -1,16 +1,10 @@
-import { equipmentSchema } from '@reef/core/records/equipment';
-import { pastDate } from '@reef/core/records/notAhead';
+import { equipmentFormSchema } from '@reef/core/equipment/form';
 import { DateField } from '@/components/form/DateFields';
 import { FormGroup } from '@/components/form/FormGroup';
 import { NumberField } from '@/components/form/NumberField';
 import { RecordForm } from '@/components/form/RecordForm';
 import { TextField } from '@/components/form/TextField';
 import { useParams } from '@/hooks/navigation';
-
-const formSchema = equipmentSchema.extend({
-  purchasedAt: pastDate.optional(),
-  lastServiceAt: pastDate.optional(),
-});
 
 export function EquipmentFormScreen() {
   const { tankId, equipmentId } = useParams<'EquipmentForm'>();
@@ -19,7 +13,7 @@ export function EquipmentFormScreen() {
       kind="equipment"
       id={equipmentId}
       noun="equipment"
-      schema={formSchema}
+      schema={equipmentFormSchema}
       defaults={{ tankId }}
     >
       {({ control }) => (

@@ -1,6 +1,6 @@
+import { retimed } from '@reef/core/maintenance/completing';
 import { taskCompletionSchema } from '@reef/core/records/maintenance';
 import { pastInstant } from '@reef/core/records/notAhead';
-import { localDate } from '@reef/core/time/zoned';
 import { DateTimeField } from '@/components/form/DateFields';
 import { FormGroup } from '@/components/form/FormGroup';
 import { RecordForm } from '@/components/form/RecordForm';
@@ -26,11 +26,8 @@ export function CompletionFormScreen() {
       schema={formSchema}
       defaults={{}}
       finish={(completion, changes) =>
-        'doneAt' in changes
-          ? {
-              ...completion,
-              doneOn: localDate(Date.parse(completion.doneAt), timeZone),
-            }
+        saved && 'doneAt' in changes
+          ? { ...completion, ...retimed(saved, completion.doneAt, timeZone) }
           : completion
       }
       alsoWrite={async (edited, id, store) =>

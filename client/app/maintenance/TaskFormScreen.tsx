@@ -1,4 +1,4 @@
-import { dueDate } from '@reef/core/maintenance/agenda';
+import { dueDate } from '@reef/core/maintenance/dueDate';
 import { settleDates, taskFormSchema } from '@reef/core/maintenance/editing';
 import { WATER_CHANGE } from '@reef/core/maintenance/wording';
 import type { RecordData } from '@reef/core/records/kinds';

@@ -18,6 +18,7 @@ import { useAction } from '@/hooks/store';
 import { useCurrentTank } from '@/hooks/tanks';
 import { hapticTick } from '@/lib/feedback/haptics';
 import { toast } from '@/lib/feedback/toast';
+import { completionsByTest } from '@/lib/maintenance/completions';
 import type { TestEdit } from '@/lib/readings/testEdits';
 import { usePlanTest } from '@/hooks/tests';
 import type { Saved, SeriesHead, Write } from '@/lib/store/recordStore';
@@ -123,7 +124,8 @@ function OpenLog({
   const save = useAction(async (edit: TestEdit, store) => {
     const plan = await planTest(edit, store);
     if (!plan) return;
-    await store.write(plan.writes, draft.key);
+    const done = await completionsByTest(store, plan.writes);
+    await store.write([...plan.writes, ...done], draft.key);
     draft.forget();
     setTankId(tank.id);
     hapticTick();

@@ -1,9 +1,10 @@
 import { taskFormSchema } from '@reef/core/maintenance/editing';
-import { TASK_CATEGORIES } from '@reef/core/maintenance/wording';
+import { TASK_CATEGORIES, TESTING } from '@reef/core/maintenance/wording';
 import type { RecordData } from '@reef/core/records/kinds';
 import { dateText } from '@reef/core/time/dateText';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTaskFilter } from '@/hooks/maintenance';
+import { useCatalogue } from '@/hooks/parameters';
 import { useTank, useTanks } from '@/hooks/tanks';
 import { SelectField, ToggleField } from '../form/ChoiceFields';
 import { DateField } from '../form/DateFields';
@@ -23,6 +24,7 @@ interface TaskFieldsProps {
 
 export function TaskFields({ control, isNew, dueIfSaved }: TaskFieldsProps) {
   const task = useWatch({ control }) as Task;
+  const catalogue = useCatalogue();
   const tanks = useTanks().data ?? [];
   const shownTank = useTank(useTaskFilter().tankId);
   const categories = [...new Set([...TASK_CATEGORIES, task.category])];
@@ -45,6 +47,18 @@ export function TaskFields({ control, isNew, dueIfSaved }: TaskFieldsProps) {
           label="Category"
           options={categories.map((value) => ({ value, label: value }))}
         />
+        {task.category === TESTING && (
+          <SelectField
+            control={control}
+            name="paramKey"
+            label="Done by a test of"
+            hint="Logging that test completes the task"
+            options={[
+              { value: undefined, label: 'Any parameter' },
+              ...catalogue.all.map(({ key, label }) => ({ value: key, label })),
+            ]}
+          />
+        )}
         {isNew && !shownTank && tanks.length > 1 && (
           <SelectField
             control={control}

@@ -8,6 +8,7 @@ import { useTank } from '@/hooks/tanks';
 import { Button } from '../Button';
 import { ListCard } from '../Card';
 import { ListRow } from '../ListRow';
+import { Pill } from '../Pill';
 import { SyncBadge } from '../SyncBadge';
 import { categoryLook } from './categoryLook';
 import { DuePill } from './DuePill';
@@ -28,7 +29,11 @@ function TaskRow({ item, nameTank }: { item: TaskItem; nameTank?: boolean }) {
       detail={upcoming ? `${summary}\n${dateText(dueOn)}` : summary}
       badges={
         <>
-          <DuePill daysAway={daysAway} />
+          {/* The list's heading says “Due today”. */}
+          {daysAway !== 0 && <DuePill daysAway={daysAway} />}
+          {item.doneToday && (
+            <Pill label="Done today" tone="good" icon={Check} />
+          )}
           <SyncBadge state={task.sync} />
         </>
       }
@@ -40,7 +45,6 @@ function TaskRow({ item, nameTank }: { item: TaskItem; nameTank?: boolean }) {
           compact
           label="Done"
           name={`Done: ${task.title}`}
-          icon={Check}
           variant={upcoming ? 'secondary' : 'primary'}
           busy={markDone.isPending}
           onPress={() => markDone.mutate(task)}

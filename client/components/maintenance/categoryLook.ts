@@ -6,6 +6,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pipette from 'lucide-react-native/icons/pipette';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import TestTube from 'lucide-react-native/icons/test-tube';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { Tone } from '@/lib/theme/tones';
 
@@ -13,6 +14,7 @@ type Category = (typeof TASK_CATEGORIES)[number];
 
 const LOOKS: Record<Category, { icon: LucideIcon; tone: Tone }> = {
   'Water change': { icon: Droplets, tone: 'blue' },
+  Testing: { icon: TestTube, tone: 'primary' },
   'Filter swap': { icon: Funnel, tone: 'teal' },
   'Probe calibration': { icon: Gauge, tone: 'violet' },
   Dosing: { icon: Pipette, tone: 'violet' },

@@ -1,14 +1,40 @@
-import { dueDate } from '@reef/core/maintenance/agenda';
-import { dueAfterRevising, markDone } from '@reef/core/maintenance/completing';
+import {
+  isTaskToTest,
+  newCompletion,
+  putsOff,
+} from '@reef/core/maintenance/completing';
+import { storedDates } from '@reef/core/maintenance/dueDate';
+import { derivedId } from '@reef/core/records/ids';
 import type { Identified } from '@reef/core/records/kinds';
 import { type Clock, systemClock } from '@reef/core/time/zoned';
 import { newId } from '../store/newId';
 import type { RecordStore, Write } from '../store/recordStore';
 import { loadTasks } from './loadTasks';
 
+type Task = Identified<'task'>;
 type Completion = Identified<'taskCompletion'>;
 
 const LOCK = 'completions';
+
+const saving = (task: Task): Write => ({
+  kind: 'task',
+  id: task.id,
+  data: task,
+});
+
+function completing(
+  task: Task,
+  history: Completion[],
+  completion: Completion,
+  timeZone: string,
+) {
+  const dates = storedDates(task, history, [...history, completion], timeZone);
+  const writes: Write[] = [
+    { kind: 'taskCompletion', id: completion.id, data: completion },
+    saving({ ...task, ...dates }),
+  ];
+  return { writes, nextDue: dates.nextDue };
+}
 
 /** Reads the task again, because the row on screen can be a moment behind. */
 export const completeTask = (
@@ -20,31 +46,70 @@ export const completeTask = (
     const { tasks, completions } = await loadTasks(store);
     const task = tasks.find(({ id }) => id === taskId);
     if (!task) throw new Error('That task was deleted.');
-    const dueOn = dueDate(task, completions, clock.timeZone);
-    const { completion, nextDue } = markDone({ task, dueOn }, clock);
-    const id = newId();
-    await store.write([
-      { kind: 'taskCompletion', id, data: completion },
-      { kind: 'task', id: taskId, data: { ...task, nextDue } },
-    ]);
-    return { completion: { ...completion, id }, nextDue };
+    const completion = {
+      ...newCompletion(task, completions, clock),
+      id: newId(),
+    };
+    const { writes, nextDue } = completing(
+      task,
+      completions,
+      completion,
+      clock.timeZone,
+    );
+    await store.write(writes);
+    return { completion, nextDue };
   });
 
-/** Keeps a task's date true when a completion of it is edited or removed. */
+/** The writes that complete the Testing tasks which a new test has done. */
+export async function completionsByTest(
+  store: RecordStore,
+  testWrites: Write[],
+) {
+  const readings = testWrites.flatMap((write) =>
+    write.kind === 'reading' && 'data' in write ? [write.data] : [],
+  );
+  const [first] = readings;
+  if (!first) return [];
+  const clock = systemClock();
+  const paramKeys = readings.map(({ paramKey }) => paramKey);
+  const { tasks, completions } = await loadTasks(store);
+  return tasks
+    .filter(
+      (task) => task.tankId === first.tankId && isTaskToTest(task, paramKeys),
+    )
+    .flatMap((task) => {
+      const done = newCompletion(
+        task,
+        completions,
+        clock,
+        Date.parse(first.takenAt),
+      );
+      if (!putsOff(task, done)) return [];
+      const id = derivedId('taskCompletion', task.id, done.doneOn!);
+      return completing(task, completions, { ...done, id }, clock.timeZone)
+        .writes;
+    });
+}
+
+/** Keeps a task's stored date true when a completion of it is edited or removed. */
 export async function redateTask(
   store: RecordStore,
-  revision: { removed: Completion; added?: Completion },
+  { removed, added }: { removed: Completion; added?: Completion },
 ): Promise<{ writes: Write[]; undo: Write[] }> {
-  const { tasks, completions } = await loadTasks(store);
-  const task = tasks.find(({ id }) => id === revision.removed.taskId);
+  const task = await store.get('task', removed.taskId);
   if (!task) return { writes: [], undo: [] };
-  const { timeZone } = systemClock();
-  const nextDue = dueAfterRevising(task, completions, revision, timeZone);
-  const dated = (date: string): Write[] =>
-    nextDue === task.nextDue
-      ? []
-      : [{ kind: 'task', id: task.id, data: { ...task, nextDue: date } }];
-  return { writes: dated(nextDue), undo: dated(task.nextDue) };
+  // The completion before it can be of any age.
+  const before = await store.list('taskCompletion');
+  const others = before.filter(({ id }) => id !== removed.id);
+  const after = added ? [...others, added] : others;
+  const redated = {
+    ...task,
+    ...storedDates(task, before, after, systemClock().timeZone),
+  };
+  return redated.nextDue === task.nextDue &&
+    redated.derivedDue === task.derivedDue
+    ? { writes: [], undo: [] }
+    : { writes: [saving(redated)], undo: [saving(task)] };
 }
 
 export const undoCompletion = (store: RecordStore, removed: Completion) =>

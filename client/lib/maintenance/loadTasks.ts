@@ -1,9 +1,12 @@
-import { completionsMatterFrom } from '@reef/core/maintenance/agenda';
+import { readCompletions } from '@reef/core/maintenance/dueDate';
+import { correctedNow } from '@reef/core/time/zoned';
 import type { RecordStore } from '../store/recordStore';
 
 /** Every task, with only the completions that can bear on its date. */
 export async function loadTasks(store: RecordStore) {
   const tasks = await store.list('task');
-  const from = completionsMatterFrom(tasks, Date.now());
-  return { tasks, completions: await store.list('taskCompletion', { from }) };
+  const completions = await readCompletions(tasks, correctedNow(), (from) =>
+    store.list('taskCompletion', { from }),
+  );
+  return { tasks, completions };
 }

@@ -1,4 +1,4 @@
-import { dueDate } from '@reef/core/maintenance/agenda';
+import { dueDate } from '@reef/core/maintenance/dueDate';
 import type { RecordKind } from '@reef/core/records/kinds';
 import { roundTo } from '@reef/core/numbers/formatNumber';
 import { loadSupplies } from '../dosing/supplies';

@@ -1,43 +1,47 @@
 import type { Identified, RecordData } from '../records/kinds';
 import { localDate, type Clock } from '../time/zoned';
-import { dueDate, governingCompletion, type AgendaItem } from './agenda';
+import { dueDate, enteredAt, movedAt } from './dueDate';
 import { dueAfter } from './schedule';
+import { TESTING } from './wording';
 
 type Task = Identified<'task'>;
-type Completion = Identified<'taskCompletion'>;
+type Completion = RecordData<'taskCompletion'>;
 
-/** What "Done" saves: a completion, and the task's next date. */
-export function markDone(
-  { task, dueOn }: Pick<AgendaItem, 'task' | 'dueOn'>,
-  { now, timeZone }: Clock,
-): { completion: RecordData<'taskCompletion'>; nextDue: string } {
-  const doneOn = localDate(now, timeZone);
-  return {
-    completion: {
-      taskId: task.id,
-      tankId: task.tankId,
-      doneAt: new Date(now).toISOString(),
-      doneOn,
-      wasDue: dueOn,
-      note: '',
-    },
-    nextDue: dueAfter(task, doneOn),
-  };
-}
+const iso = (time: number) => new Date(time).toISOString();
 
-/** The task's date once a completion is removed, or replaced by its edit. */
-export function dueAfterRevising(
+/** What "Done" logs. */
+export const newCompletion = (
   task: Task,
-  completions: readonly Completion[],
-  { removed, added }: { removed: Completion; added?: Completion },
+  history: readonly Completion[],
+  { now, timeZone }: Clock,
+  doneAt = now,
+): Completion => ({
+  taskId: task.id,
+  tankId: task.tankId,
+  doneAt: iso(doneAt),
+  doneOn: localDate(doneAt, timeZone),
+  wasDue: dueDate(task, history, timeZone),
+  // The date may have been moved on a device whose clock is ahead.
+  loggedAt: iso(Math.max(now, movedAt(task) + 1)),
+  note: '',
+});
+
+/** The fields that change when a completion is given another time. */
+export const retimed = (
+  saved: Completion,
+  doneAt: string,
   timeZone: string,
-) {
-  const others = completions.filter(({ id }) => id !== removed.id);
-  const governed = governingCompletion(task, [...others, removed]) === removed;
-  const nextDue = governed ? (removed.wasDue ?? task.anchorDate) : task.nextDue;
-  return dueDate(
-    { ...task, nextDue },
-    added ? [...others, added] : others,
-    timeZone,
-  );
-}
+) => ({
+  doneAt,
+  doneOn: localDate(Date.parse(doneAt), timeZone),
+  loggedAt: saved.loggedAt ?? iso(enteredAt(saved)),
+});
+
+export const isTaskToTest = (
+  { category, paramKey }: Task,
+  paramKeys: readonly string[],
+) => category === TESTING && (!paramKey || paramKeys.includes(paramKey));
+
+/** A second test in a day, or an old one typed in, puts nothing off and is no completion. */
+export const putsOff = (task: Task, { doneOn, wasDue }: Completion) =>
+  dueAfter(task, doneOn!) > wasDue!;

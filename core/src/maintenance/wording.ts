@@ -1,10 +1,14 @@
 import type { Schedule } from './schedule';
+import { dateText } from '../time/dateText';
 import { counted } from '../verdict/wording';
 
 export const WATER_CHANGE = 'Water change';
 
+export const TESTING = 'Testing';
+
 export const TASK_CATEGORIES = [
   WATER_CHANGE,
+  TESTING,
   'Filter swap',
   'Probe calibration',
   'Dosing',
@@ -52,4 +56,16 @@ export function describeDue(daysAway: number) {
   if (daysAway < 0) return `${counted(-daysAway, 'day')} overdue`;
   if (daysAway === 0) return 'Due today';
   return daysAway === 1 ? 'Due tomorrow' : `Due in ${daysAway} days`;
+}
+
+/** Says so when Done leaves the date where it was. */
+export function describeDone(
+  { title, scheduleType }: Schedule & { title: string },
+  wasDue: string | undefined,
+  nextDue: string,
+) {
+  if (nextDue !== wasDue)
+    return `“${title}” done. Next due ${dateText(nextDue)}`;
+  const why = scheduleType === 'weekdays' ? ', its next chosen day' : '';
+  return `“${title}” logged for today. It is still due ${dateText(nextDue)}${why}`;
 }

@@ -3,6 +3,7 @@ import {
   calendarDate,
   instant,
   notes,
+  parameterKey,
   recordId,
   requiredText,
   wholeNumberBetween,
@@ -16,6 +17,8 @@ export const taskSchema = z
     tankId: recordId,
     title: requiredText('a title', 80),
     category: requiredText('a category', 40),
+    /** A Testing task with this is completed only by a test of it. */
+    paramKey: parameterKey.optional(),
     scheduleType: z.enum([
       'weekly',
       'fortnightly',
@@ -27,8 +30,11 @@ export const taskSchema = z
     n: intervalDays.optional(),
     /** 0 is Sunday. */
     weekdays: z.array(wholeNumberBetween(0, 6)).max(7).optional(),
+    /** The date that holds while no completion does. */
     anchorDate: calendarDate,
     nextDue: calendarDate,
+    /** Equal to `nextDue` while that is only a copy of what a completion gives. */
+    derivedDue: calendarDate.optional(),
     /** When the keeper last moved the date. Older completions don't count. */
     rescheduledAt: instant.optional(),
     remind: z.boolean(),
@@ -51,6 +57,8 @@ export const taskCompletionSchema = z.object({
   tankId: recordId.optional(),
   /** The date where it was done, so that every time zone counts from it. */
   doneOn: calendarDate.optional(),
-  /** The due date that it met, which an undo brings back. */
+  /** The due date that it met. */
   wasDue: calendarDate.optional(),
+  /** When it was entered, which back-dating leaves as it is. */
+  loggedAt: instant.optional(),
 });

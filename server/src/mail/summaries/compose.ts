@@ -1,5 +1,6 @@
 import type { MailSection, SummaryFrequency } from '@reef/core/mail/contract';
-import { agendaOf, completionsMatterFrom } from '@reef/core/maintenance/agenda';
+import { agendaOf } from '@reef/core/maintenance/agenda';
+import { readCompletions } from '@reef/core/maintenance/dueDate';
 import { describeDue } from '@reef/core/maintenance/wording';
 import {
   type Catalogue,
@@ -105,9 +106,9 @@ async function upcomingTasks(
   frequency: SummaryFrequency,
 ) {
   const tasks = await listRecords(context, account, 'task');
-  const completions = await listRecords(context, account, 'taskCompletion', {
-    from: completionsMatterFrom(tasks, clock.now),
-  });
+  const completions = await readCompletions(tasks, clock.now, (from) =>
+    listRecords(context, account, 'taskCompletion', { from }),
+  );
   const { due, upcoming } = agendaOf(tasks, completions, clock);
   return [...due, ...upcoming].filter(
     ({ daysAway }) => daysAway < DAYS_AHEAD[frequency],
