@@ -3,6 +3,7 @@ import { controllersSubject } from './controllers/subject';
 import { dosingSubject } from './dosing/subject';
 import { equipmentSubject } from './equipment/subject';
 import { expensesSubject } from './expenses/subject';
+import { journalSubject } from './journal/subject';
 import { labsSubject } from './labs/subject';
 import { livestockSubject } from './livestock/subject';
 import { maintenanceSubject } from './maintenance/subject';
@@ -19,6 +20,7 @@ export const SUBJECTS = [
   labsSubject,
   maintenanceSubject,
   dosingSubject,
+  journalSubject,
   livestockSubject,
   photosSubject,
   parSubject,

@@ -80,6 +80,7 @@ export async function pullOneOfEverything(store) {
     }),
     doseId: inTank('doseLog', { productId, bottleId, ml: 30, dosedAt: at }),
     completionId: inTank('taskCompletion', { taskId, doneAt: at, note: '' }),
+    noteId: inTank('journalNote', { notedAt: at, text: 'Started GFO' }),
     livestockId: inTank('livestock', {
       kind: 'fish',
       name: 'Goby',

@@ -73,6 +73,12 @@ export async function planTour(demo: Server) {
     calculator: [`${tank}/dosing/calculator`],
     bottleForm: ['/bottle'],
     productForm: ['/product'],
+    planRates: [
+      `${tank}/dosing/plan?planId=${(await first('dosePlan')).id}`,
+      '30 ml a day',
+    ],
+    journal: [`${tank}/journal`],
+    noteForm: [`${tank}/note`, 'Save note'],
     equipment: [`${tank}/equipment`],
     equipmentForm: [`${tank}/equipment-form`],
     expenses: [`${tank}/expenses`],

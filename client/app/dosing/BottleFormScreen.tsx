@@ -1,4 +1,5 @@
-import { bottleFormSchema } from '@reef/core/dosing/forms';
+import { bottleFormSchema, withLevel } from '@reef/core/dosing/forms';
+import { correctedNow } from '@reef/core/time/zoned';
 import { Button } from '@/components/Button';
 import { ProductChooser } from '@/components/dosing/ProductChooser';
 import { FormGroup } from '@/components/form/FormGroup';
@@ -7,6 +8,8 @@ import { RecordForm } from '@/components/form/RecordForm';
 import { LoadingScreen } from '@/components/LoadingScreen';
 import { useSupplies } from '@/hooks/dosing';
 import { useParams } from '@/hooks/navigation';
+import { useCatalogue } from '@/hooks/parameters';
+import { keepOtherLevels } from '@/lib/dosing/keepLevels';
 import {
   firstChoice,
   productWrites,
@@ -15,6 +18,7 @@ import {
 
 export function BottleFormScreen() {
   const { bottleId } = useParams<'BottleForm'>();
+  const catalogue = useCatalogue();
   const query = useSupplies();
   if (!query.data) return <LoadingScreen title="Bottle" query={query} />;
 
@@ -25,17 +29,25 @@ export function BottleFormScreen() {
       kind="bottle"
       id={bottleId}
       noun="bottle"
-      schema={bottleFormSchema}
+      schema={bottleFormSchema(catalogue)}
       defaults={{ productId: firstChoice(products) }}
       derived={level && { remainingMl: level.remainingMl }}
       finish={(bottle, changes) =>
         withProductId(
-          !bottleId || 'remainingMl' in changes
-            ? { ...bottle, levelSetAt: new Date().toISOString() }
-            : bottle,
+          withLevel(
+            bottle,
+            'remainingMl' in changes ? undefined : level,
+            correctedNow(),
+          ),
         )
       }
-      alsoWrite={productWrites}
+      alsoWrite={async (bottle, id, store) => [
+        ...(await productWrites(bottle, id, store)),
+        ...(bottle.levelSetAt === level?.bottle.levelSetAt
+          ? []
+          : (await keepOtherLevels(store, id)).writes),
+      ]}
+      alongsideDelete={keepOtherLevels}
       deleteConsequence="The doses logged from it stay."
     >
       {(form) => (
@@ -54,7 +66,7 @@ export function BottleFormScreen() {
               label="Level now"
               suffix="ml"
               placeholder="Full"
-              hint="Doses that you log from now on come off this level"
+              hint="What is dosed from now on comes off this level"
             />
             {!!bottleId && (
               <Button

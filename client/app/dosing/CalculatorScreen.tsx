@@ -1,4 +1,4 @@
-import { dailyMl } from '@reef/core/dosing/bottles';
+import { dailyMl } from '@reef/core/dosing/plans';
 import { NEW_PRODUCT } from '@reef/core/dosing/forms';
 import { useState } from 'react';
 import { DoseCalculator } from '@/components/dosing/DoseCalculator';
@@ -67,7 +67,7 @@ function OpenCalculator({ tankId }: { tankId: string }) {
         tankId={tankId}
         productId={productId}
         parameter={parameter}
-        strength={product?.paramKey ? product.effectPerMlPer100L : undefined}
+        product={product?.paramKey ? product : undefined}
         plannedMlPerDay={dailyMl(productId, plans)}
         latest={verdicts.find(
           (verdict) => verdict.parameter.key === parameter.key,

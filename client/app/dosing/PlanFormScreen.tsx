@@ -1,18 +1,22 @@
 import { planFormSchema } from '@reef/core/dosing/forms';
 import { PlanFields } from '@/components/dosing/PlanFields';
 import { ProductChooser } from '@/components/dosing/ProductChooser';
+import { RateHistory } from '@/components/dosing/RateHistory';
 import { RecordForm } from '@/components/form/RecordForm';
 import { LoadingScreen } from '@/components/LoadingScreen';
 import { useSupplies } from '@/hooks/dosing';
 import { useParams } from '@/hooks/navigation';
+import { useCatalogue } from '@/hooks/parameters';
 import {
   firstChoice,
   productWrites,
   withProductId,
 } from '@/lib/dosing/productChoice';
+import { rateWrites } from '@/lib/dosing/rates';
 
 export function PlanFormScreen() {
   const { tankId, planId } = useParams<'PlanForm'>();
+  const catalogue = useCatalogue();
   const query = useSupplies();
   if (!query.data) return <LoadingScreen title="Plan" query={query} />;
 
@@ -28,22 +32,30 @@ export function PlanFormScreen() {
       kind="dosePlan"
       id={planId}
       noun="plan"
-      schema={planFormSchema}
+      schema={planFormSchema(catalogue)}
       defaults={{
         tankId,
         productId: firstChoice(unplanned),
         splits: 1,
         active: true,
+        pumped: false,
         reminder: false,
       }}
+      derived={{
+        pumped: plans.find(({ plan }) => plan.id === planId)?.plan.pumped,
+      }}
       finish={withProductId}
-      alsoWrite={productWrites}
-      deleteConsequence="The product and the doses already logged stay."
+      alsoWrite={async (plan, id, store) => [
+        ...(await productWrites(plan, id, store)),
+        ...(await rateWrites(store, { ...plan, id })),
+      ]}
+      deleteConsequence="The product, its past rates and the doses already logged stay."
     >
       {(form) => (
         <>
           <ProductChooser detailed form={form} products={products} />
           <PlanFields control={form.control} />
+          {!!planId && <RateHistory planId={planId} />}
         </>
       )}
     </RecordForm>

@@ -4,6 +4,7 @@ import {
   LowBottlesPanel,
   RecentDosesPanel,
 } from '@/components/dosing/dashboardParts';
+import { RateRecorder } from '@/components/dosing/RateRecorder';
 import type { Subject } from '@/lib/navigation/screens';
 import { BottleFormScreen } from './BottleFormScreen';
 import { CalculatorScreen } from './CalculatorScreen';
@@ -21,6 +22,7 @@ declare module '@/lib/navigation/screens' {
       doseId?: string;
       productId?: string;
       ml?: string;
+      extra?: 'yes';
     };
     BottleForm: { bottleId?: string } | undefined;
     ProductForm: { productId?: string } | undefined;
@@ -63,4 +65,5 @@ export const dosingSubject: Subject = {
   },
   tankLinks: [DosingLink],
   tankPanels: [DueDosesPanel, LowBottlesPanel, RecentDosesPanel],
+  background: [RateRecorder],
 };

@@ -22,6 +22,8 @@ const EDITORS: { [K in RecordKind]?: (go: Go, record: Identified<K>) => void } =
     task: (go, { tankId, id }) => go.to('TaskForm', { tankId, taskId: id }),
     taskCompletion: (go, { id }) =>
       go.to('CompletionForm', { completionId: id }),
+    journalNote: (go, { tankId, id }) =>
+      go.to('NoteForm', { tankId, noteId: id }),
     livestock: (go, { tankId, id }) =>
       go.to('LivestockForm', { tankId, livestockId: id }),
     parMap: (go, { tankId, id }) => go.to('ParMapForm', { tankId, mapId: id }),

@@ -1,12 +1,13 @@
-import { doseQuestionSchema } from '@reef/core/dosing/forms';
+import { type DoseFigures, doseQuestionSchema } from '@reef/core/dosing/forms';
 import type { Parameter } from '@reef/core/parameters/catalogue';
 import { exactValue } from '@reef/core/parameters/exactValue';
 import { formatRange, withUnit } from '@reef/core/parameters/format';
 import { volumeUnit } from '@reef/core/parameters/volume';
+import type { RecordData } from '@reef/core/records/kinds';
 import { momentText } from '@reef/core/time/dateText';
 import type { Verdict } from '@reef/core/verdict/verdict';
 import { useEffect } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type FieldPath, useWatch } from 'react-hook-form';
 import { useTargets } from '@/hooks/parameters';
 import { useZodForm } from '@/hooks/forms';
 import { useSettings } from '@/hooks/settings';
@@ -17,19 +18,20 @@ import { NumberField } from '../form/NumberField';
 import { Grid } from '../Grid';
 import { Notice } from '../Notice';
 import { DoseResult } from './DoseResult';
-import { strengthField } from './strengthField';
+import { StrengthFields, useTypedLabel } from './StrengthFields';
 
 interface DoseCalculatorProps {
   tankId: string;
   productId: string;
   parameter: Parameter;
-  strength?: number;
+  /** Absent where it isn't linked to this parameter. */
+  product?: RecordData<'product'>;
   plannedMlPerDay: number;
   latest?: Pick<Verdict, 'newest' | 'stale'>;
 }
 
 export function DoseCalculator({
-  strength,
+  product,
   latest,
   ...subject
 }: DoseCalculatorProps) {
@@ -37,12 +39,14 @@ export function DoseCalculator({
   const unit = useUnit(parameter);
   const settings = useSettings();
   const band = useTargets(tankId)(parameter);
+  const labelFor = useTypedLabel();
+  const measured = latest && exactValue(latest.newest);
   const schema = doseQuestionSchema(parameter, unit);
   const { control, trigger, subscribe } = useZodForm(schema, {
-    current: latest && exactValue(latest.newest),
+    current: measured,
     target: parameter.ceilingOnly ? undefined : (band.min + band.max) / 2,
     volumeLiters: useTank(tankId)?.volumeLiters,
-    effectPerMlPer100L: strength,
+    strengthLabel: labelFor(parameter, product),
   });
   const figures = schema.safeParse(useWatch({ control })).data;
 
@@ -51,7 +55,7 @@ export function DoseCalculator({
     () =>
       subscribe({
         formState: { values: true },
-        callback: () => void trigger(),
+        callback: ({ name }) => void trigger(name as FieldPath<DoseFigures>),
       }),
     [subscribe, trigger],
   );
@@ -87,13 +91,18 @@ export function DoseCalculator({
           label="Tank volume"
           unit={volumeUnit(settings)}
         />
-        <NumberField
-          control={control}
-          name="effectPerMlPer100L"
-          {...strengthField(parameter)}
-        />
       </FormGroup>
-      <DoseResult {...subject} figures={figures} />
+      <FormGroup title="Strength">
+        <StrengthFields control={control} parameter={parameter} />
+      </FormGroup>
+      <DoseResult
+        {...subject}
+        figures={figures}
+        // A level that is typed over the reading is taken to be today's.
+        measuredAt={
+          figures?.current === measured ? latest?.newest.takenAt : undefined
+        }
+      />
     </>
   );
 }

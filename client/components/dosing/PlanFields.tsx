@@ -31,6 +31,12 @@ export function PlanFields({
           label="Amount per day"
           suffix="ml"
         />
+        <ToggleField
+          control={control}
+          name="pumped"
+          label="Dosed by a pump"
+          hint="It comes off the bottle with no doses to log"
+        />
         <NumberField
           whole
           control={control}
@@ -42,25 +48,27 @@ export function PlanFields({
           control={control}
           name="active"
           label="Active"
-          hint="A paused plan doesn't remind, or count towards days left"
+          hint="A paused plan doesn't remind, draw on a bottle or count towards days left"
         />
       </FormGroup>
-      <FormGroup title="Reminder">
-        <ToggleField
-          control={control}
-          name="reminder"
-          label="Remind me"
-          hint="For doses that you give by hand"
-        />
-        {values.reminder && (
-          <ReminderTimeField
+      {!values.pumped && (
+        <FormGroup title="Reminder">
+          <ToggleField
             control={control}
-            name="remindAt"
-            label={split ? 'First dose' : 'Time'}
-            hint={split && `Reminds at ${doseTimes(split).join(', ')}`}
+            name="reminder"
+            label="Remind me"
+            hint="For doses that you give by hand"
           />
-        )}
-      </FormGroup>
+          {values.reminder && (
+            <ReminderTimeField
+              control={control}
+              name="remindAt"
+              label={split ? 'First dose' : 'Time'}
+              hint={split && `Reminds at ${doseTimes(split).join(', ')}`}
+            />
+          )}
+        </FormGroup>
+      )}
     </>
   );
 }

@@ -28,6 +28,7 @@ export function PlanList({
       {items.map(({ plan, product }) => {
         const { loggedMl = 0, openTimes, due } = progressOf(plan) ?? {};
         const finished = openTimes?.length === 0;
+        const label = plan.pumped ? 'Log extra' : 'Log dose';
         return (
           <ListRow
             key={plan.id}
@@ -52,14 +53,14 @@ export function PlanList({
             action={
               <Button
                 compact
-                label="Log dose"
-                name={`Log dose: ${product.name}`}
+                label={label}
+                name={`${label}: ${product.name}`}
                 variant={due ? 'primary' : 'secondary'}
                 onPress={() =>
                   go.to('DoseForm', {
                     tankId,
                     productId: product.id,
-                    ml: String(splitMl(plan)),
+                    ...(!plan.pumped && { ml: String(splitMl(plan)) }),
                   })
                 }
               />

@@ -19,6 +19,7 @@ import { useZodForm } from '@/hooks/forms';
 import { useGo, useRouteTankId } from '@/hooks/navigation';
 import { type Doomed, useRecord, useRemove } from '@/hooks/records';
 import { useAction } from '@/hooks/store';
+import { confirm, type Question } from '@/lib/feedback/confirm';
 import { toast } from '@/lib/feedback/toast';
 import { recordName } from '@/lib/records/recordName';
 import { newId } from '@/lib/store/newId';
@@ -53,6 +54,8 @@ interface RecordFormProps<K extends RecordKind> {
   draftName?: string;
   /** A stricter schema than the record's, for rules that only forms have. */
   schema?: z.ZodType<RecordData<K>>;
+  /** A question to put before values that look mistyped are saved. */
+  askFirst?: (data: RecordData<K>) => Question | undefined;
   /** Fills derived fields just before saving. */
   finish?: (data: RecordData<K>, changes: FieldChanges) => RecordData<K>;
   /** Further writes that are saved along with the record. */
@@ -157,6 +160,11 @@ function OpenForm<K extends RecordKind>(props: OpenFormProps<K>) {
     },
   );
 
+  const submit = form.handleSubmit(async (data) => {
+    const question = props.askFirst?.(data);
+    if (!question || (await confirm(question))) save.mutate(data);
+  });
+
   const name = recordName(opened);
   const deleteRecord = () =>
     remove.mutate({
@@ -186,11 +194,7 @@ function OpenForm<K extends RecordKind>(props: OpenFormProps<K>) {
         )
       }
       footer={
-        <Button
-          label={`Save ${noun}`}
-          busy={save.isPending}
-          onPress={form.handleSubmit((data) => save.mutate(data))}
-        />
+        <Button label={`Save ${noun}`} busy={save.isPending} onPress={submit} />
       }
     >
       <DraftNotice draft={draft} />

@@ -11,6 +11,7 @@ const COMMON: RecordKind[] = [
   'reading',
   'doseLog',
   'taskCompletion',
+  'journalNote',
   'livestock',
   'equipment',
   'expense',

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { bottleLevel } from '@reef/core/dosing/bottles';
+import { bottleLevels, drawOf } from '@reef/core/dosing/bottles';
 import { SEEDED } from '@reef/core/maintenance/testing/arbitraries';
 import { DAY } from '@reef/core/time/zoned';
 import fc from 'fast-check';
@@ -7,6 +7,8 @@ import { expect, test, vi } from 'vitest';
 import { createStore } from '../store/createStore';
 import { createMemoryStorage } from '../store/testing/memoryStorage';
 import { iso, removal, START, tank } from '../store/testing/writes';
+import { bottlesWithoutTank } from './bottlesWithoutTank';
+import { keepOtherLevels } from './keepLevels';
 import { loadSupplies } from './supplies';
 
 const productId = randomUUID();
@@ -44,13 +46,22 @@ test('levels from the stored sums match those from every dose', async () => {
       const expectTrueLevels = async () => {
         const all = await store.list('doseLog');
         const { bottles } = await loadSupplies(store);
-        expect(bottles.map((item) => item.remainingMl)).toEqual(
-          [0, 1].map(
-            (at) => bottleLevel(bottles[at].bottle, all, []).remainingMl,
-          ),
+        const stock = {
+          bottles: bottles.map((item) => item.bottle),
+          draws: all.map(drawOf),
+          doses: all,
+          plans: [],
+          rates: [],
+        };
+        expect(bottles).toMatchObject(
+          bottleLevels(stock, Date.now()).map(({ remainingMl }) => ({
+            remainingMl,
+          })),
         );
       };
-      const bottles = bottleIds.map((id, at) => bottle(setDays[at], 1e5, id));
+      const bottles = bottleIds.map((id, at) =>
+        bottle(setDays[at], [2000, 1e5][at], id),
+      );
       await store.write([...tanks, product, ...bottles, ...logged]);
       await expectTrueLevels();
       await store.write([
@@ -87,4 +98,42 @@ test('ten years of finished bottles are known without reading a dose', async () 
   const texts = await Promise.all(read.mock.results.map(({ value }) => value));
   expect(texts.join()).toContain(productId);
   expect(texts.join()).not.toMatch(/"own":{[^}]*"dosedAt"/);
+});
+
+test('setting one bottle’s level, or deleting a tank, leaves what a pump took', async () => {
+  const store = createStore(createMemoryStorage());
+  const display = tank();
+  const since = iso(Date.now() - 10 * DAY);
+  const [open, spare] = [400, 1000].map((remainingMl) =>
+    write('bottle', {
+      productId,
+      capacityMl: 1000,
+      remainingMl,
+      levelSetAt: since,
+    }),
+  );
+  const pump = {
+    tankId: display.id,
+    productId,
+    planId: randomUUID(),
+    since,
+    mlPerDay: 30,
+    pumped: true,
+  };
+  await store.write([display, product, open, spare, write('doseRate', pump)]);
+  const levels = async () =>
+    (await loadSupplies(store)).bottles
+      .map((item) => Math.round(item.remainingMl))
+      .sort();
+  expect(await levels()).toEqual([100, 1000]);
+
+  const { writes, undo } = await keepOtherLevels(store, open.id);
+  await store.write([...writes, removal(open)]);
+  expect(await levels()).toEqual([1000]);
+  await store.write([...undo, open]);
+  await store.write([
+    ...(await bottlesWithoutTank(store, display.id)).writes,
+    removal(display),
+  ]);
+  expect(await levels()).toEqual([100, 1000]);
 });

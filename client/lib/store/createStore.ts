@@ -53,6 +53,13 @@ export function createStore(
           ? savedOf<K>(record)
           : undefined;
       }),
+    changedAt: (ids) =>
+      read(async (table) => {
+        const found = [...(await table.find(ids))];
+        return new Map(
+          found.map(([id, { row }]) => [id, Date.parse(row.updatedAt)]),
+        );
+      }),
     seriesHeads: (tankId) => read((table) => readHeads(table, tankId)),
     daySummaries: (tankId, { paramKey, source, controllerId }, span = {}) =>
       read((table) => {

@@ -81,6 +81,8 @@ export interface RecordStore {
   ): Promise<Saved<K>[]>;
   /** Newest first, equal times by descending id. */
   readings(query: ReadingQuery): Promise<Saved<'reading'>[]>;
+  /** When each record was last saved or deleted, in epoch milliseconds. */
+  changedAt(ids: string[]): Promise<Map<string, number>>;
   /** Every series of a tank, at a cost that does not grow with its history. */
   seriesHeads(tankId: string): Promise<SeriesHead[]>;
   /** Every day that overlaps the span, oldest first. */

@@ -7,3 +7,6 @@ export const roundMl = (ml: number) => {
 };
 
 export const formatMl = (ml: number) => `${roundMl(ml)} ml`;
+
+export const sumOf = (amounts: readonly { ml: number }[]) =>
+  amounts.reduce((sum, { ml }) => sum + ml, 0);

@@ -2,9 +2,32 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { instants, SEEDED } from '../maintenance/testing/arbitraries';
 import { DAY, HOUR } from '../time/zoned';
-import { bottleInUse, bottleLevel, isReplaced } from './bottles';
-import { aBottle, aDose, aPlan } from './testing/builders';
+import { bottleInUse, bottleLevels, drawOf, isReplaced } from './bottles';
+import { rateSpans } from './rates';
+import { aBottle, aDose, aPlan, aRate, day, onDay } from './testing/builders';
 import { describeSupply } from './wording';
+
+const levelsOf = (
+  bottles,
+  { doses = [], plans = [], rates = [] },
+  now = day(10),
+) =>
+  bottleLevels(
+    {
+      bottles,
+      plans,
+      doses,
+      draws: doses.map(drawOf),
+      rates: rateSpans(rates),
+    },
+    now,
+  );
+
+const bottleLevel = (bottle, doses, plans) =>
+  levelsOf([bottle], { doses, plans })[0];
+
+const left = (...given) =>
+  levelsOf(...given).map(({ remainingMl }) => Number(remainingMl.toFixed(6)));
 
 test('30 ml from 1000 on a 30 ml plan leaves 970 ml and 32 days', () => {
   expect(bottleLevel(aBottle(), [aDose()], [aPlan()])).toMatchObject({
@@ -114,4 +137,85 @@ test('an empty bottle is replaced by a spare or a later one of its product', () 
     false,
     false,
   ]);
+});
+
+test('a small spare waits while a large bottle is open', () => {
+  const open = aBottle({ capacityMl: 5000, remainingMl: 2000 });
+  const levels = levelsOf([aBottle({ id: 'spare' }), open], {});
+  expect(bottleInUse('product', levels).bottle).toBe(open);
+});
+
+test('what a bottle is too empty to give comes from a spare that was there', () => {
+  const low = aBottle({ remainingMl: 10 });
+  const doses = [aDose({ ml: 300, dosedAt: onDay(2) })];
+  const spare = (days) => aBottle({ id: 'spare', levelSetAt: onDay(days) });
+  expect(left([low, spare(1)], { doses })).toEqual([0, 710]);
+  expect(left([low, spare(3)], { doses })).toEqual([0, 1000]);
+});
+
+test('a bottle never shows more than it holds', () => {
+  expect(
+    left([aBottle({ capacityMl: 500 })], { doses: [aDose({ ml: 60 })] }),
+  ).toEqual([500]);
+});
+
+test('a pump draws by its dated rates, and then from the spare', () => {
+  const rates = [
+    aRate({ since: onDay(-50) }),
+    aRate({ since: onDay(10), mlPerDay: 40 }),
+    aRate({ since: onDay(30), mlPerDay: 0 }),
+  ];
+  const bottles = [aBottle(), aBottle({ id: 'spare', levelSetAt: onDay(5) })];
+  expect(left(bottles, { rates }, day(10))).toEqual([700, 1000]);
+  expect(left(bottles, { rates }, day(60))).toEqual([0, 900]);
+  expect(left(bottles, { rates: [aRate({ pumped: false })] })).toEqual([
+    1000, 1000,
+  ]);
+});
+
+test('a new bottle owes nothing for the days on which the pump ran dry', () => {
+  const bottles = [aBottle(), aBottle({ id: 'new', levelSetAt: onDay(50) })];
+  expect(left(bottles, { rates: [aRate()] }, day(51))).toEqual([0, 970]);
+});
+
+test('a pumped dose that is also logged counts once, and an extra one counts', () => {
+  const after = (dose) =>
+    left([aBottle()], { rates: [aRate()], doses: [aDose(dose)] });
+  expect(after({})).toEqual([700]);
+  expect(after({ ml: 100 })).toEqual([630]);
+  expect(after({ extra: true })).toEqual([670]);
+});
+
+test('with enough on hand, every millilitre comes off some bottle', () => {
+  const doses = fc.array(
+    fc.record({
+      bottleId: fc.constantFrom('a', 'b', 'c'),
+      ml: fc.integer({ min: 1, max: 400 }),
+      dosedAt: fc.nat(10).map(onDay),
+    }),
+  );
+  fc.assert(
+    fc.property(
+      doses,
+      fc.nat(200),
+      fc.nat(500),
+      (given, mlPerDay, remainingMl) => {
+        const bottles = [
+          aBottle({ id: 'a', remainingMl }),
+          aBottle({ id: 'b' }),
+          aBottle({ id: 'c', capacityMl: 9000, remainingMl: 9000 }),
+        ];
+        const levels = left(bottles, {
+          rates: [aRate({ mlPerDay })],
+          doses: given.map((dose) => aDose({ ...dose, extra: true })),
+        });
+        const dosed = given.reduce((sum, { ml }) => sum + ml, 10 * mlPerDay);
+        expect(Math.min(...levels)).toBeGreaterThanOrEqual(0);
+        expect(levels[0] + levels[1] + levels[2]).toBeCloseTo(
+          remainingMl + 10_000 - dosed,
+        );
+      },
+    ),
+    SEEDED,
+  );
 });

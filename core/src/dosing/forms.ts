@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { refusalMessage } from '../parameters/believable';
+import type { Catalogue } from '../parameters/catalogue';
 import type { Parameter } from '../parameters/parameter';
 import { isWithin } from '../parameters/targets';
 import type { Unit } from '../parameters/unit';
@@ -8,10 +9,13 @@ import {
   doseLogSchema,
   dosePlanSchema,
   productSchema,
+  strengthLabelSchema,
 } from '../records/dosing';
 import { finiteNumber, positiveNumber } from '../records/fields';
 import type { RecordData } from '../records/kinds';
 import { pastInstant } from '../records/notAhead';
+import type { BottleLevel } from './bottles';
+import { isSameStrength, labelStrength, type StrengthLabel } from './strength';
 
 /** Stands for the product that is being described in the same form. */
 export const NEW_PRODUCT = '00000000-0000-0000-0000-000000000000';
@@ -21,34 +25,62 @@ export interface ProductChoice {
   newProduct?: RecordData<'product'>;
 }
 
+/** A label whose three figures are all blank is no label. */
+const typedLabel = z.preprocess((label?: Partial<StrengthLabel>) => {
+  const figures = [label?.ml, label?.volume, label?.rise];
+  return figures.some((figure) => figure != null) ? label : undefined;
+}, strengthLabelSchema.optional());
+
+/** The strength follows from the label. */
+export const productFormSchema = (catalogue: Catalogue) =>
+  productSchema
+    .extend({ strengthLabel: typedLabel })
+    .transform((product): RecordData<'product'> => {
+      const { paramKey, strengthLabel, effectPerMlPer100L: before } = product;
+      const strength =
+        paramKey && strengthLabel
+          ? labelStrength(strengthLabel, catalogue.get(paramKey))
+          : undefined;
+      return {
+        ...product,
+        effectPerMlPer100L: isSameStrength(strength, before)
+          ? before
+          : strength,
+      };
+    });
+
 /** Checks the new product's fields only while they are on screen. */
-const withProductChoice = <T extends ProductChoice>(schema: z.ZodType<T>) =>
-  z.preprocess(
-    (values: ProductChoice) => ({
-      ...values,
-      newProduct:
-        values.productId === NEW_PRODUCT
-          ? (values.newProduct ?? {})
-          : undefined,
-    }),
-    schema,
-  );
+const withProductChoice =
+  <T extends ProductChoice>(
+    schemaWith: (choice: {
+      newProduct: z.ZodOptional<ReturnType<typeof productFormSchema>>;
+    }) => z.ZodType<T>,
+  ) =>
+  (catalogue: Catalogue) =>
+    z.preprocess(
+      (values: ProductChoice) => ({
+        ...values,
+        newProduct:
+          values.productId === NEW_PRODUCT
+            ? (values.newProduct ?? {})
+            : undefined,
+      }),
+      schemaWith({ newProduct: productFormSchema(catalogue).optional() }),
+    );
 
-const newProduct = productSchema.optional();
-
-export const planFormSchema = withProductChoice(
-  dosePlanSchema.extend({ newProduct }),
+export const planFormSchema = withProductChoice((choice) =>
+  dosePlanSchema.extend(choice),
 );
 
-export const doseFormSchema = withProductChoice(
-  doseLogSchema.extend({ newProduct, dosedAt: pastInstant }),
+export const doseFormSchema = withProductChoice((choice) =>
+  doseLogSchema.extend({ ...choice, dosedAt: pastInstant }),
 );
 
 /** A blank level means a full bottle. */
-export const bottleFormSchema = withProductChoice(
+export const bottleFormSchema = withProductChoice((choice) =>
   bottleSchema
     .extend({
-      newProduct,
+      ...choice,
       remainingMl: bottleSchema.shape.remainingMl.optional(),
     })
     .transform((bottle) => ({
@@ -61,6 +93,23 @@ export const bottleFormSchema = withProductChoice(
     }),
 );
 
+/**
+ * Dates the level of a bottle that is being saved. `untouched` is its level when
+ * none was typed, which is set afresh if the stored one no longer fits the bottle.
+ */
+export function withLevel<B extends RecordData<'bottle'>>(
+  bottle: B,
+  untouched: BottleLevel | undefined,
+  now: number,
+): B {
+  const stillFits =
+    bottle.productId === untouched?.bottle.productId &&
+    bottle.remainingMl <= bottle.capacityMl;
+  if (stillFits) return bottle;
+  const { remainingMl } = untouched ?? bottle;
+  return { ...bottle, remainingMl, levelSetAt: new Date(now).toISOString() };
+}
+
 /** The calculator's fields, with levels that the parameter can really have. */
 export function doseQuestionSchema(parameter: Parameter, unit: Unit) {
   const level = finiteNumber.refine(
@@ -71,9 +120,7 @@ export function doseQuestionSchema(parameter: Parameter, unit: Unit) {
     current: level,
     target: level,
     volumeLiters: positiveNumber,
-    effectPerMlPer100L: z
-      .number("Enter the product's strength")
-      .positive('Must be more than 0'),
+    strengthLabel: strengthLabelSchema,
   });
 }
 

@@ -2,7 +2,12 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { SEEDED } from '../maintenance/testing/arbitraries';
 import { formatMl } from './amounts';
-import { dailyRiseLimit, guidedDose } from './guidedDose';
+import {
+  dailyRiseLimit,
+  guidedDose,
+  outsizeShare,
+  riseFrom,
+} from './guidedDose';
 
 const ask = (fields) =>
   guidedDose({
@@ -72,4 +77,21 @@ test('the doses reach the target in the fewest days within the limit', () => {
 
 test('a trace dose is never rounded to nothing', () => {
   expect(formatMl(0.0042)).toBe('0.0042 ml');
+});
+
+test('what was dosed since the reading is not offered again', () => {
+  const after = (ml) => ask({ dosedSince: riseFrom(ml, 0.053, 300) });
+  expect(formatMl(after(42.5).ml)).toBe('42.4 ml');
+  expect(after(84.9).outcome).toBe('notNeeded');
+  expect(after(347).outcome).toBe('notNeeded');
+});
+
+test('a dose of over a hundredth of the tank is past belief', () => {
+  expect(outsizeShare(30_000, 300)).toBe(0.1);
+  expect(outsizeShare(3000, 300)).toBeUndefined();
+});
+
+test('every parameter has a daily limit', () => {
+  expect(dailyRiseLimit('ph', { min: 7.8, max: 8.4 })).toBe(0.2);
+  expect(dailyRiseLimit('custom:tds', { min: 2, max: 7 })).toBe(5);
 });

@@ -7,6 +7,9 @@ import { aDose, aPlan } from './testing/builders';
 
 const NOON = { now: Date.parse('2026-03-02T12:00Z'), timeZone: 'UTC' };
 
+const progressOf = (plan, doses, clock) =>
+  progressToday(plan, { plans: [plan], doses }, clock);
+
 test('split doses are spread over twelve hours', () => {
   expect(doseTimes({ splits: 1 })).toEqual(['09:00']);
   expect(doseTimes({ splits: 3 })).toEqual(['09:00', '15:00', '21:00']);
@@ -18,10 +21,10 @@ test('split doses are spread over twelve hours', () => {
 
 test('a dose is due from its time until it is logged', () => {
   const plan = aPlan({ splits: 3 });
-  expect(progressToday(plan, [], NOON).due).toBe(true);
-  expect(progressToday({ ...plan, active: false }, [], NOON).due).toBe(false);
-  expect(progressToday(plan, [aDose({ tankId: 'b' })], NOON).due).toBe(true);
-  expect(progressToday(plan, [aDose({ ml: 10 })], NOON)).toEqual({
+  expect(progressOf(plan, [], NOON).due).toBe(true);
+  expect(progressOf({ ...plan, active: false }, [], NOON).due).toBe(false);
+  expect(progressOf(plan, [aDose({ tankId: 'b' })], NOON).due).toBe(true);
+  expect(progressOf(plan, [aDose({ ml: 10 })], NOON)).toEqual({
     loggedMl: 10,
     openTimes: ['15:00', '21:00'],
     due: false,
@@ -38,7 +41,7 @@ test('each suggested dose closes exactly one of the day’s times', () => {
         const plan = aPlan({ mlPerDay: tenths / 10, splits });
         const given = Math.min(count, splits);
         const doses = Array(given).fill(aDose({ ml: splitMl(plan) }));
-        expect(progressToday(plan, doses, NOON).openTimes).toHaveLength(
+        expect(progressOf(plan, doses, NOON).openTimes).toHaveLength(
           splits - given,
         );
       },
@@ -54,10 +57,34 @@ test('today’s doses are those of the local calendar day', () => {
         wallClock(time, clock.timeZone).slice(0, 10),
       );
       const dose = aDose({ dosedAt: new Date(clock.now - age).toISOString() });
-      expect(progressToday(aPlan(), [dose], clock).loggedMl).toBe(
+      expect(progressOf(aPlan(), [dose], clock).loggedMl).toBe(
         today === dosedOn ? 30 : 0,
       );
     }),
     SEEDED,
   );
+});
+
+test('two plans for one product share its doses, the earlier first', () => {
+  const plans = [
+    aPlan({ id: 'late', mlPerDay: 20, remindAt: '11:00' }),
+    aPlan({ id: 'early', mlPerDay: 10 }),
+  ];
+  const after = (ml) =>
+    plans.map((plan) =>
+      progressToday(plan, { plans, doses: [aDose({ ml })] }, NOON),
+    );
+  expect(after(10)).toMatchObject([
+    { loggedMl: 0, due: true },
+    { loggedMl: 10, due: false },
+  ]);
+  expect(after(35)).toMatchObject([
+    { loggedMl: 25, due: false },
+    { loggedMl: 10, due: false },
+  ]);
+});
+
+test('an extra dose leaves the plan’s due, and a pump is never due', () => {
+  expect(progressOf(aPlan(), [aDose({ extra: true })], NOON).due).toBe(true);
+  expect(progressOf(aPlan({ pumped: true }), [], NOON).due).toBe(false);
 });

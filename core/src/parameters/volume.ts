@@ -16,6 +16,8 @@ const GALLONS = {
   uk: volume('UK gal', 'UK gallons', 4.54609),
 };
 
+export const VOLUME_UNITS = [LITRES, GALLONS.us, GALLONS.uk];
+
 export const volumeUnit = (
   settings: Pick<Settings, 'unitSystem' | 'gallon'>,
 ) =>

@@ -5,10 +5,12 @@ import {
   bottleSchema,
   doseLogSchema,
   dosePlanSchema,
+  doseRateSchema,
   productSchema,
 } from './dosing';
 import { equipmentSchema } from './equipment';
 import { expenseSchema } from './expenses';
+import { journalNoteSchema } from './journal';
 import { livestockSchema } from './livestock';
 import { taskCompletionSchema, taskSchema } from './maintenance';
 import { mediaSchema, parMapSchema } from './media';
@@ -32,10 +34,12 @@ export const RECORD_SCHEMAS = {
   icpReport: icpReportSchema,
   product: productSchema,
   dosePlan: dosePlanSchema,
+  doseRate: doseRateSchema,
   bottle: bottleSchema,
   doseLog: doseLogSchema,
   task: taskSchema,
   taskCompletion: taskCompletionSchema,
+  journalNote: journalNoteSchema,
   livestock: livestockSchema,
   media: mediaSchema,
   parMap: parMapSchema,
@@ -62,6 +66,7 @@ export const TIME_FIELDS = {
   reading: 'takenAt',
   doseLog: 'dosedAt',
   taskCompletion: 'doneAt',
+  journalNote: 'notedAt',
   expense: 'date',
 } as const satisfies { [K in RecordKind]?: keyof RecordData<K> };
 

@@ -1,5 +1,5 @@
 import { formatMl } from '../dosing/amounts';
-import { doseTimes, progressToday, splitMl } from '../dosing/plans';
+import { doseTimes, isByHand, progressToday, splitMl } from '../dosing/plans';
 import type { AgendaItem } from '../maintenance/agenda';
 import { dueAfter } from '../maintenance/schedule';
 import type { Identified, RecordData } from '../records/kinds';
@@ -20,7 +20,7 @@ export interface Reminder {
 interface ReminderSources {
   tanks: readonly Identified<'tank'>[];
   tasks: readonly AgendaItem[];
-  plans: readonly RecordData<'dosePlan'>[];
+  plans: readonly Identified<'dosePlan'>[];
   products: readonly Identified<'product'>[];
   /** Today's doses, at least. */
   doses: readonly RecordData<'doseLog'>[];
@@ -79,11 +79,13 @@ function seriesOf(sources: ReminderSources, clock: Clock) {
         body: `Due in ${name}`,
       })),
     ...sources.plans
-      .filter((plan) => plan.tankId === tankId && plan.active && plan.reminder)
+      .filter(
+        (plan) => plan.tankId === tankId && isByHand(plan) && plan.reminder,
+      )
       .flatMap((plan) => {
         const product = sources.products.find((p) => p.id === plan.productId);
         if (!product) return [];
-        const { openTimes } = progressToday(plan, sources.doses, clock);
+        const { openTimes } = progressToday(plan, sources, clock);
         return {
           slots: doseSlots(doseTimes(plan), openTimes, today),
           about: 'dose' as const,
