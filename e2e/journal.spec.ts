@@ -72,6 +72,7 @@ test('one list holds notes, dose changes, water changes and livestock', async ({
   await expect(entries(page)).toHaveText([
     /^Change 30 L/,
     /^Alk mix raised from 30 ml to 36 ml a day/,
+    /^Goby lost/,
     /^Goby arrived/,
     /^Started GFO/,
   ]);

@@ -50,7 +50,7 @@ export async function hasEarlier(
   ]);
   const dates = [
     ...rates.map(({ since }) => since),
-    ...livestock.map(({ acquiredAt }) => acquiredAt),
+    ...livestock.flatMap(({ acquiredAt, leftAt }) => [acquiredAt, leftAt]),
   ];
   return (
     timed.some(({ length }) => length > 0) ||

@@ -35,7 +35,7 @@ export interface JournalSources extends Dosing {
   tests: readonly Identified<'reading'>[];
   tasks: readonly Identified<'task'>[];
   completions: readonly Identified<'taskCompletion'>[];
-  livestock: readonly (Identified<'livestock'> & { leftAt?: string })[];
+  livestock: readonly Identified<'livestock'>[];
 }
 
 function describeChange(name: string, { rate, before }: RateChange) {
