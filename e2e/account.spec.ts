@@ -26,7 +26,13 @@ const test = base.extend({
 async function resetAndSignIn(page: Page, link: string, email: string) {
   await page.goto(link);
   await page.getByLabel('New password').fill('a brand new password');
+  await page.getByLabel('Show password').check();
+  await expect(page.getByLabel('New password')).toHaveAttribute('type', 'text');
   await press(page, 'Save password');
+  // Sends the form again, as a double tap does.
+  await page.getByText('Your password is changed').waitFor();
+  await page.reload();
+  await expect(page.getByText('Your password is changed')).toBeVisible();
   await page.getByRole('link', { name: 'Open the app' }).click();
   await page.getByLabel('E-mail').fill(email);
   await page
@@ -102,17 +108,21 @@ test('deleting the account signs out, and signing in offers to keep it', async (
   await keeper.addTank('Nano');
   await keeper.open(page, '/settings');
   await press(page, 'Delete account');
-  await page.getByLabel('Your password').fill('wrong');
+  await page.getByLabel('Your current password').fill('wrong');
   await press(page, 'Delete my account');
   await expect(page.getByText('The password is wrong')).toBeVisible();
-  await page.getByLabel('Your password').fill(PASSWORD);
+  await page.getByLabel('Your current password').fill(PASSWORD);
   await press(page, 'Delete my account');
   await expect(page.getByText('Your account will be wiped on')).toBeVisible();
   await expect(keeper.api('GET', '/account')).rejects.toThrow('unauthorized');
 
   await submitSignIn(page, keeper.email);
-  const offer = page.getByRole('dialog', { name: 'Keep your account?' });
-  await press(offer, 'Keep my account');
+  const offer = page.getByRole('heading', { name: 'Keep your account?' });
+  await offer.waitFor();
+  // Only an answer leads on.
+  await page.mouse.click(5, 5);
+  await page.keyboard.press('Escape');
+  await press(page, 'Keep my account');
   await expect(offer).toBeHidden();
   await keeper.open(page);
   await expect(page.getByRole('button', { name: /Nano/ })).toBeVisible();
@@ -129,8 +139,8 @@ test('an entry that had not synced is still there when the account is kept', asy
     .route('**/sync/push', (route) => route.fulfill({ status: 503 }));
   await choose(page, 'Monthly');
   await press(page, 'Delete account');
-  await page.getByLabel('Your password').fill(PASSWORD);
-  await page.getByLabel('Your password').press('Enter');
+  await page.getByLabel('Your current password').fill(PASSWORD);
+  await page.getByLabel('Your current password').press('Enter');
   await expect(page.getByText('Your account will be wiped on')).toBeVisible();
 
   await page.context().unrouteAll();
@@ -138,4 +148,67 @@ test('an entry that had not synced is still there when the account is kept', asy
   await press(page, 'Keep my account');
   await press(page, 'Settings');
   await expect(page.getByRole('radio', { name: 'Monthly' })).toBeChecked();
+});
+
+test('the address and the password are changed in Settings', async ({
+  page,
+  keeper,
+}) => {
+  const email = `new-${keeper.email}`;
+  const current = page.getByLabel('Your current password');
+  await keeper.open(page, '/settings');
+  await press(page, 'Change e-mail');
+  await page.getByLabel('New e-mail').fill(email);
+  await current.fill(PASSWORD);
+  await press(page, 'Save e-mail');
+  await expect(
+    page.getByRole('button', { name: 'Change e-mail' }),
+  ).toContainText(email);
+
+  await press(page, 'Change password');
+  await page.getByLabel('New password').fill('a brand new password');
+  await current.fill('wrong');
+  await press(page, 'Save password');
+  await expect(page.getByText('The password is wrong')).toBeVisible();
+  await current.fill(PASSWORD);
+  await press(page, 'Save password');
+  await expect(page.getByTestId('toast')).toContainText('Password changed');
+
+  await press(page, 'Sign out');
+  await page.getByLabel('E-mail').fill(email);
+  await page
+    .getByLabel('Password', { exact: true })
+    .fill('a brand new password');
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(page.getByText('Add your first tank')).toBeVisible();
+});
+
+test("a stranger's guesses don't lock out a browser that has signed in before", async ({
+  page,
+  keeper,
+}) => {
+  await keeper.open(page);
+  const guess = () =>
+    keeper.api('POST', '/auth/login', {
+      email: keeper.email,
+      password: 'a guess',
+    });
+  for (let count = 0; count < 10; count++)
+    await expect(guess()).rejects.toThrow('wrong_credentials');
+  await expect(guess()).rejects.toThrow('too_many_attempts');
+  await keeper.open(page);
+  await expect(page.getByText('Add your first tank')).toBeVisible();
+});
+
+test('a server that takes no new accounts offers none', async ({ page }) => {
+  const server = await startServer('serve', { SIGNUPS: 'closed' });
+  try {
+    await page.goto(`${server.url}/sign-up`);
+    await expect(page.getByText('takes no new accounts')).toBeVisible();
+    await press(page, 'I already have an account');
+    await expect(page.getByLabel('E-mail')).toBeVisible();
+    await expect(page.getByText('Create an account')).toBeHidden();
+  } finally {
+    await server.stop();
+  }
 });

@@ -1,3 +1,4 @@
+import { KeepAccountGate } from '@/components/account/KeepAccount';
 import { StoreProvider } from '@/components/StoreProvider';
 import type { RecordStore } from '@/lib/store/recordStore';
 import { Navigator } from './navigation/Navigator';
@@ -5,7 +6,9 @@ import { Navigator } from './navigation/Navigator';
 export default function SignedInApp({ store }: { store: RecordStore }) {
   return (
     <StoreProvider store={store}>
-      <Navigator />
+      <KeepAccountGate>
+        <Navigator />
+      </KeepAccountGate>
     </StoreProvider>
   );
 }

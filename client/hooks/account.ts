@@ -1,14 +1,17 @@
+import type { EmailChange, PasswordChange } from '@reef/core/account/contract';
 import type { SummaryFrequency } from '@reef/core/mail/contract';
-import { dateText } from '@reef/core/time/dateText';
 import { useQuery } from '@tanstack/react-query';
 import {
   cancelDeletion,
   fetchSummaryPreview,
+  postEmailChange,
+  postPasswordChange,
   requestConfirmationLink,
   requestDeletion,
 } from '@/lib/api/account';
 import { toast } from '@/lib/feedback/toast';
 import { setUser, signOut } from '@/lib/session/actions';
+import { wipeNotice } from '@/lib/session/endings';
 import { syncNow, useSyncStatus } from '@/lib/sync/status';
 import { useAction } from './store';
 
@@ -33,13 +36,24 @@ export const useKeepAccount = () =>
     toast.success('Your account is kept.');
   });
 
+export async function changePassword(change: PasswordChange) {
+  await postPasswordChange(change);
+  toast.success('Password changed. Your other devices are signed out.');
+}
+
+export async function changeEmail(change: EmailChange) {
+  const user = await postEmailChange(change);
+  await setUser(user);
+  toast.success(`You now sign in as ${user.email}`);
+}
+
 export async function deleteAccount(password: string) {
   await syncNow();
   const { wipeAt } = await requestDeletion(password);
   const { pending, failed } = useSyncStatus.getState();
   await signOut({
     // The keeper may yet change their mind, so what is unsent stays, sealed.
-    erase: pending + failed === 0,
-    notice: `Your account will be wiped on ${dateText(wipeAt!)}. Sign in before then to keep it.`,
+    records: pending + failed === 0 ? 'erased' : 'doomed',
+    notice: wipeNotice(wipeAt!),
   });
 }

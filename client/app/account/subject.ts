@@ -1,9 +1,7 @@
-import { DeletionPanel } from '@/components/account/DeletionPanel';
-import { KeepAccountOffer } from '@/components/account/KeepAccount';
+import { AccountPanel } from '@/components/account/AccountPanel';
 import { SummaryPanel } from '@/components/account/SummaryPanel';
 import type { Subject } from '@/lib/navigation/screens';
 
 export const accountSubject: Subject = {
-  settingsPanels: [SummaryPanel, DeletionPanel],
-  background: [KeepAccountOffer],
+  settingsPanels: [SummaryPanel, AccountPanel],
 };

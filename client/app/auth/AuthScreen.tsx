@@ -4,11 +4,14 @@ import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { CredentialsForm } from '@/components/auth/CredentialsForm';
+import { KeptCopies } from '@/components/auth/KeptCopies';
 import { ServerAddressButton } from '@/components/auth/ServerAddressButton';
 import { Button } from '@/components/Button';
 import { KeyboardAwareScrollView } from '@/components/keyboard';
 import { Logo } from '@/components/Logo';
+import { Notice } from '@/components/Notice';
 import { useColours } from '@/hooks/theme';
+import { useServerInfo } from '@/lib/api/serverInfo';
 
 export type AuthParams = { SignIn: undefined; SignUp: undefined };
 
@@ -18,6 +21,7 @@ export function AuthScreen({
 }: NativeStackScreenProps<AuthParams>) {
   const colours = useColours();
   const insets = useSafeAreaInsets();
+  const signUpsClosed = useServerInfo((info) => info.signUpsClosed);
   const isNew = route.name === 'SignUp';
   return (
     <KeyboardAwareScrollView
@@ -46,16 +50,28 @@ export function AuthScreen({
         </View>
       </LinearGradient>
       <View className="-mt-12 w-full max-w-md gap-2 self-center px-4 pb-8">
-        <CredentialsForm isNew={isNew} />
-        <Button
-          variant="plain"
-          label={
-            isNew ? 'I already have an account' : 'New here? Create an account'
-          }
-          onPress={() =>
-            isNew ? navigation.popTo('SignIn') : navigation.navigate('SignUp')
-          }
-        />
+        {!isNew && <KeptCopies />}
+        {isNew && signUpsClosed ? (
+          <Notice
+            title="This server takes no new accounts"
+            message="Ask whoever runs it."
+          />
+        ) : (
+          <CredentialsForm isNew={isNew} />
+        )}
+        {(isNew || !signUpsClosed) && (
+          <Button
+            variant="plain"
+            label={
+              isNew
+                ? 'I already have an account'
+                : 'New here? Create an account'
+            }
+            onPress={() =>
+              isNew ? navigation.popTo('SignIn') : navigation.navigate('SignUp')
+            }
+          />
+        )}
         {Platform.OS !== 'web' && <ServerAddressButton />}
       </View>
     </KeyboardAwareScrollView>

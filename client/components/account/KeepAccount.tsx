@@ -1,10 +1,12 @@
 import { dateText } from '@reef/core/time/dateText';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { useKeepAccount } from '@/hooks/account';
 import { useSession } from '@/lib/session/session';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { Card } from '../Card';
 import { Notice } from '../Notice';
-import { Sheet } from '../Sheet';
 
 export function KeepAccount({ wipeAt }: { wipeAt: string }) {
   const keeping = useKeepAccount();
@@ -24,16 +26,33 @@ export function KeepAccount({ wipeAt }: { wipeAt: string }) {
   );
 }
 
-/** Meets a keeper who signs in to an account that awaits its wipe. */
-export function KeepAccountOffer() {
-  const wipeAt = useSession((session) => session.user?.wipeAt);
-  const [dismissed, setDismissed] = useState(false);
-  const dismiss = () => setDismissed(true);
-  if (!wipeAt) return null;
+/** Stands in for the whole app until a keeper who awaits a wipe has chosen. */
+export function KeepAccountGate({ children }: { children: ReactNode }) {
+  const wipeAt = useSession(({ user, isCopy }) => !isCopy && user?.wipeAt);
+  const [declined, setDeclined] = useState(false);
+  if (!wipeAt || declined) return children;
   return (
-    <Sheet visible={!dismissed} title="Keep your account?" onClose={dismiss}>
-      <KeepAccount wipeAt={wipeAt} />
-      <Button variant="plain" label="Let it be deleted" onPress={dismiss} />
-    </Sheet>
+    <ScrollView
+      role="main"
+      contentContainerClassName="grow bg-header items-center justify-center px-4 py-16"
+    >
+      <Card className="w-full max-w-md">
+        <AppText variant="title" level={1}>
+          Keep your account?
+        </AppText>
+        <AppText colour="muted">
+          You asked to delete it, and signing in does not call that off.
+        </AppText>
+        <KeepAccount wipeAt={wipeAt} />
+        <Button
+          variant="danger"
+          label="Let it be wiped"
+          onPress={() => setDeclined(true)}
+        />
+        <AppText variant="caption" className="text-center">
+          Until the wipe, you can still read and export your records.
+        </AppText>
+      </Card>
+    </ScrollView>
   );
 }

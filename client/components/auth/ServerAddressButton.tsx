@@ -2,28 +2,30 @@ import Server from 'lucide-react-native/icons/server';
 import { useState } from 'react';
 import * as z from 'zod';
 import { useZodForm } from '@/hooks/forms';
+import { describeError } from '@/lib/api/errors';
 import { getServerAddress, setServerAddress } from '@/lib/api/serverAddress';
-import { loadServerInfo } from '@/lib/api/serverInfo';
+import { loadServerInfo, useServerInfo } from '@/lib/api/serverInfo';
 import { Button } from '../Button';
 import { TextField } from '../form/TextField';
 import { Sheet } from '../Sheet';
 
-const schema = z.object({
-  address: z.url({
-    protocol: /^https?$/,
-    error: 'Enter an address such as https://reef.example.com',
-  }),
-});
+const schema = z.object({ address: z.string("Enter your server's address") });
 
 /** A browser talks to the server that it came from; a phone must be told. */
 export function ServerAddressButton() {
   const [open, setOpen] = useState(false);
   const form = useZodForm(schema, { address: getServerAddress() });
-  const save = form.handleSubmit(async ({ address }) => {
-    await setServerAddress(address);
-    setOpen(false);
-    void loadServerInfo();
-  });
+  const save = form.handleSubmit(({ address }) =>
+    setServerAddress(address).then(
+      () => {
+        setOpen(false);
+        useServerInfo.setState({}, true);
+        void loadServerInfo();
+      },
+      (error: unknown) =>
+        form.setError('address', { message: describeError(error) }),
+    ),
+  );
   return (
     <>
       <Button
@@ -43,6 +45,7 @@ export function ServerAddressButton() {
           control={form.control}
           name="address"
           label="Server address"
+          hint="Such as https://reef.example.com"
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}

@@ -1,13 +1,12 @@
 import { useGo } from '@/hooks/navigation';
-import { useSyncStatus } from '@/lib/sync/status';
 import { ListCard } from '../Card';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
-import { syncLook } from './syncLook';
+import { useSyncLook } from './syncLook';
 
 export function SyncPanel() {
   const go = useGo();
-  const { title, tone, icon } = syncLook(useSyncStatus());
+  const { title, tone, icon } = useSyncLook();
   return (
     <Section title="Sync">
       <ListCard>

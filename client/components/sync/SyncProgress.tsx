@@ -1,8 +1,10 @@
 import { View } from 'react-native';
+import { useSession } from '@/lib/session/session';
 import { useSyncStatus } from '@/lib/sync/status';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ProgressBar } from '../ProgressBar';
+import { CopyNotice } from './CopyNotice';
 
 const WORDS = {
   receiving: {
@@ -15,10 +17,12 @@ const WORDS = {
   },
 };
 
-/** Shown during a first sync or after a large import. */
+/** Shown during a first sync, after a large import, and over a kept copy. */
 export function SyncProgress() {
   const progress = useSyncStatus((status) => status.progress);
   const isPaused = useSyncStatus(({ online, problem }) => !online || !!problem);
+  const isCopy = useSession((session) => session.isCopy);
+  if (isCopy) return <CopyNotice />;
   if (!progress) return null;
 
   const { direction, done, total } = progress;

@@ -2,27 +2,33 @@ import { format } from 'date-fns/format';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { View } from 'react-native';
 import { useAction } from '@/hooks/store';
+import { useSession } from '@/lib/session/session';
 import { syncNow, useSyncStatus, type SyncStatus } from '@/lib/sync/status';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Fact } from '../Fact';
 import { Icon } from '../Icon';
-import { syncLook } from './syncLook';
+import { useSyncLook } from './syncLook';
 
-function explain({ online, problem }: SyncStatus) {
+function explain({ online, problem, stalled }: SyncStatus) {
   if (!online) {
     return "The server can't be reached. What you enter is saved on this device, and sent once the connection is back.";
   }
   if (problem) return `${problem} Nothing is lost, and sync keeps trying.`;
+  if (stalled)
+    return 'The server is not answering. Nothing is lost, and sync keeps trying.';
   return 'What you enter is saved on this device first, then sent to your other devices.';
 }
 
 export function SyncSummary() {
   const status = useSyncStatus();
-  const { pending, failed, lastSyncAt } = status;
-  const { title, tone, icon } = syncLook(status);
+  const { pending, failed } = status;
+  const lastSyncAt = status.lastSyncAt ?? status.earlierSyncAt;
+  const isCopy = useSession((session) => session.isCopy);
+  const { title, tone, icon } = useSyncLook();
   const sync = useAction(syncNow);
+  if (isCopy) return null;
   const heading = (
     <>
       <Icon icon={icon} colour={tone} />
@@ -39,11 +45,7 @@ export function SyncSummary() {
         <Fact label="Failed" value={failed.toLocaleString('en')} />
         <Fact
           label="Last synced"
-          value={
-            lastSyncAt
-              ? format(lastSyncAt, 'd MMM, HH:mm')
-              : 'Not since opening'
-          }
+          value={lastSyncAt ? format(lastSyncAt, 'd MMM, HH:mm') : 'Never'}
         />
       </View>
       <Button

@@ -1,12 +1,25 @@
-import { userSchema } from '@reef/core/account/contract';
+import {
+  type EmailChange,
+  type PasswordChange,
+  userSchema,
+} from '@reef/core/account/contract';
 import {
   type SummaryFrequency,
   summaryPreviewSchema,
 } from '@reef/core/mail/contract';
 import { http } from './http';
+import { requireServerAddress } from './serverAddress';
 
-export const requestPasswordReset = (email: string) =>
-  http.post('/auth/forgot-password', { email }, { anonymous: true });
+export async function requestPasswordReset(email: string) {
+  requireServerAddress();
+  await http.post('/auth/forgot-password', { email }, { anonymous: true });
+}
+
+export const postPasswordChange = (change: PasswordChange) =>
+  http.post('/account/password', change);
+
+export const postEmailChange = async (change: EmailChange) =>
+  userSchema.parse((await http.post('/account/email', change)).data);
 
 export const requestConfirmationLink = () =>
   http.post('/account/confirmation', {});

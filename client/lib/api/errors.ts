@@ -2,7 +2,9 @@ import type { ApiError } from '@reef/core/sync/protocol';
 import { isAxiosError } from 'axios';
 
 const responseOf = (error: unknown) =>
-  isAxiosError<{ error?: Partial<ApiError> } | undefined>(error)
+  isAxiosError<{ error?: Partial<ApiError>; ended?: unknown } | undefined>(
+    error,
+  )
     ? error.response
     : undefined;
 
@@ -12,8 +14,9 @@ export const isOffline = (error: unknown) =>
 
 export const errorStatus = (error: unknown) => responseOf(error)?.status;
 
-export const errorCode = (error: unknown) =>
-  responseOf(error)?.data?.error?.code;
+export const errorBody = (error: unknown) => responseOf(error)?.data;
+
+export const errorCode = (error: unknown) => errorBody(error)?.error?.code;
 
 export function describeError(error: unknown) {
   if (isOffline(error)) {

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { recordId } from '@reef/core/records/fields';
 import { http } from '../api/http';
 import { onWakeUp } from '../sync/wakeUps';
+import type { Keyring } from './keyring';
 
 const COOKIE_LEFT = 'cookieLeft';
 const TIMEOUT_MS = 5_000;
@@ -8,11 +10,11 @@ const TIMEOUT_MS = 5_000;
 let stopRetrying: (() => void) | undefined;
 let retrying: Promise<unknown> | undefined;
 
-const logOut = (refreshToken?: string) =>
+const logOut = (userId?: string, refreshToken?: string) =>
   http
     .post(
       '/auth/logout',
-      { refreshToken },
+      { userId, refreshToken },
       { anonymous: true, timeout: TIMEOUT_MS },
     )
     .then(
@@ -24,17 +26,20 @@ const logOut = (refreshToken?: string) =>
  * Ends a session on the server. A token can simply be dropped when that fails,
  * but only the server can clear its cookie, so that is tried until it works.
  */
-export async function revoke(refreshToken: string | undefined) {
-  if ((await logOut(refreshToken)) || refreshToken) return;
-  await AsyncStorage.setItem(COOKIE_LEFT, 'yes');
+export async function revoke(userId: string, keyring: Keyring) {
+  const isRevoked = await logOut(userId, await keyring.refreshToken());
+  if (isRevoked || !keyring.hasCookie) return;
+  await AsyncStorage.setItem(COOKIE_LEFT, userId);
   stopRetrying ??= onWakeUp(revokeLeftCookie);
 }
 
 export function revokeLeftCookie() {
   const attempt = async () => {
-    if (!(await AsyncStorage.getItem(COOKIE_LEFT))) return;
+    const left = await AsyncStorage.getItem(COOKIE_LEFT);
+    if (!left) return;
     stopRetrying ??= onWakeUp(revokeLeftCookie);
-    if (await logOut()) await forgetLeftCookie();
+    // Version 0.1 noted no id.
+    if (await logOut(recordId.safeParse(left).data)) await forgetLeftCookie();
   };
   return (retrying ??= Promise.allSettled([attempt()]).then(
     () => (retrying = undefined),

@@ -21,6 +21,7 @@ jest.mock('expo-sqlite', () => ({
 }));
 jest.mock('expo-crypto', () => ({
   getRandomBytes: require('node:crypto').randomBytes,
+  randomUUID: require('node:crypto').randomUUID,
 }));
 jest.mock('../sync/scheduler', () => ({ startSync: () => () => {} }));
 
@@ -36,7 +37,7 @@ function answer({ url, data, headers }) {
     return isValid ? [200, server.user] : [401];
   }
   if (url === '/auth/refresh') {
-    if (server.refreshStatus) return [server.refreshStatus];
+    if (server.refreshStatus) return [server.refreshStatus, server.refusal];
     if (JSON.parse(data).refreshToken !== server.refreshToken) return [401];
   }
   server.refreshToken = `refresh-${++server.issued}`;
@@ -48,8 +49,11 @@ function answer({ url, data, headers }) {
 }
 
 /** The app after a cold start: fresh modules over the same files. */
-function launch() {
+async function launch() {
   jest.resetModules();
+  await require('../api/serverAddress').setServerAddress(
+    'https://reef.example.com',
+  );
   require('../api/http').http.defaults.adapter = fakeAdapter(answer);
   return {
     ...require('./actions'),
@@ -58,7 +62,7 @@ function launch() {
 }
 
 async function signedInWithTank() {
-  const app = launch();
+  const app = await launch();
   await app.signIn(CREDENTIALS);
   await app.state().store.write([tank()]);
   return app;
@@ -72,9 +76,9 @@ beforeEach(() => {
 afterEach(() => rmSync(mockFolder, { recursive: true }));
 
 test('a first start asks for a sign-in', async () => {
-  const app = launch();
+  const app = await launch();
   await app.resumeSession();
-  expect(app.state()).toEqual({ status: 'signedOut' });
+  expect(app.state()).toEqual({ status: 'signedOut', copies: [] });
 });
 
 test('an offline start has the records and the last known Premium', async () => {
@@ -83,7 +87,7 @@ test('an offline start has the records and the last known Premium', async () => 
   await first.refreshUser();
   server.reachable = false;
 
-  const app = launch();
+  const app = await launch();
   await app.resumeSession();
   await expect(app.refreshUser()).rejects.toThrow('Network Error');
 
@@ -121,6 +125,50 @@ test('a refused refresh returns to Sign in and keeps what is pending', async () 
   ]);
 });
 
+test('the records of a session that the server has lost open after a restart', async () => {
+  const first = await signedInWithTank();
+  Object.assign(server, { issued: 9, refreshToken: 'another' });
+  await expect(first.refreshUser()).rejects.toThrow();
+  await waitFor(() => expect(first.state().status).toBe('signedOut'));
+
+  const app = await launch();
+  await app.resumeSession();
+  await app.openCopy(app.state().copies[0]);
+  server.calls = [];
+  expect(await app.state().store.list('tank')).toHaveLength(1);
+  await expect(app.refreshUser()).rejects.toThrow('Sign in again');
+  await app.signOut();
+  expect(server.calls).toEqual([]);
+  expect(app.state().copies).toHaveLength(1);
+
+  await app.signIn(CREDENTIALS);
+  await app.signOut();
+  expect(app.state().copies).toEqual([]);
+});
+
+test('a wiped account is erased from the phone', async () => {
+  const app = await signedInWithTank();
+  Object.assign(server, {
+    issued: 9,
+    refreshStatus: 401,
+    refusal: { ended: { reason: 'account_wiped' } },
+  });
+  await expect(app.refreshUser()).rejects.toThrow();
+  await waitFor(() => expect(readdirSync(mockFolder)).toEqual([]));
+  expect(app.state()).toMatchObject({
+    notice: expect.stringContaining('was deleted'),
+    copies: [],
+  });
+});
+
+test('signing out takes away an Undo that is still showing', async () => {
+  const app = await signedInWithTank();
+  const { toast, useToast } = require('../feedback/toast');
+  toast.undoable('Test deleted', async () => {});
+  await app.signOut();
+  expect(useToast.getState().current).toBeUndefined();
+});
+
 test("signing out works offline, and the next account sees none of the first's records", async () => {
   const app = await signedInWithTank();
   server.reachable = false;
@@ -136,13 +184,13 @@ test("signing out works offline, and the next account sees none of the first's r
 test('files restored without their key give way to a new store', async () => {
   await signedInWithTank();
   mockSecrets.clear();
-  const app = launch();
+  const app = await launch();
   await app.signIn(CREDENTIALS);
   expect(await app.state().store.list('tank')).toEqual([]);
 });
 
 test('signing out can erase the store', async () => {
   const app = await signedInWithTank();
-  await app.signOut({ erase: true });
+  await app.signOut({ records: 'erased' });
   expect(readdirSync(mockFolder)).toEqual([]);
 });

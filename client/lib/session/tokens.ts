@@ -1,9 +1,12 @@
-import type { Session } from '@reef/core/account/contract';
+import {
+  type Session,
+  type SessionEnd,
+  sessionEndSchema,
+} from '@reef/core/account/contract';
 import type { TokenSource } from '../api/bearer';
-import { errorStatus } from '../api/errors';
+import { errorBody, errorStatus } from '../api/errors';
 
-export const SESSION_ENDED =
-  'Your session has ended. Sign in again: your entries are still on this device.';
+export const SESSION_ENDED = 'Your session has ended. Sign in again.';
 
 interface Options {
   userId: string;
@@ -11,7 +14,7 @@ interface Options {
   /** Trades the refresh token or cookie for new tokens, and keeps them. */
   refresh(): Promise<Session>;
   /** The server refused the refresh. Not reaching it is no refusal. */
-  onRefused(): void;
+  onRefused(ended?: SessionEnd): void;
 }
 
 export function createTokenSource(options: Options): TokenSource {
@@ -19,12 +22,14 @@ export function createTokenSource(options: Options): TokenSource {
   let refreshing: Promise<string> | undefined;
 
   async function refresh() {
+    let ended: SessionEnd | undefined;
     const session = await options.refresh().catch((error: unknown) => {
       if (errorStatus(error) !== 401) throw error;
+      ended = sessionEndSchema.safeParse(errorBody(error)?.ended).data;
     });
     // Another tab may have put a different account's cookie in place.
     if (!session || session.user.id !== options.userId) {
-      options.onRefused();
+      options.onRefused(ended);
       throw new Error(SESSION_ENDED);
     }
     return (accessToken = session.accessToken);
@@ -39,3 +44,8 @@ export function createTokenSource(options: Options): TokenSource {
       accessToken && accessToken !== refused ? accessToken : sharedRefresh(),
   };
 }
+
+const refuse = () => Promise.reject(new Error(SESSION_ENDED));
+
+/** For a kept copy, which has no session to send anything under. */
+export const NO_TOKENS: TokenSource = { token: refuse, renew: refuse };

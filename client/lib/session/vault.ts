@@ -3,9 +3,10 @@ import { getRandomBytes } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { openSqliteStorage } from '../store/adapters/sqlite';
-import type { Keyring } from './keyring';
+import type { KeptCopy, Keyring, Owner } from './keyring';
 
 const ACCOUNT = 'account';
+const COPIES = 'copies';
 const REFRESH_TOKEN = 'refreshToken';
 
 // Sync may still be running when the phone is locked.
@@ -32,6 +33,14 @@ async function databaseOf(userId: string) {
   return fresh;
 }
 
+const copyOwners = async () =>
+  JSON.parse((await load(COPIES)) ?? '[]') as Owner[];
+
+async function listCopy(userId: string, owner?: Owner) {
+  const others = (await copyOwners()).filter(({ id }) => id !== userId);
+  await keep(COPIES, JSON.stringify(others.concat(owner ?? [])));
+}
+
 async function open(userId: string): Promise<Keyring> {
   const { key, file } = await databaseOf(userId);
   const db = await openDatabaseAsync(file, { useNewConnection: true });
@@ -39,6 +48,8 @@ async function open(userId: string): Promise<Keyring> {
     storage: await openSqliteStorage(db, key, () => deleteDatabaseAsync(file)),
     refreshToken: () => load(REFRESH_TOKEN),
     keepRefreshToken: (token) => keep(REFRESH_TOKEN, token),
+    keepCopy: (owner) => listCopy(userId, owner),
+    dropCopy: () => listCopy(userId),
     async forget() {
       await SecureStore.deleteItemAsync(ACCOUNT, OPTIONS);
       await SecureStore.deleteItemAsync(REFRESH_TOKEN, OPTIONS);
@@ -61,3 +72,6 @@ export async function recall() {
   const userId = await load(ACCOUNT);
   return userId ? open(userId) : undefined;
 }
+
+export const keptCopies = async (): Promise<KeptCopy[]> =>
+  (await copyOwners()).map((owner) => ({ owner, open: () => open(owner.id) }));

@@ -1,7 +1,7 @@
 import type { Session } from '@reef/core/account/contract';
 import { openDB, type IDBPDatabase } from 'idb';
 import { openIndexedDbStorage } from '../store/adapters/indexedDb';
-import type { Keyring } from './keyring';
+import type { KeptCopy, Keyring, Owner } from './keyring';
 import { keepAppOffline } from './offlineCopy';
 
 interface Access {
@@ -9,8 +9,18 @@ interface Access {
   key: CryptoKey;
 }
 
+interface Copy {
+  owner: Owner;
+  access: Access;
+  isFleeting?: boolean;
+}
+
 const TABLE = 'remembered';
 const ACCESS = 'access';
+const COPY = 'copy/';
+
+/** Without “Keep me signed in”, no key is ever stored. */
+const fleetingCopies = new Map<string, Copy>();
 
 async function withVault<T>(work: (db: IDBPDatabase) => Promise<T>) {
   const db = await openDB('reef-vault', 1, {
@@ -35,21 +45,39 @@ async function accessFor({ user, storeKey }: Session): Promise<Access> {
   return { storeName: `reef-${user.id}-${print}`, key };
 }
 
-/** Without a refresh token in memory, the session rests on the cookie. */
-async function open(access: Access, refreshToken?: string): Promise<Keyring> {
-  const storage = await openIndexedDbStorage(access.storeName, access.key);
+async function open(
+  access: Access,
+  hasCookie: boolean,
+  refreshToken?: string,
+): Promise<Keyring> {
+  const { storeName, key } = access;
+  const storage = await openIndexedDbStorage(storeName, key);
   keepAppOffline();
-  const tabs = new BroadcastChannel(`${access.storeName}/signOut`);
+  const tabs = new BroadcastChannel(`${storeName}/signOut`);
+  const isRemembered = async () =>
+    (await rememberedAccess())?.storeName === storeName;
   return {
     storage,
+    hasCookie,
+    // Held beside the cookie, which a sign-in in another tab may replace.
     refreshToken: async () => refreshToken,
     async keepRefreshToken(token) {
-      if (refreshToken) refreshToken = token;
+      refreshToken = token;
+    },
+    async keepCopy(owner) {
+      if (await isRemembered()) {
+        await withVault((db) =>
+          db.put(TABLE, { owner, access }, COPY + storeName),
+        );
+      } else fleetingCopies.set(storeName, { owner, access, isFleeting: true });
+    },
+    async dropCopy() {
+      fleetingCopies.delete(storeName);
+      await withVault((db) => db.delete(TABLE, COPY + storeName));
     },
     async forget() {
       tabs.close();
-      const remembered = await rememberedAccess();
-      if (remembered?.storeName === access.storeName) await forgetAccess();
+      if (await isRemembered()) await forgetAccess();
     },
     announceSignOut: () => tabs.postMessage(null),
     onSignOut: (listener) => tabs.addEventListener('message', listener),
@@ -67,13 +95,25 @@ export async function unlock(session: Session, remember: boolean) {
   void navigator.storage.persist();
   if (!remember) {
     await forgetAccess();
-    return open(access, session.refreshToken);
+    return open(access, false, session.refreshToken);
   }
   await withVault((db) => db.put(TABLE, access, ACCESS));
-  return open(access);
+  return open(access, true, session.refreshToken);
 }
 
 export async function recall() {
   const access = await rememberedAccess();
-  return access && open(access);
+  return access && open(access, true);
+}
+
+export async function keptCopies(): Promise<KeptCopy[]> {
+  const stored = await withVault<Copy[]>((db) =>
+    db.getAll(TABLE, IDBKeyRange.bound(COPY, `${COPY}\uffff`)),
+  );
+  const copies = new Map(fleetingCopies);
+  for (const copy of stored) copies.set(copy.access.storeName, copy);
+  return [...copies.values()].map(({ access, ...copy }) => ({
+    ...copy,
+    open: () => open(access, false),
+  }));
 }

@@ -16,7 +16,12 @@ export interface SyncStatus {
   failed: number;
   /** Present while a long transfer is under way or cut off. */
   progress?: Progress;
+  /** When a round last succeeded since the app opened. */
   lastSyncAt?: number;
+  /** The same from before it opened. Without either, records may be yet to come. */
+  earlierSyncAt?: number;
+  /** The round under way has heard nothing for a while. */
+  stalled?: boolean;
   /** Why the last round failed, unless it was for being offline. */
   problem?: string;
 }
