@@ -34,7 +34,7 @@ async function resetAndSignIn(page: Page, link: string, email: string) {
   await page.reload();
   await expect(page.getByText('Your password is changed')).toBeVisible();
   await page.getByRole('link', { name: 'Open the app' }).click();
-  await page.getByLabel('E-mail').fill(email);
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
   await page
     .getByLabel('Password', { exact: true })
     .fill('a brand new password');
@@ -76,7 +76,7 @@ test('a forgotten password is reset by e-mail', async ({
   mail: { server, keeper, link },
 }) => {
   await page.goto(server.url);
-  await page.getByLabel('E-mail').fill(keeper.email);
+  await page.getByLabel('E-mail', { exact: true }).fill(keeper.email);
   await press(page, 'Forgot password');
   await press(page, 'Send link');
   await expect(page.getByText('Look in your inbox')).toBeVisible();
@@ -175,7 +175,7 @@ test('the address and the password are changed in Settings', async ({
   await expect(page.getByTestId('toast')).toContainText('Password changed');
 
   await press(page, 'Sign out');
-  await page.getByLabel('E-mail').fill(email);
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
   await page
     .getByLabel('Password', { exact: true })
     .fill('a brand new password');
@@ -206,7 +206,7 @@ test('a server that takes no new accounts offers none', async ({ page }) => {
     await page.goto(`${server.url}/sign-up`);
     await expect(page.getByText('takes no new accounts')).toBeVisible();
     await press(page, 'I already have an account');
-    await expect(page.getByLabel('E-mail')).toBeVisible();
+    await expect(page.getByLabel('E-mail', { exact: true })).toBeVisible();
     await expect(page.getByText('Create an account')).toBeHidden();
   } finally {
     await server.stop();

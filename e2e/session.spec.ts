@@ -37,7 +37,10 @@ for (const remember of [true, false]) {
         // Neither a reload nor a new account at the same address takes the key.
         await page.reload();
         await press(page, 'New here');
-        await page.getByLabel('E-mail').last().fill(keeper.email);
+        await page
+          .getByLabel('E-mail', { exact: true })
+          .last()
+          .fill(keeper.email);
         await page
           .getByLabel('Password', { exact: true })
           .last()
@@ -116,12 +119,14 @@ for (const leaver of [0, 1]) {
     const keepers = [await createKeeper(server), await createKeeper(server)];
     for (const tab of tabs) {
       await tab.goto(`${server.url}/settings`);
-      await tab.getByLabel('E-mail').waitFor();
+      await tab.getByLabel('E-mail', { exact: true }).waitFor();
     }
     for (const [at, tab] of tabs.entries())
       await submitSignIn(tab, keepers[at].email, true);
     await press(tabs[leaver], 'Sign out');
-    await expect(tabs[leaver].getByLabel('E-mail')).toBeVisible();
+    await expect(
+      tabs[leaver].getByLabel('E-mail', { exact: true }),
+    ).toBeVisible();
 
     // Its access token is refused once, so it has to refresh.
     const staying = tabs[1 - leaver];
@@ -205,7 +210,7 @@ test.describe('with the app saved', () => {
     await expect(button(page, 'Everything is in sync')).toBeVisible();
     expect(await keeper.stored('reading')).toHaveLength(2);
     await page.reload();
-    await expect(page.getByLabel('E-mail')).toBeVisible();
+    await expect(page.getByLabel('E-mail', { exact: true })).toBeVisible();
     await expect(assurance).toBeHidden();
   });
 });
@@ -218,6 +223,6 @@ test('signing out takes an Undo with it', async ({ page, keeper }) => {
   await press(page, 'Settings');
   await expect(button(page, 'Everything is in sync')).toBeVisible();
   await press(page, 'Sign out');
-  await expect(page.getByLabel('E-mail')).toBeVisible();
+  await expect(page.getByLabel('E-mail', { exact: true })).toBeVisible();
   expect(await button(page, 'Undo').count()).toBe(0);
 });
