@@ -34,6 +34,7 @@ export function shareFairly(scope: Api) {
   scope.addHook('onRoute', (route) => {
     const isRead = route.method === 'GET' || route.method === 'HEAD';
     const inTurn = queuesByKey(isRead ? READS_AT_ONCE : WRITES_AT_ONCE);
+    const oneByOne = queuesByKey(1);
     const { handler, onRequest = [] } = route;
 
     route.onRequest = [
@@ -46,7 +47,7 @@ export function shareFairly(scope: Api) {
           .then(() => closed.add(request));
         inTurn(sender, async () => {
           // Other accounts' requests come in between two of one account's.
-          await setImmediate();
+          await oneByOne(sender, () => setImmediate());
           proceed(closed.has(request) ? hungUp() : undefined);
           await over;
           // Hanging up must not free the turn of work that goes on.
