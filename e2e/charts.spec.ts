@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { daysAgo } from './support/keeper';
 import { choose } from './support/screens';
@@ -16,6 +16,9 @@ const corners = (path: Locator) =>
       },
     ),
   );
+
+const drawnLines = (page: Page) =>
+  page.getByTestId('chart-lines').locator('path[stroke-width][fill=none]');
 
 for (const width of [390, 1280]) {
   test(`tests on 1, 2 and 31 March sit at 0, 1/30 and the full width, at ${width} px`, async ({
@@ -46,7 +49,7 @@ for (const width of [390, 1280]) {
     });
     const expected = [at(0, 1), at(1 / 30, 0), at(1, 0.5)];
     expect(await corners(page.getByTestId('reading-marks'))).toEqual(expected);
-    const line = page.getByTestId('series-line').locator('path').first();
+    const line = drawnLines(page).first();
     await expect
       .poll(async () => (await corners(line)).slice(-3))
       .toEqual(expected);
@@ -74,6 +77,7 @@ test('the span changes the figures, and the pointer reads the nearest test and i
     tested(12, 10, { source: 'icp' }),
   ]);
   await keeper.open(page, `/tanks/${tankId}/parameters/alkalinity`);
+  await choose(page, '30 days');
   const figures = page.getByTestId('series-figures');
   const readout = page.getByTestId('chart-readout');
   await expect(figures).toHaveText('3 testsLow8.0Mean8.6High9.6In range67%');
@@ -117,8 +121,57 @@ test("a year of a probe's readings keeps its one spike, apart from the tests", a
     /Controller, 8,000 readingsLow7\.30.*99%/,
     /^2 testsLow8\.20/,
   ]);
-  await expect(page.getByTestId('series-line')).toHaveCount(2);
+  await expect(drawnLines(page)).toHaveCount(2);
   expect(await corners(page.getByTestId('low-marks'))).toHaveLength(1);
+});
+
+test('the trend is drawn from where it began, and its forecast ends on the bound', async ({
+  page,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  await keeper.addMany(
+    'reading',
+    [7.8, 8, 8.3, 8.5, 8.8, 9].map((value, week) => ({
+      tankId,
+      paramKey: 'alkalinity',
+      value,
+      source: 'manual',
+      takenAt: daysAgo(7 * week),
+    })),
+  );
+  await keeper.open(page, `/tanks/${tankId}/parameters/alkalinity`);
+  await expect(drawnLines(page)).toHaveCount(3);
+  const [tests, [start, end], [from, to]] = await Promise.all(
+    (await drawnLines(page).all()).map(corners),
+  );
+  const band = await page.getByTestId('target-band').boundingBox();
+  const near = (figure) => expect.closeTo(figure, -0.3);
+  expect([start.x, end.x]).toEqual([tests[0].x, tests.at(-1).x].map(near));
+  expect(from).toEqual({ x: near(end.x), y: near(end.y) });
+  expect(to).toEqual({
+    x: near(band.x + band.width),
+    y: near(band.y + band.height),
+  });
+});
+
+test("a lab element's chart opens on all its reports", async ({
+  page,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  await keeper.addMany(
+    'reading',
+    [100, 200, 400].map((days) => ({
+      tankId,
+      paramKey: 'tin',
+      value: 0.002,
+      source: 'icp',
+      takenAt: daysAgo(days),
+    })),
+  );
+  await keeper.open(page, `/tanks/${tankId}/parameters/tin`);
+  expect(await corners(page.getByTestId('lab-marks'))).toHaveLength(3);
 });
 
 test('a wide window draws one point and a flat line together, on one span', async ({

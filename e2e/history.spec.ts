@@ -82,13 +82,13 @@ test('a chart leads to its readings, and shows one that was mended', async ({
   await keeper.addDailyTests(tankId, 'nitrate', [5]);
   await keeper.open(page, `/tanks/${tankId}/parameters/calcium`);
 
-  await button(page, 'See or mend the readings').click();
+  await button(page, 'All readings').click();
   await expect(page.getByTestId('test')).toHaveText([/340/, /430/]);
   await button(page, 'Calcium 340').click();
   await valueField(page, 'Calcium').fill('434');
   await button(page, 'Save reading').click();
   await button(page, 'Back').click();
-  await expect(page.getByTestId('chart-readout')).toContainText('434 ppm');
+  await expect(page.getByTestId('verdict')).toContainText('434 ppm');
 });
 
 test('controller readings fold into one row, and filters reach everything', async ({

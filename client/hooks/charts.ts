@@ -1,5 +1,5 @@
 import type { Target } from '@reef/core/parameters/targets';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import {
   type ChartSeries,
   countInRange,
@@ -17,7 +17,7 @@ const useSeriesHeads = (tankId: string) =>
 /** The span last chosen on this device, which all charts share. */
 function useSpan() {
   const [stored, setSpan] = useLocalValue<Span>('chartSpan');
-  return [stored.isPending ? undefined : (stored.data ?? 30), setSpan] as const;
+  return [stored.isPending ? undefined : (stored.data ?? 90), setSpan] as const;
 }
 
 export const useChartSeries = (
@@ -32,10 +32,9 @@ export const useChartSeries = (
       const heads = (await store.seriesHeads(tankId)).filter(
         (head) => head.paramKey === paramKey,
       );
-      const series = await Promise.all(
+      return Promise.all(
         heads.map((head) => loadSeries(store, tankId, head, from)),
       );
-      return series.filter(({ points }) => points.length > 0);
     },
   );
 
@@ -54,19 +53,20 @@ export const useCountInRange = (
 
 /** The stretch of time that a tank's charts, or one parameter's, cover. */
 export function useChartRange(tankId: string, paramKey?: string) {
-  const [span, setSpan] = useSpan();
-  const { data: heads } = useSeriesHeads(tankId);
+  const shared = useSpan();
+  const own = useState<Span>('all');
+  const { data } = useSeriesHeads(tankId);
+  const heads = useMemo(
+    () => data?.filter((head) => !paramKey || head.paramKey === paramKey),
+    [data, paramKey],
+  );
+  // Lab reports come months apart, so what only a lab measures opens on all of them.
+  const [span, setSpan] =
+    paramKey && heads?.every(({ source }) => source === 'icp') ? own : shared;
   const clock = useClock();
   const range = useMemo(
-    () =>
-      span &&
-      heads &&
-      rangeOfSpan(
-        span,
-        heads.filter((head) => !paramKey || head.paramKey === paramKey),
-        clock,
-      ),
-    [span, heads, paramKey, clock],
+    () => span && heads && rangeOfSpan(span, heads, clock),
+    [span, heads, clock],
   );
   return { span, setSpan, range };
 }

@@ -42,6 +42,7 @@ export function useAiExport() {
     const tankId = choice.tank.id;
     const history = await gatherHistory(store, choice, clock.timeZone);
     const targets = await store.list('tankTarget', { tankId });
+    const alertSettings = await store.list('alertSetting', { tankId });
     const verdicts = judgeTank(
       await recentReadings(store, tankId),
       history.catalogue,
@@ -49,7 +50,7 @@ export function useAiExport() {
       clock,
     );
     const file = reportFile(
-      buildReport(history, verdicts, settings, clock.now),
+      buildReport(history, verdicts, settings, clock.now, alertSettings),
       format,
     );
     if (delivery === 'share') return shareFile(file);

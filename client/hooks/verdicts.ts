@@ -1,6 +1,10 @@
 import { displayUnit } from '@reef/core/parameters/units';
 import type { Parameter } from '@reef/core/parameters/catalogue';
-import { type JudgedReading, judgeTank } from '@reef/core/verdict/verdict';
+import {
+  isDatedAhead,
+  type JudgedReading,
+  judgeTank,
+} from '@reef/core/verdict/verdict';
 import { SOURCE_NAMES } from '@reef/core/verdict/wording';
 import { useCallback, useMemo } from 'react';
 import { recentReadings } from '@/lib/verdict/recentReadings';
@@ -24,7 +28,14 @@ export function useVerdicts(tankId: string) {
     () => query.data && judgeTank(query.data, catalogue, targetOf, clock),
     [query.data, catalogue, targetOf, clock],
   );
-  return { query, verdicts };
+  const datedAhead = useMemo(
+    () =>
+      (query.data ?? [])
+        .filter((each) => !each.dayCount && isDatedAhead(each, clock.now))
+        .sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt)),
+    [query.data, clock],
+  );
+  return { query, verdicts, datedAhead };
 }
 
 export const useUnit = (parameter: Parameter) =>

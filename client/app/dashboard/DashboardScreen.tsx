@@ -1,5 +1,6 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Pencil from 'lucide-react-native/icons/pencil';
+import type { PropsWithChildren } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,47 +11,61 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { SyncProgress } from '@/components/sync/SyncProgress';
 import { AlertPanel } from '@/components/verdict/AlertPanel';
+import { DatedAhead } from '@/components/verdict/DatedAhead';
 import { ValueTiles } from '@/components/verdict/ValueTiles';
+import { useAttention } from '@/hooks/alerts';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useCurrentTank, useTank } from '@/hooks/tanks';
 import { useIsWide } from '@/hooks/theme';
-import { useVerdicts } from '@/hooks/verdicts';
 import { SUBJECTS } from '../subjects';
 
 const LINKS = SUBJECTS.flatMap(({ tankLinks }) => tankLinks ?? []);
+const DUE_PANELS = SUBJECTS.flatMap(({ duePanels }) => duePanels ?? []);
 const PANELS = SUBJECTS.flatMap(({ tankPanels }) => tankPanels ?? []);
 
-function Water({ tankId }: { tankId: string }) {
+/** `children` go between the alerts and the tiles. */
+function Water({ tankId, children }: PropsWithChildren<{ tankId: string }>) {
   const go = useGo();
   const { setTankId } = useCurrentTank();
-  const { query, verdicts = [] } = useVerdicts(tankId);
+  const { query, verdicts, attention, datedAhead } = useAttention(tankId);
   const openHistory = () => {
     setTankId(tankId);
     go.to('Parameters');
   };
   return (
     <Loaded query={query}>
-      {() =>
-        verdicts.length === 0 ? (
-          <Card>
-            <EmptyState
-              icon={FlaskConical}
-              title="No tests yet"
-              message="Log a test to see what is in range. A few more show drift and stability."
-            />
-          </Card>
-        ) : (
-          <>
-            <AlertPanel tankId={tankId} verdicts={verdicts} />
-            <Section
-              title="Water"
-              action={{ label: 'All tests', onPress: openHistory }}
-            >
-              <ValueTiles tankId={tankId} verdicts={verdicts} />
-            </Section>
-          </>
-        )
-      }
+      {() => (
+        <>
+          <DatedAhead tankId={tankId} readings={datedAhead} />
+          {attention && verdicts?.length ? (
+            <>
+              <AlertPanel tankId={tankId} attention={attention} />
+              {children}
+              <Section
+                title="Water"
+                action={{ label: 'All tests', onPress: openHistory }}
+              >
+                <ValueTiles tankId={tankId} attention={attention} />
+              </Section>
+            </>
+          ) : (
+            <>
+              <Card>
+                <EmptyState
+                  icon={FlaskConical}
+                  title="No tests yet"
+                  message="Log a test to see what is in range. A few more show its trend and stability."
+                  action={{
+                    label: 'Import past tests',
+                    onPress: () => go.to('Import', { tankId }),
+                  }}
+                />
+              </Card>
+              {children}
+            </>
+          )}
+        </>
+      )}
     </Loaded>
   );
 }
@@ -60,6 +75,9 @@ export function DashboardScreen() {
   const go = useGo();
   const tank = useTank(tankId)!;
   const wide = useIsWide();
+  const due = DUE_PANELS.map((Panel, index) => (
+    <Panel key={index} tankId={tankId} />
+  ));
   return (
     <Screen
       eyebrow="Dashboard"
@@ -84,9 +102,10 @@ export function DashboardScreen() {
     >
       <SyncProgress />
       <Columns
-        main={<Water tankId={tankId} />}
+        main={<Water tankId={tankId}>{!wide && due}</Water>}
         side={
           <>
+            {wide && due}
             {PANELS.map((Panel, index) => (
               <Panel key={index} tankId={tankId} />
             ))}

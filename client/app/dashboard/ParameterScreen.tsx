@@ -11,24 +11,37 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
+import { DatedAhead } from '@/components/verdict/DatedAhead';
+import { TrackingSwitch } from '@/components/verdict/TrackingSwitch';
 import { VerdictCard } from '@/components/verdict/VerdictCard';
+import { useAttention } from '@/hooks/alerts';
 import { useCatalogue } from '@/hooks/parameters';
 import { useChartRange } from '@/hooks/charts';
 import { useCareMarks } from '@/hooks/dosing';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useIsWide } from '@/hooks/theme';
-import { useVerdicts } from '@/hooks/verdicts';
 import { SPANS } from '@/lib/charts/spans';
 
 function History({ tankId, verdict }: { tankId: string; verdict: Verdict }) {
-  const { span, setSpan, range } = useChartRange(tankId, verdict.parameter.key);
+  const paramKey = verdict.parameter.key;
+  const go = useGo();
+  const { span, setSpan, range } = useChartRange(tankId, paramKey);
   const careMarks = useCareMarks(
     tankId,
-    verdict.parameter.key,
+    paramKey,
     range?.from ?? 0,
     range?.to ?? 0,
   );
   const height = useIsWide() ? 320 : 220;
+  const onShowAll = () => setSpan('all');
+  const chart = range && {
+    tankId,
+    verdict,
+    range,
+    careMarks,
+    height,
+    onShowAll,
+  };
   return (
     <View className="gap-3">
       <Segmented
@@ -37,19 +50,20 @@ function History({ tankId, verdict }: { tankId: string; verdict: Verdict }) {
         value={span}
         onChange={setSpan}
       />
-      {range && (
+      {chart && (
         <Card>
-          <ParameterChart
-            withFigures
-            careMarks={careMarks}
-            tankId={tankId}
-            verdict={verdict}
-            range={range}
-            height={height}
-            onShowAll={() => setSpan('all')}
-          />
+          <ParameterChart form="full" {...chart} />
         </Card>
       )}
+      <View className="flex-row flex-wrap gap-3">
+        <Button
+          variant="secondary"
+          icon={List}
+          label="All readings"
+          className="grow"
+          onPress={() => go.to('Readings', { tankId, paramKey })}
+        />
+      </View>
     </View>
   );
 }
@@ -58,7 +72,7 @@ export function ParameterScreen() {
   const { tankId, paramKey } = useParams<'ParameterDetail'>();
   const go = useGo();
   const { label } = useCatalogue().get(paramKey);
-  const { query, verdicts } = useVerdicts(tankId);
+  const { query, verdicts, attention, datedAhead } = useAttention(tankId);
   const verdict = verdicts?.find(({ parameter }) => parameter.key === paramKey);
   const log = {
     label: `Log ${label}`,
@@ -70,17 +84,20 @@ export function ParameterScreen() {
       title={label}
       actions={<IconButton onHeader icon={Plus} {...log} />}
     >
+      <DatedAhead
+        tankId={tankId}
+        readings={datedAhead.filter((each) => each.paramKey === paramKey)}
+      />
       <Loaded query={query}>
         {() =>
           verdict ? (
             <>
               <VerdictCard tankId={tankId} verdict={verdict} />
               <History tankId={tankId} verdict={verdict} />
-              <Button
-                variant="secondary"
-                icon={List}
-                label="See or mend the readings"
-                onPress={() => go.to('Readings', { tankId, paramKey })}
+              <TrackingSwitch
+                tankId={tankId}
+                verdict={verdict}
+                isResting={!!attention?.resting.includes(verdict)}
               />
             </>
           ) : (

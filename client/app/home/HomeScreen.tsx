@@ -35,7 +35,7 @@ export function HomeScreen() {
           tanks.length === 0 ? (
             !arriving && <NoTanks />
           ) : (
-            <Grid columns={[1, 2]}>
+            <Grid columns={[1, 1]}>
               {tanks.map((tank) => (
                 <TankCard key={tank.id} tank={tank} />
               ))}

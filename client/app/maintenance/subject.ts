@@ -35,7 +35,7 @@ export const maintenanceSubject: Subject = {
     },
   },
   tankLinks: [MaintenanceLink],
-  tankPanels: [DueTasksPanel],
+  duePanels: [DueTasksPanel],
   settingsPanels: [RemindersPanel],
   background: [ReminderScheduler],
 };

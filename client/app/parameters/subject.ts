@@ -52,6 +52,6 @@ export const parametersSubject: Subject = {
     Units: { path: 'units', title: 'Parameter units', component: UnitsScreen },
   },
   tankLinks: [TargetsLink],
-  tankPanels: [CyclePanel],
+  duePanels: [CyclePanel],
   settingsPanels: [UnitsPanel],
 };

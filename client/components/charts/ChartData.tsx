@@ -1,6 +1,5 @@
 import { type ChartPoint, thin } from '@reef/core/charts/points';
 import { rangeOf, type Target } from '@reef/core/parameters/targets';
-import type { Sample } from '@reef/core/verdict/sample';
 import { Fragment, memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useColours } from '@/hooks/theme';
@@ -11,8 +10,8 @@ import {
   SHAPES,
   type Spot,
 } from '@/lib/charts/shapes';
+import { type ChartLine, ChartLines } from './ChartLines';
 import type { DrawnSeries } from './drawnSeries';
-import { SeriesLine } from './SeriesLine';
 
 const PIXELS_PER_SLICE = 4;
 const PIXELS_PER_DOT = 7;
@@ -31,7 +30,8 @@ export interface ChartDataProps {
   plot: Plot;
   series: DrawnSeries[];
   target: Target;
-  driftLine?: readonly Sample[];
+  /** Drawn over the series: the trend and its forecast. */
+  trendLines?: ChartLine[];
   careMarks?: readonly CareMark[];
 }
 
@@ -40,7 +40,7 @@ export const ChartData = memo(function ChartData({
   plot,
   series,
   target,
-  driftLine,
+  trendLines = [],
   careMarks = [],
 }: ChartDataProps) {
   const colours = useColours();
@@ -81,19 +81,19 @@ export const ChartData = memo(function ChartData({
 
   return (
     <>
-      {drawn.map(
-        ({ key, points, tone }, index) =>
-          key.source !== 'icp' &&
-          points.length > 1 && (
-            <SeriesLine
-              key={index}
-              plot={plot}
-              points={points}
-              colour={colours[tone]}
-              thickness={key.source === 'manual' ? 2 : 1.25}
-            />
-          ),
-      )}
+      <ChartLines
+        plot={plot}
+        lines={[
+          ...drawn
+            .filter(({ key }) => key.source !== 'icp')
+            .map(({ key, points, tone }) => ({
+              points,
+              tone,
+              thickness: key.source === 'manual' ? 1.75 : 1.25,
+            })),
+          ...trendLines,
+        ]}
+      />
       <Svg
         width={plot.width}
         height={plot.height}
@@ -146,17 +146,6 @@ export const ChartData = memo(function ChartData({
             </Fragment>
           );
         })}
-        {driftLine && (
-          <Path
-            testID="drift-line"
-            d={pathThrough(
-              driftLine.map(({ time, value }) => [plot.x(time), plot.y(value)]),
-            )}
-            stroke={colours.accent}
-            strokeWidth={2}
-            strokeDasharray="6 4"
-          />
-        )}
         {(['dose', 'waterChange'] as const).map((kind) => (
           <Fragment key={kind}>
             {marks(

@@ -1,16 +1,23 @@
 import type { Target } from '@reef/core/parameters/targets';
 import { LinearGradient } from 'expo-linear-gradient';
 import { Fragment } from 'react';
-import Svg, { Line, Text } from 'react-native-svg';
+import Svg, { Line, Rect, Text } from 'react-native-svg';
 import { useColours } from '@/hooks/theme';
 import type { Plot } from '@/lib/charts/plot';
 
 const HALF_DATE_WIDTH = 22;
 
-/** The target band and the two axes. */
-export function ChartGround({ plot, target }: { plot: Plot; target: Target }) {
+interface ChartGroundProps {
+  plot: Plot;
+  target: Target;
+  /** Given where the chart runs on into the future, which is then shaded. */
+  today?: number;
+}
+
+/** The target band and the time axis. */
+export function ChartGround({ plot, target, today }: ChartGroundProps) {
   const colours = useColours();
-  const { left, right, bottom, width, height } = plot;
+  const { left, right, top, bottom, width, height } = plot;
   const label = { fill: colours.muted, fontSize: 12, fontFamily: 'Figtree400' };
   const bandTop = plot.y(target.max);
   return (
@@ -27,14 +34,26 @@ export function ChartGround({ plot, target }: { plot: Plot; target: Target }) {
         }}
       />
       <Svg width={width} height={height} style={{ position: 'absolute' }}>
-        {plot.rows.map(({ y, label: text }) => (
-          <Fragment key={y}>
-            <Line x1={left} x2={right} y1={y} y2={y} stroke={colours.line} />
-            <Text {...label} x={left - 8} y={y + 4} textAnchor="end">
-              {text}
+        {today !== undefined && (
+          <>
+            <Rect
+              x={plot.x(today)}
+              y={top}
+              width={right - plot.x(today)}
+              height={bottom - top}
+              fill={colours.outline}
+              fillOpacity={0.12}
+            />
+            <Text
+              {...label}
+              x={plot.x(today) - 4}
+              y={top + 14}
+              textAnchor="end"
+            >
+              Today
             </Text>
-          </Fragment>
-        ))}
+          </>
+        )}
         {[target.min, target.max].map(plot.y).map((y, index) => (
           <Line
             key={index}
@@ -46,13 +65,6 @@ export function ChartGround({ plot, target }: { plot: Plot; target: Target }) {
             strokeOpacity={0.45}
           />
         ))}
-        <Line
-          x1={left}
-          x2={right}
-          y1={bottom}
-          y2={bottom}
-          stroke={colours.outline}
-        />
         {plot.dates.map(({ x, label: text }) => (
           <Fragment key={x}>
             <Line

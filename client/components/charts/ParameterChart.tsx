@@ -1,17 +1,18 @@
 import { formatRange } from '@reef/core/parameters/format';
 import { isWithin, type Target } from '@reef/core/parameters/targets';
-import type { Unit } from '@reef/core/parameters/units';
-import type { Sample } from '@reef/core/verdict/sample';
 import type { Verdict } from '@reef/core/verdict/verdict';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useChartSeries } from '@/hooks/charts';
 import { useSourceNamer, useUnit } from '@/hooks/verdicts';
+import { upTo } from '@/lib/charts/loadSeries';
 import type { TimeRange } from '@/lib/charts/spans';
+import { trendLinesOf, withForecast } from '@/lib/charts/trendLines';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Loaded } from '../Loaded';
 import { CARE_LOOKS, type CareMark } from './ChartData';
+import type { ChartLine } from './ChartLines';
 import { type DrawnSeries, dressSeries } from './drawnSeries';
 import { Legend, type LegendEntry } from './Legend';
 import { SeriesFigures } from './SeriesFigures';
@@ -23,28 +24,32 @@ interface ParameterChartProps {
   range: TimeRange;
   height: number;
   careMarks?: readonly CareMark[];
-  withFigures?: boolean;
+  /**
+   * `compact` shares its span with other charts. `full` runs on into the
+   * forecast and has figures under it. `picture` is `full` with nothing to touch.
+   */
+  form: 'compact' | 'full' | 'picture';
   onShowAll: () => void;
 }
 
-/** The part of the fitted line that lies from `from` on. */
-function clipLine([start, end]: [Sample, Sample], from: number) {
-  if (end.time <= from) return undefined;
-  const cut = Math.max(0, (from - start.time) / (end.time - start.time));
-  return [
-    {
-      time: Math.max(from, start.time),
-      value: start.value + cut * (end.value - start.value),
-    },
-    end,
-  ];
-}
+const TREND_LOOKS = {
+  fitted: { label: 'Trend', shape: 'line', tone: 'accent', thickness: 2.5 },
+  forecast: {
+    label: 'Forecast',
+    shape: 'dashes',
+    tone: 'accent',
+    thickness: 2.5,
+    dashes: [5, 4],
+  },
+} satisfies Record<string, LegendEntry & Omit<ChartLine, 'points'>>;
+
+const READOUTS = { compact: 'newest', full: 'hint', picture: 'none' } as const;
 
 function legendOf(
   series: DrawnSeries[],
   target: Target,
-  unit: Unit,
-  drifts: boolean,
+  targetLabel: string,
+  trendLines: LegendEntry[],
   careMarks: readonly CareMark[] = [],
 ): LegendEntry[] {
   const strays = series.some(({ points }) =>
@@ -54,7 +59,7 @@ function legendOf(
   );
   const entries: (LegendEntry | false)[] = [
     {
-      label: `Target ${formatRange(target, unit)}`,
+      label: targetLabel,
       shape: 'band',
       tone: 'good',
     },
@@ -64,7 +69,7 @@ function legendOf(
       shape: key.source === 'icp' ? 'diamond' : 'line',
     })),
     strays && { label: 'Out of range', shape: 'up', tone: 'bad' },
-    drifts && { label: 'Drift', shape: 'dashes', tone: 'accent' },
+    ...trendLines,
     ...[...new Set(careMarks.map(({ kind }) => kind))].map(
       (kind) => CARE_LOOKS[kind],
     ),
@@ -75,27 +80,34 @@ function legendOf(
 export function ParameterChart({
   tankId,
   verdict,
-  range,
+  range: span,
   height,
   careMarks,
-  withFigures,
+  form,
   onShowAll,
 }: ParameterChartProps) {
-  const { parameter, target, drift } = verdict;
+  const { parameter, target } = verdict;
   const unit = useUnit(parameter);
   const nameOf = useSourceNamer();
-  const query = useChartSeries(tankId, parameter.key, range.from);
+  const query = useChartSeries(tankId, parameter.key, span.from);
   const series = useMemo(
-    () => dressSeries(query.data ?? [], nameOf),
-    [query.data, nameOf],
+    () => dressSeries(upTo(query.data ?? [], span.to), nameOf),
+    [query.data, span.to, nameOf],
   );
-  const driftLine = useMemo(
-    () =>
-      drift && drift.direction !== 'steady'
-        ? clipLine(drift.line, range.from)
-        : undefined,
-    [drift, range.from],
-  );
+  const { range, trendLines } = useMemo(() => {
+    const range = form === 'compact' ? span : withForecast(span, verdict);
+    const lines = trendLinesOf(verdict, range);
+    return {
+      range,
+      trendLines: (['fitted', 'forecast'] as const).flatMap((name) => {
+        const points = lines[name];
+        return points ? [{ ...TREND_LOOKS[name], points }] : [];
+      }),
+    };
+  }, [form, span, verdict]);
+  // The verdict above a full chart already gives the target and the newest value.
+  const targetLabel =
+    form === 'full' ? 'Target' : `Target ${formatRange(target, unit)}`;
 
   return (
     <View style={{ minHeight: height + 72 }} className="justify-center gap-3">
@@ -114,21 +126,29 @@ export function ParameterChart({
           ) : (
             <>
               <TrendChart
-                label={parameter.label}
+                parameter={parameter}
+                today={range.to > span.to ? span.to : undefined}
+                readout={READOUTS[form]}
                 {...{
                   series,
                   target,
                   range,
                   unit,
                   height,
-                  driftLine,
+                  trendLines,
                   careMarks,
                 }}
               />
               <Legend
-                entries={legendOf(series, target, unit, !!driftLine, careMarks)}
+                entries={legendOf(
+                  series,
+                  target,
+                  targetLabel,
+                  trendLines,
+                  careMarks,
+                )}
               />
-              {withFigures &&
+              {form === 'full' &&
                 series
                   .filter(({ key }) => key.source !== 'icp')
                   .map((each, index) => (

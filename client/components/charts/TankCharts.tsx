@@ -71,6 +71,7 @@ export function TankCharts({ tankId }: { tankId: string }) {
                           verdict={verdict}
                           range={range}
                           height={170}
+                          form="compact"
                           onShowAll={() => setSpan('all')}
                         />
                       </View>

@@ -1,3 +1,4 @@
+import type { Parameter } from '@reef/core/parameters/catalogue';
 import type { Unit } from '@reef/core/parameters/units';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -10,21 +11,26 @@ import { ChartGround } from './ChartGround';
 import { ChartPointer } from './ChartPointer';
 
 interface TrendChartProps extends Omit<ChartDataProps, 'plot'> {
-  label: string;
+  parameter: Parameter;
   range: TimeRange;
+  today?: number;
+  /** What stands above the plot until a point is picked. */
+  readout: 'newest' | 'hint' | 'none';
   unit: Unit;
   height: number;
 }
 
 /** `series` must hold at least one point. */
 export function TrendChart({
-  label,
+  parameter,
   range,
+  today,
+  readout: resting,
   unit,
   height,
   ...data
 }: TrendChartProps) {
-  const { series, target } = data;
+  const { series, target, trendLines } = data;
   const [width, setWidth] = useState(0);
   const all = useMemo(
     () =>
@@ -39,12 +45,18 @@ export function TrendChart({
         ? createPlot(
             { width, height },
             range,
-            all.map(({ point }) => point),
-            target,
+            [
+              target.min,
+              target.max,
+              ...all.flatMap(({ point }) => [point.low, point.high]),
+              ...(trendLines ?? []).flatMap(({ points }) =>
+                points.map(({ value }) => value),
+              ),
+            ],
             unit,
           )
         : undefined,
-    [width, height, range, all, target, unit],
+    [width, height, range, all, trendLines, target, unit],
   );
 
   const [picked, setPicked] = useState<(typeof all)[number]>();
@@ -53,18 +65,28 @@ export function TrendChart({
     : -1;
   const index = pickedIndex < 0 ? all.length - 1 : pickedIndex;
   const { name, point } = all[index]!;
-  const readout = describePoint(point, name, target, unit);
+  const readout = describePoint(point, name, parameter, target, unit);
 
   return (
     <View>
-      <View testID="chart-readout" className="pb-1">
-        <AppText variant="strong" numberOfLines={1}>
-          {readout.value}
-        </AppText>
-        <AppText variant="caption" numberOfLines={3}>
-          {readout.context}
-        </AppText>
-      </View>
+      {resting !== 'none' && (
+        <View testID="chart-readout" className="min-h-12 justify-center pb-1">
+          {pickedIndex < 0 && resting === 'hint' ? (
+            <AppText variant="caption">
+              Touch or point at the chart to read a value.
+            </AppText>
+          ) : (
+            <>
+              <AppText variant="strong" numberOfLines={1}>
+                {readout.value}
+              </AppText>
+              <AppText variant="caption" numberOfLines={3}>
+                {readout.context}
+              </AppText>
+            </>
+          )}
+        </View>
+      )}
       <View
         testID="chart-area"
         style={{ height }}
@@ -79,7 +101,7 @@ export function TrendChart({
               pointerEvents="none"
               className="absolute inset-0 overflow-hidden"
             >
-              <ChartGround plot={plot} target={target} />
+              <ChartGround plot={plot} target={target} today={today} />
               <ChartData plot={plot} {...data} />
               {pickedIndex >= 0 && (
                 <>
@@ -101,18 +123,20 @@ export function TrendChart({
                 </>
               )}
             </View>
-            <ChartPointer
-              label={`${label} chart`}
-              readout={`${readout.value}, ${readout.context}`}
-              index={index}
-              count={all.length}
-              onPoint={(x, y) => setPicked(nearestTo(all, plot, x, y))}
-              onStep={(by) =>
-                setPicked(
-                  all[Math.max(0, Math.min(all.length - 1, index + by))],
-                )
-              }
-            />
+            {resting !== 'none' && (
+              <ChartPointer
+                label={`${parameter.label} chart`}
+                readout={`${readout.value}, ${readout.context}`}
+                index={index}
+                count={all.length}
+                onPoint={(x, y) => setPicked(nearestTo(all, plot, x, y))}
+                onStep={(by) =>
+                  setPicked(
+                    all[Math.max(0, Math.min(all.length - 1, index + by))],
+                  )
+                }
+              />
+            )}
           </>
         )}
       </View>

@@ -1,18 +1,28 @@
-import { alertsOf } from '@reef/core/verdict/alerts';
+import type { Alert } from '@reef/core/verdict/alerts';
 import { alertTitle } from '@reef/core/verdict/alertWording';
-import type { Verdict } from '@reef/core/verdict/verdict';
+import { View } from 'react-native';
+import { LookLine } from '../verdict/LookLine';
+import { alertLook } from '../verdict/looks';
+import { alertKey } from '../verdict/AlertRow';
 import { AppText } from '../AppText';
 
 const NAMED = 3;
 
-/** Names a tank's alerts, as its card shows only three of its values. */
-export function Concerns({ verdicts }: { verdicts: Verdict[] }) {
-  const titles = [...new Set(alertsOf(verdicts).map(alertTitle))];
-  if (titles.length === 0) return null;
-  const more = titles.length > NAMED ? [`${titles.length - NAMED} more`] : [];
+/** Names the alerts that a card's values don't already show. */
+export function Concerns({ alerts }: { alerts: Alert[] }) {
+  if (alerts.length === 0) return null;
   return (
-    <AppText testID="concerns" variant="label" colour="ink">
-      {[...titles.slice(0, NAMED), ...more].join(' · ')}
-    </AppText>
+    <View testID="concerns" className="gap-1">
+      {alerts.slice(0, NAMED).map((alert) => (
+        <LookLine
+          key={alertKey(alert)}
+          label={alertTitle(alert)}
+          {...alertLook(alert)}
+        />
+      ))}
+      {alerts.length > NAMED && (
+        <AppText variant="small">and {alerts.length - NAMED} more</AppText>
+      )}
+    </View>
   );
 }

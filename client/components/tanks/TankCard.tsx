@@ -1,77 +1,38 @@
-import type { Parameter } from '@reef/core/parameters/catalogue';
 import { formatValue, withUnit } from '@reef/core/parameters/format';
 import { volumeUnit } from '@reef/core/parameters/volume';
-import type { Verdict } from '@reef/core/verdict/verdict';
+import { describeLabAlerts } from '@reef/core/verdict/alertWording';
+import { lastTestOf } from '@reef/core/verdict/attention';
 import { describeAge } from '@reef/core/verdict/wording';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Microscope from 'lucide-react-native/icons/microscope';
 import { View } from 'react-native';
-import { useCatalogue } from '@/hooks/parameters';
+import { useAttention, useFailingControllers } from '@/hooks/alerts';
 import { useClock } from '@/hooks/clock';
 import { useDueCount } from '@/hooks/maintenance';
 import { useGo } from '@/hooks/navigation';
 import { useSettings } from '@/hooks/settings';
-import { useVerdicts } from '@/hooks/verdicts';
 import type { Saved } from '@/lib/store/recordStore';
 import { TONES } from '@/lib/theme/tones';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { Icon } from '../Icon';
+import { STATUS_LOOK } from '../controllers/status';
 import { MediaThumbnail } from '../media/MediaThumbnail';
 import { Pill } from '../Pill';
 import { SyncBadge } from '../SyncBadge';
-import { rangeLook } from '../verdict/RangePill';
-import { ReadingValue } from '../verdict/ReadingValue';
 import { tankStanding } from '../verdict/tankStanding';
-import { Concerns } from './Concerns';
-
-const HEADLINE_KEYS = ['alkalinity', 'nitrate', 'phosphate'];
-
-function Headline({
-  parameter,
-  verdict,
-}: {
-  parameter: Parameter;
-  verdict?: Verdict;
-}) {
-  const clock = useClock();
-  const look = verdict && rangeLook(verdict.range, verdict.stale);
-  return (
-    <View testID={`headline-${parameter.key}`} className="flex-1 gap-0.5">
-      <AppText variant="caption">{parameter.label}</AppText>
-      {verdict && look ? (
-        <>
-          <ReadingValue
-            verdict={verdict}
-            variant="heading"
-            colour={look.tone}
-          />
-          <View className="flex-row items-center gap-1">
-            <Icon icon={look.icon} colour={look.tone} size={13} />
-            <AppText variant="small" colour={look.tone} className="shrink">
-              {look.label}
-            </AppText>
-          </View>
-          <AppText variant="small">
-            {describeAge(verdict.newest.takenAt, clock)}
-          </AppText>
-        </>
-      ) : (
-        <AppText variant="heading" colour="muted">
-          –
-        </AppText>
-      )}
-    </View>
-  );
-}
+import { TankValues } from './TankValues';
 
 export function TankCard({ tank }: { tank: Saved<'tank'> }) {
   const go = useGo();
-  const catalogue = useCatalogue();
+  const clock = useClock();
   const unit = volumeUnit(useSettings());
-  const { verdicts } = useVerdicts(tank.id);
+  const { attention } = useAttention(tank.id);
+  const failing = useFailingControllers(tank.id);
   const due = useDueCount(tank.id);
-  const standing = verdicts && tankStanding(verdicts);
+  const standing = attention && tankStanding(attention, failing.length > 0);
   const tone = standing?.tone ?? 'muted';
+  const lastTest = attention && lastTestOf(attention.tracked);
+  const testedAgo = lastTest && describeAge(lastTest.takenAt, clock);
 
   const content = (
     <>
@@ -83,9 +44,15 @@ export function TankCard({ tank }: { tank: Saved<'tank'> }) {
       ) : (
         <View className={`h-2.5 w-2.5 rounded-full ${TONES[tone].solid}`} />
       )}
-      <AppText variant="heading" numberOfLines={2} className="flex-1">
-        {tank.name}
-      </AppText>
+      <View className="flex-1">
+        <AppText variant="heading" numberOfLines={2}>
+          {tank.name}
+        </AppText>
+        <AppText variant="small">
+          {withUnit(formatValue(tank.volumeLiters, unit), unit)}
+          {testedAgo && ` · tested ${testedAgo}`}
+        </AppText>
+      </View>
       <View>{standing && <Pill {...standing} raised />}</View>
     </>
   );
@@ -97,22 +64,24 @@ export function TankCard({ tank }: { tank: Saved<'tank'> }) {
       strip={{ tone, content }}
       onPress={() => go.to('TankDashboard', { tankId: tank.id })}
     >
-      <View className="grow flex-row gap-2">
-        {HEADLINE_KEYS.map((key) => (
-          <Headline
-            key={key}
-            parameter={catalogue.get(key)}
-            verdict={verdicts?.find(({ parameter }) => parameter.key === key)}
-          />
-        ))}
-      </View>
-      {verdicts && <Concerns verdicts={verdicts} />}
-      <View className="flex-row flex-wrap items-center gap-2 border-t border-line pt-3">
-        <AppText variant="label" className="grow">
-          {withUnit(formatValue(tank.volumeLiters, unit), unit)}
-        </AppText>
+      {attention && <TankValues {...{ tank, attention, testedAgo }} />}
+      <View className="flex-row flex-wrap items-center gap-2 web:empty:hidden">
         {due > 0 && (
           <Pill label={`${due} due today`} tone="warn" icon={CalendarClock} />
+        )}
+        {failing.map(({ id, name = 'Controller', status }) => (
+          <Pill
+            key={id}
+            {...STATUS_LOOK[status]}
+            label={`${name}: ${STATUS_LOOK[status].label.toLowerCase()}`}
+          />
+        ))}
+        {!!attention?.lab.length && (
+          <Pill
+            label={describeLabAlerts(attention.lab, clock).title}
+            tone="violet"
+            icon={Microscope}
+          />
         )}
         <SyncBadge state={tank.sync} />
       </View>

@@ -1,65 +1,60 @@
-import { displayUnit } from '@reef/core/parameters/units';
-import { type Alert, alertsOf, overdueOf } from '@reef/core/verdict/alerts';
-import { describeAlert } from '@reef/core/verdict/alertWording';
-import type { Verdict } from '@reef/core/verdict/verdict';
-import { describeAge } from '@reef/core/verdict/wording';
+import type { Attention } from '@reef/core/verdict/attention';
+import { describeLabAlerts } from '@reef/core/verdict/alertWording';
+import { counted } from '@reef/core/verdict/wording';
 import Clock from 'lucide-react-native/icons/clock';
+import Microscope from 'lucide-react-native/icons/microscope';
 import { useState } from 'react';
+import { useFailingControllers } from '@/hooks/alerts';
 import { useClock } from '@/hooks/clock';
 import { useGo } from '@/hooks/navigation';
-import { useSettings } from '@/hooks/settings';
-import { useSourceNamer } from '@/hooks/verdicts';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ListCard } from '../Card';
+import { STATUS_LOOK } from '../controllers/status';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
-import { rangeLook } from './RangePill';
+import { alertKey, AlertRow, SeenButton } from './AlertRow';
+import { OverdueSheet } from './OverdueSheet';
 import { tankStanding } from './tankStanding';
-import { DRIFT_ICONS } from './trendLooks';
 
 const SHOWN_AT_FIRST = 3;
 
-function AlertRow({ alert, tankId }: { alert: Alert; tankId: string }) {
-  const go = useGo();
-  const { parameter } = alert.verdict;
-  const { newest, range, stale, drift } = alert.series;
-  const { title, detail } = describeAlert(
-    alert,
-    displayUnit(parameter, useSettings()),
-  );
-  const source = `${useSourceNamer()(newest)}, ${describeAge(newest.takenAt, useClock())}`;
-  const { icon, tone } =
-    range === 'in' && drift
-      ? { icon: DRIFT_ICONS[drift.direction], tone: 'warn' as const }
-      : rangeLook(range, stale);
+interface AlertPanelProps {
+  tankId: string;
+  attention: Attention;
+}
+
+/** However many results it holds, a lab report is one row until it is opened. */
+function LabFold({ tankId, attention: { lab } }: AlertPanelProps) {
+  const [isOpen, setOpen] = useState(false);
+  const { title, detail } = describeLabAlerts(lab, useClock());
   return (
-    <ListRow
-      testID="alert"
-      icon={icon}
-      tone={tone}
-      title={title}
-      detail={detail}
-      badges={<AppText variant="small">{source}</AppText>}
-      onPress={() =>
-        go.to('ParameterDetail', { tankId, paramKey: parameter.key })
-      }
-    />
+    <>
+      <ListRow
+        testID="lab-alerts"
+        icon={Microscope}
+        tone="violet"
+        title={title}
+        detail={isOpen ? undefined : detail}
+        action={<SeenButton tankId={tankId} alerts={lab} title={title} />}
+        onPress={() => setOpen(!isOpen)}
+      />
+      {isOpen &&
+        lab.map((alert) => (
+          <AlertRow key={alertKey(alert)} tankId={tankId} alert={alert} />
+        ))}
+    </>
   );
 }
 
-export function AlertPanel({
-  tankId,
-  verdicts,
-}: {
-  tankId: string;
-  verdicts: Verdict[];
-}) {
+export function AlertPanel({ tankId, attention }: AlertPanelProps) {
   const go = useGo();
   const [expanded, setExpanded] = useState(false);
-  const { label, tone, icon } = tankStanding(verdicts);
-  const alerts = alertsOf(verdicts);
-  const overdue = overdueOf(verdicts).map(({ parameter }) => parameter);
+  const [showsSeen, setShowsSeen] = useState(false);
+  const [showsOverdue, setShowsOverdue] = useState(false);
+  const failing = useFailingControllers(tankId);
+  const { alerts, lab, seen, overdue } = attention;
+  const { label, tone, icon } = tankStanding(attention, failing.length > 0);
   // A button for one more row would take the room of that row.
   const shown =
     expanded || alerts.length <= SHOWN_AT_FIRST + 1
@@ -74,29 +69,57 @@ export function AlertPanel({
     </>
   );
   return (
-    <ListCard testID="alerts" strip={{ tone, content }}>
-      {shown.map((alert, index) => (
-        <AlertRow key={index} alert={alert} tankId={tankId} />
-      ))}
-      {shown.length < alerts.length && (
-        <Button
-          variant="plain"
-          compact
-          label={`Show ${alerts.length - shown.length} more alerts`}
-          onPress={() => setExpanded(true)}
-        />
-      )}
-      {overdue[0] && (
-        <ListRow
-          icon={Clock}
-          tone="warn"
-          title="Overdue for a test"
-          detail={overdue.map((parameter) => parameter.label).join(', ')}
-          onPress={() =>
-            go.to('LogTest', { tankId, paramKey: overdue[0]?.key })
-          }
-        />
-      )}
-    </ListCard>
+    <>
+      <ListCard testID="alerts" strip={{ tone, content }}>
+        {shown.map((alert) => (
+          <AlertRow key={alertKey(alert)} alert={alert} tankId={tankId} />
+        ))}
+        {shown.length < alerts.length && (
+          <Button
+            variant="plain"
+            compact
+            label={`Show ${alerts.length - shown.length} more alerts`}
+            onPress={() => setExpanded(true)}
+          />
+        )}
+        {failing.map(({ id, name, status, problem }) => (
+          <ListRow
+            key={id}
+            {...STATUS_LOOK[status]}
+            title={`${name ?? 'A controller'} needs attention`}
+            detail={problem}
+            onPress={() => go.to('Controllers', { tankId })}
+          />
+        ))}
+        {overdue.length > 0 && (
+          <ListRow
+            icon={Clock}
+            tone="warn"
+            title="Overdue for a test"
+            detail={overdue.map(({ parameter }) => parameter.label).join(', ')}
+            onPress={() => setShowsOverdue(true)}
+          />
+        )}
+        {lab.length > 0 && <LabFold tankId={tankId} attention={attention} />}
+        {seen.length > 0 && (
+          <Button
+            variant="plain"
+            compact
+            label={`${showsSeen ? 'Hide' : 'Show'} ${counted(seen.length, 'seen alert')}`}
+            onPress={() => setShowsSeen(!showsSeen)}
+          />
+        )}
+        {showsSeen &&
+          seen.map((alert) => (
+            <AlertRow key={alertKey(alert)} isSeen {...{ tankId, alert }} />
+          ))}
+      </ListCard>
+      <OverdueSheet
+        tankId={tankId}
+        overdue={overdue}
+        visible={showsOverdue}
+        onClose={() => setShowsOverdue(false)}
+      />
+    </>
   );
 }

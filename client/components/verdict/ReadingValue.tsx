@@ -5,13 +5,13 @@ import { AppText, type AppTextProps } from '../AppText';
 
 /** The newest value in bold, with its unit after it. */
 export function ReadingValue({
-  verdict: { parameter, newest },
+  verdict: { parameter, newest, target },
   ...text
 }: { verdict: Verdict } & AppTextProps) {
   const unit = useUnit(parameter);
   return (
     <AppText {...text} {...(newest.belowDetection && { variant: 'heading' })}>
-      {formatReading(newest, unit)}
+      {formatReading(newest, unit, target)}
       {!newest.belowDetection && !!unit.label && (
         <AppText variant="label"> {unit.label}</AppText>
       )}

@@ -2,15 +2,16 @@ import type { Verdict } from '@reef/core/verdict/verdict';
 import { describeAge } from '@reef/core/verdict/wording';
 import { View } from 'react-native';
 import { useClock } from '@/hooks/clock';
-import { useSourceNamer } from '@/hooks/verdicts';
+import { useSourceNamer, useUnit } from '@/hooks/verdicts';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Sparkline } from '../charts/Sparkline';
-import { Icon, IconCircle } from '../Icon';
+import { IconCircle } from '../Icon';
+import { Pill } from '../Pill';
+import { LookLine } from './LookLine';
+import { driftLook, rangeLook, stabilityLook, trendLook } from './looks';
 import { parameterLook } from './parameterLook';
-import { RangePill } from './RangePill';
 import { ReadingValue } from './ReadingValue';
-import { driftLook, stabilityLook } from './trendLooks';
 
 export function ValueTile({
   verdict,
@@ -19,12 +20,16 @@ export function ValueTile({
   verdict: Verdict;
   onPress: () => void;
 }) {
-  const { parameter, newest, range, stale, headline, target } = verdict;
+  const { parameter, newest, stale } = verdict;
+  const unit = useUnit(parameter);
   const age = describeAge(newest.takenAt, useClock());
   const source = useSourceNamer()(newest);
-  const trends = [driftLook(verdict), stabilityLook(verdict)].filter(
-    (look) => !!look,
-  );
+  const range = rangeLook(verdict);
+  const lines = [
+    trendLook(verdict, unit),
+    driftLook(verdict, unit),
+    stabilityLook(verdict),
+  ];
   return (
     <Card
       flush
@@ -47,22 +52,13 @@ export function ValueTile({
         <ReadingValue
           verdict={verdict}
           variant="title"
-          colour={stale ? 'muted' : range === 'in' ? 'ink' : 'bad'}
+          colour={stale ? 'muted' : range.tone === 'bad' ? 'bad' : 'ink'}
         />
-        <RangePill range={range} stale={stale} />
-        <View className="grow gap-1">
-          {trends.map(({ label, icon, tone }) => (
-            <View key={label} className="flex-row items-center gap-1.5">
-              <Icon icon={icon} colour={tone} size={14} />
-              <AppText variant="small" colour={tone} className="flex-1">
-                {label}
-              </AppText>
-            </View>
-          ))}
+        <Pill {...range} />
+        <Sparkline verdict={verdict} tone={range.tone} height={40} />
+        <View className="gap-1">
+          {lines.map((look) => look && <LookLine key={look.label} {...look} />)}
         </View>
-        {headline && !headline.stale && (
-          <Sparkline samples={headline.samples} target={target} />
-        )}
       </View>
     </Card>
   );

@@ -1,14 +1,15 @@
 import type { Verdict } from '@reef/core/verdict/verdict';
+import { useUnit } from '@/hooks/verdicts';
 import { Pill } from '../Pill';
-import { RangePill } from './RangePill';
-import { driftLook, stabilityLook } from './trendLooks';
+import { rangeLook, stabilityLook, trendLook } from './looks';
 
 export function VerdictPills({ verdict }: { verdict: Verdict }) {
+  const unit = useUnit(verdict.parameter);
   const stability = stabilityLook(verdict);
   return (
     <>
-      <RangePill range={verdict.range} stale={verdict.stale} />
-      <Pill {...driftLook(verdict)} />
+      <Pill {...rangeLook(verdict)} />
+      <Pill {...trendLook(verdict, unit)} />
       {stability && <Pill {...stability} />}
     </>
   );

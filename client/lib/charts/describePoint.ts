@@ -1,6 +1,7 @@
 import type { ChartPoint } from '@reef/core/charts/points';
+import type { Parameter } from '@reef/core/parameters/catalogue';
 import {
-  formatReading,
+  formatMeasured,
   formatValue,
   withUnit,
 } from '@reef/core/parameters/format';
@@ -12,6 +13,7 @@ import { counted } from '@reef/core/verdict/wording';
 export function describePoint(
   { time, value, low, high, count, reading }: ChartPoint,
   source: string,
+  parameter: Parameter,
   target: Target,
   unit: Unit,
 ) {
@@ -24,7 +26,7 @@ export function describePoint(
   const range = rangeOf(value, target);
   const when = reading.source === 'icp' ? dateText(time) : momentText(time);
   return {
-    value: `${withUnit(formatReading(reading, unit), unit)}${range === 'in' ? '' : `, ${range}`}`,
+    value: `${formatMeasured(reading, parameter, unit, target)}${range === 'in' ? '' : `, ${range}`}`,
     context: [when, source, reading.note].filter(Boolean).join(' · '),
   };
 }

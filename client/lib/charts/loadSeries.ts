@@ -50,6 +50,15 @@ export async function loadSeries(
   };
 }
 
+/** Leaves out readings that are dated ahead, and series that have no others. */
+export const upTo = (series: readonly ChartSeries[], end: number) =>
+  series
+    .map(({ key, points }) => ({
+      key,
+      points: points.filter(({ time }) => time <= end),
+    }))
+    .filter(({ points }) => points.length > 0);
+
 /** Exact: of summarised days, it reads those that straddle a bound. */
 export async function countInRange(
   store: RecordStore,

@@ -11,23 +11,27 @@ interface Tick {
   label: string;
 }
 
-/** About four round figures from `low` to `high`. */
-export function valueTicks(low: number, high: number): Tick[] {
-  const rough = (high - low) / 5;
+/** A few round steps that hold `least` to `most`, with a little room to spare. */
+export function valueAxis(least: number, most: number) {
+  const room = (most - least) * 0.04;
+  const low = least >= 0 ? Math.max(0, least - room) : least - room;
+  const high = most + room;
+  const rough = (high - low) / 6;
   const power = 10 ** Math.floor(Math.log10(rough));
   const step = power * ([1, 2, 5].find((size) => size * power >= rough) ?? 10);
   const decimals = Math.min(
     12,
     Math.max(0, -Math.floor(Math.log10(step) + 1e-9)),
   );
-  const first = Math.ceil(low / step);
-  return Array.from(
-    { length: Math.floor(high / step) - first + 1 },
-    (_, index) => {
-      const at = (first + index) * step;
-      return { at, label: formatNumber(at, decimals, decimals) };
-    },
-  );
+  const first = Math.floor(low / step);
+  return {
+    floor: first * step,
+    step,
+    labels: Array.from(
+      { length: Math.ceil(high / step) - first + 1 },
+      (_, index) => formatNumber((first + index) * step, decimals, decimals),
+    ),
+  };
 }
 
 const CALENDARS = [

@@ -41,7 +41,9 @@ export interface Subject {
   screens?: Partial<Record<ScreenName, ScreenDefinition>>;
   /** A `SectionLink` each, in the dashboard's grid. */
   tankLinks?: TankPart[];
-  /** Dashboard panels, which draw nothing when they have nothing to say. */
+  /** Dashboard panels about what to do today, shown next to the alerts. */
+  duePanels?: TankPart[];
+  /** Other dashboard panels, which draw nothing when they have nothing to say. */
   tankPanels?: TankPart[];
   settingsPanels?: ComponentType[];
   /** Mounted for as long as the keeper is signed in. */

@@ -5,10 +5,13 @@ import {
   displayUnit,
   type UnitSettings,
 } from '../parameters/units';
+import type { Clock } from '../time/zoned';
 import { alertsOf } from '../verdict/alerts';
 import { describeAlert } from '../verdict/alertWording';
+import { type AlertSetting, attentionOf } from '../verdict/attention';
+import { describeVerdict, movingTrend } from '../verdict/trendWording';
 import { verdictFigures, type Verdict } from '../verdict/verdict';
-import { describeVerdict, SOURCE_NAMES } from '../verdict/wording';
+import { SOURCE_NAMES } from '../verdict/wording';
 import type { History } from './history';
 import { offsetTimeWriter } from './offsetTime';
 import { readingSections, type ReportSection } from './readingSections';
@@ -32,22 +35,28 @@ export interface Report {
 
 const ABOUT = [
   'Status is as of the export, whatever the dates chosen. Range compares the newest reading with the target; stale means that it is too old to rely on.',
-  'Drift is the least-squares change per week, flagged when it exceeds 15% of the width of the target. Unknown means too few tests.',
-  'Stability runs from 0 to 100 over 14 days: 90 and up is steady, 80 and up is fair.',
+  "Trend weighs up to 120 days of tests against the kit's scatter, and is the figure to rely on. Unknown means that the tests can't yet tell. Sudden means that the newest test is far from what the others predict, and awaits a retest.",
+  'Drift is the least-squares change per week over the last 7 days alone, flagged when it exceeds 15% of the width of the target. Between weekly tests it is mostly scatter.',
+  'Stability runs from 0 to 100 over 14 days: 90 and up is stable, 80 and up is fair.',
   'Manual tests, each controller and lab (ICP) results are separate series and are never pooled. Controller readings are summarised by day.',
 ];
 
 function statusRow(
   verdict: Verdict,
+  clock: Clock,
   settings: UnitSettings,
   writeTime: (instant: string) => string,
 ): Value[] {
   const { parameter, target, newest } = verdict;
   const unit = displayUnit(parameter, settings);
   const shown = (canonical: number) => inUnit(canonical, unit);
-  const { range, stale, drift, changePerWeek, stability } =
-    verdictFigures(verdict);
+  const figures = verdictFigures(verdict);
+  const since = movingTrend(verdict)?.line[0].time;
   const middle = (target.min + target.max) / 2;
+  const weekly = (change: number | null) =>
+    change === null
+      ? undefined
+      : roundTo(changeInUnit(change, middle, unit), unit.decimals + 1);
   return [
     parameter.label,
     unit.id,
@@ -55,20 +64,23 @@ function statusRow(
     shown(target.max),
     shown(exactValue(newest)),
     writeTime(newest.takenAt),
-    range,
-    stale,
-    drift,
-    changePerWeek === null
-      ? undefined
-      : roundTo(changeInUnit(changePerWeek, middle, unit), unit.decimals + 1),
-    stability === null ? undefined : Math.round(stability),
-    describeVerdict(verdict, unit),
+    figures.range,
+    figures.stale,
+    figures.trend,
+    weekly(figures.trendPerWeek),
+    since && writeTime(new Date(since).toISOString()),
+    figures.sudden,
+    figures.drift,
+    weekly(figures.changePerWeek),
+    figures.stability === null ? undefined : Math.round(figures.stability),
+    describeVerdict(verdict, unit, clock),
   ];
 }
 
 /** The status follows the newest reading, and a warning may come from any series. */
 const warningSection = (
   verdicts: Verdict[],
+  clock: Clock,
   { names }: History,
   settings: UnitSettings,
   writeTime: (instant: string) => string,
@@ -80,7 +92,7 @@ const warningSection = (
     const { parameter } = alert.verdict;
     const { newest } = alert.series;
     const unit = displayUnit(parameter, settings);
-    const { title, detail } = describeAlert(alert, unit);
+    const { title, detail } = describeAlert(alert, unit, clock);
     return [
       parameter.label,
       originName(newest, names) ?? SOURCE_NAMES[newest.source],
@@ -96,9 +108,13 @@ export function buildReport(
   verdicts: Verdict[],
   settings: ReportSettings,
   now: number,
+  alertSettings: readonly AlertSetting[] = [],
 ): Report {
   const { tank, range, readings, timeZone } = history;
   const writeTime = offsetTimeWriter(timeZone);
+  const clock = { now, timeZone };
+  // A warning that the keeper has seen is still news to the reader.
+  const { tracked } = attentionOf(verdicts, alertSettings, now);
   const status: ReportSection = {
     key: 'status',
     title: 'Status and targets',
@@ -111,12 +127,18 @@ export function buildReport(
       'latestAt',
       'range',
       'stale',
+      'trend',
+      'trendPerWeek',
+      'trendSince',
+      'sudden',
       'drift',
       'changePerWeek',
       'stability',
       'verdict',
     ],
-    rows: verdicts.map((verdict) => statusRow(verdict, settings, writeTime)),
+    rows: verdicts.map((verdict) =>
+      statusRow(verdict, clock, settings, writeTime),
+    ),
   };
   return {
     tank: { name: tank.name, ...volumeOf(tank.volumeLiters, settings) },
@@ -127,7 +149,7 @@ export function buildReport(
     about: ABOUT,
     sections: [
       status,
-      warningSection(verdicts, history, settings, writeTime),
+      warningSection(tracked, clock, history, settings, writeTime),
       ...(readings
         ? readingSections(readings, history, settings, writeTime)
         : []),

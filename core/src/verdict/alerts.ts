@@ -1,36 +1,58 @@
+import { roundTo } from '../numbers/formatNumber';
+import { exactValue } from '../parameters/exactValue';
+import { canonicalUnitOf } from '../parameters/units';
 import type { SeriesVerdict, Verdict } from './verdict';
 
+/** Most urgent first. */
 const KINDS = [
   'outOfRange',
-  'drift',
+  'noNutrients',
+  'sudden',
+  'justOut',
+  'trend',
   'wasOutOfRange',
-  'possibleDrift',
+  'lab',
 ] as const;
 
-export interface Alert {
-  kind: (typeof KINDS)[number];
+/** One series of one parameter. */
+export interface Finding {
   verdict: Verdict;
   series: SeriesVerdict;
 }
 
-function kindOf(
-  series: SeriesVerdict,
-  isLatest: boolean,
-): Alert['kind'] | undefined {
-  const { range, stale, drift, newest } = series;
-  // A stale series or a lab result speaks only while nothing is newer.
-  if ((stale || newest.source === 'icp') && !isLatest) return undefined;
-  if (range !== 'in') return stale ? 'wasOutOfRange' : 'outOfRange';
-  if (!drift || drift.direction === 'steady' || drift.harmless)
-    return undefined;
-  return drift.doubtful ? 'possibleDrift' : 'drift';
+export interface Alert extends Finding {
+  kind: (typeof KINDS)[number];
+  /** Phosphate, where the alert is nitrate's and about both. */
+  partner?: Finding;
+}
+
+export const findingsOf = (alert: Alert): Finding[] =>
+  alert.partner ? [alert, alert.partner] : [alert];
+
+/** A fall in something that has only a ceiling is good news. */
+export const isSuddenAlert = ({ verdict, series: { sudden } }: Finding) =>
+  sudden?.state === 'unconfirmed' &&
+  !(verdict.parameter.ceilingOnly && sudden.odd.value < sudden.before.value);
+
+function kindOf(finding: Finding): Alert['kind'] | undefined {
+  const { range, marginal, stale, trend, newest } = finding.series;
+  const isLab = newest.source === 'icp';
+  if (stale || isLab) {
+    // These speak only while nothing is newer, and an old lab result not at all.
+    const isLatest = finding.series === finding.verdict.series[0];
+    if (range === 'in' || !isLatest || (stale && isLab)) return undefined;
+    return isLab ? 'lab' : 'wasOutOfRange';
+  }
+  if (range !== 'in' && !marginal) return 'outOfRange';
+  if (isSuddenAlert(finding)) return 'sudden';
+  if (range !== 'in') return 'justOut';
+  return trend?.outlook === 'leaving' ? 'trend' : undefined;
 }
 
 /** Lower is more urgent: further out of range, or sooner to leave it. */
-function leeway({ verdict: { target }, series }: Alert) {
-  if (series.range === 'in')
-    return series.drift?.daysToLimit ?? Number.MAX_SAFE_INTEGER;
-  const { value } = series.samples.at(-1)!;
+function leeway({ kind, verdict: { target }, series }: Alert) {
+  if (kind === 'trend') return series.trend!.forecast!.days;
+  const value = exactValue(series.newest);
   return (
     Math.min(value - target.min, target.max - value) / (target.max - target.min)
   );
@@ -40,25 +62,52 @@ function leeway({ verdict: { target }, series }: Alert) {
 const isTrace = ({ verdict }: Alert) =>
   Number(verdict.parameter.group === 'lab');
 
-/** Judges every series, so that a probe never hides a test. Most urgent first. */
-export const alertsOf = (verdicts: readonly Verdict[]): Alert[] =>
-  verdicts
+function atZero(verdicts: readonly Verdict[], key: string) {
+  const verdict = verdicts.find(({ parameter }) => parameter.key === key);
+  const series = verdict?.series[0];
+  if (!verdict || !series || series.stale) return undefined;
+  const { decimals } = canonicalUnitOf(verdict.parameter);
+  return roundTo(exactValue(series.newest), decimals) === 0
+    ? { verdict, series }
+    : undefined;
+}
+
+/** A keeper whose targets allow zero of both has chosen it. */
+function noNutrients(verdicts: readonly Verdict[]): Alert | undefined {
+  const nitrate = atZero(verdicts, 'nitrate');
+  const phosphate = atZero(verdicts, 'phosphate');
+  return nitrate &&
+    phosphate &&
+    [nitrate, phosphate].some(({ series }) => series.range === 'low')
+    ? { kind: 'noNutrients', ...nitrate, partner: phosphate }
+    : undefined;
+}
+
+/**
+ * Judges every series, so that a probe never hides a test. Most urgent first.
+ * `attentionOf` leaves out those that the keeper has quieted.
+ */
+export function alertsOf(verdicts: readonly Verdict[]): Alert[] {
+  const joint = noNutrients(verdicts);
+  const covered = joint ? findingsOf(joint).map(({ series }) => series) : [];
+  return verdicts
     .flatMap((verdict) =>
-      verdict.series.flatMap((series, index) => {
-        const kind = kindOf(series, index === 0);
-        return kind ? [{ kind, verdict, series }] : [];
+      verdict.series.flatMap((series): Alert[] => {
+        const kind = kindOf({ verdict, series });
+        return kind && !covered.includes(series)
+          ? [{ kind, verdict, series }]
+          : [];
       }),
     )
+    .concat(joint ?? [])
     .sort(
       (a, b) =>
         KINDS.indexOf(a.kind) - KINDS.indexOf(b.kind) ||
         isTrace(a) - isTrace(b) ||
         leeway(a) - leeway(b),
     );
+}
 
-/** What the keeper tests by hand and has not tested lately. */
-export const overdueOf = (verdicts: readonly Verdict[]) =>
-  verdicts.filter(
-    ({ stale, series }) =>
-      stale && series.some(({ newest }) => newest.source === 'manual'),
-  );
+/** Red; the rest are amber. */
+export const isUrgent = ({ kind }: Alert) =>
+  kind === 'outOfRange' || kind === 'noNutrients';

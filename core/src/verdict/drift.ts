@@ -1,5 +1,5 @@
 import type { Parameter } from '../parameters/catalogue';
-import { rangeOf, type Target } from '../parameters/targets';
+import { type Target } from '../parameters/targets';
 import { DAY, startOfLocalDay } from '../time/zoned';
 import { mean, type Sample, SLACK } from './sample';
 
@@ -7,7 +7,6 @@ const DRIFT_DAYS = 7;
 export const DRIFT_SHARE = 0.15;
 const REACH_BACK_DAYS = 35;
 const ERRORS_OF_SCATTER = 2.5;
-const FORECAST_DAYS = 30;
 
 /** Over less, a retest or the day-night cycle would fake a slope. */
 export const LEAST_SPAN_DAYS = { manual: 2, controller: 6 };
@@ -18,13 +17,10 @@ export interface Drift {
   /** The weekly change beyond which it counts as drift. */
   threshold: number;
   count: number;
-  /** Flagged, but within a kit's noise or resting on two tests. */
-  doubtful: boolean;
   /** Flagged, but the kit's scatter alone could have made it. */
   withinScatter: boolean;
   /** A fall in something that only has a ceiling. */
   harmless: boolean;
-  daysToLimit: number | null;
   /** The ends of the fitted line. */
   line: [Sample, Sample];
 }
@@ -78,13 +74,6 @@ function fitLine(samples: readonly Sample[]) {
   };
 }
 
-function daysToLimit(value: number, perDay: number, target: Target) {
-  if (rangeOf(value, target) !== 'in') return null;
-  const distance = perDay > 0 ? target.max - value : value - target.min;
-  const days = Math.floor(Math.max(0, distance / Math.abs(perDay)) + SLACK);
-  return days <= FORECAST_DAYS ? days : null;
-}
-
 /** `samples` are one series, oldest first. Undefined means not enough tests. */
 export function judgeDrift(
   samples: readonly Sample[],
@@ -108,17 +97,11 @@ export function judgeDrift(
     changePerWeek,
     threshold,
     count: window.length,
-    doubtful:
-      flagged && (window.length === 2 || size < parameter.noiseFloor - SLACK),
     withinScatter:
       flagged &&
       (size < parameter.noiseFloor - SLACK ||
         Math.abs(perDay) < ERRORS_OF_SCATTER * error * scatter),
     harmless,
-    daysToLimit:
-      flagged && !harmless
-        ? daysToLimit(window.at(-1)!.value, perDay, target)
-        : null,
     line,
   };
 }

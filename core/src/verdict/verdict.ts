@@ -76,8 +76,7 @@ export function judgeParameter(
     headline,
     trend,
     sudden,
-    drift:
-      drift && latest.range !== 'in' ? { ...drift, daysToLimit: null } : drift,
+    drift,
     stability,
   };
 }
@@ -114,7 +113,6 @@ export const verdictFigures = ({
   stale,
   drift: drift?.direction ?? ('unknown' as const),
   changePerWeek: drift?.changePerWeek ?? null,
-  daysToLimit: drift?.daysToLimit ?? null,
   stability: stability?.score ?? null,
   trend: trend?.direction ?? ('unknown' as const),
   trendPerWeek: trend && trend.direction !== 'unknown' ? trend.perWeek : null,

@@ -1,17 +1,19 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { formatNumber } from '../numbers/formatNumber';
-import { formatBound, formatReading, withUnit } from '../parameters/format';
+import { formatMeasured } from '../parameters/format';
 import type { Target } from '../parameters/targets';
 import { changeInUnit, type Unit } from '../parameters/units';
 import {
   type Clock,
+  DAY,
   daysBetween,
   HOUR,
   localDate,
   MINUTE,
 } from '../time/zoned';
-import type { Drift } from './drift';
+import type { Finding } from './alerts';
 import { SLACK } from './sample';
-import type { Stability } from './stability';
 import type { SeriesVerdict, Source, Verdict } from './verdict';
 
 export const SOURCE_NAMES: Record<Source, string> = {
@@ -40,80 +42,92 @@ export function describeAge(takenAt: string, { now, timeZone }: Clock) {
     : `${Math.floor(days / 365)} years ago`;
 }
 
-/** The size of a canonical difference, one decimal finer than a value. */
-export const formatChange = (
-  change: number,
-  { min, max }: Target,
-  unit: Unit,
-) =>
+/** The day on the keeper's calendar, such as "12 Oct". */
+export const describeDay = (
+  time: number,
+  timeZone: string,
+  pattern = 'd MMM',
+) => format(parseISO(localDate(time, timeZone)), pattern);
+
+/** In the largest unit that still gives it fairly. */
+export function describeSpan(days: number) {
+  if (Math.round(days) < 14) return counted(Math.round(days), 'day');
+  return days < 75
+    ? counted(Math.round(days / 7), 'week')
+    : counted(Math.round(days / 30), 'month');
+}
+
+export const capitalised = (text: string) =>
+  text.charAt(0).toUpperCase() + text.slice(1);
+
+const sizeIn = (change: number, { min, max }: Target, unit: Unit) =>
+  Math.abs(changeInUnit(change, (min + max) / 2, unit)) * (1 + SLACK);
+
+function toFigures(size: number, figures: number) {
+  const rounded = Number(size.toPrecision(figures));
+  const magnitude = rounded ? Math.floor(Math.log10(rounded)) : 0;
+  return formatNumber(
+    rounded,
+    Math.max(0, Math.min(12, figures - 1 - magnitude)),
+  );
+}
+
+/** The size of a canonical difference between readings, to three figures at most. */
+export const formatChange = (change: number, target: Target, unit: Unit) =>
   formatNumber(
-    Math.abs(changeInUnit(change, (min + max) / 2, unit)) + SLACK,
+    Number(sizeIn(change, target, unit).toPrecision(3)),
     unit.decimals + 1,
   );
 
-export function describeValue(
-  { newest, range, stale }: SeriesVerdict,
-  unit: Unit,
-) {
-  const standing = range === 'in' ? 'in range' : range;
-  return `${withUnit(formatReading(newest, unit), unit)}, ${stale ? 'was ' : ''}${standing}.`;
+/** A fitted figure is good to a quarter or so: 0.24, 0.5 or 7, never 3.208. */
+export function formatEstimate(change: number, target: Target, unit: Unit) {
+  const size = sizeIn(change, target, unit);
+  return toFigures(size, /^[12]/.test(size.toExponential()) ? 2 : 1);
 }
 
-/** A few words for a tile. */
-export function driftLabel({ drift, stale, headline }: Verdict) {
-  if (stale || headline?.stale) return 'Test again';
-  if (!headline) return 'Lab result';
-  if (!drift) return 'Not enough tests';
-  if (drift.doubtful && !drift.harmless) return 'Possible drift';
-  return { rising: 'Rising', falling: 'Falling', steady: 'Steady' }[
-    drift.direction
-  ];
+/** "in range", "just high", "was low". */
+export function standingOf({ range, marginal, stale }: SeriesVerdict) {
+  const side = range === 'in' ? 'in range' : range;
+  if (stale) return `was ${side}`;
+  return marginal ? `just ${side}` : side;
 }
 
-function forecast(
-  { daysToLimit, direction }: Drift,
-  target: Target,
-  unit: Unit,
-) {
-  if (daysToLimit === null) return '';
-  const limit =
-    direction === 'rising'
-      ? `above ${formatBound(target.max, unit)}`
-      : `below ${formatBound(target.min, unit)}`;
-  return `; ${limit} ${daysToLimit === 0 ? 'within a day' : `in about ${counted(daysToLimit, 'day')}`}`;
+/** How long its readings have been out of range, such as "4 weeks". */
+export function timeOut({ outSince, newest, stale }: SeriesVerdict) {
+  if (!outSince || stale) return undefined;
+  const length = Date.parse(newest.takenAt) - outSince.time;
+  if (outSince.orEarlier) return 'over 3 months';
+  if (length >= DAY) return describeSpan(length / DAY);
+  return newest.source === 'controller' && length >= HOUR
+    ? counted(Math.floor(length / HOUR), 'hour')
+    : undefined;
 }
 
-export function describeDrift(
-  drift: Drift,
-  source: Source,
-  target: Target,
-  unit: Unit,
-) {
-  const over = `over ${countOf(drift.count, source)}`;
-  if (drift.direction === 'steady') return `Steady ${over}.`;
-  const direction = drift.direction === 'rising' ? 'Rising' : 'Falling';
-  const rate = `${direction} ${formatChange(drift.changePerWeek, target, unit)} a week ${over}${forecast(drift, target, unit)}.`;
-  return drift.doubtful && !drift.harmless
-    ? `Possible drift: retest. ${rate}`
-    : rate;
+/** "Low for 4 weeks.", once more than one reading shows it. */
+export function describeTimeOut(series: SeriesVerdict) {
+  const length = timeOut(series);
+  return length && `${capitalised(series.range)} for ${length}.`;
 }
 
-export function describeTrend(
-  { drift, stale, headline, target, parameter }: Verdict,
-  unit: Unit,
-) {
-  if (stale)
-    return `That is over ${parameter.staleDays} days old, so test again.`;
-  if (!headline) return "Lab results don't count toward drift or stability.";
-  if (headline.stale) return 'No recent tests to tell drift.';
-  if (drift) return describeDrift(drift, headline.newest.source, target, unit);
-  return headline.newest.source === 'manual'
-    ? 'Not enough tests to tell drift.'
-    : 'Not enough days of readings to tell drift.';
+export const newestText = ({ verdict, series }: Finding, unit: Unit) =>
+  formatMeasured(series.newest, verdict.parameter, unit, verdict.target);
+
+export const describeValue = (finding: Finding, unit: Unit) =>
+  `${newestText(finding, unit)}, ${standingOf(finding.series)}.`;
+
+const GRADES = { steady: 'stable', fair: 'fair', unsteady: 'unstable' };
+
+/** "89, fair". A score earns no word while it is young, or praise while out of range. */
+export function describeStability({ stability, range, headline }: Verdict) {
+  if (!stability || !headline) return undefined;
+  const { score, grade, provisional, count } = stability;
+  const shown = Math.round(score);
+  if (provisional)
+    return `${shown}, on only ${countOf(count, headline.newest.source)}`;
+  return range === 'in' || grade === 'unsteady'
+    ? `${shown}, ${GRADES[grade]}`
+    : `${shown}`;
 }
 
-export const describeVerdict = (verdict: Verdict, unit: Unit) =>
-  `${describeValue(verdict, unit)} ${describeTrend(verdict, unit)}`;
-
-export const describeStability = ({ score, grade, provisional }: Stability) =>
-  `${Math.round(score)}, ${grade}${provisional ? ' (provisional)' : ''}`;
+export const sentences = (...parts: (string | false | undefined)[]) =>
+  parts.filter(Boolean).join(' ');

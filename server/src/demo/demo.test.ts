@@ -62,10 +62,12 @@ test('the sample account is free, with two tanks and a year of history', () => {
   expect(missing).toEqual([]);
 });
 
-test('one tank has a parameter out of range and one drifting', () => {
+test('one tank has a value just out, a slow fall and lab results to read', () => {
   expect(alertsFor('Living room reef')).toEqual([
-    'phosphate outOfRange',
-    'alkalinity drift',
+    'phosphate justOut',
+    'alkalinity trend',
+    'iodine lab',
+    'tin lab',
   ]);
   expect(alertsFor('Office nano')).toEqual([]);
 });

@@ -36,9 +36,7 @@ function logsOf(plan: ImportPlan) {
       judge(readings: JudgedReading[], clock: Clock) {
         const target = targetFor(parameter, []);
         const verdict = judgeParameter(readings, parameter, target, clock);
-        if (!verdict) return undefined;
-        const { daysToLimit, ...figures } = verdictFigures(verdict);
-        return figures;
+        return verdict && verdictFigures(verdict);
       },
     };
   });

@@ -7,27 +7,19 @@ import {
   createCatalogue,
 } from '@reef/core/parameters/catalogue';
 import { targetFor } from '@reef/core/parameters/targets';
-import { displayUnit } from '@reef/core/parameters/units';
 import type { Identified } from '@reef/core/records/kinds';
 import type { Settings } from '@reef/core/records/settings';
 import { type Clock, DAY } from '@reef/core/time/zoned';
-import { alertsOf } from '@reef/core/verdict/alerts';
-import { describeAlert } from '@reef/core/verdict/alertWording';
-import { judgeTank, type Verdict } from '@reef/core/verdict/verdict';
-import {
-  counted,
-  describeAge,
-  describeStability,
-  describeVerdict,
-} from '@reef/core/verdict/wording';
+import { attentionOf } from '@reef/core/verdict/attention';
+import { judgeTank } from '@reef/core/verdict/verdict';
+import { counted } from '@reef/core/verdict/wording';
 import type { Account, Context } from '../../app/context';
 import { listRecords } from '../../records/read';
+import { describeWater, type WaterLines } from './waterLines';
 
 /** Lab results, which stay fresh the longest, go stale at this age. */
 const READING_DAYS = 120;
 const DAYS_AHEAD: Record<SummaryFrequency, number> = { weekly: 7, monthly: 31 };
-
-type Lines = MailSection['lines'];
 
 const NO_READINGS = {
   title: 'No readings',
@@ -50,7 +42,7 @@ export const clockOf = (context: Context, settings: Settings): Clock => ({
 async function waterLines(
   { context, account, settings, clock, catalogue }: Reader,
   tankId: string,
-): Promise<Record<'alerts' | 'others', Lines>> {
+): Promise<WaterLines> {
   const from = clock.now - READING_DAYS * DAY;
   const readings = await listRecords(context, account, 'reading', {
     tankId,
@@ -64,41 +56,8 @@ async function waterLines(
     (parameter) => targetFor(parameter, targets),
     clock,
   );
-  const alerts = alertsOf(verdicts);
-  const unitOf = ({ parameter }: Verdict) => displayUnit(parameter, settings);
-
-  const describeCalm = (verdict: Verdict) => ({
-    title: `${verdict.parameter.label} (${describeAge(verdict.newest.takenAt, clock)})`,
-    detail:
-      describeVerdict(verdict, unitOf(verdict)) +
-      (verdict.stability
-        ? ` Stability ${describeStability(verdict.stability)}.`
-        : ''),
-  });
-  const calm = verdicts.filter(
-    (verdict) => !alerts.some((alert) => alert.verdict === verdict),
-  );
-  const fromLab = calm.filter(
-    ({ newest, range }) => newest.source === 'icp' && range === 'in',
-  );
-  return {
-    alerts: alerts.map((alert) => {
-      const { title, detail } = describeAlert(alert, unitOf(alert.verdict));
-      const age = describeAge(alert.series.newest.takenAt, clock);
-      return { title: `${title} (${age})`, detail, urgent: true };
-    }),
-    others: [
-      ...calm.filter((verdict) => !fromLab.includes(verdict)).map(describeCalm),
-      ...(fromLab.length > 0
-        ? [
-            {
-              title: 'Lab results',
-              detail: `${counted(fromLab.length, 'value')} in range.`,
-            },
-          ]
-        : []),
-    ],
-  };
+  const said = await listRecords(context, account, 'alertSetting', { tankId });
+  return describeWater(attentionOf(verdicts, said, clock.now), settings, clock);
 }
 
 async function upcomingTasks(

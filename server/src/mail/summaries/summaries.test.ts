@@ -96,6 +96,39 @@ test("it covers every tank in the keeper's units, with names as text", async () 
   expect(mail.html).not.toContain('<img');
 });
 
+test('it names a slow fall, folds the lab, and keeps to Seen and not tracked', async () => {
+  const tank = tankChange();
+  const user = await subscribe({ tank });
+  const daysAgo = (days) => new Date(server.now() - days * DAY).toISOString();
+  const tested = (paramKey, value, days, source = 'manual') =>
+    readingChange(tank.id, { paramKey, value, source, takenAt: daysAgo(days) });
+  const setting = (paramKey, data) =>
+    change('alertSetting', { tankId: tank.id, paramKey, ...data });
+  const phosphate = tested('phosphate', 0.3, 1);
+  const { source, takenAt, value } = phosphate.data;
+  await user.push(
+    ...[7.8, 8, 8.3, 8.5, 8.8, 9].map((dkh, week) =>
+      tested('alkalinity', dkh, 1 + 7 * week),
+    ),
+    phosphate,
+    tested('ph', 7.2, 1),
+    tested('copper', 0.5, 30, 'icp'),
+    tested('iodine', 0.001, 30, 'icp'),
+    setting('phosphate', { seen: [{ source, takenAt, value, range: 'high' }] }),
+    setting('ph', { tracked: false }),
+  );
+  await wait(0);
+  const [{ subject, text }] = summariesOf(user);
+  expect(subject).toBe('Your weekly reef summary: 1 alert');
+  expect(text.split('\n').filter((line) => line.startsWith('- '))).toEqual([
+    expect.stringMatching(
+      /^- Alkalinity is falling \(yesterday\): 7\.8 dKH, in range\. Falling .* below 7\.5 in about \d days\.$/,
+    ),
+    '- 2 lab results out of range: Iodine low, Copper high. Sampled 30 days ago.',
+    expect.stringMatching(/^- Phosphate \(yesterday\): 0\.30? ppm, high\./),
+  ]);
+});
+
 test('it is sent once in each period, across restarts', async () => {
   const users = [
     await subscribe(),
