@@ -1,4 +1,5 @@
 import { parMapFormSchema } from '@reef/core/par/entry';
+import { nowInstant } from '@reef/core/time/zoned';
 import { useState } from 'react';
 import { FormGroup } from '@/components/form/FormGroup';
 import { RecordForm } from '@/components/form/RecordForm';
@@ -12,7 +13,7 @@ import { PHOTO_STAYS } from './ParMapScreen';
 export function ParMapFormScreen() {
   const { tankId, mapId } = useParams<'ParMapForm'>();
   const go = useGo();
-  const [createdAt] = useState(() => new Date().toISOString());
+  const [createdAt] = useState(nowInstant);
   return (
     <PremiumOnly feature="parMap">
       <RecordForm

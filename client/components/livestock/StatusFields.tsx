@@ -1,7 +1,6 @@
 import type { RecordData } from '@reef/core/records/kinds';
-import { localDate } from '@reef/core/time/zoned';
 import type { UseFormReturn } from 'react-hook-form';
-import { useClock } from '@/hooks/clock';
+import { useToday } from '@/hooks/clock';
 import { useField } from '@/hooks/forms';
 import { ChipGroup } from '../Choices';
 import { DateField } from '../form/DateFields';
@@ -14,7 +13,7 @@ export function StatusFields({
   control,
   setValue,
 }: Pick<UseFormReturn<Animal>, 'control' | 'setValue'>) {
-  const { now, timeZone } = useClock();
+  const today = useToday();
   const { value: status = 'alive', onChange } = useField<
     LivestockStatus,
     Animal
@@ -22,7 +21,7 @@ export function StatusFields({
 
   function change(next: LivestockStatus) {
     if (next === 'alive') setValue('leftAt', undefined);
-    else if (status === 'alive') setValue('leftAt', localDate(now, timeZone));
+    else if (status === 'alive') setValue('leftAt', today);
     onChange(next);
   }
 

@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '@/testing/renderScreen';
 import { signInForTest } from '@/testing/session';
 import { FullView } from './FullView';
 
-const mockListeners = {};
+let mockListeners;
 
 jest.mock('expo-video', () => ({
   VideoView: 'VideoView',
@@ -25,9 +25,11 @@ it.each([
 ])(
   "says so when %s shows that a video can't be played",
   async (event, good, bad) => {
+    mockListeners = {};
     renderScreen(signInForTest(), () => (
       <FullView file={{ uri: 'file:///reef.mp4' }} kind="video" label="Video" />
     ));
+    await waitFor(() => expect(mockListeners).toHaveProperty(event));
     await act(async () => mockListeners[event](good));
     expect(screen.queryByText(/can't be played/)).toBeNull();
     await act(async () => mockListeners[event](bad));

@@ -1,5 +1,6 @@
 import { storagePathOf } from '@reef/core/media/admission';
 import type { RecordData } from '@reef/core/records/kinds';
+import { nowInstant } from '@reef/core/time/zoned';
 import { newId } from '../store/newId';
 import type { RecordStore, Write } from '../store/recordStore';
 import { editHoldings, readHoldings, VARIANTS } from './holdings';
@@ -63,7 +64,7 @@ async function recordWrites(
     takenAt,
     storagePath: storagePathOf(id),
     corrected: details.correctionStrength !== undefined,
-    createdAt: new Date().toISOString(),
+    createdAt: nowInstant(),
   };
   return [{ kind: 'media', id, data }];
 }

@@ -13,7 +13,7 @@ import {
   type MediaKind,
 } from '@reef/core/media/formats';
 import { inspectVideo } from '@reef/core/media/videoFile';
-import { DAY } from '@reef/core/time/zoned';
+import { correctedNow, DAY } from '@reef/core/time/zoned';
 import { Image } from 'react-native';
 import { readExif } from './exif';
 import { readAll, type MediaFile } from './mediaFile';
@@ -44,8 +44,8 @@ const photoSize = (uri: string) =>
 const EARLIEST_TAKEN = Date.UTC(2000, 1, 1);
 
 const believed = (time = NaN) =>
-  time >= EARLIEST_TAKEN && time <= Date.now() + DAY
-    ? new Date(Math.min(time, Date.now())).toISOString()
+  time >= EARLIEST_TAKEN && time <= correctedNow() + DAY
+    ? new Date(Math.min(time, correctedNow())).toISOString()
     : undefined;
 
 /** Takes the file over, and releases it if it has to refuse it. */
