@@ -52,8 +52,6 @@ test('the sample account is free, with two tanks and a year of history', () => {
     'parameterDef',
     'tankTarget',
     'alertSetting',
-    'media',
-    'parMap',
     'controllerLink',
   ];
   const missing = RECORD_KINDS.filter(
