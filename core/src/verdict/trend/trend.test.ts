@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { seeded } from '../../import/testing/importText';
 import { createCatalogue } from '../../parameters/catalogue';
+import { createDice } from '../../testing/dice';
 import { DAY, HOUR } from '../../time/zoned';
 import { dayReading } from '../series';
 import { judgeParameter } from '../verdict';
+import { runTrial } from './testing/trial';
 
 const catalogue = createCatalogue([
   {
@@ -250,10 +251,10 @@ describe('a probe', () => {
   test.each([1, 2, 3, 4, 5, 6, 7, 8])(
     'that cycles daily and wanders has no trend (seed %d)',
     (seed) => {
-      const random = seeded(seed);
+      const dice = createDice(seed);
       let wander = 0;
       const means = Array.from({ length: 90 }, () => {
-        wander = 0.8 * wander + 0.04 * (random() - 0.5);
+        wander = 0.8 * wander + 0.012 * dice.normal();
         return 8.15 + wander;
       });
       expect(judgeReadings(probe((age) => means[age]))).toMatchObject({
@@ -290,4 +291,15 @@ describe('a probe', () => {
     expect(trend.direction).toBe('falling');
     expect(trend.perWeek).toBeCloseTo(judgeReadings(readings).trend.perWeek, 6);
   });
+});
+
+test('on simulated weekly tests it beats a t test on the last five', () => {
+  const { Trend: trend, 'Last five tests': baseline } = runTrial({
+    seed: 3,
+    tanks: 12,
+  });
+  expect(trend.falseAlarms).toBeLessThan(baseline.falseAlarms);
+  expect(trend.named).toBeGreaterThan(1.5 * baseline.named);
+  expect(trend.lingering).toBeLessThan(15);
+  expect(trend.falseSudden).toBeLessThan(2);
 });
