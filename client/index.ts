@@ -1,5 +1,6 @@
+// First, as NativeWind reads its dark mode from the styles when it loads.
+import './global.css';
 import { registerRootComponent } from 'expo';
 import { Root } from './app/Root';
-import './global.css';
 
 registerRootComponent(Root);

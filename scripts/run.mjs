@@ -14,11 +14,13 @@ export function run(command, args, options) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 export function expo(args, cwd = fromRoot('client')) {
   const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
   run(process.execPath, [cli, ...args], {
     cwd,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...EXPO_ENV },
   });
 }
 

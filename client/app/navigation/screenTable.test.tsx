@@ -26,6 +26,8 @@ test.each([...TAB_SCREENS, ...STACK_SCREENS])(
       await act(() => jest.advanceTimersByTimeAsync(100));
     }
     expect(screen.getAllByRole('heading')).not.toEqual([]);
+    expect(screen.queryAllByLabelText('Loading')).toEqual([]);
+    expect(screen.queryByText('Try again')).toBeNull();
     expect([screen.toJSON()].flat().flatMap(strayText)).toEqual([]);
     expect(screen.queryByText(/isn't here/)).toBeNull();
   },

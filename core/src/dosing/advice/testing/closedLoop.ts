@@ -40,7 +40,7 @@ export const KEEPERS = {
   },
 };
 
-function keepTank(keeper, dice, { trueStrength = 1, heedsReminders = true }) {
+function keepTank(keeper, dice, { trueStrength = 1, heedsReminders = false }) {
   const kit = createKit(dice, { scatter: 0.12, step: 0.1 });
   const growth = dice.between(0, 0.015);
   const risePerMl = RISE_PER_ML * trueStrength;
@@ -53,6 +53,9 @@ function keepTank(keeper, dice, { trueStrength = 1, heedsReminders = true }) {
 
   for (let day = 0; day < DAYS; day += 1) {
     const now = START + day * DAY;
+    const isStale =
+      now - Date.parse(tests.at(-1)?.takenAt) > ALKALINITY.staleDays * DAY;
+    if (heedsReminders && isStale) [testDay, isReminded] = [day, true];
     if (day === testDay) {
       testDay =
         7 * (Math.floor((day + 1) / 7) + 1) + Math.round(dice.between(-1, 1));
@@ -88,7 +91,8 @@ function keepTank(keeper, dice, { trueStrength = 1, heedsReminders = true }) {
 /**
  * Simulated tanks, kept for 26 weeks on weekly tests. The product is really
  * `trueStrength` times as strong as its label says. Keepers skip 8% of their
- * tests, but with `heedsReminders` not the one after a change.
+ * tests, but with `heedsReminders` not the one after a change, and they test
+ * once the app says that the last one is stale.
  */
 export function closedLoop(keeper, { seed, tanks, ...conditions }) {
   const dice = createDice(seed);
