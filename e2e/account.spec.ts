@@ -23,6 +23,15 @@ const test = base.extend({
   },
 });
 
+async function signInAnew(page: Page, email: string) {
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await page
+    .getByLabel('Password', { exact: true })
+    .fill('a brand new password');
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(page.getByText('Add your first tank')).toBeVisible();
+}
+
 async function resetAndSignIn(page: Page, link: string, email: string) {
   await page.goto(link);
   await page.getByLabel('New password').fill('a brand new password');
@@ -34,12 +43,7 @@ async function resetAndSignIn(page: Page, link: string, email: string) {
   await page.reload();
   await expect(page.getByText('Your password is changed')).toBeVisible();
   await page.getByRole('link', { name: 'Open the app' }).click();
-  await page.getByLabel('E-mail', { exact: true }).fill(email);
-  await page
-    .getByLabel('Password', { exact: true })
-    .fill('a brand new password');
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await expect(page.getByText('Add your first tank')).toBeVisible();
+  await signInAnew(page, email);
 }
 
 test('summaries are previewed, and wait for a confirmed address', async ({
@@ -175,12 +179,7 @@ test('the address and the password are changed in Settings', async ({
   await expect(page.getByTestId('toast')).toContainText('Password changed');
 
   await press(page, 'Sign out');
-  await page.getByLabel('E-mail', { exact: true }).fill(email);
-  await page
-    .getByLabel('Password', { exact: true })
-    .fill('a brand new password');
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await expect(page.getByText('Add your first tank')).toBeVisible();
+  await signInAnew(page, email);
 });
 
 test("a stranger's guesses don't lock out a browser that has signed in before", async ({

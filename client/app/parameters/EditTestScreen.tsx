@@ -8,6 +8,7 @@ import { DraftNotice } from '@/components/form/DraftNotice';
 import { IconButton } from '@/components/IconButton';
 import { Loaded, Spinner } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
+import { useToday } from '@/hooks/clock';
 import { useCatalogue } from '@/hooks/parameters';
 import { useGo, useParams } from '@/hooks/navigation';
 import { type Draft, useDraft } from '@/hooks/drafts';
@@ -17,6 +18,7 @@ import { useAction } from '@/hooks/store';
 import { usePlanTest } from '@/hooks/tests';
 import { notesOf } from '@/lib/readings/history';
 import type { TestEdit } from '@/lib/readings/testEdits';
+import { momentOf } from '@/lib/readings/wording';
 import { readingRemoval, readingWrites } from '@/lib/readings/writes';
 import type { Saved } from '@/lib/store/recordStore';
 
@@ -60,6 +62,7 @@ function OpenTest({
   const go = useGo();
   const catalogue = useCatalogue();
   const write = useWrite();
+  const today = useToday();
   const planTest = usePlanTest();
   const { tankId, takenAt } = saved[0]!;
   const rows = useMemo(
@@ -91,7 +94,12 @@ function OpenTest({
           onHeader
           icon={Trash}
           label="Delete test"
-          onPress={() => finish(readingRemoval(saved), 'Test deleted')}
+          onPress={() =>
+            finish(
+              readingRemoval(saved),
+              `Test deleted: ${momentOf(takenAt, today)}`,
+            )
+          }
         />
       }
       tankId={tankId}

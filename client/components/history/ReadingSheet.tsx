@@ -37,8 +37,10 @@ export function ReadingSheet({ reading, onClose }: ReadingSheetProps) {
   const [row, setRow] = useState(opened);
   const { cursor, saveButton, firstProblem } = useRowFocus([row], fromLab);
 
-  const finish = (edit: ReturnType<typeof readingWrites>, done: string) =>
+  function finish(edit: ReturnType<typeof readingWrites>, verb: string) {
+    const done = `${catalogue.get(paramKey).label} ${verb}: ${momentOf(takenAt, today)}`;
     write.mutate({ ...edit, done }, { onSuccess: onClose });
+  }
 
   function save() {
     if (firstProblem()) return;
@@ -50,7 +52,7 @@ export function ReadingSheet({ reading, onClose }: ReadingSheetProps) {
     );
     finish(
       readingWrites(changes, [reading]),
-      changes.remove.length > 0 ? 'Reading deleted' : 'Reading updated',
+      changes.remove.length > 0 ? 'deleted' : 'updated',
     );
   }
 
@@ -111,7 +113,7 @@ export function ReadingSheet({ reading, onClose }: ReadingSheetProps) {
           icon={Trash}
           label="Delete reading"
           className="flex-1"
-          onPress={() => finish(readingRemoval([reading]), 'Reading deleted')}
+          onPress={() => finish(readingRemoval([reading]), 'deleted')}
         />
       </View>
     </Sheet>

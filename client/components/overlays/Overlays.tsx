@@ -27,7 +27,7 @@ export function Overlays({ base }: { base?: boolean }) {
     isTop && (
       <>
         <ConfirmDialog />
-        <ToastHost />
+        <ToastHost overSheet={!base} />
       </>
     )
   );

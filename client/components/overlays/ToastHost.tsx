@@ -43,9 +43,10 @@ function ToastCard({ tone, text, action }: ToastMessage) {
   );
 }
 
-export function ToastHost() {
+/** It keeps off a screen's title, and off a sheet, which rises from the bottom. */
+export function ToastHost({ overSheet }: { overSheet: boolean }) {
   const current = useToast((state) => state.current);
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!current) return;
@@ -57,11 +58,13 @@ export function ToastHost() {
   return (
     current && (
       <KeyboardStickyView
+        enabled={!overSheet}
         pointerEvents="box-none"
         style={StyleSheet.absoluteFill}
       >
         <Toast
-          position="bottom"
+          position={overSheet ? 'top' : 'bottom'}
+          topOffset={top + 4}
           bottomOffset={bottom + ABOVE_BARS}
           avoidKeyboard={false}
           swipeable={false}
