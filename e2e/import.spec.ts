@@ -41,7 +41,7 @@ test('an import is previewed, changed, never doubled and undone', async ({
   );
   await expect(page.getByText('The row has no date')).toBeVisible();
   await button(page, /^SG/).click();
-  await select(page, 'Parameter: Salinity', 'Leave out');
+  await select(page, 'Read as: Salinity', 'Leave out');
   await press(page, 'Done');
   expect(await keeper.stored('reading')).toHaveLength(1);
   await press(page, 'Import 7 readings');
@@ -93,6 +93,97 @@ test('the importer asks what a file cannot settle', async ({
   expect(await keeper.stored('icpReport')).toMatchObject([
     { lab: 'Triton', sampledAt: '2026-03-18' },
   ]);
+});
+
+test('the preview settles tanks, years, units and notes', async ({
+  page,
+  keeper,
+}) => {
+  const display = await keeper.addTank();
+  const nano = await keeper.addTank('Nano');
+  await keeper.open(page, `/import?tankId=${display}`);
+  await pickSpreadsheet(
+    page,
+    'vasche.csv',
+    'Data,Vasca,NO2,Diario\n20 Dec,Display,24,Sale nuovo\n20 Dec,Nano,31,\n5 Jan,Display,17,\n5 Jan,Nano,27,',
+  );
+
+  await select(page, 'Year: Choose', '2026');
+  await page.getByRole('radio', { name: 'µg/L (ppb)' }).click();
+  await expect(button(page, 'Answer above to import')).toBeDisabled();
+  await page.getByRole('radio', { name: 'Yes, it names tanks' }).click();
+  await button(page, /^Diario/).click();
+  await select(page, 'Read as: Leave out', 'A note');
+  await press(page, 'Done');
+  await expect(page.getByTestId('import-summary')).toContainText(
+    /20 Dec 2025.*5 Jan 2026.*Left out0/,
+  );
+  await press(page, 'Import 4 readings');
+  await expect.poll(() => keeper.stored('reading')).toHaveLength(4);
+  expect(await keeper.stored('reading')).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({
+        tankId: display,
+        value: 0.024,
+        note: 'Sale nuovo',
+      }),
+      expect.objectContaining({ tankId: nano, value: 0.027 }),
+    ]),
+  );
+});
+
+test('a corrected cell is offered in place of its reading', async ({
+  page,
+  keeper,
+}) => {
+  await keeper.open(page, `/import?tankId=${await keeper.addTank()}`);
+  const values = async () =>
+    (await keeper.stored('reading')).map(({ value }) => value);
+  await pickSpreadsheet(page, 'log.csv', 'Date,Alk\n2026-03-02,6.1');
+  await press(page, 'Import 1 reading');
+  await pickSpreadsheet(page, 'new.csv', 'Date,Alk\n2026-03-02,8.1');
+  await expect(
+    page.getByText('6.1 dKH in the tank, 8.1 dKH in the file'),
+  ).toBeVisible();
+  await expect(button(page, 'Answer above to import')).toBeDisabled();
+  await page.getByRole('radio', { name: 'Replace' }).click();
+  await press(page, 'Import 1 reading');
+  await expect.poll(values).toEqual([8.1]);
+
+  await press(page, 'Undo import of new.csv');
+  await press(page, 'Remove readings');
+  await expect.poll(values).toEqual([6.1]);
+});
+
+test('a sheet imported on two devices in two zones is held once', async ({
+  browser,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  const devices = [];
+  for (const timezoneId of ['America/Los_Angeles', 'Asia/Tokyo']) {
+    const context = await browser.newContext({
+      timezoneId,
+      serviceWorkers: 'block',
+    });
+    const page = await context.newPage();
+    await keeper.open(page, `/import?tankId=${tankId}`);
+    await pickSpreadsheet(page, 'clean.csv');
+    await expect(button(page, 'Import 11 readings')).toBeEnabled();
+    await context.setOffline(true);
+    await press(page, 'Import 11 readings');
+    await expect(button(page, 'Undo import of clean.csv')).toBeVisible();
+    devices.push({ context, page });
+  }
+  for (const { context, page } of devices) {
+    const pushed = page.waitForResponse(
+      (reply) => reply.url().includes('/push') && reply.ok(),
+    );
+    await context.setOffline(false);
+    await pushed;
+    await context.close();
+  }
+  expect(await keeper.stored('reading')).toHaveLength(11);
 });
 
 test("a lab's own date is offered, and can be corrected", async ({

@@ -13,10 +13,12 @@ import { confirm } from '@/lib/feedback/confirm';
 import { toast } from '@/lib/feedback/toast';
 import {
   readReceipts,
+  type ImportReceipt,
+} from '@/lib/transfer/importReceipts';
+import {
   saveImport,
   undoImport,
   type ImportOrder,
-  type ImportReceipt,
 } from '@/lib/transfer/imports';
 import { loadEngine } from '@/lib/transfer/loadEngine';
 import { findNewReadings, type Destinations } from '@/lib/transfer/newReadings';
@@ -82,6 +84,7 @@ export function useNewReadings(
         store,
         plan.readings,
         destinations,
+        systemClock().timeZone,
         screenPace(undefined, signal),
       ),
   });
@@ -124,7 +127,7 @@ export function useUndoImport() {
   return useAction(async (receipt: ImportReceipt, store) => {
     const agreed = await confirm({
       title: 'Undo this import?',
-      message: `This removes the ${counted(receipt.readings, 'reading')} that ${receipt.fileName} added, with any changes you made to them. Nothing else is touched.`,
+      message: `This removes the ${counted(receipt.readings, 'reading')} that ${receipt.fileName} added, with any changes you made to them${receipt.replaced ? `, and brings back the ${receipt.replaced.toLocaleString('en')} that it replaced` : ''}. Nothing else is touched.`,
       confirmLabel: 'Remove readings',
       destructive: true,
     });

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { ColumnList } from '@/components/transfer/ColumnList';
+import { Corrections } from '@/components/transfer/Corrections';
 import {
   DestinationFields,
   destinationsOf,
@@ -50,11 +51,15 @@ export function PlanReview({
   );
   const save = useSaveImport();
 
+  const [replaces, setReplaces] = useState<boolean>();
+  const corrections = news.data?.corrections ?? [];
+
   const isAsking = plan.questions.length > 0 || unanswered > 0;
+  const isUndecided = corrections.length > 0 && replaces === undefined;
   const isBusy = rereading !== undefined || news.isFetching;
   const count = news.data?.fresh.length ?? 0;
   function buttonLabel() {
-    if (isAsking) return 'Answer above to import';
+    if (isAsking || isUndecided) return 'Answer above to import';
     if (isBusy) return 'Checking…';
     if (save.isPending) return 'Importing…';
     return count > 0
@@ -63,7 +68,7 @@ export function PlanReview({
   }
   const submit = () =>
     save.mutate(
-      { fileName: file.name, plan, destinations },
+      { fileName: file.name, plan, destinations, replaces },
       {
         onSuccess({ readings }) {
           toast.success(`Imported ${counted(readings, 'reading')}`);
@@ -82,7 +87,7 @@ export function PlanReview({
           )}
           <Button
             label={buttonLabel()}
-            disabled={isAsking || count === 0}
+            disabled={isAsking || isUndecided || count === 0}
             busy={isBusy || save.isPending}
             onPress={submit}
           />
@@ -100,6 +105,13 @@ export function PlanReview({
         destinations={destinations}
         onChoose={(name, id) => setChosen(new Map(chosen).set(name, id))}
       />
+      {!isAsking && (
+        <Corrections
+          corrections={corrections}
+          replaces={replaces}
+          onChoose={setReplaces}
+        />
+      )}
       {!isAsking && news.data && plan.readings.length > 0 && (
         <ImportSummary {...news.data} leftOut={plan.skipped.length} />
       )}
@@ -113,10 +125,7 @@ export function PlanReview({
         }
       />
       {!isAsking && (
-        <LeftOutList
-          skipped={plan.skipped}
-          duplicates={news.data?.duplicates ?? []}
-        />
+        <LeftOutList plan={plan} duplicates={news.data?.duplicates ?? []} />
       )}
     </PreviewScreen>
   );

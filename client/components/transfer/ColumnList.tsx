@@ -1,8 +1,11 @@
+import type { Column } from '@reef/core/import/layout/log';
+import { cellText } from '@reef/core/import/sheet';
+import { fileUnits } from '@reef/core/import/values/fileUnits';
 import {
+  CHOSEN_ROLES,
   LEAVE_OUT,
   NEW_PARAMETER,
   type ColumnChoice,
-  type ColumnSummary,
 } from '@reef/core/import/plan';
 import { counted } from '@reef/core/verdict/wording';
 import { useState } from 'react';
@@ -19,31 +22,63 @@ import { Section } from '../Section';
 import { Sheet } from '../Sheet';
 
 interface ColumnListProps {
-  columns: ColumnSummary[];
+  columns: Column[];
   onChoose: (columnId: string, choice: ColumnChoice) => void;
 }
+
+const ROLE_LABELS: Record<NonNullable<Column['role']>, string> = {
+  tank: 'The tank',
+  date: 'The date',
+  time: 'The time',
+  note: 'A note',
+  halfOfDay: 'AM or PM',
+  parameter: "The parameter's name",
+  value: 'The value',
+  unit: 'The unit',
+  source: 'The source',
+  origin: 'The lab or controller',
+  notDetected: 'Not detected',
+  status: "The meter's status",
+  labDetail: 'Not needed from a lab',
+};
+
+/** A file with a row per reading can't be read without these. */
+const isFixed = ({ role }: Column) => role === 'parameter' || role === 'value';
+
+const examplesOf = ({ cells }: Column) =>
+  cells
+    .slice(0, 3)
+    .map((cell) => cellText(cell).slice(0, 20))
+    .join(' · ');
 
 function describeUnusual(rows: number[]) {
   const more = rows.length > 3 ? ` and ${rows.length - 3} more` : '';
   return `Unusual in ${rows.length > 1 ? 'rows' : 'row'} ${rows.slice(0, 3).join(', ')}${more}`;
 }
 
-function ColumnBadges({ taken, unusualRows }: ColumnSummary) {
+function ColumnBadges({ taken, role }: Column) {
+  if (role) return <Pill tone="teal" label={ROLE_LABELS[role]} />;
   if (!taken) return <Pill label="Left out" />;
-  const { label, unit, isUnitInferred, isNew } = taken;
+  const {
+    parameter: { label, units },
+    unit,
+    unitFrom,
+    definition,
+    unusualRows,
+  } = taken;
   return (
     <>
       <Pill
         tone="primary"
         label={unit.id && unit.id !== label ? `${label} in ${unit.id}` : label}
       />
-      {isUnitInferred && (
+      {unitFrom === 'figures' && units.length > 1 && (
         <Pill tone="warn" label="Unit taken from the figures" />
       )}
       {unusualRows.length > 0 && (
         <Pill tone="warn" label={describeUnusual(unusualRows)} />
       )}
-      {isNew && (
+      {definition && (
         <Pill tone="violet" label="New parameter: set its target later" />
       )}
     </>
@@ -51,14 +86,19 @@ function ColumnBadges({ taken, unusualRows }: ColumnSummary) {
 }
 
 function ColumnFields({
-  column: { taken, examples, whyLeftOut },
+  column,
   onChoose,
 }: {
-  column: ColumnSummary;
+  column: Column;
   onChoose: (choice: ColumnChoice) => void;
 }) {
+  const { taken, role, place, whyLeftOut } = column;
+  const units = taken ? fileUnits(taken.parameter) : [];
+  // The rows that share a parameter's name are no column of the sheet.
+  const roles = place ? [...new Set([...CHOSEN_ROLES, role ?? 'note'])] : [];
   const options = [
     { value: LEAVE_OUT, label: 'Leave out' },
+    ...roles.map((each) => ({ value: `:${each}`, label: ROLE_LABELS[each] })),
     {
       value: NEW_PARAMETER,
       label: 'A new parameter',
@@ -70,34 +110,39 @@ function ColumnFields({
       detail: symbol,
     })),
   ];
-  const paramKey = taken?.isNew
+  const paramKey = taken?.definition
     ? NEW_PARAMETER
-    : (taken?.paramKey ?? LEAVE_OUT);
+    : (taken?.parameter.key ?? (role ? `:${role}` : LEAVE_OUT));
+  function choose(value: string) {
+    const chosen = CHOSEN_ROLES.find((each) => value === `:${each}`);
+    if (value !== paramKey)
+      onChoose(chosen ? { role: chosen } : { paramKey: value });
+  }
   return (
     <>
-      <AppText colour="muted">For example: {examples.join(' · ')}</AppText>
+      <AppText colour="muted">For example: {examplesOf(column)}</AppText>
       <Field
-        label="Parameter"
+        label="Read as"
         hint={whyLeftOut && `Left out because ${whyLeftOut}.`}
       >
         <Select
-          label="Parameter"
+          label="Read as"
           options={options}
           value={paramKey}
-          onChange={(key) => onChoose({ paramKey: key })}
+          onChange={choose}
         />
       </Field>
-      {taken && taken.units.length > 1 && (
+      {taken && units.length > 1 && (
         <Field label="Unit in the file">
           <ChipGroup
             label="Unit in the file"
-            options={taken.units.map(({ id, name }) => ({
+            options={units.map(({ id, name }) => ({
               value: id,
               label: name,
             }))}
             value={taken.unit.id}
             onChange={(unitId) =>
-              onChoose({ paramKey: taken.paramKey, unitId })
+              onChoose({ paramKey: taken.parameter.key, unitId })
             }
           />
         </Field>
@@ -120,13 +165,14 @@ export function ColumnList({ columns, onChoose }: ColumnListProps) {
             key={column.id}
             title={column.heading}
             detail={[
-              column.readings > 0 && counted(column.readings, 'reading'),
-              column.examples.join(' · '),
+              column.taken?.readings &&
+                counted(column.taken.readings, 'reading'),
+              examplesOf(column),
             ]
               .filter(Boolean)
               .join(': ')}
             badges={<ColumnBadges {...column} />}
-            onPress={() => setOpenId(column.id)}
+            onPress={isFixed(column) ? undefined : () => setOpenId(column.id)}
           />
         ))}
       </ListCard>

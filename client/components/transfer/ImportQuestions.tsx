@@ -1,7 +1,14 @@
-import type { Answers, ImportPlan, Question } from '@reef/core/import/plan';
+import {
+  ALL_SHEETS,
+  LEAVE_OUT,
+  type Answers,
+  type ColumnChoice,
+  type ImportPlan,
+  type Question,
+} from '@reef/core/import/plan';
 import { localDate, systemClock } from '@reef/core/time/zoned';
 import { useState } from 'react';
-import { ChipGroup } from '../Choices';
+import { ChipGroup, type Option } from '../Choices';
 import { Select } from '../form/ChoiceFields';
 import { Field } from '../form/Field';
 import { FormGroup } from '../form/FormGroup';
@@ -17,6 +24,16 @@ const DECIMAL_MARKS = [
   { value: '.', label: 'Point: 8.2' },
   { value: ',', label: 'Comma: 8,2' },
 ] as const;
+
+const NAMES_TANKS: Option<ColumnChoice>[] = [
+  { value: { role: 'tank' }, label: 'Yes, it names tanks' },
+  { value: { paramKey: LEAVE_OUT }, label: 'No, all one tank' },
+];
+
+const EVERY_LOG = {
+  value: ALL_SHEETS,
+  label: 'Every log in the workbook',
+};
 
 interface QuestionProps {
   plan: ImportPlan;
@@ -51,9 +68,37 @@ function Answer({
   ...props
 }: QuestionProps & { question: Question }) {
   const { answers, onAnswer } = props;
+  const choose = (columnId: string, choice: ColumnChoice) =>
+    onAnswer({
+      ...answers,
+      columns: { ...answers.columns, [columnId]: choice },
+    });
   switch (question.kind) {
+    // These are answered in the fields for the sheet and the columns.
     case 'sheet':
+    case 'dateColumn':
       return null;
+    case 'year':
+      return (
+        <Select
+          label="Year"
+          options={question.options.map((value) => ({
+            value,
+            label: String(value),
+          }))}
+          value={answers.year}
+          onChange={(year) => onAnswer({ ...answers, year })}
+        />
+      );
+    case 'tankColumn':
+      return (
+        <ChipGroup
+          label="Names tanks"
+          options={NAMES_TANKS}
+          value={undefined}
+          onChange={(choice) => choose(question.columnId, choice)}
+        />
+      );
     case 'sampleDate':
       return <SampleDate {...props} />;
     case 'dateOrder':
@@ -84,12 +129,7 @@ function Answer({
           label="Unit"
           options={options.map(({ id, name }) => ({ value: id, label: name }))}
           value={answers.columns?.[columnId]?.unitId}
-          onChange={(unitId) =>
-            onAnswer({
-              ...answers,
-              columns: { ...answers.columns, [columnId]: { paramKey, unitId } },
-            })
-          }
+          onChange={(unitId) => choose(columnId, { paramKey, unitId })}
         />
       );
     }
@@ -116,7 +156,10 @@ export function ImportQuestions(props: QuestionProps) {
         >
           <Select
             label="Sheet"
-            options={plan.sheets.map((name) => ({ value: name, label: name }))}
+            options={[
+              ...plan.sheets.map((name) => ({ value: name, label: name })),
+              EVERY_LOG,
+            ]}
             value={asksForSheet ? undefined : plan.sheet}
             // The other answers were about the last sheet.
             onChange={(sheet) => onAnswer({ sheet })}

@@ -1,55 +1,12 @@
-import type { ImportedReading, Skipped } from '@reef/core/import/plan';
-import { useState } from 'react';
+import type { ImportedReading, ImportPlan } from '@reef/core/import/plan';
 import { useCatalogue } from '@/hooks/parameters';
-import { Button } from '../Button';
-import { ListCard } from '../Card';
-import { ListRow } from '../ListRow';
-import { Section } from '../Section';
-
-const PAGE = 100;
-
-interface PagedRowsProps<T> {
-  title: string;
-  items: T[];
-  shownAtFirst: number;
-  describe: (item: T) => Skipped;
-}
-
-function PagedRows<T>({
-  title,
-  items,
-  shownAtFirst,
-  describe,
-}: PagedRowsProps<T>) {
-  const [shown, setShown] = useState(shownAtFirst);
-  if (items.length === 0) return null;
-  const more = Math.min(PAGE, items.length - shown);
-  return (
-    <Section title={title}>
-      <ListCard>
-        {items
-          .slice(0, shown)
-          .map(describe)
-          .map(({ row, reason }, index) => (
-            <ListRow key={index} title={`Row ${row}`} detail={reason} />
-          ))}
-        {more > 0 && (
-          <Button
-            variant="plain"
-            label={`Show ${more} more`}
-            onPress={() => setShown(shown + more)}
-          />
-        )}
-      </ListCard>
-    </Section>
-  );
-}
+import { PagedRows } from './PagedRows';
 
 export function LeftOutList({
-  skipped,
+  plan: { skipped, remarks },
   duplicates,
 }: {
-  skipped: Skipped[];
+  plan: ImportPlan;
   duplicates: ImportedReading[];
 }) {
   const catalogue = useCatalogue();
@@ -62,11 +19,18 @@ export function LeftOutList({
         describe={(each) => each}
       />
       <PagedRows
+        title="Imported, with a doubt"
+        items={remarks}
+        shownAtFirst={3}
+        describe={(each) => each}
+      />
+      <PagedRows
         title="Duplicates"
         items={duplicates}
         shownAtFirst={3}
-        describe={({ row, paramKey }) => ({
+        describe={({ row, sheet, paramKey }) => ({
           row,
+          sheet,
           reason: `${catalogue.get(paramKey).label}: the tank has this reading`,
         })}
       />

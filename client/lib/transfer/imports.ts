@@ -1,95 +1,101 @@
 import { forEachPaced, stepOf, type Pace } from '@reef/core/import/pace';
 import type { ImportPlan } from '@reef/core/import/plan';
-import {
-  importedId,
-  LabReports,
-  readingFields,
-} from '@reef/core/import/toRecords';
+import { readingFields } from '@reef/core/import/toRecords';
 import { parameterDefId } from '@reef/core/parameters/customParameters';
-import type { Clock } from '@reef/core/time/zoned';
+import { derivedId } from '@reef/core/records/ids';
+import type { Identified } from '@reef/core/records/kinds';
+import { localDate, type Clock } from '@reef/core/time/zoned';
 import { newId } from '../store/newId';
 import type { RecordStore, Write } from '../store/recordStore';
-import { findNewReadings, type Destinations } from './newReadings';
-
-const RECEIPTS_KEY = 'imports';
-const RECEIPTS_KEPT = 10;
-
-/** What one import added. It stays on this device, for Undo. */
-export interface ImportReceipt {
-  id: string;
-  fileName: string;
-  importedAt: string;
-  readings: number;
-  tankIds: string[];
-  reportIds: string[];
-  parameterKeys: string[];
-}
-
-export const readReceipts = async (store: RecordStore) =>
-  (await store.getLocal<ImportReceipt[]>(RECEIPTS_KEY)) ?? [];
-
-const changeReceipts = (
-  store: RecordStore,
-  change: (receipts: ImportReceipt[]) => ImportReceipt[],
-) =>
-  store.lock(RECEIPTS_KEY, async () =>
-    store.setLocal(RECEIPTS_KEY, change(await readReceipts(store))),
-  );
-
-const forget = (store: RecordStore, { id }: ImportReceipt) =>
-  changeReceipts(store, (all) => all.filter((each) => each.id !== id));
+import {
+  forgetReceipt,
+  keepReceipt,
+  readChanges,
+  readReceipts,
+  type ImportReceipt,
+} from './importReceipts';
+import {
+  findNewReadings,
+  placedId,
+  type Destinations,
+  type Placed,
+} from './newReadings';
 
 export interface ImportOrder {
   fileName: string;
   plan: ImportPlan;
   destinations: Destinations;
+  /** Whether a changed cell's value takes the place of its earlier one. */
+  replaces?: boolean;
+}
+
+const removal = (id: string): Write => ({ kind: 'reading', id, deleted: true });
+
+/** Finds or makes the report of each lab and sample date. */
+function labReports(existing: Identified<'icpReport'>[], timeZone: string) {
+  const created: Identified<'icpReport'>[] = [];
+  const ids = new Map(
+    existing.map(({ id, tankId, lab, sampledAt }) => [
+      [tankId, sampledAt, lab].join(),
+      id,
+    ]),
+  );
+  function idFor({ tankId, reading: { origin, takenAt } }: Placed) {
+    if (origin?.source !== 'icp') return undefined;
+    const sampledAt = localDate(takenAt, timeZone);
+    const key = [tankId, sampledAt, origin.name].join();
+    if (!ids.has(key)) {
+      const id = derivedId('importedReport', key);
+      ids.set(key, id);
+      created.push({ id, tankId, lab: origin.name, sampledAt, notes: '' });
+    }
+    return ids.get(key);
+  }
+  return { created, idFor };
 }
 
 /** Saves all that is new, or nothing. */
 export async function saveImport(
   store: RecordStore,
-  { fileName, plan, destinations }: ImportOrder,
+  { fileName, plan, destinations, replaces }: ImportOrder,
   { now, timeZone }: Clock,
   pace: Pace,
 ) {
-  const id = newId();
   // Compared again, as sync may have brought readings since the preview.
-  const { fresh } = await findNewReadings(
+  const { fresh, corrections } = await findNewReadings(
     store,
     plan.readings,
     destinations,
-    stepOf(pace, 0, 0.3),
-  );
-  const reports = new LabReports(
-    await store.list('icpReport'),
     timeZone,
-    newId,
+    stepOf(pace, 0, 0.2),
   );
+  const replaced = replaces
+    ? corrections.flatMap(({ corrects }) => corrects ?? [])
+    : [];
+  const reports = labReports(await store.list('icpReport'), timeZone);
   const tankIds = new Set<string>();
   const keys = new Set<string>();
   const readings: Write[] = [];
-  await forEachPaced(
-    fresh,
-    stepOf(pace, 0.3, 0.5),
-    ({ tankId, reading }, at) => {
-      const { origin, takenAt, paramKey } = reading;
-      const icpReportId =
-        origin?.source === 'icp'
-          ? reports.idFor(tankId, origin.name, takenAt)
-          : undefined;
-      const data = { ...readingFields(reading), tankId, icpReportId };
-      readings.push({ kind: 'reading', id: importedId(id, at), data });
-      tankIds.add(tankId);
-      keys.add(paramKey);
-    },
-  );
+  await forEachPaced(fresh, stepOf(pace, 0.2, 0.5), (placed) => {
+    const { tankId, reading, corrects } = placed;
+    const data = {
+      ...(replaces && corrects?.note && { note: corrects.note }),
+      ...readingFields(reading),
+      tankId,
+      icpReportId: reports.idFor(placed),
+    };
+    readings.push({ kind: 'reading', id: placedId(placed), data });
+    tankIds.add(tankId);
+    keys.add(reading.paramKey);
+  });
   const parameters = plan.newParameters.filter(({ key }) => keys.has(key));
 
   const receipt: ImportReceipt = {
-    id,
+    id: newId(),
     fileName,
     importedAt: new Date(now).toISOString(),
     readings: readings.length,
+    replaced: replaced.length,
     tankIds: [...tankIds],
     reportIds: reports.created.map((report) => report.id),
     parameterKeys: parameters.map(({ key }) => key),
@@ -97,9 +103,10 @@ export async function saveImport(
   if (readings.length === 0) return receipt;
 
   // The receipt goes first, so that no import is ever left without its Undo.
-  await changeReceipts(store, (all) =>
-    [receipt, ...all].slice(0, RECEIPTS_KEPT),
-  );
+  await keepReceipt(store, receipt, {
+    added: readings.map(({ id }) => id),
+    replaced,
+  });
   try {
     await store.write([
       ...parameters.map((data): Write => ({
@@ -112,10 +119,11 @@ export async function saveImport(
         id,
         data,
       })),
+      ...replaced.map(({ id }) => removal(id)),
       ...readings,
     ]);
   } catch (error) {
-    await forget(store, receipt);
+    await forgetReceipt(store, receipt);
     throw error;
   }
   return receipt;
@@ -148,13 +156,26 @@ async function orphansOf(store: RecordStore, receipt: ImportReceipt) {
 }
 
 export async function undoImport(store: RecordStore, receipt: ImportReceipt) {
-  await store.write(
-    Array.from({ length: receipt.readings }, (_, at) => ({
-      kind: 'reading',
-      id: importedId(receipt.id, at),
-      deleted: true,
-    })),
-  );
+  const { added, replaced } = await readChanges(store, receipt);
+  // What was deleted since, and then imported again, is the later import's.
+  const own = new Set(added);
+  for (const later of await readReceipts(store)) {
+    if (later.id === receipt.id) break;
+    for (const id of (await readChanges(store, later)).added) own.delete(id);
+  }
+  const owners = [
+    ...(await store.list('tank')),
+    ...(await store.list('icpReport')),
+  ];
+  const isKept = (id?: string) => !id || owners.some((each) => each.id === id);
+  await store.write([
+    ...[...own].map(removal),
+    ...replaced
+      .filter(
+        ({ tankId, icpReportId }) => isKept(tankId) && isKept(icpReportId),
+      )
+      .map(({ id, ...data }): Write => ({ kind: 'reading', id, data })),
+  ]);
   await store.write(await orphansOf(store, receipt));
-  await forget(store, receipt);
+  await forgetReceipt(store, receipt);
 }

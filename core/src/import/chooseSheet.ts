@@ -1,6 +1,8 @@
-import type { Recognise } from './headings/recognise';
+import { withoutPeriod } from './dates/parseDate';
 import { ImportRefusal } from './ImportRefusal';
+import type { Log } from './layout/log';
 import { findLayout } from './layout/readLog';
+import { ALL_SHEETS } from './plan';
 import { isBlankRow, quoted, type Sheet } from './sheet';
 
 const NOT_A_LOG = /overview|summary|dashboard|calculator|übersicht/i;
@@ -8,12 +10,8 @@ const NOT_A_LOG = /overview|summary|dashboard|calculator|übersicht/i;
 const NO_HEADINGS =
   'No row of headings was found. The file needs a date column, and either a column for each parameter (such as Alk or NO3) or columns named Parameter and Value.';
 
-/** The sheet to read, and the sheets that the keeper could choose instead. */
-export function chooseSheet(
-  sheets: Sheet[],
-  wanted: string | undefined,
-  recognise: Recognise,
-) {
+/** The sheets to read, and those that the keeper could choose instead. */
+export function chooseSheet(sheets: Sheet[], { answers, recognise, ask }: Log) {
   if (sheets.every(({ rows }) => rows.every(isBlankRow))) {
     throw new ImportRefusal('The file is empty.');
   }
@@ -23,27 +21,24 @@ export function chooseSheet(
   const logs = dated.filter(({ sheet }) => !NOT_A_LOG.test(sheet.name));
   const best =
     [logs, dated, likely, layouts].find((list) => list.length > 0) ?? [];
-  const result = {
-    readable: layouts.map(({ sheet }) => sheet.name),
-    logs: best.map(({ sheet }) => sheet.name),
-  };
-
-  const isWorkbook = sheets[0]?.delimiter === undefined;
-  if (wanted === undefined || !isWorkbook) {
+  const readable = layouts.map(({ sheet }) => sheet.name);
+  const wanted = sheets[0]?.delimiter ? undefined : answers.sheet;
+  if (wanted === undefined || wanted === ALL_SHEETS) {
     if (!best[0]) throw new ImportRefusal(NO_HEADINGS);
-    return { ...result, layout: best[0] };
+    const options = best.map(({ sheet }) => sheet.name);
+    // A tab for each month or year is one log.
+    const isOpen = !wanted && new Set(options.map(withoutPeriod)).size > 1;
+    const message = `Which sheet holds this tank's log: ${options.map(quoted).join(', ')}?`;
+    if (isOpen) ask({ kind: 'sheet', message, options });
+    return { readable, layouts: isOpen ? [] : best };
   }
   const plain = (name: string) => name.trim().toLowerCase();
-  const named = sheets.find(({ name }) => plain(name) === plain(wanted));
-  if (!named) {
-    const names = sheets.map(({ name }) => quoted(name)).join(', ');
-    throw new ImportRefusal(
-      `The workbook has no sheet named ${quoted(wanted)}. Its sheets are ${names}.`,
-    );
-  }
-  const layout = layouts.find(({ sheet }) => sheet.name === named.name);
-  if (!layout) {
-    throw new ImportRefusal(`Sheet ${quoted(named.name)}: ${NO_HEADINGS}`);
-  }
-  return { ...result, layout };
+  const isWanted = ({ name }: Sheet) => plain(name) === plain(wanted);
+  const layout = layouts.find(({ sheet }) => isWanted(sheet));
+  if (layout) return { readable, layouts: [layout] };
+  throw new ImportRefusal(
+    sheets.some(isWanted)
+      ? `Sheet ${quoted(wanted)}: ${NO_HEADINGS}`
+      : `The workbook has no sheet named ${quoted(wanted)}. Its sheets are ${sheets.map(({ name }) => quoted(name)).join(', ')}.`,
+  );
 }

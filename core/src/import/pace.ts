@@ -11,24 +11,14 @@ export const stepOf =
   (fraction) =>
     pace(from + fraction * (to - from));
 
-/** Hands `work` the bounds of one slice after another. */
-export async function forEachSlice(
-  length: number,
-  pace: Pace,
-  work: (start: number, end: number) => void,
-) {
-  for (let start = 0; start < length; start += SLICE) {
-    const end = Math.min(length, start + SLICE);
-    work(start, end);
-    await pace(end / length);
-  }
-}
-
-export const forEachPaced = <T>(
+export async function forEachPaced<T>(
   items: readonly T[],
   pace: Pace,
   visit: (item: T, index: number) => void,
-) =>
-  forEachSlice(items.length, pace, (start, end) => {
+) {
+  for (let start = 0; start < items.length; start += SLICE) {
+    const end = Math.min(items.length, start + SLICE);
     for (let at = start; at < end; at += 1) visit(items[at] as T, at);
-  });
+    await pace(end / items.length);
+  }
+}

@@ -1,6 +1,9 @@
 import type { CustomDefinition } from '../parameters/catalogue';
 import type { StoredValue } from '../parameters/exactValue';
+import type { Unit } from '../parameters/unit';
+import type { ClockTime } from './dates/parseClock';
 import type { DateOrder } from './dates/parseDate';
+import type { Column } from './layout/log';
 
 export type DecimalMark = '.' | ',';
 
@@ -8,15 +11,24 @@ export type DecimalMark = '.' | ',';
 export const LEAVE_OUT = ':leave-out';
 export const NEW_PARAMETER = ':new';
 
+/** As the sheet: read every log of the workbook. No sheet's name has a colon. */
+export const ALL_SHEETS = ':all';
+
+/** What the keeper can set a column to, besides a parameter. */
+export const CHOSEN_ROLES = ['tank', 'date', 'time', 'note'] as const;
+
 export interface ColumnChoice {
-  paramKey: string;
+  paramKey?: string;
   unitId?: string;
+  role?: (typeof CHOSEN_ROLES)[number];
 }
 
 /** What the keeper has said about a file. */
 export interface Answers {
   sheet?: string;
   dateOrder?: DateOrder;
+  /** Of the last row, where dates have none. */
+  year?: number;
   /** `YYYY-MM-DD`. It dates a file that holds one sample. */
   sampleDate?: string;
   decimalMark?: DecimalMark;
@@ -27,15 +39,11 @@ export interface Answers {
 export type Question = { message: string } & (
   | { kind: 'sheet'; options: string[] }
   | { kind: 'dateOrder'; options: DateOrder[] }
-  | { kind: 'sampleDate' }
-  | { kind: 'decimalMark' }
-  | { kind: 'unit'; columnId: string; paramKey: string; options: UnitOption[] }
+  | { kind: 'year'; options: number[] }
+  | { kind: 'sampleDate' | 'decimalMark' | 'dateColumn' }
+  | { kind: 'tankColumn'; columnId: string }
+  | { kind: 'unit'; columnId: string; paramKey: string; options: Unit[] }
 );
-
-export interface UnitOption {
-  id: string;
-  name: string;
-}
 
 /** A lab or a controller. A reading with no origin is a manual test. */
 export interface Origin {
@@ -43,10 +51,18 @@ export interface Origin {
   name: string;
 }
 
-export interface ImportedReading extends StoredValue {
+export interface Place {
+  /** As a spreadsheet numbers it, from 1. */
+  row: number;
+  /** Set where several sheets are read. */
+  sheet?: string;
+}
+
+export interface ImportedReading extends StoredValue, Place {
   paramKey: string;
   takenAt: number;
-  row: number;
+  /** What the row says, in any time zone: midnight as if in UTC, and the time. */
+  written: { day: number; clock: ClockTime };
   /** The file's name for the tank, where it has one. */
   tank?: string;
   note?: string;
@@ -54,30 +70,8 @@ export interface ImportedReading extends StoredValue {
   belowDetection?: boolean;
 }
 
-export interface Skipped {
-  /** As a spreadsheet numbers it, from 1. */
-  row: number;
+export interface Skipped extends Place {
   reason: string;
-}
-
-export interface ColumnSummary {
-  id: string;
-  heading: string;
-  examples: string[];
-  readings: number;
-  /** Rows whose figures are imported, though far from a reef's. */
-  unusualRows: number[];
-  /** Absent when the column is left out. */
-  taken?: {
-    paramKey: string;
-    label: string;
-    unit: UnitOption;
-    units: UnitOption[];
-    /** The file names no unit, and the figures suggest this one. */
-    isUnitInferred: boolean;
-    isNew: boolean;
-  };
-  whyLeftOut?: string;
 }
 
 /** What an import would save. Nothing may be saved while a question is open. */
@@ -89,11 +83,13 @@ export interface ImportPlan {
   questions: Question[];
   /** Questions that have their answer, which the keeper may still change. */
   answered: Question[];
-  columns: ColumnSummary[];
+  columns: Column[];
   /** Oldest first. */
   readings: Iterable<ImportedReading> & { length: number };
   /** The tank names in the file; `''` stands for readings with none. */
   tanks: string[];
   newParameters: CustomDefinition[];
   skipped: Skipped[];
+  /** About rows that are imported all the same. */
+  remarks: Skipped[];
 }

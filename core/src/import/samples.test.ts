@@ -46,9 +46,9 @@ describe('the sample files', () => {
       'salinity 34.51',
       'temperature 25.6',
     ]);
-    expect(result.columns[0].taken).toMatchObject({
+    expect(result.columns[2].taken).toMatchObject({
       unit: { id: '°F' },
-      isUnitInferred: true,
+      unitFrom: 'figures',
     });
     expect(result.questions).toEqual([]);
     expect(result.skipped).toEqual([
@@ -81,6 +81,47 @@ describe('the sample files', () => {
       'Frag alkalinity 7.7',
       'Frag iodine 0.06',
     ]);
+  });
+
+  it('tank-id.csv', async () => {
+    const { readings, questions, skipped } = await plan(fixture('tank-id.csv'));
+    expect(
+      readings
+        .map(({ tank }) => tank)
+        .sort()
+        .join(),
+    ).toBe('A1,A1,A1,A1,B2,B2,B2,B2');
+    expect([questions, skipped]).toEqual([[], []]);
+  });
+
+  it('unit-unfit.csv', async () => {
+    const file = fixture('unit-unfit.csv');
+    expect((await plan(file)).questions).toMatchObject([
+      { kind: 'unit', options: [{ id: 'ppb N' }, { id: 'µg/L' }] },
+    ]);
+    const result = await plan(file, {
+      columns: { nitrite: { paramKey: 'nitrite', unitId: 'µg/L' } },
+    });
+    expect([result.questions, result.skipped]).toEqual([[], []]);
+    expect(valuesOf(result)).toHaveLength(10);
+    expect(valuesOf(result)[0]).toBe('nitrite 0.0175');
+  });
+
+  it('no-year.csv', async () => {
+    const file = fixture('no-year.csv');
+    expect(kindsOf(await plan(file))).toEqual(['year']);
+    expect([...new Set(timesOf(await plan(file, { year: 2026 })))]).toEqual([
+      '2025-12-20T12:00',
+      '2025-12-27T12:00',
+      '2026-01-03T12:00',
+    ]);
+  });
+
+  it('loose-typing.csv', async () => {
+    const result = await plan(fixture('loose-typing.csv'));
+    expect(timesOf(result)).toEqual(['2026-03-02T08:00', '2026-03-02T19:00']);
+    expect(result.readings[0].note).toBe('"Spot" the goby is hiding');
+    expect([result.questions, result.skipped]).toEqual([[], []]);
   });
 
   it('photometer.csv', async () => {

@@ -9,6 +9,8 @@ export interface Sheet {
   rows: Row[];
   /** What separated the cells of a text file. */
   delimiter?: string;
+  /** Where the rows were columns: the index of the row that held the dates. */
+  turnedAt?: number;
 }
 
 /** As many as a spreadsheet holds. */

@@ -1,14 +1,24 @@
 import { derivedId } from '../records/ids';
-import type { Identified, RecordData } from '../records/kinds';
-import { localDate } from '../time/zoned';
+import type { RecordData } from '../records/kinds';
 import type { ImportedReading } from './plan';
 
+/** Equal for the same value. Nine digits count, as a conversion may blur the rest. */
+export const valueKey = ({ value }: { value: number }) => value.toPrecision(9);
+
 /**
- * The ids of one import share a random start and count up. Undo can then find
- * them again, and readings of one instant keep the order of the file.
+ * A reading's id follows from what its row says, so devices that import one
+ * sheet make the same records, whatever their time zones.
  */
-export const importedId = (importId: string, index: number) =>
-  importId.slice(0, -8) + index.toString(16).padStart(8, '0');
+export function rowId(
+  tankId: string,
+  { paramKey, takenAt, value, written }: ImportedReading,
+  said = { value, clock: written.clock },
+) {
+  const { offset, sinceMidnight, span = '' } = said.clock;
+  const moment =
+    offset === undefined ? `${written.day} ${sinceMidnight} ${span}` : takenAt;
+  return derivedId('importedReading', tankId, paramKey, moment, valueKey(said));
+}
 
 /** Keeps each controller's readings a series apart, as they were. */
 const importedControllerId = (name: string) =>
@@ -34,34 +44,3 @@ export const readingFields = ({
   ...(belowDetection && { belowDetection }),
   ...(note && { note }),
 });
-
-/** Finds or makes the report of each lab and sample date. */
-export class LabReports {
-  readonly created: Identified<'icpReport'>[] = [];
-  private readonly ids = new Map<string, string>();
-  private readonly dates = new Map<number, string>();
-
-  constructor(
-    existing: Identified<'icpReport'>[],
-    private readonly timeZone: string,
-    private readonly newId: () => string,
-  ) {
-    for (const { id, tankId, lab, sampledAt } of existing) {
-      this.ids.set([tankId, sampledAt, lab].join(), id);
-    }
-  }
-
-  idFor(tankId: string, lab: string, takenAt: number) {
-    const sampledAt =
-      this.dates.get(takenAt) ?? localDate(takenAt, this.timeZone);
-    this.dates.set(takenAt, sampledAt);
-    const key = [tankId, sampledAt, lab].join();
-    let id = this.ids.get(key);
-    if (!id) {
-      id = this.newId();
-      this.ids.set(key, id);
-      this.created.push({ id, tankId, lab, sampledAt, notes: '' });
-    }
-    return id;
-  }
-}

@@ -2,11 +2,12 @@ import type { ImportPlan } from './plan';
 
 /** Why a plan with no open question has nothing to save. */
 export function whyNothingToImport({ columns, skipped }: ImportPlan) {
-  if (columns.length === 0) return 'The file has headings but no readings.';
+  const leftOut = columns.filter(({ whyLeftOut }) => whyLeftOut).length;
   if (columns.every(({ taken }) => !taken)) {
-    return `No column is a parameter that can be imported. ${skipped[0]?.reason}.`;
+    return leftOut > 0
+      ? `No column is a parameter that can be imported. ${skipped[0]?.reason}.`
+      : 'The file has headings but no readings.';
   }
-  const headings = columns.filter(({ taken }) => !taken).length;
-  const first = skipped[headings] ?? skipped[0];
+  const first = skipped[leftOut] ?? skipped[0];
   return `No reading could be imported. Row ${first?.row}: ${first?.reason}.`;
 }

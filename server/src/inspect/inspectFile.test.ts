@@ -108,3 +108,28 @@ it.each([
     message: expect.stringContaining(cause),
   });
 });
+
+it('takes answers about the year and the columns', async () => {
+  const file = 'Date,Bak,Nitrite\n5 Jan,A,24\n5 Jan,B,31';
+  await expect(inspect(file)).rejects.toThrow(
+    /--column "HEADING=nitrite:ppb N".*\n.*--year.*\n.*HEADING=tank/,
+  );
+  const { readings } = await inspect(file, {
+    year: '2026',
+    column: ['bak=tank', 'Nitrite=nitrite:µg/L'],
+  });
+  expect(readings).toMatchObject([
+    { tank: 'A', value: 0.024 },
+    { tank: 'B', value: 0.031 },
+  ]);
+});
+
+it.each([
+  ['Tank=tank', 'no column is headed "Tank"'],
+  ['Alk=hardness', 'as "hardness"'],
+  ['Alk=alkalinity:ppb', 'dKH, meq/L'],
+])('refuses --column %s', async (choice, message) => {
+  await expect(
+    inspect('Date,Alk\n2026-03-02,8', { column: [choice] }),
+  ).rejects.toThrow(message);
+});

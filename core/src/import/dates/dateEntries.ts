@@ -1,135 +1,115 @@
-import { DAY, HOUR, localDate, MINUTE, type Clock } from '../../time/zoned';
+import { MINUTE } from '../../time/zoned';
 import { zoneOffsets } from '../../time/zoneOffsets';
-import type { Entry, Log } from '../layout/log';
-import { forEachPaced, stepOf, type Pace } from '../pace';
-import type { Answers, Question, Skipped } from '../plan';
-import { cellText, isBlank, quoted, type Cell } from '../sheet';
+import { holdsValue } from '../layout/entries';
+import { report, type Entry, type Log, type Problem } from '../layout/log';
+import { forEachPaced } from '../pace';
+import { isBlank, quoted, type Cell } from '../sheet';
 import { OrderEvidence } from './dateOrder';
-import { parseTimeCell } from './parseClock';
-import {
-  dayOf,
-  parseDate,
-  type DateOrder,
-  type WrittenDate,
-} from './parseDate';
+import { supplyYears, type Waiting } from './missingYears';
+import { ANY_TIME, offsetNamedIn, parseTimeCell } from './parseClock';
+import { dayOf, parseDate, type DateOrder } from './parseDate';
 import { flagSwappedDates } from './swappedDates';
 
-const NOON = 12 * HOUR;
 /** A meter's clock may run a little ahead. */
 const CLOCK_SLACK = 5 * MINUTE;
 
-type OrderQuestion = Extract<Question, { kind: 'dateOrder' }>;
+const NO_DATE: Problem = { code: 'noDate', reason: 'The row has no date' };
+const INCOMPLETE = 'is not a date with a day, month and year';
 
-interface Dating {
-  /** Set when the file does not settle the order, answered or not. */
-  orderQuestion?: OrderQuestion;
-  skipped: Skipped[];
-}
-
-const unreadable = (cell: Cell) =>
-  isBlank(cell)
-    ? 'The row has no date'
-    : `${quoted(cell)} is not a date with a day, month and year`;
-
-function orderQuestion(
-  evidence: OrderEvidence,
-  options: DateOrder[],
-): OrderQuestion {
-  const { proof, ambiguous } = evidence;
-  const example = quoted(ambiguous ?? proof.dmy ?? proof.mdy);
-  let message = `Does the day or the month come first in dates such as ${example}?`;
-  if (proof.dmy && proof.mdy) {
-    message = `The dates disagree: ${quoted(proof.dmy)} has the day first and ${quoted(proof.mdy)} the month. Does the day or the month come first?`;
-  } else if (options.includes('ymd')) {
-    message = `Does the day, the month or the year come first in dates such as ${example}?`;
+/** The keeper dates one lab report or one undated test. More need a date column. */
+function askForDate({ entries, columns, dating, answers, ask }: Log) {
+  const holdsReadings = (entry: Entry) =>
+    entry.slots.some(
+      ({ column, at }) => column.taken && holdsValue(entry.cells[at], entry),
+    );
+  const first = entries.find(holdsReadings);
+  if (!first) return undefined;
+  const isOfReport = ({ date, origin }: Entry) =>
+    date === first.date && origin?.source === 'icp';
+  const isOneSample = isOfReport(first)
+    ? entries.every((entry) => isOfReport(entry) || !holdsReadings(entry))
+    : !dating &&
+      [...columns.values()].every(({ taken, count }) => !taken || count < 2);
+  const isDated = !isBlank(first.date);
+  if (isOneSample) {
+    const message = `On what date was the sample taken? ${isDated ? "A lab's date is often a later one." : 'The file has no sample date.'}`;
+    ask({ kind: 'sampleDate', message }, isDated || answers.sampleDate);
+  } else if (!dating) {
+    const message =
+      'No date column was found. Set a column as the date, or add one named Date, with a day, month and year in each row.';
+    ask({ kind: 'dateColumn', message });
   }
-  return { kind: 'dateOrder', message, options };
-}
-
-function openOrders(
-  evidence: OrderEvidence,
-  log: Log,
-  hasDecimalCommas: boolean,
-  now: number,
-): DateOrder[] {
-  const open = evidence.openOrders(now);
-  const { proof, ambiguous = '' } = evidence;
-  if (log.statedOrder && open.includes(log.statedOrder)) {
-    return [log.statedOrder];
-  }
-  // No country that writes 8,4 and 02.03.2026 puts the month first.
-  const isContinental = hasDecimalCommas && /^\d+\.\d+\./.test(ambiguous);
-  return isContinental && !proof.mdy
-    ? open.filter((order) => order !== 'mdy')
-    : open;
+  return isOneSample ? answers.sampleDate : undefined;
 }
 
 /** Gives each entry its instant, or the problem that keeps it from having one. */
-export async function dateEntries(
-  log: Log,
-  hasDecimalCommas: boolean,
-  answers: Answers,
-  { now, timeZone }: Clock,
-  pace: Pace,
-): Promise<Dating> {
-  const { sampleDate } = answers;
-  const givenDate = log.isOneSample ? parseDate(sampleDate) : undefined;
-  const zone = zoneOffsets(timeZone);
-  const today = Date.parse(localDate(now, timeZone));
-  const skipped: Skipped[] = [];
+export async function dateEntries(log: Log, hasDecimalCommas: boolean) {
+  const { entries, dating, now } = log;
+  const givenDate = askForDate(log);
+  const zone = zoneOffsets(log.timeZone);
+  const statedOffset = offsetNamedIn(dating?.headings ?? '');
 
-  function clockOf(entry: Entry, date: WrittenDate) {
-    if (givenDate || isBlank(entry.time)) return date.clock;
-    const clock = parseTimeCell(entry.time) ?? parseDate(entry.time)?.clock;
-    if (!clock && !date.clock) {
-      const reason = `${quoted(entry.time)} is not a time, so the row is dated at noon`;
-      skipped.push({ row: entry.row, reason });
-    }
-    return clock ?? date.clock;
+  function refuse(entry: Entry, code: Problem['code'], why: string) {
+    entry.problem ??= { code, reason: `${quoted(entry.date)} ${why}` };
   }
 
-  function problemDating(entry: Entry, date: WrittenDate, order: DateOrder) {
-    const text = givenDate ? sampleDate : entry.date;
-    const day = dayOf(date, order);
-    if (Number.isNaN(day)) return `${quoted(text)} is not a possible date`;
-    if (day > today + 2 * DAY) return `${quoted(text)} is in the future`;
+  function clockOf({ entry, date }: Waiting) {
+    if (givenDate || isBlank(entry.time)) return date.clock;
+    const clock = parseTimeCell(entry.time) ?? parseDate(entry.time)?.clock;
+    if (!clock && !date.clock && !entry.problem) {
+      const reason = `${quoted(entry.time)} is not a time, so only the row's date is used`;
+      report(log.remarks, entry, reason);
+    }
+    return clock?.span ? (date.clock ?? clock) : (clock ?? date.clock);
+  }
 
-    const clock = clockOf(entry, date);
-    const wallTime = day + (clock?.sinceMidnight ?? NOON);
-    const offset = clock && (clock.offset ?? log.statedOffset);
-    entry.takenAt =
-      offset === undefined ? zone.instantOf(wallTime) : wallTime - offset;
-    const isFuture = clock ? entry.takenAt > now + CLOCK_SLACK : day > today;
-    return isFuture ? `${quoted(text)} is in the future` : undefined;
+  function settle(row: Waiting, order: DateOrder) {
+    const { entry, date } = row;
+    if (date.hasNoYear) return refuse(entry, 'badDate', INCOMPLETE);
+    const day = (entry.day = dayOf(date, date.order ?? order));
+    if (Number.isNaN(day))
+      return refuse(entry, 'badDate', 'is not a possible date');
+    entry.clock = clockOf(row) ?? ANY_TIME;
+    const {
+      sinceMidnight,
+      span,
+      offset = span ? undefined : statedOffset,
+    } = entry.clock;
+    if (offset !== entry.clock.offset) entry.clock = { sinceMidnight, offset };
+    const time = day + sinceMidnight;
+    entry.takenAt = offset === undefined ? zone.instantOf(time) : time - offset;
+    // An hour that is only assumed must not outrank a test made later today.
+    if (span && entry.takenAt > now)
+      entry.takenAt = zone.instantOf(day + span[0]);
+    if (entry.takenAt > now + CLOCK_SLACK)
+      refuse(entry, 'future', 'is in the future');
   }
 
   // A date such as 03/04/2026 waits for what the others say about the order.
   const evidence = new OrderEvidence();
-  const waiting: { entry: Entry; date: WrittenDate }[] = [];
+  const waiting: Waiting[] = [];
   let hasSpreadsheetDates = false;
   let lastCell: Cell;
-  let date = givenDate;
-  await forEachPaced(log.entries, stepOf(pace, 0, 0.6), (entry) => {
-    if (!givenDate && entry.date !== lastCell) {
-      date = parseDate((lastCell = entry.date), log.countsAreDates);
-      if (date && !date.order) evidence.add(date, cellText(lastCell));
+  let date: Waiting['date'] | undefined;
+  await forEachPaced(entries, log.step(0.3, 0.4), (entry) => {
+    if (givenDate) entry.date = givenDate;
+    if (entry.date !== lastCell) {
+      date = parseDate((lastCell = entry.date), dating?.isNamed);
+      if (date && !date.order) evidence.add(date, lastCell);
       hasSpreadsheetDates ||= date?.order === 'ymd';
     }
-    if (!date) entry.problem ??= unreadable(entry.date);
-    else if (!date.order) waiting.push({ entry, date });
-    else entry.problem ??= problemDating(entry, date, date.order);
+    if (isBlank(entry.date)) entry.problem ??= NO_DATE;
+    else if (!date) refuse(entry, 'badDate', INCOMPLETE);
+    else if (!date.order || date.hasNoYear) waiting.push({ entry, date });
+    else settle({ entry, date }, date.order);
   });
 
-  const open = openOrders(evidence, log, hasDecimalCommas, now);
-  const order =
-    open.find((each) => each === answers.dateOrder) ?? open[0] ?? 'dmy';
-  await forEachPaced(waiting, stepOf(pace, 0.6, 1), ({ entry, date }) => {
-    entry.problem ??= problemDating(entry, date, order);
-  });
-  const isMixed = waiting.length > 0 && hasSpreadsheetDates;
-  if (isMixed && !evidence.ambiguous) flagSwappedDates(log.entries, order);
-  return {
-    orderQuestion: open.length > 1 ? orderQuestion(evidence, open) : undefined,
-    skipped,
-  };
+  const order = evidence.settle(log, hasDecimalCommas);
+  const yearless = waiting.filter(({ date }) => date.hasNoYear);
+  // Among full dates, the odd one with no year is a slip, and is reported.
+  const dated = entries.filter(({ problem }) => !problem);
+  if (yearless.length * 3 >= dated.length) supplyYears(yearless, order, log);
+  await forEachPaced(waiting, log.step(0.4, 0.5), (row) => settle(row, order));
+  const isMixed = waiting.length > yearless.length && hasSpreadsheetDates;
+  if (isMixed && !evidence.ambiguous) flagSwappedDates(entries);
 }

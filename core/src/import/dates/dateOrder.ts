@@ -1,53 +1,60 @@
+import { compactHeading } from '../headings/roles';
+import type { Log } from '../layout/log';
+import { quoted, type Cell } from '../sheet';
 import { dayOf, type DateOrder, type WrittenDate } from './parseDate';
+
+const ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 
 /** Gathers what a column's dates say about the order of day and month. */
 export class OrderEvidence {
-  /** The first date that fits only this order. */
-  readonly proof: { dmy?: string; mdy?: string } = {};
   /** The first date that the two orders read differently. */
-  ambiguous?: string;
-  private readonly spans = { dmy: new Span(), ymd: new Span() };
+  ambiguous?: Cell;
+  /** The first date that fits only this order. */
+  private readonly proof: { dmy?: Cell; mdy?: Cell } = {};
+  /** One date that doesn't exist in an order makes its ends NaN. */
+  private readonly first = { dmy: Infinity, ymd: Infinity };
+  private readonly last = { dmy: -Infinity, ymd: -Infinity };
 
-  add(date: WrittenDate, text: string) {
-    const dmy = dayOf(date, 'dmy');
-    const mdy = dayOf(date, 'mdy');
+  add(date: WrittenDate, cell: Cell) {
+    const [dmy, mdy] = [dayOf(date, 'dmy'), dayOf(date, 'mdy')];
     if (Number.isNaN(dmy) && Number.isNaN(mdy)) return;
-    if (Number.isNaN(mdy)) this.proof.dmy ??= text;
-    else if (Number.isNaN(dmy)) this.proof.mdy ??= text;
-    else if (dmy !== mdy) this.ambiguous ??= text;
-    this.spans.dmy.add(dmy);
-    this.spans.ymd.add(dayOf(date, 'ymd'));
+    if (Number.isNaN(mdy)) this.proof.dmy ??= cell;
+    else if (Number.isNaN(dmy)) this.proof.mdy ??= cell;
+    else if (dmy !== mdy) this.ambiguous ??= cell;
+    for (const order of ['dmy', 'ymd'] as const) {
+      this.first[order] = Math.min(this.first[order], dayOf(date, order));
+      this.last[order] = Math.max(this.last[order], dayOf(date, order));
+    }
   }
 
-  /**
-   * `26-03-02` and `26-03-09` are a week apart with the year first and seven
-   * years apart with the day first, so the day-first reading proves nothing.
-   */
-  yearMayComeFirst(now: number) {
-    const { dmy, ymd } = this.spans;
-    return (
-      ymd.last <= now && ymd.last - ymd.first < (dmy.last - dmy.first) / 20
+  /** The order that the file settles, or else that the keeper is asked for. */
+  settle({ dating, answers, now, ask }: Log, hasDecimalCommas: boolean) {
+    // As in `Date (DD/MM/YYYY)`.
+    const heading = compactHeading(dating?.headings ?? '');
+    const stated = ORDERS.find((order) =>
+      heading.includes(order.replace(/./g, '$&$&')),
     );
-  }
+    const { proof, ambiguous, first, last } = this;
+    // No country that writes 8,4 and 02.03.2026 puts the month first.
+    const isContinental =
+      hasDecimalCommas && /^\d+\.\d+\./.test(`${ambiguous}`);
+    const options: DateOrder[] = proof.dmy || !proof.mdy ? ['dmy'] : [];
+    if (proof.mdy || (!proof.dmy && ambiguous && (stated || !isContinental)))
+      options.push('mdy');
+    // `26-03-02` and `26-03-09` are a week apart with the year first and seven
+    // years apart with the day first, so the day-first reading proves nothing.
+    const mayBeYearFirst =
+      last.ymd <= now && last.ymd - first.ymd < (last.dmy - first.dmy) / 20;
+    if (mayBeYearFirst) options.push('ymd');
+    if (stated && options.includes(stated)) return stated;
 
-  /** The orders that the file leaves open. One means that it is settled. */
-  openOrders(now: number): DateOrder[] {
-    const { dmy, mdy } = this.proof;
-    const orders: DateOrder[] = [];
-    if (dmy || !mdy) orders.push('dmy');
-    if (mdy || (!dmy && this.ambiguous)) orders.push('mdy');
-    if (this.yearMayComeFirst(now)) orders.push('ymd');
-    return orders;
-  }
-}
-
-/** One date that doesn't exist makes the whole span NaN. */
-class Span {
-  first = Infinity;
-  last = -Infinity;
-
-  add(time: number) {
-    this.first = Math.min(this.first, time);
-    this.last = Math.max(this.last, time);
+    const answer = options.find((each) => each === answers.dateOrder);
+    const message =
+      proof.dmy && proof.mdy
+        ? `The dates disagree: ${quoted(proof.dmy)} has the day first and ${quoted(proof.mdy)} the month. Does the day or the month come first?`
+        : `Does the day${mayBeYearFirst ? ', the month or the year' : ' or the month'} come first in dates such as ${quoted(ambiguous ?? proof.dmy ?? proof.mdy)}?`;
+    if (options.length > 1)
+      ask({ kind: 'dateOrder', message, options }, answer);
+    return answer ?? options[0] ?? 'dmy';
   }
 }

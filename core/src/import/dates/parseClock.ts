@@ -6,35 +6,49 @@ export interface ClockTime {
   sinceMidnight: number;
   /** Ahead of UTC, where the text says so. */
   offset?: number;
+  /** The part of the day that it stands for, where no exact time is given. */
+  span?: readonly [from: number, to: number];
 }
+
+const around = (hour: number, from: number, to: number): ClockTime => ({
+  sinceMidnight: hour * HOUR,
+  span: [from * HOUR, to * HOUR],
+});
+
+export const ANY_TIME = around(12, 0, 24);
+
+const PARTS_OF_DAY: [RegExp, ClockTime][] = [
+  [/^(a\.? ?m\.?|morning|morgens?|früh|matin|mañana)$/i, around(8, 0, 12)],
+  [/^(noon|midday|lunch(time)?|mittags?|midi)$/i, around(12, 11, 14)],
+  [/^(afternoon|nachmittags?|tarde)$/i, around(15, 12, 18)],
+  [/^p\.? ?m\.?$/i, around(18, 12, 24)],
+  [/^(evening|abends?|soir)$/i, around(19, 16, 24)],
+  [/^(night|nachts?|noche)$/i, around(22, 18, 24)],
+];
+
+export const partOfDay = (text: string) =>
+  PARTS_OF_DAY.find(([words]) => words.test(text))?.[1];
 
 const CLOCK =
   /^(\d\d?)(?:[:.h]?(\d\d)(?:[:.]?(\d\d)(?:[.,](\d+))?)?)? ?(?:([ap])\.?(?: ?m\.?)?|uhr|h|hrs)? ?(?:(z|utc|gmt)? ?(?:([+-])(\d\d?):?(\d\d)?)?|([a-z]{3,4}))(?: ?[([][^)\]]*[)\]])?$/i;
 
 /** Hours ahead of UTC. Names that two zones share (CST, IST) are not read. */
-const ZONE_NAMES = new Map(
-  Object.entries({
-    bst: 1,
-    cet: 1,
-    mez: 1,
-    cest: 2,
-    mesz: 2,
-    est: -5,
-    edt: -4,
-    cdt: -5,
-    mst: -7,
-    mdt: -6,
-    pst: -8,
-    pdt: -7,
-    aest: 10,
-    aedt: 11,
-  }),
-);
+const ZONE_HOURS = [
+  [/^(bst|cet|mez)$/i, 1],
+  [/^(cest|mesz)$/i, 2],
+  [/^edt$/i, -4],
+  [/^(est|cdt)$/i, -5],
+  [/^mdt$/i, -6],
+  [/^(mst|pdt)$/i, -7],
+  [/^pst$/i, -8],
+  [/^aest$/i, 10],
+  [/^aedt$/i, 11],
+] as const;
 
-/** `19:30`, `7:30 PM`, `7pm`, `19.30`, `1930` and `18:30:00.5+01:00`. */
+/** `19:30`, `7:30 PM`, `7pm`, `19.30`, `1930`, `18:30:00.5+01:00` and `evening`. */
 function readClock(text: string): ClockTime | undefined {
   const match = CLOCK.exec(text);
-  if (!match) return undefined;
+  if (!match) return partOfDay(text);
   const [, h, m, s, fraction, half, utc, sign, zoneH, zoneM, zoneName] = match;
   let hour = Number(h);
   const minute = m ? Number(m) : 0;
@@ -52,7 +66,7 @@ function readClock(text: string): ClockTime | undefined {
     (fraction ? Number(fraction.slice(0, 3).padEnd(3, '0')) : 0);
 
   if (zoneName) {
-    const hours = ZONE_NAMES.get(zoneName.toLowerCase());
+    const hours = ZONE_HOURS.find(([names]) => names.test(zoneName))?.[1];
     return hours ? { sinceMidnight, offset: hours * HOUR } : undefined;
   }
   if (!sign) return { sinceMidnight, offset: utc ? 0 : undefined };

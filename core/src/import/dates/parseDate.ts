@@ -9,14 +9,15 @@ export interface WrittenDate {
   /** Absent where the text alone can't say, as in `03/04/2026`. */
   order?: DateOrder;
   clock?: ClockTime;
+  /** Its last part only stands in for the year. */
+  hasNoYear?: boolean;
 }
 
 const EARLIEST_YEAR = 1970;
 const SPREADSHEET_DAY_OF_1970 = 25569;
 
-/** Ends where the time starts. Captures would cost more than the rest of a row. */
 const NUMERIC =
-  /\d{1,4}(?:[-/. ]|\. )\d\d?(?:[-/. ]|\. )\d{1,4}\.?(?:$|(?:T|,? (?:at |[-•] )?)(?=.))/iy;
+  /^(\d{1,4})(?:[-/. ]|\. )(\d\d?)(?:[-/. ]|\. )(\d{1,4})\.?(?:(?:T|,? (?:at |[-•] )?)(.+))?$/i;
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[T _-]?(\d{4}.*))?$/i;
 const WEEKDAY =
   /^(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|mo|di|mi|do|fr|sa|so|[a-z]+tag|mittwoch)\b\.?,? ?/i;
@@ -24,25 +25,38 @@ const DAY_THEN_MONTH =
   /^(\d\d?|\d{4})(?:st|nd|rd|th|er)?[-/. ]*(?:of |de )?([a-zà-û]{3,10})[-/., ]*(?:de )?'?(\d{4}|\d\d?)(?:,? (?:at |[-•] )?(.+))?$/i;
 const MONTH_THEN_DAY =
   /^([a-zà-û]{3,10})[-/. ]*(\d\d?)(?:st|nd|rd|th)?[-/., ]+'?(\d{4}|\d\d)(?:,? (?:at |[-•] )?(.+))?$/i;
+const DAY_AND_MONTH =
+  /^(\d\d?[-/.]\d\d?|\d\d?(?:st|nd|rd|th|er)?[-/. ]*(?:of |de )?[a-zà-û]{3,10}|[a-zà-û]{3,10}[-/. ]*\d\d?(?:st|nd|rd|th)?)\.?(,? .+)?$/i;
 
 /** In English, German, French, Spanish, Italian and Dutch. */
 const MONTHS = [
-  /^(jan|jän|ene|gen)/,
-  /^(feb|f[eé]v)/,
-  /^(mar|mär|mrz|maa|mrt)/,
-  /^(apr|avr|abr)/,
-  /^(may|mai|mag|mei)/,
-  /^(jun|juin|giu)/,
-  /^(jul|juil|lug)/,
-  /^(aug|ao[uû]|ago)/,
-  /^(sep|set)/,
-  /^(oct|okt|ott)/,
-  /^nov/,
-  /^(dec|dez|déc|dic)/,
+  'january januar jänner janvier enero gennaio januari',
+  'february februar février fevrier febrero febbraio februari',
+  'march märz maerz mrz mars marzo maart mrt',
+  'april avril abril aprile',
+  'may mai mayo maggio mei',
+  'june juni juin junio giugno',
+  'july juli juillet julio luglio',
+  'august août aout agosto augustus',
+  'september septembre septiembre settembre',
+  'october oktober octobre octubre ottobre',
+  'november novembre noviembre',
+  'december dezember décembre decembre diciembre dicembre',
 ];
 
-const monthNumber = (name = '') =>
-  MONTHS.findIndex((month) => month.test(name.toLowerCase())) + 1;
+const monthNumber = (name = '?') =>
+  MONTHS.findIndex((names) => ` ${names}`.includes(` ${name.toLowerCase()}`)) +
+  1;
+
+/** A title or a sheet's name, less any month, quarter or year in it. */
+export const withoutPeriod = (name: string) =>
+  name
+    .replace(/^(week|kw)\b.*|\b(19|20)\d\d([-./]\d\d?){0,2}\b|\bq[1-4]\b/gi, '')
+    .replace(
+      /(?:^\d\d?\W*)?([a-zà-û]{3,})(?:\W*\d\d(?:\d\d)?\b)?/gi,
+      (all, word: string) => (monthNumber(word) ? '' : all),
+    )
+    .replace(/^(\d\d?[-./]$)|^[\s_.,(-]+|[\s_.,()-]+$/g, '');
 
 function written(
   parts: WrittenDate['parts'],
@@ -53,29 +67,12 @@ function written(
   return time && !clock ? undefined : { parts, order, clock };
 }
 
-/** The first three runs of digits. */
-function numbersOf(text: string) {
-  const parts: [number, number, number] = [0, 0, 0];
-  for (let part = 0, at = 0, isInRun = false; part < 3; at += 1) {
-    const digit = at < text.length ? text.charCodeAt(at) - 48 : -1;
-    const isDigit = digit >= 0 && digit <= 9;
-    if (isDigit) parts[part] = parts[part]! * 10 + digit;
-    else if (isInRun) part += 1;
-    isInRun = isDigit;
-  }
-  return parts;
-}
-
 function parseNumeric(text: string) {
-  NUMERIC.lastIndex = 0;
-  if (NUMERIC.test(text)) {
-    const parts = numbersOf(text);
-    const time = text.slice(NUMERIC.lastIndex);
-    return written(parts, parts[0] > 99 ? 'ymd' : undefined, time);
-  }
-  const [, year, month, day, time] = COMPACT.exec(text) ?? [];
-  if (!year) return undefined;
-  return written([Number(year), Number(month), Number(day)], 'ymd', time);
+  const [, first, second, last, time] =
+    NUMERIC.exec(text) ?? COMPACT.exec(text) ?? [];
+  if (!first) return undefined;
+  const parts = [Number(first), Number(second), Number(last)] as const;
+  return written(parts, parts[0] > 99 ? 'ymd' : undefined, time);
 }
 
 function parseWorded(text: string) {
@@ -88,13 +85,22 @@ function parseWorded(text: string) {
   return written([lead, month, Number(last)], lead > 99 ? 'ymd' : 'dmy', time);
 }
 
+/** `5-Jan` and `1/5`, in a leap year for now. */
+function parseYearless(text: string): WrittenDate | undefined {
+  const [, dayAndMonth, time = ''] = DAY_AND_MONTH.exec(text) ?? [];
+  const whole = `${dayAndMonth} 2000${time}`;
+  const date = dayAndMonth && (parseNumeric(whole) ?? parseWorded(whole));
+  return date ? { ...date, hasNoYear: true } : undefined;
+}
+
 function dateOfTime(time: number, clock?: ClockTime): WrittenDate {
   const date = new Date(time);
-  return {
-    parts: [date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate()],
-    order: 'ymd',
-    clock,
-  };
+  const parts = [
+    date.getUTCFullYear(),
+    date.getUTCMonth() + 1,
+    date.getUTCDate(),
+  ] as const;
+  return { parts, order: 'ymd', clock };
 }
 
 /** A spreadsheet's day number (1990 to 2090), or Unix seconds or milliseconds. */
@@ -112,8 +118,8 @@ function parseCount(text: string) {
   return dateOfTime(time, { sinceMidnight: time % DAY, offset: 0 });
 }
 
-/** A bare count is a date only under a heading that says so. */
-export function parseDate(cell: Cell, countsAreDates = false) {
+/** A bare count, `5.1` or `8-9` is a date only under a heading that says so. */
+export function parseDate(cell: Cell, isHeadedDate = false) {
   const raw = cellText(cell);
   if (raw.length > 80) return undefined;
   const usual = parseNumeric(raw);
@@ -122,7 +128,8 @@ export function parseDate(cell: Cell, countsAreDates = false) {
   return (
     parseNumeric(text) ??
     parseWorded(text) ??
-    (countsAreDates ? parseCount(text) : undefined)
+    (isHeadedDate ? parseCount(text) : undefined) ??
+    (isHeadedDate || /[a-z/]/i.test(text) ? parseYearless(text) : undefined)
   );
 }
 

@@ -1,6 +1,6 @@
 import type { Entry } from '../layout/log';
 import { quoted } from '../sheet';
-import { dayOf, parseDate, type DateOrder } from './parseDate';
+import { parseDate } from './parseDate';
 
 /** How many neighbours go against the way that most of the days run. */
 function disorder(days: number[]) {
@@ -14,13 +14,13 @@ function disorder(days: number[]) {
  * A spreadsheet set to the other order takes 02/01 for 1 February, and leaves
  * 16/01 as text. Where swapping back would sort the log, such rows are left out.
  */
-export function flagSwappedDates(entries: Entry[], textOrder: DateOrder) {
+export function flagSwappedDates(entries: Entry[]) {
   const suspects: Entry[] = [];
   const asRead: number[] = [];
   const swapped: number[] = [];
   for (const entry of entries) {
     const date = parseDate(entry.date);
-    const day = date && dayOf(date, date.order ?? textOrder);
+    const { day } = entry;
     if (!date || !day) continue;
     asRead.push(day);
     const [year, month, dayOfMonth] = date.parts;
@@ -33,6 +33,7 @@ export function flagSwappedDates(entries: Entry[], textOrder: DateOrder) {
   }
   if (disorder(swapped) >= disorder(asRead)) return;
   for (const entry of suspects) {
-    entry.problem = `The spreadsheet seems to have swapped the day and month of ${quoted(entry.date)}, as it took only some dates for dates. Correct it there`;
+    const reason = `The spreadsheet seems to have swapped the day and month of ${quoted(entry.date)}, as it took only some dates for dates. Correct it there`;
+    entry.problem = { code: 'badDate', reason };
   }
 }

@@ -29,11 +29,6 @@ it.each([
     'damaged',
   ],
   ['prose', 'Dear diary\nThe tank is fine', 'No row of headings'],
-  [
-    'an open quote',
-    'Date,Alk,Notes\n2026-03-02,8,"new\n2026-03-03,8,',
-    'Row 2',
-  ],
   ['one endless row', `Date,Alk\n${','.repeat(2 ** 20)}`, 'Row 2'],
   ['endless blank rows', `Date,Alk${'\n'.repeat(2 ** 21)}`, 'more rows'],
   ['too many bytes', new Uint8Array(LIMITS.importBytes + 1), '20 MB'],
@@ -44,6 +39,18 @@ it.each([
   ],
 ])('refuses %s', async (_, file, message) => {
   await expect(plan(file)).rejects.toThrow(message);
+});
+
+it.each([
+  ['"Spot" is hiding', 'fed "a lot"'],
+  ['"new light', ''],
+  ['"Spot is hiding', 'the coral grew 2"'],
+])('keeps the stray quotes of %j and %j', async (first, last) => {
+  const { readings, skipped } = await plan(
+    `Date,Alk,Notes\n2026-03-02,8,${first}\n2026-03-03,8,${last}\n2026-03-04,8,"a, b"`,
+  );
+  expect(readings.map(({ note = '' }) => note)).toEqual([first, last, 'a, b']);
+  expect(skipped).toEqual([]);
 });
 
 it('reads quoted line breaks wherever a chunk ends', async () => {

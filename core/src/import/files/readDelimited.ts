@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { parseDate } from '../dates/parseDate';
 import { builtInMeaning } from '../headings/meaning';
 import { roleOf } from '../headings/roles';
 import { ImportRefusal } from '../ImportRefusal';
@@ -33,23 +34,53 @@ function findDelimiter(text: string) {
   return scored[0]?.delimiter ?? ',';
 }
 
-const unclosedQuote = (row: number) =>
-  new ImportRefusal(
-    `Row ${row} has a quotation mark that is never closed, or is far too long. The file may be damaged or cut short.`,
-  );
+/** Whether the lines inside a pair of quotes are rows of the log. */
+const spansRows = (quoted: string, delimiter: string) =>
+  quoted
+    .split('\n')
+    .slice(1)
+    .some((line) => {
+      const cells = line.split(delimiter);
+      return (
+        cells.some((cell) => parseDate(cell)) &&
+        cells.some((cell) => /^[\d.,]+$/.test(cell))
+      );
+    });
 
-export function readDelimited(raw: string, pace: Pace) {
-  const text = raw.includes('\r') ? raw.replace(/\r\n?/g, '\n') : raw;
-  const delimiter = findDelimiter(text);
+/** A cell that only starts with a quote, as in `"Spot" is hiding`, is plain text. */
+async function escapeStrayQuotes(text: string, delimiter: string, pace: Pace) {
+  const quoted = new RegExp(`"[^"]*(?:""[^"]*)*" *(?=[${delimiter}\n]|$)`, 'y');
+  const bare = new RegExp(`[^${delimiter}\n]*`, 'y');
+  let [mended, from, count] = ['', 0, 0];
+  for (let at = text.indexOf('"'); at >= 0; at = text.indexOf('"', at + 1)) {
+    if (++count % 10_000 === 0) await pace(0);
+    if (!`${delimiter}\n`.includes(text.charAt(at - 1))) continue;
+    quoted.lastIndex = bare.lastIndex = at;
+    let cell = quoted.exec(text)?.[0];
+    if (!cell || spansRows(cell, delimiter)) {
+      cell = bare.exec(text)![0];
+      mended += `${text.slice(from, at)}"${cell.replaceAll('"', '""')}"`;
+      from = at + cell.length;
+    }
+    at += cell.length;
+  }
+  return mended + text.slice(from);
+}
+
+export async function readDelimited(raw: string, pace: Pace) {
+  const lines = raw.includes('\r') ? raw.replace(/\r\n?/g, '\n') : raw;
+  const delimiter = findDelimiter(lines);
+  const text = await escapeStrayQuotes(lines, delimiter, pace);
   const rows: Row[] = [];
   let chunksWithoutRow = 0;
 
-  function take({ data, errors }: Papa.ParseResult<Row>) {
-    // An error past the last row belongs to a row that the chunk cut in two.
-    const error = errors.find(({ row = 0 }) => row < data.length);
-    if (error) throw unclosedQuote(rows.length + (error.row ?? 0) + 1);
+  function take({ data }: Papa.ParseResult<Row>) {
     chunksWithoutRow = data.length > 0 ? 0 : chunksWithoutRow + 1;
-    if (chunksWithoutRow > 1) throw unclosedQuote(rows.length + 1);
+    if (chunksWithoutRow > 1) {
+      throw new ImportRefusal(
+        `Row ${rows.length + 1} is far too long. The file may be damaged.`,
+      );
+    }
     if (rows.length + data.length > MOST_ROWS) {
       throw new ImportRefusal(
         'The file has more rows than a spreadsheet holds. Split it and import the parts.',

@@ -1,5 +1,6 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it, vi } from 'vitest';
+import { ALL_SHEETS } from '../plan';
 import {
   kindsOf,
   linesOf,
@@ -48,6 +49,87 @@ describe('workbooks', () => {
     await expect(plan(file, { sheet: 'Nano' })).rejects.toThrow(
       'no sheet named "Nano"',
     );
+  });
+
+  const logOn = (date, alk) => [
+    ['Date', 'Alk'],
+    [date, alk],
+  ];
+
+  it.each([
+    ['Jan', 'February'],
+    ['2026-01', '2026-02'],
+    ['Log Jan 26', 'Log Feb 26'],
+    ['01 Januar', '02 Februar'],
+  ])('reads the tabs %s and %s as one log', async (first, second) => {
+    const result = await plan(
+      await workbook({
+        Overview: OVERVIEW,
+        [first]: logOn('2026-01-05', 8.4),
+        [second]: [...logOn('2026-02-05', 8.1), ['2026-02-06', 'oops']],
+      }),
+    );
+    expect([valuesOf(result), result.tanks, result.questions]).toEqual([
+      ['alkalinity 8.4', 'alkalinity 8.1'],
+      [''],
+      [],
+    ]);
+    expect(result.skipped).toMatchObject([{ sheet: second, row: 3 }]);
+  });
+
+  it("dates a bare day by its tab's month", async () => {
+    const file = await workbook({ Dec: logOn(30, 8.4), Jan: logOn(5, 8.1) });
+    expect(kindsOf(await plan(file))).toEqual(['year']);
+    expect(timesOf(await plan(file, { year: 2026 }))).toEqual([
+      '2025-12-30T12:00',
+      '2026-01-05T12:00',
+    ]);
+  });
+
+  it.each([
+    ['Main', 'Marine', ['Main', 'Marine']],
+    ['Display Jan', 'Frag Jan', ['Display', 'Frag']],
+    ['Tank 1', 'Tank 2', ['Tank 1', 'Tank 2']],
+  ])('keeps the tabs %s and %s apart', async (first, second, tanks) => {
+    const file = await workbook({ [first]: log(8.4), [second]: log(7.7) });
+    expect(kindsOf(await plan(file))).toEqual(['sheet']);
+    expect((await plan(file, { sheet: ALL_SHEETS })).tanks).toEqual(tanks);
+  });
+
+  it('lets a merged date or heading cover its rows, but not a merged figure', async () => {
+    const down = (value) => ({ value, rowSpan: 2 });
+    const result = await plan(
+      await workbook({
+        Log: [
+          [down('Date'), down('Tank'), 'Alk', 'Ca'],
+          [null, null, 'dKH', 'ppm'],
+          [
+            { ...day('2026-03-02T00:00'), rowSpan: 2 },
+            'Display',
+            8.4,
+            down(430),
+          ],
+          [null, 'Frag', 7.7, null],
+          [null, 'Nano', 7.1, null],
+        ],
+      }),
+    );
+    expect(linesOf(result)).toEqual([
+      '2026-03-02T12:00 alkalinity 7.7',
+      '2026-03-02T12:00 alkalinity 8.4',
+      '2026-03-02T12:00 calcium 430',
+    ]);
+    expect(result.skipped).toEqual([{ row: 5, reason: 'The row has no date' }]);
+  });
+
+  it('reads inline and rich text, in rows with no addresses', async () => {
+    const text = (...runs) =>
+      `<c t="inlineStr"><is>${runs.map((run) => `<r><t>${run}</t></r>`).join('')}<rPh><t>x</t></rPh></is></c>`;
+    const rows = `<row>${text('Da', 'te')}${text('Alk')}${text('Notes')}</row><row>${text('2026-03-02')}<c><v>8.4</v></c>${text('A &amp; B')}</row>`;
+    const { readings } = await plan(
+      await withSheetXml((xml) => xml.replace(/<row.*<\/row>/s, rows)),
+    );
+    expect(readings).toMatchObject([{ value: 8.4, note: 'A & B', row: 2 }]);
   });
 
   it('reads time cells, and midnight among times', async () => {
@@ -170,7 +252,7 @@ describe('workbooks', () => {
     size.writeUInt32LE(101 * 2 ** 20);
     for (let at; (at = lying.indexOf(size)) >= 0;)
       lying.writeUInt32LE(1000, at);
-    await expect(plan(lying)).rejects.toThrow('damaged');
+    await expect(plan(lying)).rejects.toThrow('limit of 100 MB');
   });
 
   it.each([

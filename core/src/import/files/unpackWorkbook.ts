@@ -7,56 +7,30 @@ const MOST_PARTS = 2000;
 /** Deflate can grow this to 8 MB at most before the size is checked again. */
 const SLICE = 8 * 1024;
 
-export const WORKBOOK_PART = 'xl/workbook.xml';
-
-const isXml = (name: string) => /^xl\/.*\.(xml|rels)$/.test(name);
-
-const tooLarge = () =>
-  new ImportRefusal(
-    `The workbook unpacks to more than the limit of ${MOST_UNPACKED_MB} MB. Save the log's sheet as CSV UTF-8.`,
-  );
-
-function checkDirectory(bytes: Uint8Array) {
-  let size = 0;
-  let parts = 0;
-  let isWorkbook = false;
-  unzipSync(bytes, {
-    filter({ name, originalSize }) {
-      if (isXml(name)) size += originalSize;
-      parts += 1;
-      if (size > MOST_UNPACKED_MB * 2 ** 20 || parts > MOST_PARTS) {
-        throw tooLarge();
-      }
-      isWorkbook ||= name === WORKBOOK_PART;
-      return false;
-    },
-  });
-  if (!isWorkbook) {
+/** The workbook's XML by path. */
+export async function unpackWorkbook(bytes: Uint8Array, pace: Pace) {
+  // An archive that is cut short has no directory.
+  unzipSync(bytes, { filter: () => false });
+  const parts = new Map<string, string>();
+  let [unpacked, count] = [0, 0];
+  function checkSize(size: number) {
+    if (size <= MOST_UNPACKED_MB * 2 ** 20 && count <= MOST_PARTS) return;
     throw new ImportRefusal(
-      'This is a zip archive or another kind of document, not an xlsx workbook. Unpack it, or save it as CSV UTF-8 or xlsx.',
+      `The workbook unpacks to more than the limit of ${MOST_UNPACKED_MB} MB. Save the log's sheet as CSV UTF-8.`,
     );
   }
-  return size;
-}
-
-/**
- * The workbook's XML by path. The reader's own unpacking has no size limit,
- * and needs workers that a phone lacks.
- */
-export async function unpackWorkbook(bytes: Uint8Array, pace: Pace) {
-  let allowance = checkDirectory(bytes);
-  const parts = new Map<string, string>();
   const archive = new Unzip((file) => {
-    if (!isXml(file.name)) return;
-    let xml = '';
-    const decoder = new DecodeUTF8((text, isLast) => {
-      xml += text;
-      if (isLast) parts.set(file.name, xml);
-    });
+    count += 1;
+    const isXml = /^xl\/.*\.(xml|rels)$/.test(file.name);
+    checkSize(unpacked + (isXml ? (file.originalSize ?? 0) : 0));
+    if (!isXml) return;
+    parts.set(file.name, '');
+    const decoder = new DecodeUTF8((text) =>
+      parts.set(file.name, parts.get(file.name) + text),
+    );
     file.ondata = (error, chunk, isLast) => {
       if (error) throw error;
-      allowance -= chunk.length;
-      if (allowance < 0) throw new Error('Larger than its directory says');
+      checkSize((unpacked += chunk.length));
       decoder.push(chunk, isLast);
     };
     file.start();

@@ -1,21 +1,17 @@
 import { parseDate } from '../dates/parseDate';
 import type { Recognise } from '../headings/recognise';
-import { cellText, type Row } from '../sheet';
+import { cellText, type Sheet } from '../sheet';
 import { filledRows } from './header';
-import type { Log } from './log';
 
 const ROWS_SEARCHED = 20;
 const MOST_ROWS_TURNED = 200;
 const MOST_DATES = 20_000;
 
-export interface Turned {
-  rows: Row[];
-  /** The index of the row of dates in the sheet as it was. */
-  datesAt: number;
-}
-
 /** Turns a sheet with dates along the top and parameters down the side. */
-export function turnDatesAcross(rows: Row[], recognise: Recognise) {
+export function turnDatesAcross(
+  { name, rows }: Sheet,
+  recognise: Recognise,
+): Sheet | undefined {
   for (const datesAt of filledRows(rows, 0, ROWS_SEARCHED)) {
     const dates = (rows[datesAt] ?? []).slice(0, MOST_DATES);
     const firstDate = dates.findIndex((cell) => parseDate(cell));
@@ -29,17 +25,7 @@ export function turnDatesAcross(rows: Row[], recognise: Recognise) {
     if (namesAt === undefined) continue;
     const turned = dates.map((_, at) => block.map((row) => row[at]));
     turned[namesAt]?.splice(0, 1, 'Date');
-    return { rows: turned.slice(namesAt), datesAt } satisfies Turned;
+    return { name, rows: turned.slice(namesAt), turnedAt: datesAt };
   }
   return undefined;
-}
-
-/** Makes a turned log's row numbers those of the sheet again. */
-export function turnBack(log: Log, { datesAt }: Turned) {
-  for (const entry of log.entries) entry.row = datesAt + 1;
-  for (const column of log.columns) {
-    if (!column.place) continue;
-    column.place = { row: datesAt + column.place.column, column: 1 };
-    column.runsAcross = true;
-  }
 }

@@ -1,3 +1,6 @@
+import { partOfDay } from '../dates/parseClock';
+import { withoutPeriod } from '../dates/parseDate';
+import { headingWords } from '../headings/words';
 import { cellText, columnLetters, isBlank, quoted } from '../sheet';
 import { holdsDates, indexesOf, type Header } from './header';
 import { rankOf } from './labs';
@@ -13,16 +16,44 @@ export const namesNoTests = (title: string) =>
   NOT_TESTS.test(title) && !/test|result|param/i.test(title);
 
 /** The label over each column, where a row has one for each group of columns. */
-function groupLabels({ above, headings, dateColumn = 0 }: Header) {
+function groupLabels({ above, headings, roles, dateColumn = 0 }: Header) {
   const texts = headings.map((_, at) => cellText(above[at]));
   const labelled = indexesOf(texts, Boolean);
   const isTitle = labelled.length === 1 && labelled[0]! <= dateColumn + 1;
   // `Target 8.5` and `Dosing: kalk` are remarks on the log, not labels.
-  if (isTitle || texts.some((text) => /\d|: /.test(text))) return [];
+  if (isTitle || texts.some((text) => /^(?!tank).*\d|: /i.test(text)))
+    return [];
+  const from = roles.lastIndexOf('date') > dateColumn ? 0 : dateColumn + 1;
   let label = '';
-  return texts.map(
-    (text, at) => (label = at > dateColumn ? text || label : ''),
+  return texts.map((text, at) => (label = at >= from ? text || label : ''));
+}
+
+/**
+ * The part of the day or the tank that each column is for: `pH AM`, or `Frag`
+ * over a group that repeats another group's parameter.
+ */
+export function columnScopes(header: Header) {
+  const { headings, meanings } = header;
+  const labels = groupLabels(header).map((label) =>
+    namesNoTests(label) ? '' : withoutPeriod(label),
   );
+  const labelled = indexesOf(meanings, Boolean).filter((at) => labels[at]);
+  const areTanks = labelled.some((a) =>
+    labelled.some(
+      (b) =>
+        labels[a] !== labels[b] &&
+        meanings[a]?.paramKey === meanings[b]?.paramKey,
+    ),
+  );
+  return headings.map((heading, at) => {
+    const label = (meanings[at] && labels[at]) || '';
+    const time =
+      meanings[at] && [...headingWords(heading), label].find(partOfDay);
+    return {
+      time,
+      tank: areTanks && label && label !== time ? label : undefined,
+    };
+  });
 }
 
 /** The runs of columns that empty columns set apart. */
@@ -70,7 +101,11 @@ export function doubtsAbout(header: Header) {
   }
   const rank = (at: number) => rankOf(headings[at] ?? '', meanings[at]);
   const unit = (at: number) => meanings[at]?.unitId;
+  const scopes = columnScopes(header).map(
+    ({ time, tank }) => `${time} ${tank}`,
+  );
   const areTwins = (a: number, b: number) =>
+    scopes[a] === scopes[b] &&
     meanings[a]?.paramKey === meanings[b]?.paramKey &&
     rank(a) === rank(b) &&
     (!unit(a) || !unit(b) || unit(a) === unit(b));

@@ -1,21 +1,25 @@
 import { unescapeFormula } from '../../export/formulaGuard';
-import { compactHeading, type Role } from '../headings/roles';
+import { ANY_TIME, parseTimeCell } from '../dates/parseClock';
+import { parseDate, withoutPeriod } from '../dates/parseDate';
+import type { Role } from '../headings/roles';
 import type { Origin } from '../plan';
 import { cellText, isBlank, type Cell, type Row, type Sheet } from '../sheet';
-import { shareOf } from './header';
+import { indexesOf } from './header';
 import { lab, UNNAMED_LAB } from './labs';
-import type { Entry, Slot } from './log';
-import { rowChecker } from './rowChecks';
+import type { Entry, Problem, Slot } from './log';
 import type { Table } from './tables';
 
 const LONGEST_NOTE = 4000;
 const LONGEST_NAME = 60;
+const YES = /^(y|yes|true|1|x)$/i;
 
 /** What is true of every row of a table, unless the row says otherwise. */
 export interface TableFacts {
+  sheet?: string;
   tank?: string;
+  time?: string;
   origin?: Origin;
-  problem?: string;
+  problem?: Problem;
 }
 
 export function textOf(cell: Cell, longest: number) {
@@ -23,100 +27,89 @@ export function textOf(cell: Cell, longest: number) {
   return unescapeFormula(cellText(cell)).slice(0, longest) || undefined;
 }
 
-function originReader(sourceAt: number, nameAt: number, table: Table) {
-  const known = new Map<string, Origin | undefined>();
-  const isLabColumn = /^lab(?!orc)/.test(
-    compactHeading(table.headings[nameAt] ?? ''),
-  );
-  function originOf(source: string, name?: string): Origin | undefined {
-    if (/^(controller|probe|apex)$/i.test(source)) {
-      return { source: 'controller', name: name ?? '' };
-    }
-    if (/^(icp|lab)\b/i.test(source)) return name ? lab(name) : UNNAMED_LAB;
-    const isLab = isLabColumn || /\b(lab|icp)\b|triton|fauna/i.test(name ?? '');
-    return name && isLab && !source ? lab(name) : undefined;
+function originOf(source: string, name = '', isLabColumn: boolean) {
+  if (/^(controller|probe|apex)$/i.test(source)) {
+    return { source: 'controller', name } as const;
   }
-  return (row: Row) => {
-    const key = `${cellAt(row, sourceAt)}\n${cellAt(row, nameAt)}`;
-    if (!known.has(key)) {
-      const name = isBlank(row[nameAt]) ? '' : row[nameAt];
-      known.set(
-        key,
-        originOf(cellText(row[sourceAt]), textOf(name, LONGEST_NAME)),
-      );
-    }
-    return known.get(key);
-  };
+  if (/^(icp|lab)\b/i.test(source)) return name ? lab(name) : UNNAMED_LAB;
+  const isLab = isLabColumn || /\b(lab|icp)\b|triton|fauna/i.test(name);
+  return name && isLab && !source ? lab(name) : undefined;
 }
 
 /** A negative index would send the engine looking for a property. */
-export const cellAt = (row: Row, at: number) => (at < 0 ? undefined : row[at]);
+export const cellAt = (row: Row, at = -1) => (at < 0 ? undefined : row[at]);
 
-export function timeColumnOf(table: Table, dateAt: number, until: number) {
-  const { roles, meanings, sample } = table;
-  const isTime = (role: Role | undefined, at: number) =>
-    role === 'time' && at !== dateAt && at < until;
-  const after = roles.findIndex((role, at) => at > dateAt && isTime(role, at));
-  const named = after >= 0 ? after : roles.findIndex(isTime);
-  if (named >= 0 || dateAt < 0 || meanings[dateAt + 1]) return named;
-  const looksLikeTime = (cell: Cell) => /^\d\d?:\d\d/.test(cellText(cell));
-  return shareOf(sample, dateAt + 1, looksLikeTime) > 0.5 ? dateAt + 1 : -1;
+/** A date written once covers the rows below it, while their times run one way. */
+function dateCarrier() {
+  let above: Cell;
+  let last: { time: number; tank?: string } = { time: NaN };
+  let direction = 0;
+  return (date: Cell, timeCell: Cell, tank: string | undefined) => {
+    const time = parseTimeCell(timeCell)?.sinceMidnight ?? NaN;
+    const step = (tank === last.tank && Math.sign(time - last.time)) || 0;
+    if (!isBlank(date)) [above, direction] = [date, 0];
+    else if (Number.isNaN(time) || step * direction < 0) above = undefined;
+    else direction ||= step;
+    last = { time, tank };
+    return above;
+  };
+}
+
+function joined(row: Row, columns: number[], by: string, longest: number) {
+  if (columns.length < 2) return textOf(cellAt(row, columns[0]), longest);
+  const texts = columns.flatMap((at) => textOf(row[at], longest) ?? []);
+  return texts.join(by).slice(0, longest) || undefined;
 }
 
 /** Reads what a row says besides its values. */
 export function entryReader(
-  { delimiter }: Sheet,
-  table: Table,
-  dateAt: number,
-  timeAt: number,
-  facts: TableFacts,
+  { name, turnedAt }: Sheet,
+  { roles, headings }: Table,
+  { dateAt, timeAt, ...facts }: TableFacts & { dateAt: number; timeAt: number },
 ) {
-  const at = (role: Role) => table.roles.indexOf(role);
-  const [tankAt, noteAt, statusAt] = [at('tank'), at('note'), at('status')];
-  const [sourceAt, originAt] = [at('source'), at('origin')];
-  const notDetectedAt = at('notDetected');
-  const halfAt = Math.max(
-    at('halfOfDay'),
-    table.roles.indexOf('halfOfDay', timeAt),
-  );
-  const originOf =
-    Math.max(sourceAt, originAt) >= 0
-      ? originReader(sourceAt, originAt, table)
-      : undefined;
-  const problemWith = rowChecker(table, delimiter);
-  const noteIsLast = delimiter && noteAt === table.headings.length - 1;
+  const all = (wanted: Role) => indexesOf(roles, (role) => role === wanted);
+  const [tanksAt, notesAt] = [all('tank'), all('note')];
+  const [[sourceAt], [originAt]] = [all('source'), all('origin')];
+  const [[statusAt], [notDetectedAt]] = [all('status'), all('notDetected')];
+  const halfAt =
+    all('halfOfDay').find((at) => at > timeAt) ?? all('halfOfDay')[0];
+  const isLabColumn = /^lab(?! or c)/i.test(headings[originAt ?? -1] ?? '');
+  const carry = dateCarrier();
+  const isMonthSheet = !withoutPeriod(name) && parseDate(`1 ${name}`);
 
-  function timeOf(row: Row) {
-    const time = cellAt(row, timeAt);
-    if (halfAt < 0 || isBlank(time)) return time;
-    return `${cellText(time)} ${cellText(row[halfAt])}`;
-  }
-
-  function noteOf(row: Row) {
-    const spills = noteIsLast && row.length > noteAt + 1;
-    const note = spills
-      ? row.slice(noteAt).filter(Boolean).join(delimiter)
-      : cellAt(row, noteAt);
-    return textOf(note, LONGEST_NOTE);
-  }
-
-  return (row: Row, index: number, slots: Slot[]): Entry => ({
-    row: index + 1,
-    cells: row,
-    slots,
-    date: cellAt(row, dateAt),
-    time: timeOf(row),
-    tank: textOf(cellAt(row, tankAt), LONGEST_NAME) ?? facts.tank,
-    note: noteOf(row),
-    origin: originOf?.(row) ?? facts.origin,
-    notDetected:
-      notDetectedAt < 0
-        ? undefined
-        : /^(y|yes|true|1|x)$/i.test(cellText(row[notDetectedAt])),
-    status: textOf(cellAt(row, statusAt), LONGEST_NAME),
-    takenAt: NaN,
-    problem: problemWith(row) ?? facts.problem,
-  });
+  return (row: Row, index: number, slots: Slot[]): Entry => {
+    let date = cellAt(row, dateAt);
+    let time = cellAt(row, timeAt);
+    if (isMonthSheet && /^\d\d?\.?$/.test(`${date}`)) date = `${date} ${name}`;
+    if (halfAt !== undefined)
+      time = `${cellText(time)} ${cellText(row[halfAt])}`;
+    const tank = joined(row, tanksAt, ' ', LONGEST_NAME) ?? facts.tank;
+    const source = cellAt(row, sourceAt);
+    const by = cellAt(row, originAt);
+    const byName = isBlank(by) ? undefined : textOf(by, LONGEST_NAME);
+    const origin =
+      (source || by) && originOf(cellText(source), byName, isLabColumn);
+    return {
+      row: (turnedAt ?? index) + 1,
+      sheet: facts.sheet,
+      cells: row,
+      slots,
+      date: timeAt < 0 ? date : carry(date, time, tank),
+      time: facts.time ?? time,
+      tank,
+      note: joined(row, notesAt, '; ', LONGEST_NOTE),
+      origin: origin || facts.origin,
+      notDetected:
+        notDetectedAt === undefined
+          ? undefined
+          : YES.test(cellText(row[notDetectedAt])),
+      status: textOf(cellAt(row, statusAt), LONGEST_NAME),
+      day: NaN,
+      clock: ANY_TIME,
+      takenAt: NaN,
+      problem: undefined,
+    };
+  };
 }
 
 /** One lab writes "not detected" as three dashes, which is elsewhere a blank. */

@@ -51,7 +51,7 @@ export function shareOf(
   test: (cell: Cell) => unknown,
 ) {
   const cells = sample.map((row) => row[column]).filter((c) => !isBlank(c));
-  return cells.filter(test).length / Math.max(1, cells.length);
+  return cells.filter((cell) => test(cell)).length / Math.max(1, cells.length);
 }
 
 export const holdsDates = (sample: Row[], column: number) =>
@@ -71,7 +71,7 @@ function findDateColumn({ headings, roles, meanings, sample }: Header) {
     (at) =>
       !meanings[at] &&
       roles[at] !== 'note' &&
-      roles[at] !== 'ignored' &&
+      roles[at] !== 'labDetail' &&
       !/expir|due|next/i.test(headings[at] ?? '') &&
       shareOf(sample, at, parseDate) >= 0.5,
   );

@@ -51,8 +51,9 @@ function withFaunaMarinUnit(heading: string) {
 export const faunaMarinMeaning = (heading: string) =>
   builtInMeaning(withFaunaMarinUnit(heading));
 
-/** The lab of a file with a row per element, going by its headings. */
+/** The lab whose file has these headings. */
 export function labOfHeadings(headings: string[]) {
+  if (isFaunaMarin(headings)) return lab('Fauna Marin');
   const names = headings.map(compactHeading);
   if (names.includes('analysis') && names.includes('setpoint')) {
     return lab('Triton');

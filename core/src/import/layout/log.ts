@@ -1,8 +1,14 @@
-import type { DateOrder } from '../dates/parseDate';
+import type { Catalogue, CustomDefinition } from '../../parameters/catalogue';
+import type { Parameter } from '../../parameters/parameter';
+import type { Unit } from '../../parameters/unit';
+import type { Clock } from '../../time/zoned';
+import type { ClockTime } from '../dates/parseClock';
 import type { Meaning } from '../headings/meaning';
-import type { Origin, Skipped } from '../plan';
+import type { Recognise } from '../headings/recognise';
+import type { Role } from '../headings/roles';
+import type { Pace } from '../pace';
+import type { Answers, Origin, Place, Question, Skipped } from '../plan';
 import type { Cell, Row } from '../sheet';
-import type { Sample } from './sample';
 
 /** Where in a row a column's value is. */
 export interface Slot {
@@ -10,9 +16,13 @@ export interface Slot {
   at: number;
 }
 
+export interface Problem {
+  code: 'noDate' | 'badDate' | 'future' | 'shifted' | 'notATest';
+  reason: string;
+}
+
 /** One row's values, and the when and where that they share. */
-export interface Entry {
-  row: number;
+export interface Entry extends Place {
   cells: Row;
   slots: Slot[];
   date: Cell;
@@ -24,18 +34,36 @@ export interface Entry {
   notDetected: boolean | undefined;
   /** A meter's remark, such as "Under Range". */
   status: string | undefined;
+  day: number;
+  clock: ClockTime;
   takenAt: number;
   /** Why the whole row is left out. */
-  problem: string | undefined;
+  problem: Problem | undefined;
 }
 
-/**
- * The values under one heading or, where a file has a row per reading, the
- * values that share a parameter name and a unit.
- */
+/** How a column's values become readings. */
+export interface Taken {
+  parameter: Parameter;
+  unit: Unit;
+  /** Who said which unit it is. */
+  unitFrom: 'file' | 'keeper' | 'figures';
+  /** The keeper picked its parameter, so it never yields to another column. */
+  isChosen: boolean;
+  /** Set when the parameter has yet to be created. */
+  definition?: CustomDefinition;
+  readings: number;
+  /** Rows whose figures are imported, though far from a reef's. */
+  unusualRows: number[];
+}
+
+/** The cells under one heading, or the values of rows that share a name and unit. */
 export interface Column {
   id: string;
   heading: string;
+  /** How many of its cells hold anything. */
+  count: number;
+  /** Some of them, spread over the rows that are sound. */
+  cells: Cell[];
   meaning: Meaning | undefined;
   /** A parameter to create for it unless the keeper says otherwise. */
   unlisted?: { key?: string; label: string; unit: string };
@@ -43,26 +71,50 @@ export interface Column {
   rank: number;
   /** Why it is left out unless the keeper says otherwise. */
   doubt?: string;
-  /** Of its heading, from 1. Absent where each value has a row of its own. */
-  place?: { row: number; column: number };
+  /** Of its heading. Absent where each value has a row of its own. */
+  place?: Place;
   /** The app's own export wrote it, so its unit is never second-guessed. */
   isExact?: boolean;
   /** Its values run along the heading's row. */
   runsAcross?: boolean;
-  sample: Sample;
+  /** It ends up with one of these three. */
+  role?: Role;
+  taken?: Taken;
+  whyLeftOut?: string;
 }
 
-/** A sheet's contents, whatever their shape was. */
-export interface Log {
+/** A file's contents, whatever their shape was, and what reading them needs. */
+export interface Log extends Clock {
+  catalogue: Catalogue;
+  recognise: Recognise;
+  answers: Answers;
+  /** Puts a question to the keeper, who may have answered it already. */
+  ask: (question: Question, answer?: unknown) => void;
+  /** The pace of the step that takes the work from one fraction to another. */
+  step: (from: number, to: number) => Pace;
   entries: Entry[];
-  columns: Column[];
+  columns: Map<string, Column>;
   skipped: Skipped[];
-  hasDates: boolean;
-  /** One lab report or undated test, which the keeper may date. */
-  isOneSample: boolean;
-  countsAreDates: boolean;
-  /** Ahead of UTC, from a heading such as `Time (GMT-05:00)`. */
-  statedOffset?: number;
-  /** From a heading such as `Date (DD/MM/YYYY)`. */
-  statedOrder?: DateOrder;
+  remarks: Skipped[];
+  /** Of the date and time columns. Absent when there is no date column. */
+  dating?: { headings: string; isNamed: boolean };
+}
+
+export const choiceFor = ({ answers: { columns = {} } }: Log, id: string) =>
+  Object.hasOwn(columns, id) ? columns[id] : undefined;
+
+export function report(list: Skipped[], { row, sheet }: Place, reason: string) {
+  list.push({ row, sheet, reason });
+}
+
+export function addCell(column: Column, cell: Cell, { problem }: Entry) {
+  const { cells, count } = column;
+  column.count += 1;
+  // The stride doubles whenever the count does, and every other cell then goes.
+  const stride = 1 << Math.max(0, 25 - Math.clz32(count));
+  if (count >= 128 && (count & (count - 1)) === 0) {
+    column.cells = cells.filter((_, at) => at % 2 === 0);
+  }
+  if (count === 0 || (count % stride === 0 && !problem))
+    column.cells.push(cell);
 }

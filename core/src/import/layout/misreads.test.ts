@@ -32,7 +32,7 @@ it('reads a second row of headings under a parameter', async () => {
     ',Alkalinity,,Calcium,\nDate,Dose,Result,Dose,Result\n2026-01-15,12,8.2,400,420',
   );
   expect(valuesOf(result)).toEqual(['alkalinity 8.2', 'calcium 420']);
-  expect(result.columns[0].heading).toBe('Alkalinity Dose');
+  expect(result.columns[1].heading).toBe('Alkalinity Dose');
 });
 
 it.each([
@@ -41,7 +41,7 @@ it.each([
 ])('reports rows that are marked as something else', async (file) => {
   const result = await plan(file);
   expect(valuesOf(result)).toEqual(['alkalinity 8.2']);
-  expect(rowsSkipped(result)).toEqual([3, 4]);
+  expect(rowsSkipped(result)).toEqual([1, 3, 4]);
 });
 
 it('takes the result and not the amount dosed', async () => {

@@ -2,14 +2,15 @@ import { compactHeading } from '../headings/roles';
 import { cellText, isBlank, quoted, type Row } from '../sheet';
 import { indexesOf } from './header';
 import { namesPurifiedWater, PURIFIED_WATER } from './labs';
+import type { Problem } from './log';
 import type { Table } from './tables';
 
 const SHIFTED =
   'The row has more cells than there are headings, so its values may be in the wrong columns. Put quotes around numbers that contain a comma';
 
 const KIND_HEADING = /^((water|sample|entry|record)?type|water|category)$/;
-const OTHER_WATER = /^(new|fresh|tap)\b|\b(salt ?mix|ato)\b/i;
-const NOT_A_TEST = /^(dos(e|ed|ing)|target|goal)$/i;
+const NOT_A_TEST =
+  /^(new|fresh|tap)\b|\b(salt ?mix|ato)\b|^(dos(e|ed|ing)|target|goal)$/i;
 
 /** An unquoted `8,4` in a comma-separated file moves every later value along. */
 function shiftCheck({ headings, roles, sample }: Table, delimiter?: string) {
@@ -28,12 +29,10 @@ function shiftCheck({ headings, roles, sample }: Table, delimiter?: string) {
   };
 }
 
-function problemWithKind(kind: string) {
-  if (namesPurifiedWater(kind)) return PURIFIED_WATER;
-  return OTHER_WATER.test(kind) || NOT_A_TEST.test(kind)
-    ? `The row is marked ${quoted(kind)}, so it is not a test of the tank`
-    : undefined;
-}
+export const notATest = (reason: string): Problem => ({
+  code: 'notATest',
+  reason,
+});
 
 /** Returns the function that says why a row of the table can't be trusted. */
 export function rowChecker(table: Table, delimiter: string | undefined) {
@@ -41,11 +40,15 @@ export function rowChecker(table: Table, delimiter: string | undefined) {
   const kindsAt = indexesOf(table.headings, (heading) =>
     KIND_HEADING.test(compactHeading(heading)),
   );
-  return (row: Row) => {
-    if (isShifted(row)) return SHIFTED;
+  return (row: Row): Problem | undefined => {
+    if (isShifted(row)) return { code: 'shifted', reason: SHIFTED };
     for (const at of kindsAt) {
-      const problem = problemWithKind(cellText(row[at]));
-      if (problem) return problem;
+      const kind = cellText(row[at]);
+      if (namesPurifiedWater(kind)) return notATest(PURIFIED_WATER);
+      if (!NOT_A_TEST.test(kind)) continue;
+      return notATest(
+        `The row is marked ${quoted(kind)}, so it is not a test of the tank`,
+      );
     }
     return undefined;
   };

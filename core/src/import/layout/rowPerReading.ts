@@ -3,30 +3,16 @@ import { isUnitText } from '../headings/meaning';
 import type { Recognise } from '../headings/recognise';
 import { compactHeading } from '../headings/roles';
 import { ImportRefusal } from '../ImportRefusal';
-import { cellText, isBlank, type Cell, type Row, type Sheet } from '../sheet';
-import {
-  cellAt,
-  entryReader,
-  holdsValue,
-  textOf,
-  timeColumnOf,
-  type TableFacts,
-} from './entries';
+import { cellText, isBlank, type Cell, type Row } from '../sheet';
+import { cellAt, holdsValue, textOf } from './entries';
 import { indexesOf, shareOf } from './header';
-import {
-  isLabElement,
-  labOfHeadings,
-  otherElement,
-  rankOf,
-  UNNAMED_LAB,
-} from './labs';
-import type { Column, Log, Slot } from './log';
-import { Sample } from './sample';
+import { isLabElement, otherElement, rankOf, UNNAMED_LAB } from './labs';
+import type { Column, Entry, Slot } from './log';
 import type { Table } from './tables';
 
 const MOST_NAMES = 1000;
 const LONGEST_NAME = 80;
-const NO_SLOTS: Slot[] = [];
+const MAY_BE_A_DOSE = 'an amount of an item, with no unit, may be a dose';
 
 /** The columns that name the parameter: Triton has a symbol and a name. */
 function nameColumns({ roles, sample }: Table, recognise: Recognise) {
@@ -42,44 +28,31 @@ function nameColumns({ roles, sample }: Table, recognise: Recognise) {
     .map(({ at }) => at);
 }
 
-function labOf(table: Table, nameAt: number, recognise: Recognise) {
-  const hasElements = table.sample.some((row) =>
-    isLabElement(recognise(cellText(row[nameAt]))),
-  );
-  return (
-    labOfHeadings(table.headings) ??
-    (table.dateColumn === undefined && hasElements ? UNNAMED_LAB : undefined)
-  );
-}
-
-/** Returns the function that adds one row of the table to the log. */
+/** Finds the column of each row's one reading, by its name and unit. */
 export function rowPerReading(
-  sheet: Sheet,
   table: Table,
-  facts: TableFacts,
-  log: Log,
-  columnsById: Map<string, Column>,
+  register: (column: Column) => Column,
   recognise: Recognise,
 ) {
-  const { headings, roles, dateColumn = -1, valueColumn = -1 } = table;
-  const namesAt = nameColumns(table, recognise).filter(
-    (at) => at !== valueColumn,
-  );
+  const { headings, roles, sample, dateColumn, valueColumn = -1 } = table;
+  if (valueColumn < 0) return undefined;
+  const namesAt = nameColumns(table, recognise);
+  // A `Type` or a `Name` that names no parameter is a column like any other.
+  for (const at of indexesOf(roles, (role) => role === 'parameter')) {
+    if (!namesAt.includes(at)) roles[at] = undefined;
+  }
   const [nameAt = -1] = namesAt;
   const unitAt = roles.indexOf('unit');
   const headingUnit = /\((.*)\)/.exec(headings[valueColumn] ?? '')?.[1] ?? '';
-  const origin = labOf(table, nameAt, recognise);
+  const namesElement = (row: Row) =>
+    isLabElement(recognise(cellText(row[nameAt])));
+  const isReport = dateColumn === undefined && sample.some(namesElement);
   const compact = headings.map(compactHeading);
   const isOwnExport = READING_HEADINGS.every((heading) =>
     compact.includes(compactHeading(heading)),
   );
   const mayBeDoses =
     compact[nameAt] === 'item' && compact[valueColumn] === 'amount';
-  const timeAt = timeColumnOf(table, dateColumn, headings.length);
-  const read = entryReader(sheet, table, dateColumn, timeAt, {
-    ...facts,
-    origin,
-  });
 
   function describe(row: Row, isFromLab: boolean): Column {
     const names = namesAt.flatMap((at) => textOf(row[at], LONGEST_NAME) ?? []);
@@ -89,54 +62,42 @@ export function rowPerReading(
     const heading = unit ? `${label} (${unit})` : label;
     const spellings = names.map((name) => `${name} ${unit}`);
     const found = spellings.map(recognise).find(Boolean);
-    const other = found
-      ? undefined
-      : spellings.map((each) => otherElement(each)).find(Boolean);
+    const other = spellings.map((each) => otherElement(each)).find(Boolean);
     const isKept =
       isOwnExport ||
       (isFromLab && isUnitText(unit) && !/sul(f|ph)at/i.test(label));
+    const own = label && isKept ? { label, unit } : undefined;
     return {
-      id: heading,
+      id: `:${heading}`,
       heading: heading || 'No parameter name',
       meaning: found ?? other?.meaning,
-      unlisted:
-        other?.unlisted ??
-        (!found && label && isKept ? { label, unit } : undefined),
+      unlisted: found ? undefined : (other?.unlisted ?? own),
       rank: isOwnExport ? 0 : rankOf(heading, found),
-      doubt:
-        mayBeDoses && !unit
-          ? 'an amount of an item, with no unit, may be a dose'
-          : undefined,
+      doubt: mayBeDoses && !unit ? MAY_BE_A_DOSE : undefined,
       isExact: isOwnExport,
-      sample: new Sample(),
+      count: 0,
+      cells: [],
     };
   }
 
   const byName = new Map<Cell, Map<Cell, Slot[]>>();
-  function slotsOf(row: Row, isFromLab: boolean) {
-    const name = cellAt(row, nameAt) || namesAt.map((at) => row[at]).join();
-    const unit = cellAt(row, unitAt);
+  let count = 0;
+  function slotsOf(entry: Entry) {
+    const { cells, slots: others } = entry;
+    if (!holdsValue(cells[valueColumn], entry)) return others;
+    const name = cellAt(cells, nameAt) || namesAt.map((at) => cells[at]).join();
+    const unit = cellAt(cells, unitAt);
     const known = byName.get(name)?.get(unit);
     if (known) return known;
-
-    const described = describe(row, isFromLab);
-    const column = columnsById.get(described.id) ?? described;
-    columnsById.set(column.id, column);
-    if (columnsById.size > MOST_NAMES) {
+    if ((count += 1) > MOST_NAMES) {
       throw new ImportRefusal(
         `The file names more than ${MOST_NAMES} different parameters and units, so it is not a log of tests.`,
       );
     }
-    const slots = [{ column, at: valueColumn }];
+    const column = register(describe(cells, entry.origin?.source === 'icp'));
+    const slots = [{ column, at: valueColumn }, ...others];
     byName.set(name, (byName.get(name) ?? new Map()).set(unit, slots));
     return slots;
   }
-
-  return (row: Row, index: number) => {
-    const entry = read(row, index, NO_SLOTS);
-    log.entries.push(entry);
-    if (!holdsValue(row[valueColumn], entry)) return;
-    entry.slots = slotsOf(row, entry.origin?.source === 'icp');
-    entry.slots[0]?.column.sample.add(row[valueColumn], entry);
-  };
+  return { origin: isReport ? UNNAMED_LAB : undefined, slotsOf };
 }

@@ -4,7 +4,7 @@ import { roleOf } from '../headings/roles';
 import { cellText, isBlank, startsWithDigit, type Row } from '../sheet';
 
 const SUB_HEADING =
-  /^(results?|value|reading|test|measured|actual|dos(e|ed|ing)|target)\b/i;
+  /^(results?|value|reading|test|measured|actual|dos(e|ed|ing)|target|am|pm|morning|evening)\b/i;
 
 const isUnitRow = (texts: string[], headings: string[]) =>
   texts.some((text, at) => headings[at] && isUnitText(text)) &&
@@ -34,7 +34,10 @@ function withSubHeadings(headings: string[], texts: string[]) {
 
 /** The headings with the next row, if that holds their units or sub-headings. */
 export function withSecondRow(headings: string[], next: Row) {
-  const texts = next.map((cell) => (isBlank(cell) ? '' : cellText(cell)));
+  // A heading that is merged over both rows shows in each.
+  const texts = next.map((cell, at) =>
+    isBlank(cell) || cell === headings[at] ? '' : cellText(cell),
+  );
   if (
     headings.some((each) => roleOf(each) === 'value') ||
     texts.slice(0, headings.length).some(startsWithDigit) ||

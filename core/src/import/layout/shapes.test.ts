@@ -124,7 +124,7 @@ it('never mixes in a second column of the same parameter', async () => {
     lines('Date,Alk,Alk', '2026-03-02,8.2,7.1', '2026-03-03,,7.2'),
   );
   expect(valuesOf(result)).toEqual(['alkalinity 8.2']);
-  expect(result.columns[1].whyLeftOut).toContain('column B');
+  expect(result.columns[2].whyLeftOut).toContain('column B');
 });
 
 it.each([
@@ -142,11 +142,11 @@ it.each([
   });
 });
 
-it('asks for the date of one undated test, and refuses several', async () => {
+it('asks for the date of one undated test, and for the date column of several', async () => {
   expect(kindsOf(await plan('Alk,Ca\n8.2,430'))).toEqual(['sampleDate']);
-  await expect(plan('Alk,Ca\n8.2,430\n8.1,425')).rejects.toThrow(
-    'No date column',
-  );
+  expect(kindsOf(await plan('Alk,Ca\n8.2,430\n8.1,425'))).toEqual([
+    'dateColumn',
+  ]);
 });
 
 it("reads Fauna Marin's ZIMS file as a lab report", async () => {

@@ -1,3 +1,4 @@
+import { withoutPeriod } from '../dates/parseDate';
 import type { Recognise } from '../headings/recognise';
 import { compactHeading } from '../headings/roles';
 import { cellText, isBlank, startsWithDigit, type Row } from '../sheet';
@@ -13,9 +14,6 @@ import {
 
 /** Bounds the work on a file that is mostly text. */
 const MOST_ROWS_TRIED = 2000;
-const MONTH_OR_YEAR =
-  /\d{4}|^(january|february|march|april|may|june|july|august|september|october|november|december)\b/i;
-
 const TANK_LABEL =
   /^(\S+ ){0,2}(tank|display|frag|nano|reef|quarantine|qt|aquarium)( \w)?:?$/i;
 
@@ -52,8 +50,10 @@ function readPreamble(rows: Row[], headerAt: number) {
     else if (!key.startsWith('meter')) location ??= second;
     start = at;
   }
-  const isPeriod = MONTH_OR_YEAR.test(title ?? '');
-  return { start, title: location ?? (isPeriod ? undefined : title) };
+  return {
+    start,
+    title: location ?? (withoutPeriod(title ?? '') || undefined),
+  };
 }
 
 function sectionLabel(row: Row = []) {

@@ -1,23 +1,18 @@
-import { isWithin } from '../../parameters/targets';
-import type { Column, Entry } from '../layout/log';
+import type { Entry } from '../layout/log';
 import type { ImportedReading } from '../plan';
-import type { Figure } from './readValue';
-import type { TakenColumn } from './settleColumn';
+import type { Figure, TakenColumn } from './readValue';
 
-export const rowOf = ({ runsAcross, place }: Column, entry: Entry) =>
-  runsAcross && place ? place.row : entry.row;
-
-/** A reading as a view of its row, its column and its figure. */
+/** A reading as a view of its column, its row and its figure. */
 export class CellReading implements ImportedReading {
   constructor(
-    readonly from: TakenColumn,
-    readonly entry: Entry,
+    readonly column: TakenColumn,
+    readonly written: Entry,
     /** Absent for "not detected". */
-    readonly figure: Figure | undefined,
+    readonly figure?: Figure,
   ) {}
 
   get paramKey() {
-    return this.from.parameter.key;
+    return this.column.taken.parameter.key;
   }
   get value() {
     return this.figure?.value ?? 0;
@@ -25,25 +20,60 @@ export class CellReading implements ImportedReading {
   get entered() {
     return this.figure?.entered;
   }
-  get isUnusual() {
-    return !(this.figure?.isUsual ?? isWithin(0, this.from.parameter.usual));
-  }
   get belowDetection() {
     return !this.figure;
   }
   get takenAt() {
-    return this.entry.takenAt;
+    return this.written.takenAt;
   }
   get row() {
-    return rowOf(this.from.column, this.entry);
+    return (this.column.runsAcross ? this.column.place! : this.written).row;
+  }
+  get sheet() {
+    return this.written.sheet;
   }
   get tank() {
-    return this.entry.tank;
+    return this.written.tank;
   }
   get note() {
-    return this.entry.note;
+    return this.written.note;
   }
   get origin() {
-    return this.entry.origin;
+    return this.written.origin;
+  }
+}
+
+/**
+ * Readings as three lists of shared parts. Keeping an object for each nearly
+ * doubles an import's time, in garbage collection.
+ */
+export class ReadingList {
+  length = 0;
+  readonly columns: TakenColumn[];
+  private readonly entries: Entry[];
+  private readonly figures: (Figure | undefined)[];
+
+  constructor(most: number) {
+    this.columns = new Array<TakenColumn>(most);
+    this.entries = new Array<Entry>(most);
+    this.figures = new Array<Figure | undefined>(most);
+  }
+
+  put({ column, written, figure }: CellReading, at = this.length++) {
+    this.columns[at] = column;
+    this.entries[at] = written;
+    this.figures[at] = figure;
+  }
+
+  at(at: number) {
+    return new CellReading(
+      this.columns[at]!,
+      this.entries[at]!,
+      this.figures[at],
+    );
+  }
+
+  *[Symbol.iterator]() {
+    for (let at = 0; at < this.length; at += 1) yield this.at(at);
   }
 }

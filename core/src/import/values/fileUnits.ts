@@ -3,7 +3,11 @@ import {
   salinityOfConductivity,
   salinityOfGravity,
 } from '../../parameters/seawater';
-import { scaledUnit, type Unit } from '../../parameters/unit';
+import {
+  microgramsPerLitre,
+  scaledUnit,
+  type Unit,
+} from '../../parameters/unit';
 
 const PURE_WATER_DENSITY = 0.99704642;
 const SILICA_PER_SILICON = 2.1393;
@@ -25,7 +29,7 @@ const SALINITY = [
   }),
 ];
 
-const BY_MASS = [scaledUnit('µg/L', 0, 1e3), scaledUnit('ng/L', 0, 1e6)];
+const BY_MASS = [microgramsPerLitre(0), scaledUnit('ng/L', 0, 1e6)];
 
 const SILICA = scaledUnit('ppm SiO2', 2, SILICA_PER_SILICON, {
   name: 'ppm silica (SiO₂)',

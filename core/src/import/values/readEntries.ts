@@ -1,132 +1,95 @@
 import { remember } from '../../remember';
 import { holdsValue } from '../layout/entries';
-import type { Column, Entry, Log, Slot } from '../layout/log';
-import { forEachPaced, type Pace } from '../pace';
-import type { DecimalMark, Skipped } from '../plan';
-import { isBlank, quoted, type Cell } from '../sheet';
-import { rowOf } from './CellReading';
-import { ReadingList } from './ReadingList';
-import { repeatFilter, type Keep } from './repeats';
-import { isTaken, type LeftColumn, type TakenColumn } from './settleColumn';
-import { valueReader } from './valueReader';
+import { report, type Column, type Entry, type Log } from '../layout/log';
+import { countWithinLimit } from '../layout/readLog';
+import { forEachPaced } from '../pace';
+import type { DecimalMark } from '../plan';
+import { quoted, type Cell } from '../sheet';
+import { CellReading, ReadingList } from './CellReading';
+import { valueReader, type TakenColumn } from './readValue';
+import { repeatFilter } from './repeats';
 
 /** A lab's zero for these means that it did not measure them. */
 const NEVER_ABSENT = ['alkalinity', 'salinity', 'temperature', 'ph', 'orp'];
 const DISTRUSTED = /(under|over|out of) ?range|error/i;
 
-interface Findings {
-  skipped: Skipped[];
-  /** About the first figure whose decimal mark nothing settles. */
-  ambiguity?: string;
-}
-
-type CellReader = (cell: Cell, entry: Entry) => void;
-
-function takenReader(
-  taken: TakenColumn,
-  mark: DecimalMark | undefined,
-  findings: Findings,
-  keep: Keep,
-): CellReader {
-  const { column, parameter } = taken;
-  const valueOf = valueReader(taken, mark);
-
-  function skip(entry: Entry, why: string) {
-    const status = entry.status ? ` (${entry.status})` : '';
-    const reason = `${quoted(column.heading)}: ${why}${status}`;
-    findings.skipped.push({ row: rowOf(column, entry), reason });
-  }
-
-  return (cell, entry) => {
-    if (entry.notDetected) {
-      return keep(taken, entry);
-    }
-    const read = valueOf(cell);
-    if (read.kind === 'refused') return skip(entry, read.reason);
-    if (read.kind === 'ambiguous') {
-      findings.ambiguity ??= `Is ${quoted(cell)} in row ${rowOf(column, entry)} ${read.figures.join(' or ')}? Say which decimal mark the file uses, or write it without a thousands separator.`;
-      return;
-    }
-    if (entry.status && DISTRUSTED.test(entry.status)) {
-      return skip(entry, `the meter did not trust ${quoted(cell)}`);
-    }
-
-    const isFromLab = entry.origin?.source === 'icp';
-    const zeroIsAbsence = isFromLab && entry.notDetected === undefined;
-    if (read.kind === 'figure' && !(zeroIsAbsence && read.value === 0)) {
-      keep(taken, entry, read);
-    } else if (!isFromLab) {
-      skip(entry, `${quoted(cell)} is under the test's range`);
-    } else if (NEVER_ABSENT.includes(parameter.key)) {
-      skip(entry, 'the lab did not measure it');
-    } else {
-      keep(taken, entry);
-    }
-  };
-}
-
-/** A column under a heading is reported once, and any other row by row. */
-function leftReader({ column, whyLeftOut }: LeftColumn, skipped: Skipped[]) {
-  const reason = `${quoted(column.heading)} is left out: ${whyLeftOut}`;
-  if (!column.place) {
-    return (_: Cell, { row }: Entry) => void skipped.push({ row, reason });
-  }
-  skipped.push({ row: column.place.row, reason });
-  return undefined;
-}
+const isTaken = (column: Column): column is TakenColumn => !!column.taken;
 
 /** Why a row is reported whole, if it holds anything that is not saved. */
-function rowProblem(entry: Entry, hasValues: boolean) {
-  const { problem, note, date } = entry;
-  if (hasValues) return problem;
-  if (note) return 'The row has a note but no readings';
+function rowProblem({ problem, note }: Entry, hasValues: boolean) {
+  if (!hasValues && note) return 'The row has a note but no readings';
   // Dates are often filled in ahead of the tests.
-  return isBlank(date) || problem?.endsWith('future') ? undefined : problem;
+  return hasValues || problem?.code === 'badDate' ? problem?.reason : undefined;
 }
 
 /** Turns every dated row into readings, oldest first. */
-export async function readEntries(
-  { entries }: Log,
-  columns: (TakenColumn | LeftColumn)[],
-  valueCount: number,
-  mark: DecimalMark | undefined,
-  pace: Pace,
-) {
-  const findings: Findings = { skipped: [] };
-  const { skipped } = findings;
-  const readings = new ReadingList(valueCount);
-  const keeperOf = remember<string, Keep>(() =>
-    repeatFilter(readings, skipped),
+export async function readEntries(log: Log, mark: DecimalMark | undefined) {
+  const { entries, skipped, answers } = log;
+  const readings = new ReadingList(
+    countWithinLimit([...log.columns.values()].filter(isTaken)),
   );
-  const readers = new Map<Column, CellReader | undefined>();
-  for (const each of columns) {
-    if (!isTaken(each)) {
-      readers.set(each.column, leftReader(each, skipped));
-      continue;
+  /** About the first figure whose decimal mark nothing settles. */
+  let message = answers.decimalMark && 'Which decimal mark does the file use?';
+  const keeperOf = remember((_: string) => repeatFilter(readings, skipped));
+
+  function takenReader(column: TakenColumn) {
+    const { key } = column.taken.parameter;
+    const valueOf = valueReader(column, mark);
+    const keep = keeperOf(key);
+    function skip(entry: Entry, why: string) {
+      const reason = `${quoted(column.heading)}: ${why}${entry.status ? ` (${entry.status})` : ''}`;
+      report(skipped, new CellReading(column, entry), reason);
     }
-    const keep = keeperOf(each.parameter.key);
-    readers.set(each.column, takenReader(each, mark, findings, keep));
+
+    return (cell: Cell, entry: Entry) => {
+      const read = entry.notDetected ? undefined : valueOf(cell);
+      if (read?.kind === 'refused') return skip(entry, read.reason);
+      if (read?.kind === 'ambiguous') {
+        message ??= `Is ${quoted(cell)} in row ${new CellReading(column, entry).row} ${read.figures.join(' or ')}? Say which decimal mark the file uses, or write it without a thousands separator.`;
+        return;
+      }
+      if (entry.status && DISTRUSTED.test(entry.status)) {
+        return skip(entry, `the meter did not trust ${quoted(cell)}`);
+      }
+      const isFromLab = entry.origin?.source === 'icp';
+      const zeroIsAbsence = isFromLab && entry.notDetected === undefined;
+      const isFigure =
+        read?.kind === 'figure' && (read.value || !zeroIsAbsence);
+      if (read && !isFigure && !isFromLab) {
+        return skip(entry, `${quoted(cell)} is under the test's range`);
+      }
+      if (read && !isFigure && NEVER_ABSENT.includes(key)) {
+        return skip(entry, 'the lab did not measure it');
+      }
+      keep(new CellReading(column, entry, isFigure ? read : undefined));
+    };
   }
 
-  const readersOf = remember((slots: Slot[]) =>
-    slots.flatMap(({ column, at }) => {
-      const read = readers.get(column);
-      return read ? [{ at, read }] : [];
-    }),
-  );
+  // A column under a heading is reported once, and any other row by row.
+  const readers = new Map<Column, (cell: Cell, entry: Entry) => void>();
+  for (const column of log.columns.values()) {
+    const reason = `${quoted(column.heading)} is left out: ${column.whyLeftOut}`;
+    if (isTaken(column)) readers.set(column, takenReader(column));
+    else if (!column.place)
+      readers.set(column, (_, entry) => report(skipped, entry, reason));
+    else if (column.whyLeftOut) report(skipped, column.place, reason);
+  }
 
+  const readersOf = remember((slots: Entry['slots']) =>
+    slots.map(({ column, at }) => ({ at, read: readers.get(column) })),
+  );
   const timeOf = ({ problem, takenAt }: Entry) => (problem ? 0 : takenAt);
   entries.sort((a, b) => timeOf(a) - timeOf(b));
-  await forEachPaced(entries, pace, (entry) => {
+  await forEachPaced(entries, log.step(0.55, 0.9), (entry) => {
     let hasValues = false;
     for (const { at, read } of readersOf(entry.slots)) {
-      const cell = entry.cells[at];
-      if (!holdsValue(cell, entry)) continue;
+      if (!read || !holdsValue(entry.cells[at], entry)) continue;
       hasValues = true;
-      if (!entry.problem) read(cell, entry);
+      if (!entry.problem) read(entry.cells[at], entry);
     }
     const reason = rowProblem(entry, hasValues);
-    if (reason) skipped.push({ row: entry.row, reason });
+    if (reason) report(skipped, entry, reason);
   });
-  return { ...findings, readings };
+  if (message) log.ask({ kind: 'decimalMark', message }, answers.decimalMark);
+  return readings;
 }

@@ -6,23 +6,17 @@ import {
 } from '../../parameters/believable';
 import { numberCandidates } from '../../numbers/parseNumber';
 import { storedValue, type StoredValue } from '../../parameters/exactValue';
-import type { Parameter } from '../../parameters/parameter';
-import { isWithin } from '../../parameters/targets';
-import type { Unit } from '../../parameters/unit';
 import { canonicalUnitOf, findUnit } from '../../parameters/units';
+import { remember } from '../../remember';
 import { builtInMeaning } from '../headings/meaning';
 import { plainWords } from '../headings/words';
-import type { Column } from '../layout/log';
+import type { Column, Taken } from '../layout/log';
 import type { DecimalMark } from '../plan';
 import { cellText, quoted, type Cell } from '../sheet';
 import { fileUnits } from './fileUnits';
 import { isGravityWithoutPoint } from './inferUnit';
-import type { TakenColumn } from './settleColumn';
 
-export interface Figure extends StoredValue {
-  kind: 'figure';
-  isUsual: boolean;
-}
+export type Figure = StoredValue & { kind: 'figure' };
 
 type CellValue =
   | Figure
@@ -30,17 +24,18 @@ type CellValue =
   | { kind: 'ambiguous'; figures: number[] }
   | { kind: 'refused'; reason: string };
 
+const LONG_FRACTION = /^\d+\.\d{4,}$/;
 const LONGEST_VALUE = 60;
 const BELOW_DETECTION =
   /^(<.*|≤.*|n\.? ?[dnu]\.?|bdl|---|not detect(ed|able)|undetect(ed|able))$/i;
-const SPREADSHEET_ERROR = /^(#[A-Z][A-Z/0]*[!?]?|Err:\d+)$/;
+const ERROR = /^(#[A-Z][A-Z/0]*[!?]?|Err:\d+)$/;
 const FIGURE_AND_UNIT = /^([-−+]?[\d.,' ]*\d) ?([a-zµμ°º‰℃℉].*)$/i;
 
 /** The mark that the file's unmistakable figures use, if they agree. */
 export function findDecimalMark(columns: Column[]): DecimalMark | undefined {
   const texts = columns
     .filter(({ meaning }) => meaning)
-    .flatMap(({ sample }) => sample.cells())
+    .flatMap(({ cells }) => cells)
     .filter((cell) => typeof cell === 'string');
   const marks = new Set(
     texts.flatMap(
@@ -51,19 +46,17 @@ export function findDecimalMark(columns: Column[]): DecimalMark | undefined {
   return marks.has('.') ? '.' : ',';
 }
 
-function unitWritten(text: string, { parameter, unit, column }: TakenColumn) {
+export type TakenColumn = Column & { taken: Taken };
+
+function unitWritten(text: string, column: TakenColumn) {
+  const { parameter, unit } = column.taken;
   if (plainWords(text) === plainWords(unit.id)) return unit;
   const element = column.meaning?.countedAs ?? '';
   const unitId = builtInMeaning(`${parameter.key} ${text} ${element}`)?.unitId;
   return fileUnits(parameter).find(({ id }) => id === unitId);
 }
 
-function figuresOf(
-  text: string,
-  parameter: Parameter,
-  unit: Unit,
-  mark: DecimalMark | undefined,
-) {
+function figuresOf(text: string, { parameter, unit }: Taken, mark?: string) {
   const candidates = numberCandidates(text, true);
   if (candidates.length < 2) return candidates;
   const isSettled =
@@ -73,7 +66,7 @@ function figuresOf(
 }
 
 /** Keepers move between ppt and specific gravity, and neither mimics the other. */
-function salinityUnit(figure: number, { parameter, unit }: TakenColumn) {
+function salinityUnit(figure: number, { parameter, unit }: Taken) {
   const gravity = findUnit(parameter, 'SG') ?? unit;
   if (figure > 1 && figure < 1.05) {
     return unit.id === 'g/cm³' ? unit : gravity;
@@ -83,73 +76,63 @@ function salinityUnit(figure: number, { parameter, unit }: TakenColumn) {
 }
 
 /** The same goes for °C and °F, except that a failed probe reports 85. */
-const temperatureUnit = (figure: number, { parameter, unit }: TakenColumn) =>
+const temperatureUnit = (figure: number, { parameter }: Taken) =>
   parameter.units.find(
     (each) => figure !== 85 && isUsual(figure, parameter, each),
-  ) ?? unit;
+  );
 
-export function figureValue(
-  figure: number,
-  parameter: Parameter,
-  unit: Unit,
-): Figure {
-  const { value, entered } = storedValue(figure, parameter, unit);
-  const isShown = entered && parameter.units.includes(unit);
-  return {
-    kind: 'figure',
-    value,
-    entered: isShown ? entered : undefined,
-    isUsual: isWithin(value, parameter.usual),
-  };
-}
+const refusal = (cell: Cell, why: string) =>
+  ({ kind: 'refused', reason: `${quoted(cell)} ${why}` }) as const;
 
-export function readValue(
+function readValue(
   cell: Cell,
-  taken: TakenColumn,
-  mark: DecimalMark | undefined,
+  column: TakenColumn,
+  mark?: DecimalMark,
 ): CellValue {
-  const { parameter } = taken;
-  const refuse = (why: string) =>
-    ({ kind: 'refused', reason: `${quoted(cell)} ${why}` }) as const;
-  let text = cellText(cell).replace(/^'/, '');
-  let { unit } = taken;
-  if (text.length > LONGEST_VALUE) return refuse('is not a number');
-  if (BELOW_DETECTION.test(text)) return { kind: 'belowDetection' };
-  if (SPREADSHEET_ERROR.test(text)) return refuse('is a spreadsheet error');
-  if (/^[>≥]/.test(text)) return refuse("is over the test's range");
-
+  let { taken } = column;
+  const text = typeof cell === 'number' ? '' : cellText(cell).replace(/^'/, '');
+  if (text.length > LONGEST_VALUE) return refusal(cell, 'is not a number');
   let figures =
-    typeof cell === 'number' ? [cell] : figuresOf(text, parameter, unit, mark);
-  const isUnitOpen = taken.unitFrom === 'figures' && figures.length > 0;
+    typeof cell === 'number' ? [cell] : figuresOf(text, taken, mark);
   if (figures.length === 0) {
-    const [, digits, suffix = ''] = FIGURE_AND_UNIT.exec(text) ?? [];
-    const written = digits && unitWritten(suffix, taken);
-    if (!written) return refuse('is not a number');
-    [text, unit] = [digits, written];
-    figures = figuresOf(text, parameter, unit, mark);
+    if (BELOW_DETECTION.test(text)) return { kind: 'belowDetection' };
+    if (ERROR.test(text)) return refusal(cell, 'is a spreadsheet error');
+    if (/^[>≥]/.test(text)) return refusal(cell, "is over the test's range");
+    const [, digits = '', suffix = ''] = FIGURE_AND_UNIT.exec(text) ?? [];
+    const unit = digits && unitWritten(suffix, column);
+    if (!unit) return refusal(cell, 'is not a number');
+    taken = { ...taken, unit, unitFrom: 'file' };
+    figures = figuresOf(digits, taken, mark);
   }
   let [figure] = figures;
-  if (figure === undefined) return refuse('is not a number');
+  if (figure === undefined) return refusal(cell, 'is not a number');
   if (figures.length > 1) return { kind: 'ambiguous', figures };
 
-  if (
-    parameter.key === 'salinity' &&
-    unit.id !== 'µS/cm' &&
-    !taken.column.isExact
-  ) {
+  const { parameter } = taken;
+  let { unit } = taken;
+  if (parameter.key === 'salinity' && unit.id !== 'µS/cm' && !column.isExact) {
     if (isGravityWithoutPoint(figure)) figure /= 1000;
-    unit = salinityUnit(figure, { ...taken, unit });
-  }
-  if (parameter.key === 'temperature' && isUnitOpen) {
-    unit = temperatureUnit(figure, taken);
+    unit = salinityUnit(figure, taken);
+  } else if (parameter.key === 'temperature' && taken.unitFrom === 'figures') {
+    unit = temperatureUnit(figure, taken) ?? unit;
   }
   // A meter that is out of the water reads 0, which no conversion can take.
-  if (
-    !isPossible(figure, parameter, unit) ||
-    (unit.id === 'SG' && figure < 1)
-  ) {
+  const isDry = unit.id === 'SG' && figure < 1;
+  if (isDry || !isPossible(figure, parameter, unit)) {
     const shown = findUnit(parameter, unit.id) ?? canonicalUnitOf(parameter);
-    return refuse(`is impossible: ${refusalMessage(parameter, shown)}`);
+    return refusal(cell, `is impossible: ${refusalMessage(parameter, shown)}`);
   }
-  return figureValue(figure, parameter, unit);
+  const { value, entered } = storedValue(figure, parameter, unit);
+  const isShown = entered && parameter.units.includes(unit);
+  return { kind: 'figure', value, entered: isShown ? entered : undefined };
+}
+
+/** A log repeats few figures, but a probe's long ones are not worth remembering. */
+export function valueReader(column: TakenColumn, mark?: DecimalMark) {
+  const read = (cell: Cell) => readValue(cell, column, mark);
+  const recall = remember(read);
+  return (cell: Cell) =>
+    typeof cell === 'string' && cell.length > 6 && LONG_FRACTION.test(cell)
+      ? read(Number(cell))
+      : recall(cell);
 }

@@ -23,6 +23,7 @@ it.each([
     ['temperature 25.5', 'temperature 25.4', 'temperature 25.6'],
   ],
   ['Salinity', ['53'], ['salinity 34.95']],
+  ['SG', ['35', '34'], ['salinity 35', 'salinity 34']],
   ['Salinity (ppt)', ['1.026'], ['salinity 34.51']],
   ['Density (g/cm³)', ['1.02334'], ['salinity 35']],
   ['Alk', ['150'], ['alkalinity 8.4']],
@@ -46,12 +47,27 @@ it.each([
 it.each([
   ['Alk', ['3.0', '2.9'], 'meq/L', ['alkalinity 8.4', 'alkalinity 8.12']],
   ['PO4', ['0', '12'], 'ppb P', ['phosphate 0', 'phosphate 0.03679']],
+  [
+    'Ammonia',
+    ['0', '15', '40', '120'],
+    'ppb N',
+    ['ammonia 0', 'ammonia 0.01824', 'ammonia 0.04864', 'ammonia 0.1459'],
+  ],
+  ['NO2', ['13', '16'], 'µg/L', ['nitrite 0.013', 'nitrite 0.016']],
+  ['Temp (°C)', ['78', '79.2'], '°F', ['temperature 25.6', 'temperature 26.2']],
+  [
+    'PO4 (ppm)',
+    ['12', '25', '31'],
+    'µg/L',
+    ['phosphate 0.012', 'phosphate 0.025', 'phosphate 0.031'],
+  ],
   ['Copper', ['0.25'], 'ppm', ['copper 0.25']],
 ])('asks for the unit of %s %j', async (heading, cells, unitId, values) => {
   const file = column(heading, ...cells);
   const { questions } = await plan(file);
   expect(questions).toMatchObject([{ kind: 'unit' }]);
-  const { columnId, paramKey } = questions[0];
+  const { columnId, paramKey, options } = questions[0];
+  expect(options.map(({ id }) => id)).toContain(unitId);
   const result = await plan(file, {
     columns: { [columnId]: { paramKey, unitId } },
   });
@@ -69,13 +85,13 @@ it('reports each cell that is not a believable number', async () => {
 
 it('points out figures that a form would ask to confirm', async () => {
   const { columns } = await plan(column('PO4', '0.04', '12', '0.05'));
-  expect(columns[0]).toMatchObject({ readings: 3, unusualRows: [3] });
+  expect(columns[1].taken).toMatchObject({ readings: 3, unusualRows: [3] });
 });
 
 it('leaves out a calcium column that holds doses', async () => {
   const result = await plan(column('Ca', '12', '14'));
   expect(result.readings).toEqual([]);
-  expect(result.columns[0].whyLeftOut).toContain('far too low');
+  expect(result.columns[1].whyLeftOut).toContain('far too low');
 });
 
 it('settles 1,250 by the rest of the file, or asks', async () => {
