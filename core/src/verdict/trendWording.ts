@@ -43,7 +43,7 @@ export function forecastOf(series: SeriesVerdict, unit: Unit, now: number) {
     return { text: `at the ${side === 'low' ? 'minimum' : 'maximum'}` };
   if (days < 0) return { text: `probably ${beyond} by now`, isPast: true };
   return {
-    text: `${beyond} ${days < 1 ? 'within a day' : `in about ${describeSpan(Math.floor(days))}`}`,
+    text: `${beyond} ${days < 1 ? 'within a day' : `in about ${describeSpan(Math.ceil(days))}`}`,
   };
 }
 

@@ -1,3 +1,4 @@
+import type { Target } from '../../parameters/targets';
 import { DAY } from '../../time/zoned';
 import { median, type Sample, WEEK } from '../sample';
 import type { Belief } from './beliefs';
@@ -21,18 +22,26 @@ export type Direction =
       leaning?: 'rising' | 'falling';
     };
 
-const RAMP = { leastTests: 3, leastDays: 2, leastWeight: 0.12, share: 0.48 };
+const RAMP = { leastTests: 3, leastDays: 2, leastWeight: 0.08 };
 const LEVEL = { leastTests: 4, leastDays: 13, weight: 0.5 };
-const LEANING_SHARE = 0.3;
+/** The odds at which a ramp is named, and at which it is only a leaning. */
+const ODDS = { midRange: 1.55, atLimit: 0.58, leaning: 0.45 };
 /** A stop that is younger can't yet be told from the kit's scatter. */
 const STOP_SHOWS_AFTER = 18 * DAY;
-/** Missing a first drift costs more than naming one that isn't there. */
-const NEVER_MOVED_DISCOUNT = 0.3;
+/** A tank that has never moved is weaker evidence than one that has settled. */
+const NEVER_MOVED_DISCOUNT = 0.28;
 
 function medianStart(explanations: Explanation[]) {
   const byStart = [...explanations].sort((a, b) => a.start - b.start);
   let below = weightOf(explanations) / 2;
   return byStart.find(({ weight }) => (below -= weight) <= 0)!.start;
+}
+
+/** Missing a drift costs more the nearer it has come to the limit ahead. */
+function oddsNeeded({ line, perWeek }: Fit, { min, max }: Target) {
+  const pastMiddle = (2 * line[1].value - min - max) / (max - min);
+  const nearness = Math.min(1, Math.max(0, Math.sign(perWeek) * pastMiddle));
+  return ODDS.midRange * (ODDS.atLimit / ODDS.midRange) ** nearness;
 }
 
 /** Where the latest samples that all lie within `width` begin. */
@@ -65,6 +74,7 @@ function fitOf(explanations: Explanation[], samples: readonly Sample[]): Fit {
 export function directionOf(
   samples: readonly Sample[],
   { explanations }: Belief,
+  target: Target,
   leastMove: number,
   daysPerSample: number,
 ): Direction {
@@ -74,6 +84,11 @@ export function directionOf(
     ageOf(start) >= least.leastDays * DAY;
   const flats = explanations.filter(({ isRamp }) => !isRamp);
   const undecided =
+    weightOf(
+      explanations.filter(
+        ({ isRamp, start }) => isRamp && !lasted(start, RAMP),
+      ),
+    ) +
     weightOf(
       flats.filter(({ start }) => start > 0 && ageOf(start) < STOP_SHOWS_AFTER),
     ) +
@@ -89,12 +104,13 @@ export function directionOf(
         lasted(start, RAMP),
     );
     if (weightOf(ramps) < RAMP.leastWeight) continue;
-    const share = weightOf(ramps) / (1 - undecided);
+    const against = 1 - undecided - weightOf(ramps);
     const fit = fitOf(ramps, samples);
     const move = Math.abs(fit.line[1].value - fit.line[0].value);
     if (move < leastMove) continue;
-    if (share > RAMP.share) return { direction, ...fit };
-    if (share > LEANING_SHARE) leaning = direction;
+    if (weightOf(ramps) > against * oddsNeeded(fit, target))
+      return { direction, ...fit };
+    if (weightOf(ramps) > against * ODDS.leaning) leaning = direction;
   }
 
   // A ramp too slight to name leaves the level as good as flat.

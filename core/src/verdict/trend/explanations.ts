@@ -20,12 +20,14 @@ const SHORTEST_STEP_WEEKS = 0.3;
 
 /** Rates per week and sizes, in typical scatters. */
 const SLOW_RAMPS = [
-  { share: 0.425, rate: 0.7, spread: 0.5 },
-  { share: 0.425, rate: -0.7, spread: 0.5 },
+  { share: 0.25, rate: 0.5, spread: 0.22 },
+  { share: 0.25, rate: -0.5, spread: 0.22 },
 ];
 const FAST_RAMPS = [
-  { share: 0.135, rate: 0, spread: 5 },
-  { share: 0.015, rate: 0, spread: 25 },
+  { share: 0.19, rate: 1.45, spread: 0.65 },
+  { share: 0.19, rate: -1.45, spread: 0.65 },
+  { share: 0.108, rate: 0, spread: 5 },
+  { share: 0.012, rate: 0, spread: 25 },
 ];
 const STEPS = [
   { share: 0.85, size: 3 },

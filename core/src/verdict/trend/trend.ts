@@ -47,6 +47,7 @@ export function judgeTrend(question: TrendQuestion): {
   const found = directionOf(
     trusted,
     belief,
+    target,
     noise.floor * (isProbe ? 1 : LEAST_TESTED_FLOORS),
     isProbe ? 1 : 7,
   );
