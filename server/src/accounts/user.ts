@@ -1,14 +1,16 @@
 import type { User } from '@reef/core/account/contract';
 import { DEFAULT_SETTINGS, type Settings } from '@reef/core/records/settings';
 import type { Account, Context } from '../app/context';
-import { listRecords } from '../records/read';
+import { latestRecords } from '../records/scan';
 
 export async function readSettings(
   context: Context,
   account: Account,
 ): Promise<Settings> {
-  const saved = await listRecords(context, account, 'settings');
-  return saved.at(-1) ?? DEFAULT_SETTINGS;
+  const [saved] = await latestRecords(context, account, 'settings', {
+    most: 1,
+  });
+  return saved ?? DEFAULT_SETTINGS;
 }
 
 export async function describeUser(

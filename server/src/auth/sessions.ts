@@ -8,6 +8,9 @@ import type { Tables } from '../db/tables';
 /** A session ends after this long without a refresh. */
 export const SESSION_MS = 180 * DAY;
 
+/** Past this many, a sign-in ends the session that was used the longest ago. */
+export const MOST_SESSIONS = 1_000;
+
 const TOKEN_SHAPE = /^[0-9a-f-]{36}\.[\w-]{43}$/;
 
 /** A refresh token is its session's id, a dot and a secret. */
@@ -36,6 +39,17 @@ export async function openSession({ db, now }: Context, account: Account) {
       tokenHash: hashToken(token),
       expiresAt: now() + SESSION_MS,
     })
+    .execute();
+  const latest = db
+    .selectFrom('sessions')
+    .select('id')
+    .where('accountId', '=', account.id)
+    .orderBy('expiresAt', 'desc')
+    .limit(MOST_SESSIONS);
+  await db
+    .deleteFrom('sessions')
+    .where('accountId', '=', account.id)
+    .where('id', 'not in', latest)
     .execute();
   return token;
 }

@@ -12,6 +12,7 @@ import {
   test,
 } from 'vitest';
 import { LIMITS } from '@reef/core/limits';
+import { MOST_FILES } from '../media/room';
 import {
   beginUpload,
   blank,
@@ -114,4 +115,26 @@ test('of two uploads at once one gets the last room, and can be repeated', async
   const [stored, refused] = replies.sort((a, b) => a.status - b.status);
   expect(refused.body.error.code).toBe('media_full');
   expect((await upload(stored.body.id)).status).toBe(200);
+});
+
+test("a video's thumbnail takes room too", async () => {
+  await leaveRoom(2 * VIDEO.length);
+  const upload = () =>
+    user.post('/media', mediaForm(VIDEO, { thumbnail: PHOTO }));
+  expect((await upload()).status).toBe(200);
+  expect((await upload()).body.error.code).toBe('media_full');
+});
+
+test('100,000 files for an account, however small', async () => {
+  for (let stored = 0; stored < MOST_FILES; stored += 5_000) {
+    const rows = Array.from({ length: 5_000 }, (_, at) => ({
+      accountId: user.id,
+      id: `${stored + at}`,
+      bytes: 12,
+      sealed: Buffer.alloc(1),
+    }));
+    await inProcess.context.db.insertInto('mediaFiles').values(rows).execute();
+  }
+  const { body } = await user.post('/media', mediaForm(PHOTO));
+  expect(body.error.message).toContain('100,000 files');
 });

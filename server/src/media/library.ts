@@ -55,7 +55,7 @@ export async function storeUpload(
 ) {
   const needsRepair = await isDamaged(context, account, upload.id);
   await withAccount(context, account, async (transaction) => {
-    const { id, bytes, mimeType, sha256 } = upload;
+    const { id, bytes, thumbnailBytes, mimeType, sha256 } = upload;
     const pathOf = (variant: Variant) =>
       mediaPath(context, account, id, variant);
     if (await wasDeleted(transaction, account, id)) {
@@ -81,9 +81,11 @@ export async function storeUpload(
     const sealed = account.key.sealJson(description, labelOf(id));
     await transaction.db
       .insertInto('mediaFiles')
-      .values({ accountId: account.id, id, bytes, sealed })
+      .values({ accountId: account.id, id, bytes, thumbnailBytes, sealed })
       .onConflict((conflict) =>
-        conflict.columns(['accountId', 'id']).doUpdateSet({ sealed }),
+        conflict
+          .columns(['accountId', 'id'])
+          .doUpdateSet({ sealed, thumbnailBytes }),
       )
       .execute();
   });

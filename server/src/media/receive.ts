@@ -15,6 +15,7 @@ import { makeThumbnail } from './thumbnail';
 export interface Upload {
   id: string;
   bytes: number;
+  thumbnailBytes: number;
   mimeType: string;
   sha256: string;
   files: { original: IncomingFile; thumbnail?: IncomingFile };
@@ -75,10 +76,9 @@ type SealedPart = Awaited<ReturnType<typeof sealPart>>;
 
 async function sealThumbnail({ name, file }: SealedPart, target: IncomingFile) {
   const sealed = await openSealed(file.path, file.key);
-  await writeSealed(target.path, target.key, [
-    await makeThumbnail(name, () => buffer(sealed.read())),
-  ]);
-  return target;
+  const jpeg = await makeThumbnail(name, () => buffer(sealed.read()));
+  await writeSealed(target.path, target.key, [jpeg]);
+  return { file: target, bytes: jpeg.length };
 }
 
 /**
@@ -116,14 +116,13 @@ export async function receiveUpload(
   if (!main) throw badForm('The form holds no file');
   // The server decodes no video, so the device sends a frame of it.
   const source = [main, still].find((part) => part?.format.kind === 'photo');
+  const thumbnail = source && (await sealThumbnail(source, newFile()));
   return {
     id,
     bytes: main.bytes,
+    thumbnailBytes: thumbnail?.bytes ?? 0,
     mimeType: main.format.mimeType,
     sha256: main.sha256,
-    files: {
-      original: main.file,
-      thumbnail: source && (await sealThumbnail(source, newFile())),
-    },
+    files: { original: main.file, thumbnail: thumbnail?.file },
   };
 }

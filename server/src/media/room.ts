@@ -2,14 +2,21 @@ import { LIMITS } from '@reef/core/limits';
 import type { Account, Context } from '../app/context';
 import { HttpError } from '../http/errors';
 
+/** Each takes room on the disk, however small it is. */
+export const MOST_FILES = 100_000;
+
 /** The bytes left for a file. Its own don't count, so it can be sent again. */
 export async function roomFor({ db }: Context, account: Account, id: string) {
-  const { used } = await db
+  const { used, files } = await db
     .selectFrom('mediaFiles')
-    .select(({ fn }) => fn.sum('bytes').as('used'))
+    .select((row) => [
+      row.fn.sum(row('bytes', '+', row.ref('thumbnailBytes'))).as('used'),
+      row.fn.countAll().as('files'),
+    ])
     .where('accountId', '=', account.id)
     .where('id', '!=', id)
     .executeTakeFirstOrThrow();
+  if (Number(files) >= MOST_FILES) return 0;
   return LIMITS.accountMediaBytes - Number(used);
 }
 
@@ -18,6 +25,6 @@ export function admitToRoom(bytes: number, room: number) {
   throw new HttpError(
     413,
     'media_full',
-    `An account holds at most ${LIMITS.accountMediaBytes / 2 ** 30} GB of photos and videos. Delete some to make room.`,
+    `An account holds at most ${LIMITS.accountMediaBytes / 2 ** 30} GB of photos and videos, in ${MOST_FILES.toLocaleString('en')} files. Delete some to make room.`,
   );
 }

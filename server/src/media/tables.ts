@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import {
   binaryType,
   ownedByAccount,
@@ -11,6 +12,8 @@ declare module '../db/tables' {
       accountId: string;
       id: string;
       bytes: number;
+      /** 0 for those that version 0.1 stored. */
+      thumbnailBytes: Generated<number>;
       /** The item's `Description`, under the account's key. */
       sealed: Buffer;
     };
@@ -28,4 +31,11 @@ export const mediaMigrations: Migrations = {
       .addPrimaryKeyConstraint('mediaFilesKey', ['accountId', 'id'])
       .execute();
   },
+  '002': (db) =>
+    db.schema
+      .alterTable('mediaFiles')
+      .addColumn('thumbnailBytes', 'integer', (column) =>
+        column.notNull().defaultTo(0),
+      )
+      .execute(),
 };

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { MINUTE } from '@reef/core/time/zoned';
+import { serveOnLoopback } from '../controllers/testing/mockControllers';
 import { blank, mediaForm } from '../media/testing/uploads';
 import { change, deletion, iso, readingChange, tankChange } from './changes';
 
@@ -11,9 +12,9 @@ import { change, deletion, iso, readingChange, tankChange } from './changes';
 const times = (length, make) => Array.from({ length }, (_, at) => make(at));
 const atOnce = (count, send) => () => Promise.all(times(count, send));
 
-const photos = (encode) => async (user) => {
+const photos = (path, encode) => async (user) => {
   const photo = await encode(blank(10_000, 10_000)).toBuffer();
-  return atOnce(4, () => user.post('/media', mediaForm(photo)));
+  return atOnce(4, () => user.post(path, mediaForm(photo)));
 };
 
 const packed = (body) => gzipSync(JSON.stringify(body));
@@ -64,11 +65,46 @@ async function storeReadings(user, count) {
   }
 }
 
+/** A Home Assistant whose every page of history nearly fills a reply. */
+async function busyController(user) {
+  const tank = tankChange();
+  await user.push(tank);
+  const now = Date.now();
+  const state = (at) => ({
+    state: `${25 + (at % 7) / 10}`,
+    last_changed: iso(now - at * 2_000),
+  });
+  const entity = { entity_id: 'sensor.reef', ...state(0) };
+  const history = JSON.stringify([times(129_000, state)]);
+  const home = await serveOnLoopback(({ request, response, json }) => {
+    if (request.url.startsWith('/api/history')) response.end(history);
+    else json(request.url === '/api/states' ? [entity] : entity);
+  });
+  const link = {
+    tankId: tank.id,
+    name: 'Busy',
+    intervalMinutes: 15,
+    access: { provider: 'home-assistant', address: home.address, token: 't' },
+    feeds: [
+      {
+        paramKey: 'temperature',
+        sensorId: entity.entity_id,
+        sensorName: 'Reef',
+        unit: '°C',
+      },
+    ],
+  };
+  return () =>
+    atOnce(1, () => user.post('/controllers', link))().finally(home.close);
+}
+
+const progressiveJpeg = (image) =>
+  image.jpeg({ progressive: true, chromaSubsampling: '4:4:4' });
+
+/** The receipt scans and the controller need Premium. */
 export const LOADS = {
-  'progressive JPEGs': photos((image) =>
-    image.jpeg({ progressive: true, chromaSubsampling: '4:4:4' }),
-  ),
-  'interlaced PNGs': photos((image) =>
+  'progressive JPEGs': photos('/media', progressiveJpeg),
+  'interlaced PNGs': photos('/media', (image) =>
     image.ensureAlpha().png({ progressive: true }),
   ),
   'oversized PAR maps': pushes(4, () => parMaps(79, 21_000, {})),
@@ -87,6 +123,14 @@ export const LOADS = {
   'markers for unknown ids': pushes(100, () =>
     times(1_000, () => deletion(readingChange(randomUUID()))),
   ),
+  'receipt scans': photos('/receipts/parse', progressiveJpeg),
+  'a busy controller': busyController,
+  'many settings records': async (user) => {
+    const settings = { unitSystem: 'metric', summaryFrequency: 'off' };
+    for (let pushed = 0; pushed < 100; pushed += 1)
+      await user.push(times(1_000, () => change('settings', settings)));
+    return atOnce(50, () => user.get('/account'));
+  },
   'full pages pulled': async (user) => {
     await storeReadings(user, 5_000);
     return atOnce(100, () => user.send('HEAD', '/sync/pull'));
