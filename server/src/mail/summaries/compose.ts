@@ -6,24 +6,33 @@ import {
   type Catalogue,
   createCatalogue,
 } from '@reef/core/parameters/catalogue';
-import { targetFor } from '@reef/core/parameters/targets';
 import type { Identified } from '@reef/core/records/kinds';
 import type { Settings } from '@reef/core/records/settings';
-import { type Clock, DAY } from '@reef/core/time/zoned';
+import type { Clock } from '@reef/core/time/zoned';
 import { attentionOf } from '@reef/core/verdict/attention';
-import { judgeTank } from '@reef/core/verdict/verdict';
 import { counted } from '@reef/core/verdict/wording';
 import type { Account, Context } from '../../app/context';
-import { listRecords } from '../../records/read';
+import { latestRecords } from '../../records/scan';
+import { judgeStoredTank, READING_DAYS } from './readings';
 import { describeWater, type WaterLines } from './waterLines';
 
-/** Lab results, which stay fresh the longest, go stale at this age. */
-const READING_DAYS = 120;
+/** Far more than a keeper has, and few enough to hold up nobody else. */
+const MOST = { tanks: 50, parameters: 200, tasks: 500, completions: 5_000 };
 const DAYS_AHEAD: Record<SummaryFrequency, number> = { weekly: 7, monthly: 31 };
 
 const NO_READINGS = {
   title: 'No readings',
   detail: `None in the last ${READING_DAYS} days.`,
+};
+
+const MORE_TANKS = {
+  heading: 'Other tanks',
+  lines: [
+    {
+      title: 'Not in this summary',
+      detail: `It holds ${MOST.tanks} tanks. Open the app for the rest.`,
+    },
+  ],
 };
 
 interface Reader {
@@ -43,20 +52,15 @@ async function waterLines(
   { context, account, settings, clock, catalogue }: Reader,
   tankId: string,
 ): Promise<WaterLines> {
-  const from = clock.now - READING_DAYS * DAY;
-  const readings = await listRecords(context, account, 'reading', {
-    tankId,
-    from,
-  });
-  if (readings.length === 0) return { alerts: [], others: [NO_READINGS] };
-  const targets = await listRecords(context, account, 'tankTarget', { tankId });
-  const verdicts = judgeTank(
-    readings,
+  const verdicts = await judgeStoredTank(context, account, tankId, {
     catalogue,
-    (parameter) => targetFor(parameter, targets),
     clock,
-  );
-  const said = await listRecords(context, account, 'alertSetting', { tankId });
+  });
+  if (verdicts.length === 0) return { alerts: [], others: [NO_READINGS] };
+  const said = await latestRecords(context, account, 'alertSetting', {
+    tankId,
+    most: catalogue.all.length,
+  });
   return describeWater(attentionOf(verdicts, said, clock.now), settings, clock);
 }
 
@@ -64,9 +68,14 @@ async function upcomingTasks(
   { context, account, clock }: Reader,
   frequency: SummaryFrequency,
 ) {
-  const tasks = await listRecords(context, account, 'task');
+  const tasks = await latestRecords(context, account, 'task', {
+    most: MOST.tasks,
+  });
   const completions = await readCompletions(tasks, clock.now, (from) =>
-    listRecords(context, account, 'taskCompletion', { from }),
+    latestRecords(context, account, 'taskCompletion', {
+      from,
+      most: MOST.completions,
+    }),
   );
   const { due, upcoming } = agendaOf(tasks, completions, clock);
   return [...due, ...upcoming].filter(
@@ -85,7 +94,9 @@ export async function composeSummary(
   frequency: SummaryFrequency,
 ) {
   const catalogue = createCatalogue(
-    await listRecords(context, account, 'parameterDef'),
+    await latestRecords(context, account, 'parameterDef', {
+      most: MOST.parameters,
+    }),
   );
   const reader = {
     context,
@@ -97,9 +108,10 @@ export async function composeSummary(
   const agenda = await upcomingTasks(reader, frequency);
   const sections: MailSection[] = [];
   let alerts = 0;
-  for (const tank of (await listRecords(context, account, 'tank')).sort(
-    byName,
-  )) {
+  const tanks = await latestRecords(context, account, 'tank', {
+    most: MOST.tanks + 1,
+  });
+  for (const tank of tanks.slice(0, MOST.tanks).sort(byName)) {
     const water = await waterLines(reader, tank.id);
     const tasks = agenda
       .filter(({ task }) => task.tankId === tank.id)
@@ -114,6 +126,7 @@ export async function composeSummary(
       lines: [...water.alerts, ...tasks, ...water.others],
     });
   }
+  if (tanks.length > MOST.tanks) sections.push(MORE_TANKS);
   return {
     subject: `Your ${frequency} reef summary${alerts > 0 ? `: ${counted(alerts, 'alert')}` : ''}`,
     sections,

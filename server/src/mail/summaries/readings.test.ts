@@ -78,3 +78,11 @@ test('a bounded list holds the latest written, over any number of pages', async 
       .slice(0, 600),
   );
 });
+
+test('a summary holds 50 tanks, and says that there are more', async () => {
+  const user = await (await serverForTest()).signUp();
+  await user.push(Array.from({ length: 60 }, () => tankChange()));
+  const { sections } = (await user.post('/summaries/preview')).body;
+  expect(sections).toHaveLength(51);
+  expect(sections[50].heading).toBe('Other tanks');
+});
