@@ -20,7 +20,7 @@ const convergence = (sabotage?) =>
   fc.asyncProperty(schedules, (schedule) => play(server, schedule, sabotage));
 
 test(
-  `three devices converge and keep every write, in ${numRuns} schedules`,
+  `three devices converge and keep every change, in ${numRuns} schedules`,
   { timeout: 60_000 + numRuns * 2_000 },
   () => fc.assert(convergence(), { seed, numRuns }),
 );
@@ -28,7 +28,7 @@ test(
 const FAULTS = {
   'takes any answer as one for the newest version'(replica) {
     const { acknowledge } = replica;
-    replica.acknowledge = async (sent, results) => {
+    replica.acknowledge = async (sent, results, cursor) => {
       const queued = new Map();
       for await (const changes of replica.pending()) {
         for (const change of changes) queued.set(change.id, change);
@@ -36,16 +36,37 @@ const FAULTS = {
       await acknowledge(
         sent.map((one) => queued.get(one.id) ?? one),
         results,
+        cursor,
       );
     };
   },
   'saves the cursor before the page'(replica) {
     const { applyPage } = replica;
     replica.applyPage = (page) =>
-      replica.setCursor(page.cursor).then(() => applyPage(page));
+      replica.acknowledge([], [], page.cursor).then(() => applyPage(page));
   },
   'sends nothing back after a restore'(replica) {
-    replica.queueEverything = () => replica.setCursor(undefined);
+    replica.startOver = () =>
+      replica.applyPage({ changes: [], hasMore: false });
+  },
+  'dates whole records, not their fields'(replica) {
+    const { applyPage } = replica;
+    replica.applyPage = (page) =>
+      applyPage({
+        ...page,
+        changes: page.changes.map((change) => {
+          const stamp = Date.parse(change.updatedAt);
+          const fields = Object.keys(change.data ?? {});
+          const fieldStamps = Object.fromEntries(
+            fields.map((name) => [name, stamp]),
+          );
+          return { ...change, fieldStamps };
+        }),
+      });
+  },
+  'pushes without saying what it has seen'(_, transport) {
+    const { push } = transport;
+    transport.push = (changes) => push(changes);
   },
 };
 

@@ -2,7 +2,7 @@ import type { RecordKind } from '@reef/core/records/kinds';
 import { useState } from 'react';
 import { confirm } from '@/lib/feedback/confirm';
 import { toast } from '@/lib/feedback/toast';
-import { planRemoval, type Removal } from '@/lib/records/removal';
+import { basedOn, planRemoval, type Removal } from '@/lib/records/removal';
 import type { ListQuery, RecordStore, Write } from '@/lib/store/recordStore';
 import { useAction, useStore, useStoreQuery } from './store';
 
@@ -34,8 +34,9 @@ interface Edit {
   draftKey?: string;
 }
 
-function announce({ done, undo }: Edit, store: RecordStore) {
-  if (done && undo) toast.undoable(done, () => store.write(undo));
+function announce({ writes, done, undo }: Edit, store: RecordStore) {
+  if (done && undo)
+    toast.undoable(done, () => store.write(basedOn(writes, undo)));
   else if (done) toast.success(done);
 }
 

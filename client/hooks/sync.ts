@@ -23,3 +23,9 @@ export const useDiscard = () =>
       toast.success('Discarded');
     }
   });
+
+export const useDropped = () =>
+  useStoreQuery(RECORD_KINDS, ['dropped'], (store) => store.dropped());
+
+export const useDismissDropped = () =>
+  useAction((_: void, store) => store.dismissDropped());

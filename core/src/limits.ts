@@ -9,6 +9,8 @@ export const LIMITS = {
   photoBytes: 25 * MB,
   photoPixels: 100_000_000,
   videoBytes: 200 * MB,
+  /** Delete markers count, toward this and the next. */
   accountRecords: 5_000_000,
+  accountRecordBytes: 2 * 1024 * MB,
   accountMediaBytes: 10 * 1024 * MB,
 } as const;

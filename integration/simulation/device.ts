@@ -3,6 +3,7 @@ import { setImmediate as untilIdle } from 'node:timers/promises';
 import { addBearer } from '@/lib/api/bearer';
 import { fakeAdapter } from '@/lib/api/testing/fakeAdapter';
 import { createTokenSource } from '@/lib/session/tokens';
+import { createStampClock } from '@/lib/store/clock';
 import { createStore } from '@/lib/store/createStore';
 import { createMemoryStorage } from '@/lib/store/testing/memoryStorage';
 import { syncRound } from '@/lib/sync/round';
@@ -16,7 +17,7 @@ export async function createDevice(server, account, sabotage) {
   const disk = new Map();
   let refreshToken = await server.openSession(account);
   const now = () => server.clock.now + device.clockError;
-  const device = { clockError: 0, wire: [], boot, startRound, deliver };
+  const device = { clockError: 0, wire: [], boot, startRound, deliver, sync };
 
   /** A cold start. Whatever the last run was doing is lost. */
   function boot() {
@@ -32,8 +33,10 @@ export async function createDevice(server, account, sabotage) {
       if (!run.isDead && device.dies) boot();
       if (run.isDead) throw new Error('The app was killed');
     };
-    device.store = createStore(storage, now);
-    sabotage?.(device.store.replica);
+    device.store = createStore(
+      storage,
+      createStampClock(now, () => server.clock.now),
+    );
 
     const http = create({
       adapter: fakeAdapter(
@@ -58,6 +61,7 @@ export async function createDevice(server, account, sabotage) {
     });
     addBearer(http, () => tokens);
     device.transport = createTransport(http);
+    sabotage?.(device.store.replica, device.transport);
   }
 
   function startRound() {
@@ -67,7 +71,7 @@ export async function createDevice(server, account, sabotage) {
       if (device.store === store)
         Object.assign(device, { round: undefined, error });
     };
-    device.round = syncRound({ store, transport, now }).then(finish, finish);
+    device.round = syncRound({ store, transport }).then(finish, finish);
   }
 
   /** Moves one request a step on, and returns it. */
@@ -83,6 +87,11 @@ export async function createDevice(server, account, sabotage) {
       await untilIdle();
     }
     return call.request;
+  }
+
+  async function sync() {
+    startRound();
+    while (await deliver());
   }
 
   boot();

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 export const DEVICES = 3;
 
 const device = fc.nat(DEVICES - 1);
-const pick = fc.nat(7);
+const pick = fc.nat(11);
 
 const step = (weight: number, action: string, fields = {}) => ({
   weight,
@@ -25,17 +25,25 @@ const fate = fc.constantFrom(
 
 export const schedules = fc.array(
   fc.oneof(
-    step(8, 'addReading', { device, pick }),
-    step(14, 'edit', { device, pick }),
-    step(6, 'setTarget', { device, pick }),
+    step(4, 'addReading', { device, pick }),
+    step(2, 'addTask', { device, pick }),
+    step(4, 'completeTask', { device, pick }),
+    step(2, 'addExpense', { device, pick }),
+    step(3, 'addReceipt', { device, pick }),
+    step(6, 'moveExpense', { device, pick, to: pick }),
+    step(18, 'edit', { device, pick, field: pick }),
+    step(4, 'editNewerField', { pick }),
+    step(5, 'changeSetting', { device, pick }),
+    step(4, 'setTarget', { device, pick }),
     step(5, 'remove', { device, pick }),
+    step(3, 'undo', { device }),
     step(2, 'addTank', { device }),
-    step(1, 'removeTank', { device, pick }),
+    step(2, 'removeTank', { device, pick }),
     step(24, 'network', { device, fate, pick }),
     step(12, 'sync', { device }),
     step(4, 'repeatOldRequest', { pick }),
-    step(6, 'wait', { ms: fc.constantFrom(1, 1_000, 4 * MINUTE, HOUR) }),
-    step(3, 'setClock', {
+    step(10, 'wait', { ms: fc.constantFrom(1, 1_000, 4 * MINUTE, HOUR) }),
+    step(2, 'setClock', {
       device,
       error: fc.constantFrom(0, -DAY, -2 * MINUTE, 2 * MINUTE, DAY),
     }),
@@ -45,7 +53,7 @@ export const schedules = fc.array(
       when: fc.constantFrom('beforeCommit', 'afterCommit'),
     }),
     step(1, 'backUp'),
-    step(1, 'restore'),
+    step(2, 'restore', { isSnapshot: fc.boolean() }),
   ),
-  { maxLength: 80, size: 'max' },
+  { maxLength: 100, size: 'max' },
 );

@@ -7,15 +7,20 @@ import { readConfig } from '../../server/src/config/config';
 import { createApi } from '../../server/src/http/createApi';
 import { createStorage } from '../../server/src/testing/storage';
 
-const RECORD_TABLES = ['records', 'recordPages'];
+const RECORD_TABLES = ['records', 'recordPages', 'commits'];
 
 /** The real server on a clock that only the schedule moves. */
 export async function startSimulatedServer() {
   const storage = await createStorage({ embedded: true });
   const clock = { now: 0 };
+  const deletedIds = [];
+  const watcher = {
+    name: 'watcher',
+    onRecordsDeleted: async (_, { ids }) => void deletedIds.push(...ids),
+  };
   const context = await openContext(
     readConfig(storage.env),
-    SUBJECTS,
+    [...SUBJECTS, watcher],
     () => clock.now,
   );
   const api = await createApi(context);
@@ -33,11 +38,14 @@ export async function startSimulatedServer() {
     return [response.statusCode, response.json()];
   }
 
-  /** What `backup` and `restore` do to one account's records, without files. */
+  /**
+   * What `backup` and `restore` do to one account's records, without files.
+   * Putting back a snapshot differs in that the server is not told.
+   */
   async function backUp({ number }) {
     const head = await db
       .selectFrom('accounts')
-      .select(['sequence', 'recordCount'])
+      .select(['sequence', 'recordCount', 'recordBytes'])
       .where('number', '=', number)
       .executeTakeFirstOrThrow();
     const tables = await Promise.all(
@@ -49,7 +57,7 @@ export async function startSimulatedServer() {
           .execute(),
       ),
     );
-    return async function restore() {
+    return async function restore({ isSnapshot = false } = {}) {
       for (const [index, table] of RECORD_TABLES.entries()) {
         await db.deleteFrom(table).where('account', '=', number).execute();
         if (tables[index].length === 0) continue;
@@ -60,12 +68,16 @@ export async function startSimulatedServer() {
         .set(head)
         .where('number', '=', number)
         .execute();
+      if (isSnapshot) return;
       await db.deleteFrom('meta').where('name', '=', 'epoch').execute();
     };
   }
 
   return {
+    context,
     clock,
+    /** What the server has told its subjects to clear up after, such as files. */
+    deletedIds,
     answer,
     backUp,
     createAccount: () =>

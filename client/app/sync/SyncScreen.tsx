@@ -3,6 +3,7 @@ import { Button } from '@/components/Button';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { DroppedList } from '@/components/sync/Dropped';
 import { FailureCard } from '@/components/sync/FailureCard';
 import { SyncProgress } from '@/components/sync/SyncProgress';
 import { SyncSummary } from '@/components/sync/SyncSummary';
@@ -68,6 +69,7 @@ export function SyncScreen() {
       <Loaded query={query}>
         {(failures) => failures.length > 0 && <Failures failures={failures} />}
       </Loaded>
+      <DroppedList />
     </Screen>
   );
 }

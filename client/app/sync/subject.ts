@@ -1,3 +1,4 @@
+import { DroppedAnnouncer } from '@/components/sync/Dropped';
 import { SyncPanel } from '@/components/sync/SyncPanel';
 import type { Subject } from '@/lib/navigation/screens';
 import { SyncScreen } from './SyncScreen';
@@ -7,4 +8,5 @@ export const syncSubject: Subject = {
     SyncStatus: { path: 'settings/sync', title: 'Sync', component: SyncScreen },
   },
   settingsPanels: [SyncPanel],
+  background: [DroppedAnnouncer],
 };

@@ -113,10 +113,10 @@ describe('the upload queue', () => {
     expect(await openHeld(store, id, 'original')).toBeDefined();
   });
 
-  it('queues a held file again when its record is queued again', async () => {
+  it('queues a held file again after the server was restored', async () => {
     await addMedia(store, photo(), {});
     await send();
-    await tidyHoldings(createStore(createMemoryStorage(values)));
+    await store.replica.startOver();
     await send();
     expect(uploadMedia).toHaveBeenCalledTimes(2);
   });

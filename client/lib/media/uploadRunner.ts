@@ -1,11 +1,11 @@
 import { create } from 'zustand';
+import { createRetryLoop } from '../retryLoop';
 import type { RecordStore } from '../store/recordStore';
 import { setPendingUploads, syncNow, useSyncStatus } from '../sync/status';
 import { editHoldings, readHoldings, type Holdings } from './holdings';
 import { sendWaiting, tidyHoldings } from './uploads';
 
-const RETRY_STEP_MS = 10_000;
-const LONGEST_RETRY_MS = 10 * 60_000;
+const TIMING = { firstRetryMs: 2_000, longestRetryMs: 10 * 60_000 };
 
 /** The files that the server doesn't have yet, by media id. */
 export const useWaitingUploads = create<Holdings>(() => ({}));
@@ -20,7 +20,6 @@ function publish(holdings: Holdings) {
 export function startUploads(store: RecordStore) {
   const stopper = new AbortController();
   const { signal } = stopper;
-  let [failures, notBefore, sending, again] = [0, 0, false, false];
 
   // Should the store fail, sync reports it, and the next round tries again.
   const report = () =>
@@ -29,32 +28,30 @@ export function startUploads(store: RecordStore) {
       () => undefined,
     );
   const tidy = () => tidyHoldings(store).then(report, () => undefined);
+  let tidied = tidy();
 
-  async function send() {
-    again = sending;
-    if (sending || signal.aborted || Date.now() < notBefore) return;
-    sending = true;
-    const clean = await sendWaiting(store, signal, report).catch(() => false);
-    const wait = clean ? 0 : (2 ** failures - 1) * RETRY_STEP_MS;
-    failures = clean ? 0 : failures + 1;
-    notBefore = Date.now() + Math.min(wait, LONGEST_RETRY_MS);
-    await report();
-    sending = false;
-    if (again) void send();
-  }
+  const loop = createRetryLoop(async () => {
+    // Being offline is no failure: the next good round of sync starts it again.
+    if (!useSyncStatus.getState().online) return true;
+    await tidied;
+    const isSent = await sendWaiting(store, signal, report);
+    return isSent || !useSyncStatus.getState().online;
+  }, TIMING);
+  const send = loop.runUnlessFailing;
 
   const unsubscribes = [
-    store.subscribe((kinds) => kinds.includes('media') && void tidy()),
+    store.subscribe((kinds) => {
+      if (kinds.includes('media')) tidied = tidy();
+    }),
     useSyncStatus.subscribe(
       (now, before) => now.lastSyncAt !== before.lastSyncAt && void send(),
     ),
   ];
-  void tidy().then(() => {
-    if (useSyncStatus.getState().lastSyncAt) void send();
-  });
+  if (useSyncStatus.getState().lastSyncAt) void send();
 
   return () => {
     stopper.abort();
+    loop.stop();
     unsubscribes.forEach((unsubscribe) => unsubscribe());
     publish({});
   };

@@ -2,7 +2,12 @@ import { DAY } from '@reef/core/time/zoned';
 import { describeError, errorStatus } from '../api/errors';
 import { uploadMedia } from '../api/media';
 import type { RecordStore } from '../store/recordStore';
-import { editHoldings, openHeld, readHoldings } from './holdings';
+import {
+  editHoldings,
+  openHeld,
+  readHoldings,
+  type HoldingsEditor,
+} from './holdings';
 import { trimCache } from './cache';
 
 /** Answers that sending the same file again would only repeat. */
@@ -13,21 +18,33 @@ const GONE = 410;
 /** How long a form's draft keeps its photo. */
 const STAGED_MS = 7 * DAY;
 
+const RESTORES_SEEN_KEY = 'media/restoresSeen';
+
+/** A server that was put back to an earlier state may have lost any file. */
+async function resendAfterRestore(store: RecordStore, editor: HoldingsEditor) {
+  const restores = await store.restoreCount();
+  if (restores === ((await store.getLocal(RESTORES_SEEN_KEY)) ?? 0)) return;
+  for (const [id, { sizes, staged }] of Object.entries(editor.holdings)) {
+    if (sizes.original && !staged) await editor.amend(id, { waiting: true });
+  }
+  await store.setLocal(RESTORES_SEEN_KEY, restores);
+}
+
 /** Brings the held files in line with the media records. */
 export const tidyHoldings = (store: RecordStore) =>
   editHoldings(store, async (editor) => {
+    await resendAfterRestore(store, editor);
     const held = Object.entries(editor.holdings);
     if (held.length === 0) return;
     const records = await store.list('media');
-    const states = new Map(records.map(({ id, sync }) => [id, sync]));
-    for (const [id, { sizes, staged, waiting, usedAt }] of held) {
-      const state = states.get(id);
-      // A server restored from a backup is sent every record again, and may
-      // have lost this file too.
-      const resent = state === 'pending' && sizes.original && !waiting;
-      if (state && (staged || resent)) {
+    const saved = new Set(records.map(({ id }) => id));
+    for (const [id, { staged, usedAt }] of held) {
+      if (saved.has(id) && staged) {
         await editor.amend(id, { staged: undefined, waiting: true });
-      } else if (!state && (!staged || Date.now() - usedAt > STAGED_MS)) {
+      } else if (
+        !saved.has(id) &&
+        (!staged || Date.now() - usedAt > STAGED_MS)
+      ) {
         await editor.drop(id);
       }
     }

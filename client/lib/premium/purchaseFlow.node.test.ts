@@ -139,7 +139,7 @@ describe('known ways to lose a purchase', () => {
       },
     });
     await app.buy();
-    await vi.advanceTimersByTimeAsync(60_000);
+    await vi.advanceTimersByTimeAsync(45_000);
     expect(app.phase()).toBe('unanswered');
     expect(world.count('post')).toBe(5);
     expect(world.disk.receipts).toHaveLength(1);

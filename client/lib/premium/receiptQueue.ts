@@ -1,6 +1,7 @@
 import type { User } from '@reef/core/account/contract';
 import type { Proof } from '@reef/core/premium/contract';
 import { MINUTE } from '@reef/core/time/zoned';
+import { createRetryLoop } from '../retryLoop';
 import type { Billing, StorePurchase } from './billing/billing';
 
 export type Answer =
@@ -20,6 +21,11 @@ export interface ReceiptQueuePorts {
   saveUser(user: User): Promise<void>;
 }
 
+interface Delivery {
+  arrivals: StorePurchase[];
+  verdict?: Verdict;
+}
+
 /** When a store holds several purchases, the keeper hears the best news. */
 const BEST_FIRST: Verdict[] = [
   'granted',
@@ -29,8 +35,7 @@ const BEST_FIRST: Verdict[] = [
   'refunded',
   'invalid',
 ];
-const FIRST_RETRY = 2_000;
-const SLOWEST_RETRY = 5 * MINUTE;
+const TIMING = { firstRetryMs: 2_000, longestRetryMs: 5 * MINUTE };
 
 /**
  * Takes receipts from the store to the server: store, post, save the user,
@@ -42,9 +47,7 @@ export function createReceiptQueue(
   onVerdict: (verdict: Verdict) => void,
 ) {
   const waiting = new Map<string, StorePurchase>();
-  let lastRound: Promise<unknown> = Promise.resolve();
-  let retry: ReturnType<typeof setTimeout> | undefined;
-  let retryDelay = FIRST_RETRY;
+  const deliveries: Delivery[] = [];
   let stopped = false;
 
   // A full disk must not hold up a paid receipt: the store keeps it as well.
@@ -68,40 +71,34 @@ export function createReceiptQueue(
     return verdict;
   }
 
-  function planRetry() {
-    clearTimeout(retry);
-    if (waiting.size === 0) retryDelay = FIRST_RETRY;
-    else if (!stopped) {
-      retry = setTimeout(deliver, retryDelay, []);
-      retryDelay = Math.min(retryDelay * 2, SLOWEST_RETRY);
-    }
-  }
-
-  async function runRound(arrivals: StorePurchase[]) {
+  const loop = createRetryLoop(async () => {
+    const served = deliveries.splice(0);
+    const arrivals = served.flatMap((delivery) => delivery.arrivals);
     for (const purchase of [...(await load()), ...arrivals])
       waiting.set(purchase.id, purchase);
-    if (waiting.size === 0) return undefined;
+    if (waiting.size === 0) return true;
     await save();
     const verdicts: Verdict[] = [];
     for (const purchase of [...waiting.values()])
       verdicts.push(stopped ? 'unanswered' : await post(purchase));
     await save();
-    planRetry();
     const best = BEST_FIRST.find((verdict) => verdicts.includes(verdict));
+    for (const delivery of served) delivery.verdict = best;
     if (best) onVerdict(best);
-    return best;
-  }
+    return waiting.size === 0;
+  }, TIMING);
 
   /** Posts these and any earlier receipts. With none there is no verdict. */
-  function deliver(arrivals: StorePurchase[]): Promise<Verdict | undefined> {
-    const round = lastRound.then(() => runRound(arrivals));
-    lastRound = round;
-    return round;
+  async function deliver(arrivals: StorePurchase[]) {
+    const delivery: Delivery = { arrivals };
+    deliveries.push(delivery);
+    await loop.run();
+    return delivery.verdict;
   }
 
   function stop() {
     stopped = true;
-    clearTimeout(retry);
+    loop.stop();
   }
 
   return { deliver, stop };

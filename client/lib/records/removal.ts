@@ -68,3 +68,13 @@ export async function planRemoval(
     dependants: Math.max(0, deletions - 1),
   };
 }
+
+/** An undo that takes back only what `writes` changed, and no edit made since. */
+export function basedOn(writes: Write[], undo: Write[]) {
+  const written = new Map(
+    writes.map((write) => [write.id, 'data' in write ? write.data : undefined]),
+  );
+  return undo.map(
+    (write) => ({ ...write, base: written.get(write.id) }) as Write,
+  );
+}

@@ -1,4 +1,6 @@
 import type { RecordKind } from '@reef/core/records/kinds';
+import { createStampClock, readClockOffset } from './clock';
+import { createDropped } from './dropped';
 import { createFailures } from './failures';
 import { createTableAccess } from './table/access';
 import { readSums } from './table/sums';
@@ -12,7 +14,7 @@ import { readDays } from './table/series';
 import { save, Transaction } from './table/transaction';
 import { stageWrites } from './localWrites';
 import type { ListQuery, RecordStore } from './recordStore';
-import { createReplica, type Replica } from './replica';
+import { countRestores, createReplica, type Replica } from './replica';
 import type { Storage, StoredValue } from './storage';
 
 export interface DeviceStore extends RecordStore {
@@ -24,7 +26,10 @@ const localKey = (key: string) => `local/${key}`;
 
 export function createStore(
   storage: Storage,
-  now = () => Date.now(),
+  clock = createStampClock(
+    () => Date.now(),
+    () => performance.now(),
+  ),
 ): DeviceStore {
   const access = createTableAccess(storage);
   const { read, change, subscribe } = access;
@@ -40,7 +45,10 @@ export function createStore(
 
   return {
     ...createFailures(access),
-    replica: createReplica(access),
+    ...createDropped(access),
+    replica: createReplica(access, clock),
+    clockOffset: () => read(({ tx }) => readClockOffset(tx)),
+    restoreCount: () => read(({ tx }) => countRestores(tx)),
     storage,
     subscribe,
     lock: (name, work) => storage.lock(`app/${name}`, work),
@@ -74,9 +82,9 @@ export function createStore(
       read((table) => readSums(table, kind, splitTimes)),
     write(writes, draftKey) {
       const commit = () =>
-        change((table) => {
+        change(async (table) => {
           if (draftKey) table.tx.set(localKey(draftKey), undefined);
-          return stageWrites(table, writes, now());
+          await stageWrites(table, writes, await clock.stamp(table.tx));
         });
       // The lock puts it after any keystroke that is still being stored.
       return draftKey ? storage.lock('local', commit) : commit();

@@ -2,22 +2,18 @@ import type { TableAccess } from './table/access';
 import type { RecordTable } from './table/recordTable';
 import { queuedRecords } from './table/queries';
 import { changeOf, type StoredRecord } from './table/rows';
-import { deletesTank } from './table/tanks';
+import { deletesTank, sweepDeletedTanks } from './deletedTanks';
 import { StoreError } from './errors';
 import type { RecordStore } from './recordStore';
 
 async function failedRecords(table: RecordTable, limit = Infinity) {
-  const records: StoredRecord[][] = [];
   let wanted = limit;
-  for (const partition of table.partitions.filter(({ failed }) => failed > 0)) {
-    const queued = await queuedRecords(table, partition, ({ failed }) => {
-      if (failed === 0 || wanted <= 0) return false;
-      wanted -= failed;
-      return true;
-    });
-    records.push(queued.filter(({ row }) => row.queued?.error));
-  }
-  return records.flat().slice(0, limit);
+  const queued = await queuedRecords(table, table.partitions, ({ failed }) => {
+    if (failed === 0 || wanted <= 0) return false;
+    wanted -= failed;
+    return true;
+  });
+  return queued.filter(({ row }) => row.queued?.error).slice(0, limit);
 }
 
 function discard(table: RecordTable, record: StoredRecord) {
@@ -45,6 +41,8 @@ export function createFailures({
       for (const record of records) {
         if (record.row.queued?.error) act(table, record);
       }
+      table.countEdit();
+      await sweepDeletedTanks(table);
     });
 
   return {

@@ -12,7 +12,16 @@ export type Saved<K extends RecordKind> = Identified<K> & { sync: SyncState };
 
 export type Write = {
   [K in RecordKind]:
-    | { kind: K; id: string; data: RecordData<K> }
+    | {
+        kind: K;
+        id: string;
+        data: RecordData<K>;
+        /**
+         * The copy that `data` was made from. Only what differs from it is
+         * written, and a record that has since been deleted refuses the write.
+         */
+        base?: RecordData<K>;
+      }
     | { kind: K; id: string; deleted: true };
 }[RecordKind];
 
@@ -72,6 +81,18 @@ export interface Failure {
   isOnServer: boolean;
 }
 
+/** Something entered that a delete on another device has undone. */
+export interface Dropped {
+  change: Change;
+  /** What was deleted. For `destination`, only a move into a tank is undone. */
+  cause: RecordKind | 'itself' | 'test' | 'destination';
+}
+
+export interface DroppedList {
+  count: number;
+  latest: Dropped[];
+}
+
 /** All that screens know of storage. It never waits for the network. */
 export interface RecordStore {
   get<K extends RecordKind>(kind: K, id: string): Promise<Saved<K> | undefined>;
@@ -103,6 +124,12 @@ export interface RecordStore {
   retry(ids?: string[]): Promise<void>;
   /** Puts the server's version, if any, in place of failed records. */
   discard(ids?: string[]): Promise<void>;
+  dropped(): Promise<DroppedList>;
+  dismissDropped(): Promise<void>;
+  /** How far the server's clock is ahead of `Date.now()`, in milliseconds. */
+  clockOffset(): Promise<number>;
+  /** How often the server has turned out to have lost what it was sent. */
+  restoreCount(): Promise<number>;
   /** Encrypted values that stay on this device: drafts, receipts, choices. */
   getLocal<T>(key: string): Promise<T | undefined>;
   setLocal(key: string, value: unknown): Promise<void>;

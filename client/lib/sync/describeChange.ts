@@ -5,6 +5,7 @@ import type { RecordData, RecordKind } from '@reef/core/records/kinds';
 import type { Change } from '@reef/core/sync/protocol';
 import { momentText } from '@reef/core/time/dateText';
 import { recordName } from '../records/recordName';
+import type { Dropped } from '../store/recordStore';
 
 const NOUNS: Record<RecordKind, string> = {
   settings: 'Settings',
@@ -36,7 +37,8 @@ export function describeChange(
   catalogue: Catalogue,
   settings: UnitSettings,
 ) {
-  const noun = NOUNS[type];
+  // A newer app may have kinds that this one lacks.
+  const noun = NOUNS[type] ?? 'Record';
   if (!data) return { title: noun, detail: `Deleted ${momentText(updatedAt)}` };
   if (type === 'reading') {
     const reading = data as RecordData<'reading'>;
@@ -56,4 +58,13 @@ export function describeChange(
     title: name ?? noun,
     detail: `${noun} saved ${momentText(updatedAt)}`,
   };
+}
+
+export function describeLoss(cause: Dropped['cause']) {
+  if (cause === 'itself') return 'It was deleted on another device.';
+  if (cause === 'destination') {
+    return 'It stays where it was, as the tank it was moved to has been deleted.';
+  }
+  const parent = cause === 'test' ? cause : NOUNS[cause].toLowerCase();
+  return `Its ${parent} was deleted on another device.`;
 }

@@ -1,5 +1,11 @@
 import { LIMITS } from '@reef/core/limits';
-import type { Change, PushResult } from '@reef/core/sync/protocol';
+import { parentsOf } from '@reef/core/records/references';
+import {
+  PULL_FIRST,
+  type Change,
+  type PushReply,
+  type PushResult,
+} from '@reef/core/sync/protocol';
 import { describeError, errorCode, errorStatus } from '../api/errors';
 import type { Replica } from '../store/replica';
 import type { Transport } from './transport';
@@ -31,52 +37,16 @@ async function* batches(replica: Replica) {
   if (batch.length > 0) yield batch;
 }
 
-/** Sends the queue, with several batches on their way at once. */
-export async function pushQueue(
-  replica: Replica,
-  transport: Transport,
-  onSent: (count: number) => void,
-) {
-  const cursorSteps = new Map<string, string>();
-
-  async function send(batch: Batch): Promise<PushResult[]> {
-    try {
-      const reply = await transport.push(batch.map(({ json }) => json));
-      if (reply.cursors && reply.cursors.before !== reply.cursors.after) {
-        cursorSteps.set(reply.cursors.before, reply.cursors.after);
-      }
-      return reply.results;
-    } catch (error) {
-      if (!REFUSES_THE_BODY.includes(errorStatus(error) ?? 0)) throw error;
-      if (batch.length === 1) return [refusal(batch[0]!.change, error)];
-      // Halving finds the record at fault and lets the others through.
-      const half = batch.length >> 1;
-      const first = await send(batch.slice(0, half));
-      return [...first, ...(await send(batch.slice(half)))];
-    }
-  }
-
-  async function deliver(batch: Batch) {
-    const changes = batch.map(({ change }) => change);
-    await replica.acknowledge(changes, await send(batch));
-    onSent(batch.length);
-  }
-
-  const inFlight: Promise<void>[] = [];
-  try {
-    for await (const batch of batches(replica)) {
-      const delivery = deliver(batch);
-      // Its failure is raised when its turn comes to be awaited.
-      delivery.catch(() => {});
-      inFlight.push(delivery);
-      if (inFlight.length === BATCHES_IN_FLIGHT) await inFlight.shift();
-    }
-    await Promise.all(inFlight);
-  } finally {
-    await Promise.allSettled(inFlight);
-  }
-  await skipEcho(replica, cursorSteps);
-}
+/** A full batch of new readings, as from an import, has nothing to merge with. */
+const isBulk = (batch: Batch) =>
+  batch.length === LIMITS.pushChanges &&
+  batch.every(
+    ({ change }) =>
+      change.type === 'reading' &&
+      change.data &&
+      !change.fieldStamps &&
+      parentsOf(change).length === 0,
+  );
 
 const refusal = ({ id }: Change, error: unknown): PushResult => ({
   id,
@@ -84,10 +54,76 @@ const refusal = ({ id }: Change, error: unknown): PushResult => ({
   error: { code: errorCode(error) ?? 'refused', message: describeError(error) },
 });
 
-/** Moves the cursor past this device's own pushes, up to anyone else's. */
-async function skipEcho(replica: Replica, steps: Map<string, string>) {
-  const start = await replica.cursor();
-  let cursor = start;
-  while (cursor && steps.has(cursor)) cursor = steps.get(cursor);
-  if (cursor && cursor !== start) await replica.setCursor(cursor);
+/**
+ * Sends the queue, and says whether the device is still caught up. A batch
+ * applies only if nobody else has written since the last pull, so it never
+ * replaces a version that it wasn't merged with. Bulk batches skip that check,
+ * and several travel at once.
+ */
+export async function pushQueue(
+  replica: Replica,
+  transport: Transport,
+  onSent: (count: number) => void,
+) {
+  let cursor = await replica.cursor();
+  let isCaughtUp = true;
+  /** Replies that don't start at the cursor: early, or after another's write. */
+  const unlinked: (PushReply & { sent: Change[] })[] = [];
+
+  async function record(sent: Change[], reply: PushReply) {
+    if (reply.results.some(({ status }) => status === 'rejected')) {
+      await replica.acknowledge(sent, reply.results);
+    }
+    // What is left queued here is settled by its echo in the next pull.
+    if (unlinked.push({ ...reply, sent }) > BATCHES_IN_FLIGHT) unlinked.shift();
+    for (;;) {
+      const next = unlinked.find(({ cursors }) => cursors?.before === cursor);
+      if (!next?.cursors) return;
+      unlinked.splice(unlinked.indexOf(next), 1);
+      cursor = next.cursors.after;
+      await replica.acknowledge(next.sent, next.results, cursor);
+    }
+  }
+
+  async function send(batch: Batch, isGuarded: boolean): Promise<void> {
+    const sent = batch.map(({ change }) => change);
+    const json = batch.map((one) => one.json);
+    try {
+      const reply = await transport.push(json, isGuarded ? cursor : undefined);
+      await record(sent, reply);
+      onSent(batch.length);
+    } catch (error) {
+      if (errorCode(error) === PULL_FIRST) return void (isCaughtUp = false);
+      if (!REFUSES_THE_BODY.includes(errorStatus(error) ?? 0)) throw error;
+      if (batch.length === 1) {
+        return replica.acknowledge(sent, [refusal(sent[0]!, error)]);
+      }
+      // Halving finds the record at fault and lets the others through.
+      const half = batch.length >> 1;
+      await send(batch.slice(0, half), isGuarded);
+      if (isCaughtUp) await send(batch.slice(half), isGuarded);
+    }
+  }
+
+  const inFlight: Promise<void>[] = [];
+  try {
+    for await (const batch of batches(replica)) {
+      if (isBulk(batch)) {
+        const delivery = send(batch, false);
+        // Its failure is raised when its turn comes to be awaited.
+        delivery.catch(() => {});
+        inFlight.push(delivery);
+        if (inFlight.length === BATCHES_IN_FLIGHT) await inFlight.shift();
+        continue;
+      }
+      await Promise.all(inFlight);
+      inFlight.length = 0;
+      if (unlinked.length === 0) await send(batch, true);
+      if (unlinked.length > 0 || !isCaughtUp) return false;
+    }
+    await Promise.all(inFlight);
+  } finally {
+    await Promise.allSettled(inFlight);
+  }
+  return unlinked.length === 0;
 }

@@ -4,7 +4,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { fakeAdapter } from '../api/testing/fakeAdapter';
 import { createStore } from '../store/createStore';
 import { createMemoryStorage } from '../store/testing/memoryStorage';
-import { tank } from '../store/testing/writes';
+import { asChange, START, tank } from '../store/testing/writes';
 import { startSync } from './scheduler';
 import { setPendingUploads, syncNow, useSyncStatus } from './status';
 
@@ -21,7 +21,8 @@ let store, stop, calls, outage;
 
 function answer({ url, data }) {
   calls.push(Date.now());
-  if (outage) return outage.answer;
+  const failure = outage?.[url] ?? outage?.answer;
+  if (outage && (failure || outage.isTotal)) return failure;
   if (url === '/sync/pull')
     return [200, { changes: [], cursor: 'c', hasMore: false }];
   const { changes } = JSON.parse(
@@ -32,7 +33,10 @@ function answer({ url, data }) {
   }
   return [
     200,
-    { results: changes.map(({ id }) => ({ id, status: 'applied' })) },
+    {
+      results: changes.map(({ id }) => ({ id, status: 'applied' })),
+      cursors: { before: 'c', after: 'c' },
+    },
   ];
 }
 
@@ -69,7 +73,7 @@ test('it pulls at least twice in 30 s, and not after it is stopped', async () =>
 });
 
 test('offline, it backs off up to 30 s and sends as soon as it wakes', async () => {
-  outage = {};
+  outage = { isTotal: true };
   await store.write([tank()]);
   await vi.advanceTimersByTimeAsync(200_000);
   const gaps = calls.slice(1).map((at, index) => at - calls[index]);
@@ -111,3 +115,40 @@ test('waiting uploads count as pending', async () => {
   await syncNow();
   expect(status().pending).toBe(2);
 });
+
+const stalePush = (cursors?) => ({
+  '/sync/push': [
+    200,
+    { results: [{ id: '', status: 'stale', current: rival }], cursors },
+  ],
+});
+const page = (changes) => ({
+  '/sync/pull': [200, { changes, cursor: 'c', hasMore: true }],
+});
+const edited = tank();
+const rival = asChange(tank('Theirs', edited.id), START);
+
+test.each(
+  Object.entries({
+    'an empty page with more to come': page([]),
+    'the same page again': page([rival]),
+    'stale, for ever': stalePush({ before: 'c', after: 'c' }),
+    'answers without cursors': stalePush(),
+    'pull first, for ever': {
+      '/sync/push': [409, { error: { code: 'pull_first' } }],
+    },
+    'restored, for ever': { answer: [410, {}] },
+  }),
+)(
+  'it backs off from %s, and says that something is wrong',
+  async (_, answers) => {
+    outage = answers;
+    await store.write([edited]);
+    await vi.advanceTimersByTimeAsync(60_000);
+    calls.length = 0;
+    await vi.advanceTimersByTimeAsync(60_000);
+    // At most three rounds, of five pulls and four pushes.
+    expect(calls.length).toBeLessThanOrEqual(27);
+    expect(status()).toMatchObject({ pending: 1, problem: expect.any(String) });
+  },
+);

@@ -1,6 +1,6 @@
 import type { PullReply, PushReply } from '@reef/core/sync/protocol';
 import type { AxiosInstance } from 'axios';
-import { gzipSync, strToU8 } from 'fflate';
+import { gzipBody } from './gzipBody';
 
 const WORTH_COMPRESSING = 1024;
 
@@ -16,14 +16,17 @@ function expectList(list: unknown, length?: number) {
 export function createTransport(http: AxiosInstance, signal?: AbortSignal) {
   return {
     /** Takes each change as JSON text. */
-    async push(changes: string[]) {
-      const body = `{"changes":[${changes.join()}]}`;
+    async push(changes: string[], since?: string) {
+      const guard = since ? `,"since":${JSON.stringify(since)}` : '';
+      const body = `{"changes":[${changes.join()}]${guard}}`;
       const gzip = body.length > WORTH_COMPRESSING;
       const { data } = await http.post<PushReply>(
         '/sync/push',
-        gzip ? gzipSync(strToU8(body), { level: 1 }).buffer : body,
+        gzip ? gzipBody(body) : body,
         {
           signal,
+          // Axios would parse the text, to check that it is JSON.
+          transformRequest: [],
           headers: {
             'Content-Type': 'application/json',
             ...(gzip && { 'Content-Encoding': 'gzip' }),

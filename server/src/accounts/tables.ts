@@ -13,6 +13,7 @@ declare module '../db/tables' {
       /** The number of the account's latest change. */
       sequence: Generated<number>;
       recordCount: Generated<number>;
+      recordBytes: Generated<number>;
     };
   }
 }

@@ -24,6 +24,17 @@ test('data stored by version 0.1 opens, reads and takes edits', async () => {
     storeKey: known.storeKey,
   });
   expect((await user.pull()).changes).toEqual(known.changes);
+  expect(
+    await server.context.db
+      .selectFrom('accounts')
+      .select(['recordCount', 'recordBytes'])
+      .execute(),
+  ).toEqual([
+    {
+      recordCount: known.changes.length,
+      recordBytes: expect.toSatisfy((bytes) => bytes > 0),
+    },
+  ]);
   const photo = await user.get(`/media/${known.photo.id}`);
   expect(photo.bytes.toString('base64')).toBe(known.photo.base64);
 

@@ -114,6 +114,5 @@ test('a full account takes edits and deletes, but no new record', async () => {
   ]);
   expect(results[1].error.message).toContain('5 million records');
   expect((await keeper.push(extra))[0].status).toBe('rejected');
-  await keeper.push(deletion(last, 5));
-  expect((await keeper.push(extra))[0].status).toBe('applied');
+  expect((await keeper.push(deletion(last, 5)))[0].status).toBe('applied');
 });

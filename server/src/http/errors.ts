@@ -1,10 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
-
-export const apiErrorSchema = z.object({
-  code: z.string(),
-  message: z.string(),
-});
+import { apiErrorSchema } from '@reef/core/sync/protocol';
 
 export const errorReplySchema = z.object({ error: apiErrorSchema });
 

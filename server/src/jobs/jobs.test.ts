@@ -43,3 +43,14 @@ test('a job that fails is tried again after a minute', async () => {
   await server.runJobs();
   expect(run).toHaveBeenCalledTimes(2);
 });
+
+test('a job put off by a fast clock runs once the clock is corrected', async () => {
+  const run = vi.fn();
+  const server = await withJob(run);
+  server.advanceClock(8 * HOUR);
+  await server.runJobs();
+  server.advanceClock(-8 * HOUR);
+  await server.runJobs();
+  await server.runJobs();
+  expect(run).toHaveBeenCalledTimes(2);
+});

@@ -20,8 +20,11 @@ export async function runIfDue(context: Context, job: Job) {
       .values({ name: job.name, dueAt: 0 })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
+    const now = context.now();
+    // Only a clock that has since been set back can have put it off this far.
+    const tooFar = now + job.everyMs + 2 * CLAIM_MS;
     const claim = await postpone(context, job, CLAIM_MS)
-      .where('dueAt', '<=', context.now())
+      .where((is) => is('dueAt', '<=', now).or('dueAt', '>', tooFar))
       .executeTakeFirst();
     if (!claim.numUpdatedRows) return;
     const renewal = setInterval(

@@ -2,11 +2,11 @@ import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { RECORD_SCHEMAS } from '@reef/core/records/kinds';
+import { changeSchema } from '@reef/core/sync/protocol';
 import { version } from '../../../package.json';
 import type { Context } from '../app/context';
 import { createApi } from '../http/createApi';
 import { errorReplySchema } from '../http/errors';
-import { changeSchema } from '../sync/schemas';
 
 function component([name, schema]: [string, z.ZodType]) {
   const { $schema, ...json } = z.toJSONSchema(schema, { io: 'input' });

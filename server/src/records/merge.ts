@@ -1,6 +1,9 @@
-import { LIMITS } from '@reef/core/limits';
+import { parentsOf } from '@reef/core/records/references';
 import type { ApiError, PushResult } from '@reef/core/sync/protocol';
+import { markerAfter, restamp } from '@reef/core/sync/versions';
 import type { AccountTransaction } from '../app/context';
+import { readUsage } from './history';
+import { createQuota } from './quota';
 import {
   findHeaders,
   readChanges,
@@ -8,20 +11,9 @@ import {
   type Header,
 } from './recordTable';
 import { sweepTanks } from './sweeps';
-import {
-  markerAfter,
-  parentOf,
-  restamp,
-  toVersion,
-  type Version,
-} from './version';
+import { toVersion, type Version } from './version';
 
-type Held = Omit<Header, 'page'>;
-
-const ACCOUNT_FULL: ApiError = {
-  code: 'account_full',
-  message: `An account holds at most ${LIMITS.accountRecords / 1e6} million records`,
-};
+export type Held = Omit<Header, 'page'>;
 
 const wrongKind = (held: Held): ApiError => ({
   code: 'wrong_type',
@@ -30,34 +22,40 @@ const wrongKind = (held: Held): ApiError => ({
 
 const isDeletedTank = (held?: Held) => held?.kind === 'tank' && held.deleted;
 
+const parentKeyOf = ({ change }: Version) =>
+  parentsOf(change)[0]?.toLowerCase() ?? '';
+
 /** The version to store, or undefined when the one held stays. */
-function winner(offered: Version, held?: Held, tank?: Held) {
+function winner(offered: Version, tankId: string, latest: Map<string, Held>) {
+  const { change, key, stamp } = offered;
+  const held = latest.get(key);
   if (isDeletedTank(held)) return undefined;
-  const { change, stamp } = offered;
   if (held && stamp <= held.stamp) {
     const deletesTank = change.type === 'tank' && change.deleted;
-    return deletesTank ? restamp(change, held.stamp + 1) : undefined;
+    return deletesTank ? toVersion(restamp(change, held.stamp + 1)) : undefined;
   }
-  return isDeletedTank(tank) && !change.deleted
-    ? toVersion(markerAfter(change))
-    : offered;
+  if (change.deleted || !isDeletedTank(latest.get(tankId))) return offered;
+  // A move into a deleted tank must not take the record from where it is.
+  const livesElsewhere =
+    held?.deleted === false && !isDeletedTank(latest.get(held.tankId));
+  return livesElsewhere ? undefined : toVersion(markerAfter(change));
 }
 
 /** What is stored for these records, their parents and their tanks. */
 async function findRelated(transaction: AccountTransaction, offers: Version[]) {
   const { account } = transaction;
   const keys = new Set<string>();
-  for (const { key, tankId, change } of offers) {
-    keys.add(key).add(tankId || (parentOf(change) ?? key));
+  for (const offer of offers) {
+    keys.add(offer.key).add(offer.tankId || parentKeyOf(offer) || offer.key);
   }
   const headers = await findHeaders(transaction, account, [...keys]);
-  const tanksOfParents = new Set(
+  const otherTanks = new Set(
     [...headers.values()]
       .map(({ tankId }) => tankId)
       .filter((tankId) => tankId && !keys.has(tankId)),
   );
   for (const [key, header] of await findHeaders(transaction, account, [
-    ...tanksOfParents,
+    ...otherTanks,
   ])) {
     headers.set(key, header);
   }
@@ -71,18 +69,26 @@ async function findRelated(transaction: AccountTransaction, offers: Version[]) {
 export async function mergeVersions(
   transaction: AccountTransaction,
   offers: Version[],
+  correctStamp: (offer: Version, held?: Held) => Version = (offer) => offer,
 ): Promise<PushResult[]> {
-  const { db, account } = transaction;
+  const { account } = transaction;
   const headers = await findRelated(transaction, offers);
-  let { recordCount } = await db
-    .selectFrom('accounts')
-    .select('recordCount')
-    .where('number', '=', account.number)
-    .executeTakeFirstOrThrow();
-
+  const admit = createQuota(await readUsage(transaction));
   const latest = new Map<string, Held>(headers);
   const accepted = new Map<string, Version>();
   const outranked: [PushResult, string][] = [];
+
+  /** A completion that names only its task still goes when the tank does. */
+  function tankOf(offer: Version) {
+    if (offer.change.deleted) return latest.get(offer.key)?.tankId ?? '';
+    const parentKey = !offer.tankId && parentKeyOf(offer);
+    if (!parentKey) return offer.tankId;
+    const moved = offers.findLast(
+      ({ key, change }) => key === parentKey && change.data,
+    );
+    return (moved ?? latest.get(parentKey))?.tankId ?? '';
+  }
+
   const results = offers.map((offered): PushResult => {
     const { key, change } = offered;
     const { id, type: kind } = change;
@@ -90,27 +96,23 @@ export async function mergeVersions(
     if (held && held.kind !== kind) {
       return { id, status: 'rejected', error: wrongKind(held) };
     }
-    // A completion that names only its task still goes when the tank does.
-    const tankId =
-      offered.tankId ||
-      (latest.get(change.deleted ? key : (parentOf(change) ?? ''))?.tankId ??
-        '');
-    const version = winner(offered, held, latest.get(tankId));
+    const tankId = tankOf(offered);
+    const version = winner(correctStamp(offered, held), tankId, latest);
     if (!version) {
       const result: PushResult = { id, status: 'stale' };
       outranked.push([result, key]);
       return result;
     }
+    const error = admit(version, !held);
+    if (error) return { id, status: 'rejected', error };
     const deleted = !!version.change.deleted;
-    const growth = Number(!deleted) - Number(held?.deleted === false);
-    if (growth > 0 && recordCount >= LIMITS.accountRecords) {
-      return { id, status: 'rejected', error: ACCOUNT_FULL };
-    }
-    recordCount += growth;
     latest.set(key, { kind, stamp: version.stamp, deleted, tankId });
-    accepted.set(key, { ...version, tankId });
+    accepted.set(
+      key,
+      tankId === version.tankId ? version : { ...version, tankId },
+    );
     if (version === offered) return { id, status: 'applied' };
-    const status = change.deleted ? 'applied' : 'stale';
+    const status = deleted && !change.deleted ? 'stale' : 'applied';
     return { id, status, current: version.change };
   });
 

@@ -2,7 +2,8 @@ import type { Insertable } from 'kysely';
 import type { Change } from '@reef/core/sync/protocol';
 import type { Account, AccountTransaction, Context } from '../app/context';
 import type { Tables } from '../db/tables';
-import { keyOfJson, timeOf, type Version } from './version';
+import { openPage, sealChanges, sealSpan } from './pageCodec';
+import { keyOf, timeOf, type Version } from './version';
 
 /**
  * Sealing a page costs little more than sealing one record, and a pull sends
@@ -10,25 +11,6 @@ import { keyOfJson, timeOf, type Version } from './version';
  */
 const PAGE_CHANGES = 250;
 const PAGE_CHARACTERS = 64 * 1024;
-
-/** JSON never holds a bare line break, so pages split without parsing. */
-export const SEPARATOR = ',\n';
-
-interface Page {
-  number: number;
-  sealed: Buffer;
-}
-
-export const openPage = (account: Account, page: Page) =>
-  account.key.unseal(page.sealed, `page ${page.number}`);
-
-export const openSpan = (account: Account, number: number, span: Buffer) =>
-  account.key.unsealJson<[number, number]>(span, `span ${number}`);
-
-export function sealLines(account: Account, number: number, lines: string[]) {
-  const sealed = account.key.seal(lines.join(SEPARATOR), `page ${number}`);
-  return { sealed, count: lines.length, size: sealed.length };
-}
 
 /** Splits versions into pages, each of one kind and tank. */
 export function paginate(versions: Iterable<Version>): Version[][] {
@@ -47,7 +29,7 @@ export function paginate(versions: Iterable<Version>): Version[][] {
       pages.push(last.page);
     }
     last.page.push(version);
-    last.characters += version.json.length;
+    last.characters += version.size;
   }
   return pages;
 }
@@ -56,10 +38,9 @@ export function sealPage(
   { account, now }: AccountTransaction,
   number: number,
   page: Version[],
-): Insertable<Tables['recordPages']> {
+) {
   const { change, tankId } = page[0]!;
   const times = page.flatMap((version) => timeOf(version.change) ?? []);
-  const span = [Math.min(...times), Math.max(...times)];
   return {
     account: account.number,
     number,
@@ -69,21 +50,21 @@ export function sealPage(
     deleted: change.deleted ? 1 : 0,
     swept: 0,
     horizon: Math.max(now(), ...times),
-    span: times.length ? account.key.sealJson(span, `span ${number}`) : null,
-    ...sealLines(
+    span: sealSpan(account, number, times),
+    ...sealChanges(
       account,
       number,
-      page.map((version) => version.json),
+      page.map((version) => version.change),
     ),
-  };
+  } satisfies Insertable<Tables['recordPages']>;
 }
 
-/** Each change of these pages as JSON; none for a page that has since gone. */
-export async function readLines(
+/** The changes of these pages; none for a page that has since gone. */
+export async function readPages(
   { db }: Context,
   account: Account,
   ...numbers: number[]
-): Promise<string[]> {
+): Promise<Change[]> {
   const pages = await db
     .selectFrom('recordPages')
     .select(['number', 'sealed'])
@@ -91,31 +72,34 @@ export async function readLines(
     .where('number', 'in', numbers)
     .orderBy('number')
     .execute();
-  return pages.flatMap((page) =>
-    openPage(account, page).toString().split(SEPARATOR),
-  );
+  return pages.flatMap((page) => openPage(account, page));
 }
 
-export const parseLine = (line: string) => JSON.parse(line) as Change;
-
-/** Seals a page again without the versions that were replaced. */
+/** Seals a page again without the replaced versions, and returns the bytes freed. */
 export async function dropFromPage(
-  transaction: AccountTransaction,
+  { db, account }: AccountTransaction,
   number: number,
   keys: Set<string>,
 ) {
-  const { db, account } = transaction;
-  const lines = await readLines(transaction, account, number);
-  const kept = lines.filter((line) => !keys.has(keyOfJson(line)));
-  const page = { account: account.number, number };
-  await (kept.length
-    ? db
-        .updateTable('recordPages')
-        .set(sealLines(account, number, kept))
-        .where((is) => is.and(page))
-        .execute()
-    : db
-        .deleteFrom('recordPages')
-        .where((is) => is.and(page))
-        .execute());
+  const where = { account: account.number, number };
+  const page = await db
+    .selectFrom('recordPages')
+    .select(['number', 'sealed', 'count'])
+    .where((is) => is.and(where))
+    .executeTakeFirstOrThrow();
+  if (page.count === keys.size) {
+    await db
+      .deleteFrom('recordPages')
+      .where((is) => is.and(where))
+      .execute();
+    return page.sealed.length;
+  }
+  const kept = openPage(account, page).filter((one) => !keys.has(keyOf(one)));
+  const smaller = sealChanges(account, number, kept);
+  await db
+    .updateTable('recordPages')
+    .set(smaller)
+    .where((is) => is.and(where))
+    .execute();
+  return page.sealed.length - smaller.size;
 }

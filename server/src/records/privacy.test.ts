@@ -10,7 +10,7 @@ import {
   tankChange,
 } from '../testing/changes';
 import { serverForTest } from '../testing/forTest';
-import { openPage } from './pages';
+import { openPage } from './pageCodec';
 
 /** Every value of every table, as text. */
 async function dump({ context: { db } }) {
@@ -55,7 +55,7 @@ test("no account reads or changes another's records, whatever ids it sends", asy
     JSON.stringify([
       results,
       await other.pull(),
-      await other.pull(before.cursor),
+      (await other.get(`/sync/pull?since=${before.cursor}`)).body,
     ]),
   ).not.toContain('Private reef');
   expect(await owner.pull()).toEqual(before);
@@ -106,7 +106,7 @@ test('what was edited or deleted is gone even for one who has the key', async ()
   );
 
   const opened = (await pagesOf(server, user))
-    .map((page) => openPage(user.account, page))
+    .map((page) => JSON.stringify(openPage(user.account, page)))
     .join();
   expect(opened).toContain('Neighbour');
   expect(opened).not.toMatch(/Old name|Doomed|Removed|Swept/);
@@ -131,7 +131,7 @@ test("a page opens only under its own account's key and number", async () => {
   const [owner, other] = [await server.signUp(), await server.signUp()];
   await owner.push(tankChange('Mine'));
   const [page] = await pagesOf(server, owner);
-  expect(`${openPage(owner.account, page)}`).toContain('Mine');
+  expect(openPage(owner.account, page)[0].data.name).toBe('Mine');
   expect(() => openPage(other.account, page)).toThrow();
   expect(() => openPage(owner.account, { ...page, number: 2 })).toThrow();
 });

@@ -4,7 +4,8 @@ import type { Change } from '@reef/core/sync/protocol';
 import { recordId } from '@reef/core/records/fields';
 import type { Account, Context } from '../app/context';
 import { findHeaders, readChanges } from './recordTable';
-import { openSpan, parseLine, readLines } from './pages';
+import { openSpan } from './pageCodec';
+import { readPages } from './pages';
 import { timeOf } from './version';
 
 /** The span is in epoch milliseconds, without `to`, for the timed kinds. */
@@ -60,8 +61,7 @@ export async function listRecords<K extends RecordKind>(
       )
       .map(({ number }) => number);
     if (!wanted.length) continue;
-    for (const line of await readLines(context, account, ...wanted)) {
-      const change = parseLine(line);
+    for (const change of await readPages(context, account, ...wanted)) {
       // Its tank was deleted after the page was found.
       if (change.deleted) continue;
       const time = timeOf(change);

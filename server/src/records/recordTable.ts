@@ -1,14 +1,9 @@
 import type { RecordKind } from '@reef/core/records/kinds';
 import type { Change } from '@reef/core/sync/protocol';
 import type { Account, AccountTransaction, Context } from '../app/context';
-import {
-  dropFromPage,
-  paginate,
-  parseLine,
-  readLines,
-  sealPage,
-} from './pages';
-import { keyOfJson, type Version } from './version';
+import { advanceHead, readUsage } from './history';
+import { dropFromPage, paginate, readPages, sealPage } from './pages';
+import { keyOf, type Version } from './version';
 
 /** What is known of a stored record without unsealing it. */
 export interface Header {
@@ -68,30 +63,11 @@ export async function readChanges(
 ): Promise<Map<string, Change>> {
   const changes = new Map<string, Change>();
   for (const [page, wanted] of keysByPage(keys, headers)) {
-    for (const line of await readLines(context, account, page)) {
-      const key = keyOfJson(line);
-      if (wanted.has(key)) changes.set(key, parseLine(line));
+    for (const change of await readPages(context, account, page)) {
+      if (wanted.has(keyOf(change))) changes.set(keyOf(change), change);
     }
   }
   return changes;
-}
-
-/** Numbers new changes, and returns the last number. */
-export async function advanceHead(
-  { db, account }: AccountTransaction,
-  changes: number,
-  addedRecords: number,
-) {
-  const { sequence } = await db
-    .updateTable('accounts')
-    .set((row) => ({
-      sequence: row('sequence', '+', changes),
-      recordCount: row('recordCount', '+', addedRecords),
-    }))
-    .where('number', '=', account.number)
-    .returning('sequence')
-    .executeTakeFirstOrThrow();
-  return sequence;
 }
 
 export async function announceDeleted(
@@ -113,28 +89,25 @@ export async function storeVersions(
   if (!versions.length) return;
   const { db, account } = transaction;
   const keys = versions.map((version) => version.key);
+  let bytes = 0;
   for (const [page, replaced] of keysByPage(keys, headers)) {
-    await dropFromPage(transaction, page, replaced);
+    bytes -= await dropFromPage(transaction, page, replaced);
   }
 
-  let growth = 0;
-  for (const { key, change } of versions) {
-    if (!change.deleted) growth += 1;
-    if (headers.get(key)?.deleted === false) growth -= 1;
-  }
-  const head = await advanceHead(transaction, versions.length, growth);
-
-  let last = head - versions.length;
+  let { sequence: last } = await readUsage(transaction);
   const pages = paginate(versions).map((page) => ({
     page,
     sequence: (last += page.length),
   }));
-  await db
-    .insertInto('recordPages')
-    .values(
-      pages.map(({ page, sequence }) => sealPage(transaction, sequence, page)),
-    )
-    .execute();
+  const rows = pages.map(({ page, sequence }) =>
+    sealPage(transaction, sequence, page),
+  );
+  await advanceHead(transaction, {
+    changes: versions.length,
+    records: keys.filter((key) => !headers.has(key)).length,
+    bytes: rows.reduce((sum, { size }) => sum + size, bytes),
+  });
+  await db.insertInto('recordPages').values(rows).execute();
   await db
     .insertInto('records')
     .values(

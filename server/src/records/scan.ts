@@ -1,7 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Identified, RecordKind } from '@reef/core/records/kinds';
 import type { Account, Context } from '../app/context';
-import { openSpan, parseLine, readLines } from './pages';
+import { openSpan } from './pageCodec';
+import { readPages } from './pages';
 import { timeOf } from './version';
 
 /** `from` is in epoch milliseconds, for the timed kinds. */
@@ -56,8 +57,7 @@ export async function* scanRecords<K extends RecordKind>(
   const { from = -Infinity, mostBytes } = scan;
   async function read(numbers: number[]) {
     await setImmediate();
-    return (await readLines(context, account, ...numbers))
-      .map(parseLine)
+    return (await readPages(context, account, ...numbers))
       .filter((change) => !change.deleted && (timeOf(change) ?? from) >= from)
       .map(({ id, data }) => ({ ...data, id }) as Identified<K>)
       .reverse();

@@ -2,12 +2,17 @@
 // transactions, because on SQLite every other request waits for each one.
 import { setImmediate, setTimeout } from 'node:timers/promises';
 import { RECORD_KINDS } from '@reef/core/records/kinds';
+import { ownerOf } from '@reef/core/records/references';
+import type { Change } from '@reef/core/sync/protocol';
+import { markerAfter, mend } from '@reef/core/sync/versions';
 import { findAccount } from '../accounts/accounts';
 import { withAccount } from '../accounts/withAccount';
 import type { Account, AccountTransaction, Context } from '../app/context';
-import { advanceHead, announceDeleted } from './recordTable';
-import { readLines, sealLines } from './pages';
-import { keyOfJson, markerJsonAfter } from './version';
+import { advanceHead } from './history';
+import { sealChanges } from './pageCodec';
+import { readPages } from './pages';
+import { announceDeleted, findHeaders, storeVersions } from './recordTable';
+import { keyOf, toVersion } from './version';
 
 /** One step ends at either of these. */
 export const PAGES_AT_ONCE = 50;
@@ -23,12 +28,33 @@ async function inSteps(step: () => Promise<boolean>) {
   }
 }
 
+/** Sends after its owner each record, such as a receipt, that a move left behind. */
+async function spareOwnedElsewhere(
+  transaction: AccountTransaction,
+  changes: Change[],
+  tankId: string,
+) {
+  const owned = changes.filter(ownerOf);
+  const ownerKey = (change: Change) => ownerOf(change)!.toLowerCase();
+  const headers = await findHeaders(transaction, transaction.account, [
+    ...owned.map(keyOf),
+    ...owned.map(ownerKey),
+  ]);
+  const spared = owned.flatMap((change) => {
+    const owner = headers.get(ownerKey(change));
+    if (!owner || owner.deleted || owner.tankId === tankId) return [];
+    return toVersion(mend(change, { tankId: owner.tankId || undefined }));
+  });
+  await storeVersions(transaction, spared, headers);
+  return spared.length > 0;
+}
+
 /** Turns some pages of deleted tanks into delete markers, where they lie. */
 async function sweepSomePages(transaction: AccountTransaction) {
   const { db, account } = transaction;
   const pages = await db
     .selectFrom('recordPages')
-    .select(['number', 'kind'])
+    .select(['number', 'kind', 'tankId', 'size'])
     .where((is) => is.and({ account: account.number, deleted: 0 }))
     .where('kind', 'in', RECORD_KINDS)
     .where(
@@ -42,22 +68,26 @@ async function sweepSomePages(transaction: AccountTransaction) {
     .limit(PAGES_AT_ONCE)
     .execute();
   let swept = 0;
-  for (const { number, kind } of pages) {
+  for (const { number, kind, tankId, size } of pages) {
     if (swept >= RECORDS_AT_ONCE) return true;
-    const lines = await readLines(transaction, account, number);
-    swept += lines.length;
+    const changes = await readPages(transaction, account, number);
+    if (await spareOwnedElsewhere(transaction, changes, tankId)) return true;
+    swept += changes.length;
+    const markers = changes.map((change) => markerAfter(change));
+    const page = sealChanges(account, number, markers);
+    const growth = { changes: page.count, records: 0, bytes: page.size - size };
     await db
       .updateTable('recordPages')
       .set({
-        ...sealLines(account, number, lines.map(markerJsonAfter)),
-        sequence: await advanceHead(transaction, lines.length, -lines.length),
+        ...page,
+        sequence: await advanceHead(transaction, growth),
         deleted: 1,
         swept: 1,
         span: null,
       })
       .where((is) => is.and({ account: account.number, number }))
       .execute();
-    await announceDeleted(transaction, kind, lines.map(keyOfJson));
+    await announceDeleted(transaction, kind, changes.map(keyOf));
   }
   if (pages.length === PAGES_AT_ONCE) return true;
   await db
@@ -89,6 +119,7 @@ export async function sweepTanks(
 const LEFTOVERS = [
   { table: 'recordPages', key: 'number', rowsAtOnce: 50 },
   { table: 'records', key: 'id', rowsAtOnce: 10_000 },
+  { table: 'commits', key: 'sequence', rowsAtOnce: 10_000 },
 ] as const;
 
 async function finishAccount({ db }: Context, account: number) {

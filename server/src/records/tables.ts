@@ -32,6 +32,8 @@ declare module '../db/tables' {
     };
     /** Where the one stored version of each record is. */
     records: { account: number; id: Buffer; updatedAt: number; page: number };
+    /** A random tag for each write, by the number of its last change. */
+    commits: { account: number; sequence: number; tag: number };
     /** Deleted tanks that still have pages of records. */
     tankSweeps: { accountId: string; tankId: string };
     /** Wiped accounts that still have rows here. */
@@ -85,5 +87,29 @@ export const recordMigrations: Migrations = {
       .createTable('accountSweeps')
       .addColumn('account', 'integer', (column) => column.primaryKey())
       .execute();
+  },
+  async '003'(db, engine) {
+    await db.schema
+      .createTable('commits')
+      .addColumn('account', 'integer', required)
+      .addColumn('sequence', 'bigint', required)
+      .addColumn('tag', 'bigint', required)
+      .addPrimaryKeyConstraint('commitsKey', ['account', 'sequence'])
+      .modifyEnd(engine === 'sqlite' ? sql`without rowid` : sql``)
+      .execute();
+    await db.schema
+      .createIndex('recordPagesByTime')
+      .on('recordPages')
+      .columns(['account', 'kind', 'deleted', 'horizon'])
+      .execute();
+    await db.schema
+      .alterTable('accounts')
+      .addColumn('recordBytes', 'bigint', (c) => c.notNull().defaultTo(0))
+      .execute();
+    const total = (column: string) =>
+      sql`(select coalesce(sum(${sql.ref(column)}), 0) from "recordPages"
+           where "account" = "accounts"."number")`;
+    await sql`update "accounts" set "recordCount" = ${total('count')},
+              "recordBytes" = ${total('size')}`.execute(db);
   },
 };

@@ -1,13 +1,17 @@
 import { LIMITS } from '@reef/core/limits';
 import {
   RECORD_SCHEMAS,
+  SERVER_OWNED_KINDS,
   type RecordData,
   type RecordKind,
 } from '@reef/core/records/kinds';
+import { applyEdit } from '@reef/core/sync/parts';
+import type { Change } from '@reef/core/sync/protocol';
+import { edit } from '@reef/core/sync/versions';
 import { withAccount } from '../accounts/withAccount';
 import type { Account, Context } from '../app/context';
 import { HttpError } from '../http/errors';
-import { findHeaders } from './recordTable';
+import { findHeaders, readChanges } from './recordTable';
 import { mergeVersions } from './merge';
 import { toVersion } from './version';
 
@@ -17,13 +21,16 @@ export type RecordWrite = {
     | { kind: K; id: string; deleted: true };
 }[RecordKind];
 
-function versionOf(write: RecordWrite, stamp: number) {
-  const updatedAt = new Date(stamp).toISOString();
-  const head = { id: write.id, type: write.kind, updatedAt };
+function versionOf(write: RecordWrite, stamp: number, held?: Change) {
+  const { id, kind: type } = write;
+  const head = { id, type, updatedAt: new Date(stamp).toISOString() };
+  if (!('data' in write)) return toVersion({ ...head, deleted: true });
+  const data = RECORD_SCHEMAS[type].parse(write.data);
+  // Dated as a device's edit is, so that devices can merge it with theirs.
   return toVersion(
-    'data' in write
-      ? { ...head, data: RECORD_SCHEMAS[write.kind].parse(write.data) }
-      : { ...head, deleted: true },
+    held?.data && held.type === type && !SERVER_OWNED_KINDS.includes(type)
+      ? edit(held, applyEdit(type, held.data, data), stamp)
+      : { ...head, data },
   );
 }
 
@@ -49,12 +56,15 @@ export const writeRecords = (
       const headers = await findHeaders(transaction, account, [
         ...batch.keys(),
       ]);
+      const replaced = onlyNew ? [] : headers.keys();
+      const before = await readChanges(transaction, account, replaced, headers);
       const versions = [...batch].flatMap(([key, write]) => {
         const held = headers.get(key);
         if (held && onlyNew) return [];
         return versionOf(
           write,
           Math.max(context.now(), (held?.stamp ?? 0) + 1),
+          before.get(key),
         );
       });
       for (const { status, error } of await mergeVersions(

@@ -1,13 +1,13 @@
+import type { PullReply } from '@reef/core/sync/protocol';
 import type { Account, Context } from '../app/context';
-import { openPage, SEPARATOR } from '../records/pages';
-import { formatCursor, parseCursor, readEpoch, readHead } from './cursor';
+import { joinPages } from '../records/pageCodec';
+import { formatCursor, parseCursor, readHead } from './cursor';
 
 const REPLY_CHANGES = 5_000;
 const REPLY_PAGES = 500;
 const REPLY_BYTES = 2 * 1024 * 1024;
-const separator = Buffer.from(SEPARATOR);
 
-/** The last change number that fits in one reply. */
+/** The last change number that fits in one reply. Any one page does. */
 async function replyEnd(
   { db }: Context,
   account: Account,
@@ -27,10 +27,31 @@ async function replyEnd(
   for (const page of pages) {
     changes += page.count;
     bytes += page.size;
-    if (changes > REPLY_CHANGES || bytes > REPLY_BYTES) return end;
+    const isFull = changes > REPLY_CHANGES || bytes > REPLY_BYTES;
+    if (isFull && end > since) return end;
     end = page.sequence;
   }
   return pages.length < REPLY_PAGES ? head : end;
+}
+
+async function nextPages(
+  context: Context,
+  account: Account,
+  since: number,
+  head: number,
+) {
+  const end = await replyEnd(context, account, since, head);
+  const pages = await context.db
+    .selectFrom('recordPages')
+    .select(['number', 'sealed'])
+    .where('account', '=', account.number)
+    .where('sequence', '>', since)
+    .where('sequence', '<=', end)
+    .orderBy('sequence')
+    .execute();
+  if (pages.length > 0 || end === head) return { pages, end };
+  // A write replaced them all between the two queries.
+  return nextPages(context, account, end, head);
 }
 
 /**
@@ -42,28 +63,23 @@ export async function pull(
   account: Account,
   cursor?: string,
 ): Promise<Buffer> {
-  const { db } = context;
-  const epoch = await readEpoch(context);
   const head = await readHead(context, account);
-  const since = cursor ? parseCursor(cursor, epoch, head) : 0;
-  const end = await replyEnd(context, account, since, head);
-  const pages = await db
-    .selectFrom('recordPages')
-    .select(['number', 'sealed'])
-    .where('account', '=', account.number)
-    .where('sequence', '>', since)
-    .where('sequence', '<=', end)
-    .orderBy('sequence')
-    .execute();
+  const since = cursor ? await parseCursor(context, account, head, cursor) : 0;
+  const { pages, end } = await nextPages(
+    context,
+    account,
+    since,
+    head.sequence,
+  );
   const rest = JSON.stringify({
-    cursor: formatCursor(epoch, end),
-    hasMore: end < head,
-    remaining: head - end,
+    cursor: formatCursor(head, end),
+    hasMore: end < head.sequence,
+    remaining: head.sequence - end,
     serverTime: new Date(context.now()).toISOString(),
-  });
+  } satisfies Omit<PullReply, 'changes'>);
   return Buffer.concat([
     Buffer.from('{"changes":['),
-    ...pages.flatMap((page) => [separator, openPage(account, page)]).slice(1),
+    ...joinPages(account, pages),
     Buffer.from(`],${rest.slice(1)}`),
   ]);
 }

@@ -1,6 +1,11 @@
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import { LIMITS } from '@reef/core/limits';
+import {
+  pullReplySchema,
+  pushReplySchema,
+  pushSchema,
+} from '@reef/core/sync/protocol';
 import { MINUTE } from '@reef/core/time/zoned';
 import type { Subject } from '../app/context';
 import { emptyWriteAheadLog } from '../db/sqlite';
@@ -8,7 +13,6 @@ import { resumeSweeps, sweepAccount } from '../records/sweeps';
 import { recordMigrations } from '../records/tables';
 import { pull } from './pull';
 import { push } from './push';
-import { pullReplySchema, pushReplySchema, pushSchema } from './schemas';
 
 /** Skips the reply schema, which would check every record a second time. */
 const sendJson = (reply: FastifyReply, json: string | Buffer) =>
@@ -39,7 +43,7 @@ export const syncSubject: Subject = {
         },
       },
       async ({ account, body }, reply) => {
-        const answer = await push(context, account, body.changes);
+        const answer = await push(context, account, body);
         return sendJson(reply, JSON.stringify(answer));
       },
     );

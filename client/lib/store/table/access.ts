@@ -1,7 +1,7 @@
 import type { RecordKind } from '@reef/core/records/kinds';
+import { saveDropped } from '../dropped';
 import type { Storage } from '../storage';
 import { RecordTable } from './recordTable';
-import { sweepDeletedTanks } from './tanks';
 import { Transaction } from './transaction';
 
 type Listener = (kinds: RecordKind[]) => void;
@@ -29,7 +29,7 @@ export function createTableAccess(storage: Storage) {
   async function change(work: (table: RecordTable) => void | Promise<void>) {
     const kinds = await read(async (table) => {
       await work(table);
-      await sweepDeletedTanks(table);
+      await saveDropped(table);
       await table.flush();
       await table.tx.commit();
       return [...table.changedKinds];

@@ -7,11 +7,16 @@ const FORMAT = 2;
 /** Every format keeps this key, so that an older app finds it and stops. */
 export const MANIFEST_KEY = 'catalogue';
 
+/** In place of a time: this device deleted the tank, knowing all that it held. */
+export const DELETED_HERE = Number.MAX_SAFE_INTEGER;
+
 export interface Manifest {
   format: typeof FORMAT;
   partitionsMade: number;
   partitions: Partition[];
-  deletedTanks: string[];
+  /** When each was deleted, by id. */
+  deletedTanks: Record<string, number>;
+  editCount: number;
 }
 
 interface Format1 {
@@ -35,7 +40,10 @@ const upgrade = (old: Format1): Manifest => ({
     ...partition,
     layout: (partition.shared && FORMAT_1_LAYOUTS[partition.kind]) ?? '',
   })),
-  deletedTanks: old.deletedTanks,
+  deletedTanks: Object.fromEntries(
+    old.deletedTanks.map((id) => [id, DELETED_HERE]),
+  ),
+  editCount: 0,
 });
 
 export async function readManifest(tx: Transaction): Promise<Manifest> {
@@ -45,7 +53,8 @@ export async function readManifest(tx: Transaction): Promise<Manifest> {
       format: FORMAT,
       partitionsMade: 0,
       partitions: [],
-      deletedTanks: [],
+      deletedTanks: {},
+      editCount: 0,
     };
   }
   if (stored.format > FORMAT) {

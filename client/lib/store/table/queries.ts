@@ -1,8 +1,15 @@
 import type { RecordKind } from '@reef/core/records/kinds';
+import { PARENTS_FIRST } from '@reef/core/records/references';
 import type { ListQuery, Saved, SeriesHead, SeriesKey } from '../recordStore';
 import { blocksBetween, blocksOf, readBlocks, type Block } from './blocks';
 import type { RecordTable } from './recordTable';
-import { byPosition, dataOf, type StoredRecord, type Partition } from './rows';
+import {
+  byPosition,
+  dataOf,
+  type StoredRecord,
+  type Partition,
+  type QueueCounts,
+} from './rows';
 import { headKey, type Head } from './series';
 
 const SHARED_FIELDS = ['tankId', 'paramKey', 'source', 'controllerId'] as const;
@@ -87,15 +94,35 @@ export async function readHeads(table: RecordTable, tankId: string) {
   });
 }
 
-/** The partition's rows that the server has yet to accept. */
+const hasQueued = ({ pending, failed }: QueueCounts) => pending + failed > 0;
+
+/** The records that the server has yet to accept. */
 export async function queuedRecords(
   table: RecordTable,
-  partition: Partition,
-  isWanted: (block: Block) => boolean,
+  partitions: Partition[],
+  isWanted: (block: Block) => boolean = hasQueued,
 ) {
-  const blocks = (await blocksOf(table.tx, partition)).filter(isWanted);
-  return (await readBlocks(table.tx, blocks))
-    .flat()
-    .filter((row) => row.queued)
-    .map((row): StoredRecord => ({ partition, row }));
+  const records: StoredRecord[] = [];
+  for (const partition of partitions.filter(hasQueued)) {
+    const blocks = (await blocksOf(table.tx, partition)).filter(isWanted);
+    for (const rows of await readBlocks(table.tx, blocks)) {
+      for (const row of rows) if (row.queued) records.push({ partition, row });
+    }
+  }
+  return records;
+}
+
+export const isTankMarkers = ({ kind, shared }: Partition) =>
+  kind === 'tank' && !shared;
+
+/**
+ * Parents go before their children, and a tank's delete after everything that
+ * may be leaving the tank, so that a push can stop anywhere.
+ */
+export function inSendingOrder(partitions: Partition[]) {
+  const rank = (partition: Partition) =>
+    isTankMarkers(partition)
+      ? PARENTS_FIRST.length
+      : PARENTS_FIRST.indexOf(partition.kind);
+  return [...partitions].sort((a, b) => rank(a) - rank(b));
 }

@@ -1,8 +1,11 @@
 import { groupBy } from '@reef/core/groupBy';
 import type { RecordKind } from '@reef/core/records/kinds';
+import type { Fields } from '@reef/core/sync/parts';
 import type { Change } from '@reef/core/sync/protocol';
+import { mend } from '@reef/core/sync/versions';
 import { DAY } from '@reef/core/time/zoned';
 import { inSlices } from '../pace';
+import type { Dropped } from '../recordStore';
 import {
   blocksBetween,
   blocksOf,
@@ -45,6 +48,8 @@ const nameOf = ({ kind, shared }: PartitionKey) =>
  */
 export class RecordTable {
   readonly changedKinds = new Set<RecordKind>();
+  /** What deletes made elsewhere have taken in this transaction. */
+  readonly dropped: Dropped[] = [];
   private readonly partitionsByName: Map<string, Partition>;
   private readonly staged = new Map<Partition, Staged>();
   private pointers: Pointer[] = [];
@@ -68,6 +73,14 @@ export class RecordTable {
 
   get deletedTanks() {
     return this.manifest.deletedTanks;
+  }
+
+  get editCount() {
+    return this.manifest.editCount;
+  }
+
+  countEdit() {
+    this.manifest.editCount += 1;
   }
 
   async find(ids: string[]) {
@@ -120,10 +133,10 @@ export class RecordTable {
   ): StoredRecord {
     const { key, own } = splitChange(change);
     const partition = this.partitionFor(key);
-    const { id, updatedAt } = change;
+    const { id, updatedAt, fieldStamps } = change;
     // A marker keeps its record's time, so a mass delete syncs block by block.
     const at = !own && previous ? previous.row.at : timeOf(change);
-    const row = { id, at, updatedAt, own, queued };
+    const row = { id, at, updatedAt, own, fieldStamps, queued };
     if (previous) this.remove(previous);
     this.stage(partition, { id, at, row }, true);
     const day = dayNumber(at);
@@ -134,6 +147,18 @@ export class RecordTable {
       this.pointers.push({ id, partition: partition.number, day });
     }
     return { partition, row };
+  }
+
+  /** Stages a version made on this device, and so one to be sent. */
+  requeue(previous: StoredRecord | undefined, change: Change) {
+    const queued = previous?.row.queued;
+    const base = queued ? queued.base : previous && changeOf(previous);
+    return this.put(change, { base }, previous);
+  }
+
+  mend(record: StoredRecord, fields: Fields) {
+    const base = record.row.queued?.base;
+    return this.requeue(record, mend(changeOf(record), fields, base));
   }
 
   /** Stages a change of a row's place in the queue, and of nothing else. */

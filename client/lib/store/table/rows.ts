@@ -3,12 +3,11 @@ import {
   timeFieldOf,
   type RecordKind,
 } from '@reef/core/records/kinds';
+import type { Fields } from '@reef/core/sync/parts';
 import type { ApiError, Change } from '@reef/core/sync/protocol';
 import { DAY } from '@reef/core/time/zoned';
 import type { Sum } from '../recordStore';
 import { hashId } from './idIndex';
-
-type Fields = Record<string, unknown>;
 
 /** What the records of one partition have in common. */
 export interface PartitionKey {
@@ -42,14 +41,17 @@ export interface Position {
 export interface Queued {
   /** Why the server refused it. */
   error?: ApiError;
-  /** The server's version, which comes back if this one is discarded. */
+  /** The server's version, on which this one was made. */
   base?: Change;
+  /** It had been synced, and is queued only in case the server lost it. */
+  resent?: boolean;
 }
 
 export interface Row extends Position {
   updatedAt: string;
   /** The record's data, less the fields that its partition shares. */
   own?: Fields;
+  fieldStamps?: Change['fieldStamps'];
   queued?: Queued;
 }
 
@@ -84,22 +86,23 @@ export function splitChange({ type, deleted, data }: Change) {
 }
 
 /** Undated rows are spread over made-up days, so that one is quick to find. */
-export function timeOf({ id, type, deleted, data }: Change) {
+export function timeOf({ id, type, data }: Change) {
   const field = timeFieldOf(type);
-  return field && data && !deleted
-    ? Date.parse((data as Fields)[field] as string)
-    : (hashId(id, 0) % 4096) * DAY;
+  if (!field || !data) return (hashId(id, 0) % 4096) * DAY;
+  return Date.parse((data as Fields)[field] as string);
 }
 
 export const dataOf = ({ partition, row }: StoredRecord) =>
   Object.assign({}, partition.shared, row.own) as NonNullable<Change['data']>;
 
 export function changeOf(record: StoredRecord): Change {
-  const { id, updatedAt, own } = record.row;
+  const { id, updatedAt, own, fieldStamps } = record.row;
   const type = record.partition.kind;
-  return own
+  const change: Change = own
     ? { id, type, updatedAt, data: dataOf(record) }
     : { id, type, updatedAt, deleted: true };
+  if (fieldStamps) change.fieldStamps = fieldStamps;
+  return change;
 }
 
 /** What each row adds to its group's sum, for the kinds in `SUMMED_FIELDS`. */
