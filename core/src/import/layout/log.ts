@@ -108,13 +108,12 @@ export function report(list: Skipped[], { row, sheet }: Place, reason: string) {
 }
 
 export function addCell(column: Column, cell: Cell, { problem }: Entry) {
-  const { cells, count } = column;
-  column.count += 1;
-  // The stride doubles whenever the count does, and every other cell then goes.
-  const stride = 1 << Math.max(0, 25 - Math.clz32(count));
-  if (count >= 128 && (count & (count - 1)) === 0) {
-    column.cells = cells.filter((_, at) => at % 2 === 0);
+  const count = column.count++;
+  // From 128 on, the stride doubles whenever the count does, and every other cell goes.
+  const stride = count < 128 ? 1 : 1 << (25 - Math.clz32(count));
+  if ((count & (stride - 1)) !== 0) return;
+  if (count === stride * 64 && stride > 1) {
+    column.cells = column.cells.filter((_, at) => at % 2 === 0);
   }
-  if (count === 0 || (count % stride === 0 && !problem))
-    column.cells.push(cell);
+  if (count === 0 || !problem) column.cells.push(cell);
 }

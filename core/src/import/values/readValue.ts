@@ -7,7 +7,6 @@ import {
 import { numberCandidates } from '../../numbers/parseNumber';
 import { storedValue, type StoredValue } from '../../parameters/exactValue';
 import { canonicalUnitOf, findUnit } from '../../parameters/units';
-import { remember } from '../../remember';
 import { builtInMeaning } from '../headings/meaning';
 import { plainWords } from '../headings/words';
 import type { Column, Taken } from '../layout/log';
@@ -127,12 +126,28 @@ function readValue(
   return { kind: 'figure', value, entered: isShown ? entered : undefined };
 }
 
+/** A short figure's text as one integer, which a Map finds far sooner. Else 0. */
+function packed(text: string) {
+  let key = 0;
+  for (let at = 0; at < text.length; at += 1) {
+    // The codes from a comma to a nine.
+    const code = text.charCodeAt(at) - 43;
+    if (at > 5 || code < 1 || code > 14) return 0;
+    key = key * 15 + code;
+  }
+  return key;
+}
+
 /** A log repeats few figures, but a probe's long ones are not worth remembering. */
 export function valueReader(column: TakenColumn, mark?: DecimalMark) {
-  const read = (cell: Cell) => readValue(cell, column, mark);
-  const recall = remember(read);
-  return (cell: Cell) =>
-    typeof cell === 'string' && cell.length > 6 && LONG_FRACTION.test(cell)
-      ? read(Number(cell))
-      : recall(cell);
+  const known = new Map<number, CellValue>();
+  return (cell: Cell) => {
+    if (typeof cell !== 'string') return readValue(cell, column, mark);
+    const key = packed(cell);
+    if (!key)
+      return readValue(LONG_FRACTION.test(cell) ? +cell : cell, column, mark);
+    let value = known.get(key);
+    if (!value) known.set(key, (value = readValue(cell, column, mark)));
+    return value;
+  };
 }

@@ -34,6 +34,11 @@ it.each([
   ['ORP', ['-120', '−80'], ['orp -120', 'orp -80']],
   ['NO2', ['5', '3'], ['nitrite 5', 'nitrite 3']],
   ['Iron', ['1.2'], ['iron 0.0012']],
+  [
+    'pH',
+    ['8.1', '8,1', '8.10', '8.01', '8.12345', '8.1'],
+    ['8.1', '8.1', '8.1', '8.01', '8.123', '8.1'].map((each) => `ph ${each}`),
+  ],
   ['PO4', ['4E-02'], ['phosphate 0.04']],
 ])('reads %s %j', async (heading, cells, values) => {
   const result = await plan(column(heading, ...cells));
