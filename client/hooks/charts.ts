@@ -9,7 +9,7 @@ import { rangeOfSpan, type Span } from '@/lib/charts/spans';
 import { useClock } from './clock';
 import { useLocalValue, useStoreQuery } from './store';
 
-const useSeriesHeads = (tankId: string) =>
+export const useSeriesHeads = (tankId: string) =>
   useStoreQuery(['reading'], ['chartHeads', tankId], (store) =>
     store.seriesHeads(tankId),
   );

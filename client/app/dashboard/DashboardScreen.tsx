@@ -10,6 +10,7 @@ import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { SyncProgress } from '@/components/sync/SyncProgress';
+import { ShareSummary } from '@/components/tanks/ShareSummary';
 import { AlertPanel } from '@/components/verdict/AlertPanel';
 import { DatedAhead } from '@/components/verdict/DatedAhead';
 import { ValueTiles } from '@/components/verdict/ValueTiles';
@@ -83,12 +84,15 @@ export function DashboardScreen() {
       eyebrow="Dashboard"
       title={tank.name}
       actions={
-        <IconButton
-          onHeader
-          icon={Pencil}
-          label="Edit tank"
-          onPress={() => go.to('TankForm', { tankId })}
-        />
+        <>
+          <ShareSummary tank={tank} />
+          <IconButton
+            onHeader
+            icon={Pencil}
+            label="Edit tank"
+            onPress={() => go.to('TankForm', { tankId })}
+          />
+        </>
       }
       footer={
         !wide && (

@@ -52,9 +52,10 @@ export const describeDay = (
 /** In the largest unit that still gives it fairly. */
 export function describeSpan(days: number) {
   if (Math.round(days) < 14) return counted(Math.round(days), 'day');
-  return days < 75
-    ? counted(Math.round(days / 7), 'week')
-    : counted(Math.round(days / 30), 'month');
+  if (days < 75) return counted(Math.round(days / 7), 'week');
+  return days < 730
+    ? counted(Math.round(days / 30.4), 'month')
+    : counted(Math.floor(days / 365), 'year');
 }
 
 export const capitalised = (text: string) =>
