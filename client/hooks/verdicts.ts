@@ -4,9 +4,10 @@ import {
   isDatedAhead,
   type JudgedReading,
   judgeTank,
+  type Verdict,
 } from '@reef/core/verdict/verdict';
 import { SOURCE_NAMES } from '@reef/core/verdict/wording';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { recentReadings } from '@/lib/verdict/recentReadings';
 import { useCatalogue, useTargets } from './parameters';
 import { useClock } from './clock';
@@ -14,28 +15,53 @@ import { useRecords } from './records';
 import { useSettings } from './settings';
 import { useStoreQuery } from './store';
 
+interface Judged {
+  verdicts: Verdict[];
+  /** Oldest first. */
+  datedAhead: JudgedReading[];
+}
+
+const lastJudged = new WeakMap<object, { inputs: unknown[]; judged: Judged }>();
+
+/** Home, the dashboard and its panels all ask, so a tank is judged once for them. */
+function judgeOnce(readings: object, inputs: unknown[], judge: () => Judged) {
+  const last = lastJudged.get(readings);
+  if (last?.inputs.every((input, at) => input === inputs[at]))
+    return last.judged;
+  const judged = judge();
+  lastJudged.set(readings, { inputs, judged });
+  return judged;
+}
+
 /** `verdicts` is undefined until `query` has its answer. */
 export function useVerdicts(tankId: string) {
   const catalogue = useCatalogue();
   const targetOf = useTargets(tankId);
   const clock = useClock();
+  const inputs = [
+    useRecords('parameterDef').data,
+    useRecords('tankTarget').data,
+    clock,
+  ];
   const query = useStoreQuery(
     ['reading', 'parameterDef'],
     ['recentReadings', tankId],
     (store) => recentReadings(store, tankId),
   );
-  const verdicts = useMemo(
-    () => query.data && judgeTank(query.data, catalogue, targetOf, clock),
-    [query.data, catalogue, targetOf, clock],
-  );
-  const datedAhead = useMemo(
-    () =>
-      (query.data ?? [])
+  const readings = query.data;
+  const judged =
+    readings &&
+    judgeOnce(readings, inputs, () => ({
+      verdicts: judgeTank(readings, catalogue, targetOf, clock),
+      datedAhead: readings
         .filter((each) => !each.dayCount && isDatedAhead(each, clock.now))
         .sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt)),
-    [query.data, clock],
-  );
-  return { query, verdicts, datedAhead };
+    }));
+  return {
+    query,
+    verdicts: judged?.verdicts,
+    datedAhead: judged?.datedAhead ?? [],
+  };
 }
 
 export const useUnit = (parameter: Parameter) =>

@@ -15,6 +15,7 @@ export type Server = Awaited<ReturnType<typeof startServer>>;
 export async function startServer(
   command: 'serve' | 'demo' = 'serve',
   settings: Record<string, string> = {},
+  cli = CLI,
 ) {
   const dataDir = await mkdtemp(join(tmpdir(), 'reef-e2e-'));
   const env = {
@@ -24,7 +25,7 @@ export async function startServer(
     MASTER_KEY: randomBytes(32).toString('base64'),
     ...settings,
   };
-  const child = spawn(process.execPath, [CLI, command], {
+  const child = spawn(process.execPath, [cli, command], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -42,7 +43,7 @@ export async function startServer(
     url,
     dataDir,
     cli: (...args: string[]) =>
-      promisify(execFile)(process.execPath, [CLI, ...args], { env }),
+      promisify(execFile)(process.execPath, [cli, ...args], { env }),
     async stop() {
       child.kill();
       await exited;
