@@ -3,6 +3,7 @@ import { Grid } from '@/components/Grid';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
+import { DroppedNotice } from '@/components/sync/Dropped';
 import { SyncProgress } from '@/components/sync/SyncProgress';
 import { NoTanks } from '@/components/tanks/NoTanks';
 import { TankCard } from '@/components/tanks/TankCard';
@@ -30,6 +31,7 @@ export function HomeScreen() {
       }
     >
       <SyncProgress />
+      <DroppedNotice />
       <Loaded query={query}>
         {(tanks) =>
           tanks.length === 0 ? (
