@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { inDays, startAtNoon } from './support/fixedDay';
 import { deleteRecord, press, textbox } from './support/screens';
+import { actApart } from './support/twoDevices';
 
 test('equipment is added, serviced, edited and deleted', async ({
   page,
@@ -39,4 +40,34 @@ test('equipment is added, serviced, edited and deleted', async ({
   await deleteRecord(page, 'equipment');
   await expect(page.getByText('No equipment yet')).toBeVisible();
   await expect.poll(() => keeper.stored('equipment')).toEqual([]);
+});
+
+test('a service survives a new brand on another device', async ({
+  page,
+  keeper,
+}) => {
+  const tankId = await keeper.addTank();
+  await keeper.add('equipment', {
+    tankId,
+    name: 'Skimmer',
+    serviceEveryDays: 90,
+  });
+  await actApart(
+    page,
+    async (device) => {
+      await keeper.open(device, `/tanks/${tankId}/equipment`);
+      await expect(device.getByText('Service due')).toBeVisible();
+    },
+    (first) => press(first, 'Serviced: Skimmer'),
+    async (later) => {
+      await press(later, 'Skimmer');
+      await textbox(later, 'Brand').fill('Tidal');
+      await press(later, 'Save equipment');
+    },
+  );
+  await expect(page.getByText('Tidal')).toBeVisible();
+  await expect(page.getByText('Due in 90 days')).toBeVisible();
+  expect(await keeper.stored('equipment')).toMatchObject([
+    { brand: 'Tidal', lastServiceAt: expect.any(String) },
+  ]);
 });

@@ -1,3 +1,5 @@
+import { dateText } from '@reef/core/time/dateText';
+import { shiftDate } from '@reef/core/time/zoned';
 import { expect, test } from './support/fixtures';
 import { inDays, startAtNoon } from './support/fixedDay';
 import { logTest } from './support/logTest';
@@ -8,6 +10,7 @@ import {
   select,
   textbox,
 } from './support/screens';
+import { actApart } from './support/twoDevices';
 
 test.beforeEach(({ page }) => startAtNoon(page));
 
@@ -279,4 +282,33 @@ test('a logged test completes the Testing tasks that ask for it, once a day', as
     page.getByTestId('completed-tasks').getByRole('button'),
   ).toHaveText([/Check magnesium/, /Weekly tests/]);
   await expect.poll(nextDues(keeper)).toEqual([inDays(7), inDays(7)]);
+});
+
+test('a new name and schedule survive Done on another device', async ({
+  page,
+  keeper,
+}) => {
+  const nextDue = '2020-01-01';
+  await keeper.add('task', dueTask(await keeper.addTank(), { nextDue }));
+  await actApart(
+    page,
+    async (device) => {
+      await keeper.open(device, '/maintenance');
+      await expect(device.getByTestId('due-tasks')).toContainText('overdue');
+    },
+    async (first) => {
+      await press(first, 'Change water');
+      await textbox(first, 'Title').fill('Big change');
+      await choose(first, 'Fortnightly');
+      await press(first, 'Save task');
+    },
+    (later) => press(later, 'Done: Change water'),
+  );
+  expect(await keeper.stored('task')).toMatchObject([
+    { title: 'Big change', scheduleType: 'fortnightly' },
+  ]);
+  const [{ doneOn }] = await keeper.stored('taskCompletion');
+  await expect(page.getByTestId('upcoming-tasks')).toContainText(
+    dateText(shiftDate(doneOn, 14)),
+  );
 });

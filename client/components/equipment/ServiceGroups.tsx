@@ -34,9 +34,9 @@ function EquipmentRow({ item }: { item: Item }) {
       lastServiceAt: localDate(now, timeZone),
     };
     write.mutate({
-      writes: [{ kind: 'equipment', id, data }],
+      writes: [{ kind: 'equipment', id, data, base: equipment }],
       done: `“${name}” serviced today`,
-      undo: [{ kind: 'equipment', id, data: equipment }],
+      undo: [{ kind: 'equipment', id, data: equipment, base: data }],
     });
   };
   return (

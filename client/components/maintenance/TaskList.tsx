@@ -19,14 +19,16 @@ function TaskRow({ item, nameTank }: { item: TaskItem; nameTank?: boolean }) {
   const markDone = useMarkDone();
   const tank = useTank(task.tankId);
   const upcoming = daysAway > 0;
-  const summary = [nameTank && tank?.name, describeSchedule(task)]
-    .filter(Boolean)
-    .join(' · ');
+  const lines = [
+    nameTank && tank?.name,
+    describeSchedule(task),
+    upcoming && dateText(dueOn),
+  ];
   return (
     <ListRow
       {...categoryLook(task.category)}
       title={task.title}
-      detail={upcoming ? `${summary}\n${dateText(dueOn)}` : summary}
+      detail={lines.filter(Boolean).join('\n')}
       badges={
         <>
           {/* The list's heading says “Due today”. */}

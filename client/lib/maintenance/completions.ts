@@ -16,10 +16,11 @@ type Completion = Identified<'taskCompletion'>;
 
 const LOCK = 'completions';
 
-const saving = (task: Task): Write => ({
+const changing = (base: Task, data: Task): Write => ({
   kind: 'task',
-  id: task.id,
-  data: task,
+  id: base.id,
+  base,
+  data,
 });
 
 function completing(
@@ -31,7 +32,7 @@ function completing(
   const dates = storedDates(task, history, [...history, completion], timeZone);
   const writes: Write[] = [
     { kind: 'taskCompletion', id: completion.id, data: completion },
-    saving({ ...task, ...dates }),
+    changing(task, { ...task, ...dates }),
   ];
   return { writes, nextDue: dates.nextDue };
 }
@@ -109,7 +110,7 @@ export async function redateTask(
   return redated.nextDue === task.nextDue &&
     redated.derivedDue === task.derivedDue
     ? { writes: [], undo: [] }
-    : { writes: [saving(redated)], undo: [saving(task)] };
+    : { writes: [changing(task, redated)], undo: [changing(redated, task)] };
 }
 
 export const undoCompletion = (store: RecordStore, removed: Completion) =>
