@@ -1,7 +1,11 @@
+import { strFromU8, unzipSync } from 'fflate';
 import { stockTank } from './support/dosing';
 import { expect, test } from './support/fixtures';
 import { daysAgo } from './support/keeper';
-import { deleteRecord, press, textbox } from './support/screens';
+import { openLog } from './support/logTest';
+import { grantPremium } from './support/premium';
+import { choose, deleteRecord, press, textbox } from './support/screens';
+import { download } from './support/transfer';
 
 const entries = (page) => page.getByTestId('journal-month').getByRole('button');
 
@@ -27,6 +31,19 @@ test('a note needs no reading, and is edited and deleted', async ({
   await expect(page.getByText('Nothing recorded yet')).toBeVisible();
 });
 
+test('a note alone on the test form goes to the journal', async ({
+  page,
+  keeper,
+}) => {
+  await keeper.open(page, `/tanks/${await keeper.addTank()}/journal`);
+  await openLog(page);
+  await textbox(page, 'Note').fill('Started GFO');
+  await press(page, 'Save note');
+  await expect(entries(page)).toHaveText([/^Started GFO/]);
+  await openLog(page);
+  await expect(textbox(page, 'Note')).toHaveValue('');
+});
+
 /** One event of each kind, the oldest of them half a year ago. */
 async function eventfulTank(keeper) {
   const { tankId, productId, planId } = await stockTank(keeper, {
@@ -35,8 +52,8 @@ async function eventfulTank(keeper) {
   const dateOf = (days) => daysAgo(days).slice(0, 10);
   const rate = { tankId, productId, planId, pumped: false };
   await keeper.addMany('doseRate', [
-    { ...rate, mlPerDay: 30, since: daysAgo(180) },
-    { ...rate, mlPerDay: 36, since: daysAgo(9) },
+    { ...rate, mlPerDay: 30, startsAt: daysAgo(180) },
+    { ...rate, mlPerDay: 36, startsAt: daysAgo(9) },
   ]);
   await keeper.add('journalNote', {
     tankId,
@@ -81,4 +98,55 @@ test('one list holds notes, dose changes, water changes and livestock', async ({
     'Alk mix set to 30 ml a day',
   );
   await expect(page.getByText('Show before')).toBeHidden();
+});
+
+test('a chart flags the journal, steps the dose, and names what came with a trend', async ({
+  page,
+  keeper,
+}) => {
+  const tankId = await eventfulTank(keeper);
+  await keeper.addMany(
+    'reading',
+    [8.7, 8.7, 8.7, 8.7, 8.7, 8.4, 8.1, 7.8, 7.5].map((value, week) => ({
+      tankId,
+      paramKey: 'alkalinity',
+      source: 'manual',
+      value,
+      takenAt: daysAgo(7 * (8 - week)),
+    })),
+  );
+  await keeper.open(page, `/tanks/${tankId}/parameters/alkalinity`);
+  await choose(page, '90 days');
+  const around = page.getByTestId('around-start');
+  await expect(around).toContainText('Started GFO');
+  await expect(around).not.toContainText('raised');
+  await expect(page.getByTestId('dose-line')).toHaveAccessibleName(
+    /^Alk mix a day: 30 ml from .*, 36 ml from/,
+  );
+  for (const name of ['Note', 'Dosing', 'Livestock', 'Water change']) {
+    await expect(page.getByTestId(`${name} marks`)).toBeVisible();
+  }
+  await page.getByTestId('chart-area').scrollIntoViewIfNeeded();
+  const flag = await page.getByTestId('Note marks').boundingBox();
+  await page.mouse.move(flag.x + 2, flag.y + 6);
+  await expect(page.getByTestId('chart-readout')).toContainText('Started GFO');
+});
+
+test('notes and dose changes are in the CSV and the AI export', async ({
+  page,
+  keeper,
+  server,
+}) => {
+  await grantPremium(server, keeper);
+  await keeper.open(page, `/tanks/${await eventfulTank(keeper)}`);
+  await press(page, 'Export');
+  await press(page, 'Select all');
+  const files = unzipSync((await download(page, 'Download CSV')).bytes);
+  expect(strFromU8(files['Journal notes.csv'])).toContain('Started GFO');
+  expect(strFromU8(files['Dose rates.csv'])).toMatch(
+    /Alk mix.*,30,[^]*Alk mix.*,36,/,
+  );
+  await choose(page, 'AI text');
+  const { bytes } = await download(page, 'Download');
+  expect(bytes.toString()).toMatch(/Journal notes[^]*Started GFO/);
 });

@@ -2,10 +2,11 @@ import { stockTank, travelOffline } from './support/dosing';
 import { expect, test } from './support/fixtures';
 import { daysAgo } from './support/keeper';
 import { deleteRecord, press, textbox } from './support/screens';
+import { actApart } from './support/twoDevices';
 
 const ratesOf = (keeper) => async () =>
   (await keeper.stored('doseRate')).sort((a, b) =>
-    a.since.localeCompare(b.since),
+    a.startsAt.localeCompare(b.startsAt),
   );
 
 async function setAmount(page, ml: number) {
@@ -83,32 +84,28 @@ test('a pump that has been running for a while is dated back', async ({
 
 test('rates changed on two offline devices are both kept', async ({
   page,
-  browser,
   keeper,
 }) => {
   const { path, tankId, productId } = await stockTank(keeper);
   const dosedAt = daysAgo(20);
   await keeper.add('doseLog', { tankId, productId, ml: 30, dosedAt });
-  const other = await (await browser.newContext()).newPage();
-  for (const device of [page, other]) {
-    await keeper.open(device, path);
-    await expect(device.getByTestId('doses')).toContainText('30 ml');
-    await device.context().setOffline(true);
-  }
-  await setAmount(page, 35);
-  await setAmount(other, 40);
-  for (const device of [other, page]) await device.context().setOffline(false);
-
-  await expect(page.getByText('Pending sync')).toHaveCount(0);
+  await actApart(
+    page,
+    async (device) => {
+      await keeper.open(device, path);
+      await expect(device.getByTestId('doses')).toContainText('30 ml');
+    },
+    (first) => setAmount(first, 35),
+    (later) => setAmount(later, 40),
+  );
   await expect
     .poll(ratesOf(keeper))
     .toMatchObject([
-      { mlPerDay: 30, since: dosedAt },
+      { mlPerDay: 30, startsAt: dosedAt },
       { mlPerDay: 35 },
       { mlPerDay: 40 },
     ]);
   expect(await keeper.stored('dosePlan')).toMatchObject([{ mlPerDay: 40 }]);
-  await other.context().close();
 });
 
 test('a rate that a program changed on the plan alone counts from that change', async ({
@@ -121,18 +118,18 @@ test('a rate that a program changed on the plan alone counts from that change', 
     type: 'two_part',
   });
   const planId = crypto.randomUUID();
-  const since = daysAgo(10);
+  const startsAt = daysAgo(10);
   await keeper.add('bottle', {
     productId,
     capacityMl: 1000,
     remainingMl: 1000,
-    levelSetAt: since,
+    levelSetAt: startsAt,
   });
   await keeper.add('doseRate', {
     tankId,
     productId,
     planId,
-    since,
+    startsAt,
     mlPerDay: 30,
     pumped: true,
   });
@@ -156,6 +153,6 @@ test('a rate that a program changed on the plan alone counts from that change', 
     .poll(ratesOf(keeper))
     .toMatchObject([
       { mlPerDay: 30 },
-      { mlPerDay: 50, since: updatedAt, pumped: true },
+      { mlPerDay: 50, startsAt: updatedAt, pumped: true },
     ]);
 });

@@ -1,12 +1,25 @@
-import { DAY, startOfLocalDay } from '@reef/core/time/zoned';
-import { useState } from 'react';
+import { doseSteps } from '@reef/core/dosing/dailyDose';
+import { moves } from '@reef/core/dosing/strength';
+import { bearsOn } from '@reef/core/journal/entries';
+import {
+  DAY,
+  MINUTE,
+  nowInstant,
+  startOfLocalDay,
+} from '@reef/core/time/zoned';
+import { useMemo, useState } from 'react';
+import type { TimeRange } from '@/lib/charts/spans';
+import { toast } from '@/lib/feedback/toast';
 import {
   hasEarlier,
   JOURNAL_KINDS,
   loadJournal,
 } from '@/lib/journal/loadJournal';
+import { newId } from '@/lib/store/newId';
 import { useClock } from './clock';
-import { useStoreQuery } from './store';
+import type { Draft } from './drafts';
+import { useGo } from './navigation';
+import { useAction, useStoreQuery } from './store';
 
 const FIRST_DAYS = 90;
 const MORE_DAYS = 365;
@@ -49,4 +62,70 @@ export function useJournal(
     (store) => loadJournal(store, tankId, span, timeZone),
     { enabled },
   ).data;
+}
+
+/** Over longer, the marks would run together into a bar. */
+const LONGEST_CHART = 370 * DAY;
+
+/** What a parameter's chart shows of the journal, and of each product's daily dose. */
+export function useChartJournal(
+  tankId: string,
+  paramKey: string,
+  { from, to }: TimeRange,
+  enabled: boolean,
+) {
+  const { timeZone } = useClock();
+  const isShown = enabled && to - from <= LONGEST_CHART;
+  const journal = useJournal(tankId, from, to, isShown);
+  return useMemo(() => {
+    if (!journal || !isShown) return { flags: [], doses: [] };
+    const { entries, dosing } = journal;
+    // The span ends by the minute, and so before a change that was just saved.
+    const span = { from, to: to + MINUTE };
+    return {
+      flags: entries.filter(
+        (entry) =>
+          entry.time >= from &&
+          entry.time <= span.to &&
+          bearsOn(entry, paramKey),
+      ),
+      doses: dosing.products
+        .filter((product) => moves(product, paramKey))
+        .map(({ id, name }) => ({
+          id,
+          name,
+          steps: doseSteps(id, dosing, span, timeZone),
+        }))
+        .filter(({ steps }) => steps.length > 0)
+        .map((dose) => ({ ...dose, hasEnded: dose.steps.at(-1)!.to < to })),
+    };
+  }, [journal, isShown, paramKey, from, to, timeZone]);
+}
+
+interface TypedNote {
+  tankId: string;
+  text: string;
+  notedAt?: string;
+}
+
+/** Saves a note that was typed on another form, in place of that form's draft. */
+export function useSaveNote(draft: Pick<Draft<object>, 'key' | 'forget'>) {
+  const go = useGo();
+  return useAction(
+    async ({ notedAt = nowInstant(), ...note }: TypedNote, store) => {
+      const data = { ...note, notedAt };
+      await store.write(
+        [{ kind: 'journalNote', id: newId(), data }],
+        draft.key,
+      );
+      draft.forget();
+    },
+    (_, { tankId }) => {
+      go.back();
+      toast.success('Note saved', {
+        label: 'Journal',
+        onPress: () => go.to('Journal', { tankId }),
+      });
+    },
+  );
 }

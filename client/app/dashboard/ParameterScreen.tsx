@@ -3,12 +3,15 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
+import { DoseAdviceCard } from '@/components/advice/DoseAdviceCard';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ParameterChart } from '@/components/charts/ParameterChart';
+import { ShareChart } from '@/components/charts/ShareChart';
 import { Segmented } from '@/components/Choices';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
+import { AroundStart } from '@/components/journal/AroundStart';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { DatedAhead } from '@/components/verdict/DatedAhead';
@@ -17,7 +20,6 @@ import { VerdictCard } from '@/components/verdict/VerdictCard';
 import { useAttention } from '@/hooks/alerts';
 import { useCatalogue } from '@/hooks/parameters';
 import { useChartRange } from '@/hooks/charts';
-import { useCareMarks } from '@/hooks/dosing';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useIsWide } from '@/hooks/theme';
 import { SPANS } from '@/lib/charts/spans';
@@ -26,19 +28,12 @@ function History({ tankId, verdict }: { tankId: string; verdict: Verdict }) {
   const paramKey = verdict.parameter.key;
   const go = useGo();
   const { span, setSpan, range } = useChartRange(tankId, paramKey);
-  const careMarks = useCareMarks(
-    tankId,
-    paramKey,
-    range?.from ?? 0,
-    range?.to ?? 0,
-  );
   const height = useIsWide() ? 320 : 220;
   const onShowAll = () => setSpan('all');
   const chart = range && {
     tankId,
     verdict,
     range,
-    careMarks,
     height,
     onShowAll,
   };
@@ -63,6 +58,11 @@ function History({ tankId, verdict }: { tankId: string; verdict: Verdict }) {
           className="grow"
           onPress={() => go.to('Readings', { tankId, paramKey })}
         />
+        {chart && (
+          <ShareChart tankId={tankId} verdict={verdict}>
+            <ParameterChart form="picture" {...chart} />
+          </ShareChart>
+        )}
       </View>
     </View>
   );
@@ -92,7 +92,10 @@ export function ParameterScreen() {
         {() =>
           verdict ? (
             <>
-              <VerdictCard tankId={tankId} verdict={verdict} />
+              <VerdictCard tankId={tankId} verdict={verdict}>
+                <AroundStart tankId={tankId} verdict={verdict} />
+              </VerdictCard>
+              <DoseAdviceCard tankId={tankId} verdict={verdict} />
               <History tankId={tankId} verdict={verdict} />
               <TrackingSwitch
                 tankId={tankId}

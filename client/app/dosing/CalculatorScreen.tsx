@@ -1,5 +1,6 @@
 import { dailyMl } from '@reef/core/dosing/plans';
 import { NEW_PRODUCT } from '@reef/core/dosing/forms';
+import { moves } from '@reef/core/dosing/strength';
 import { useState } from 'react';
 import { DoseCalculator } from '@/components/dosing/DoseCalculator';
 import { Select } from '@/components/form/ChoiceFields';
@@ -15,12 +16,13 @@ import { useVerdicts } from '@/hooks/verdicts';
 
 const TITLE = 'Dose calculator';
 
-function OpenCalculator({ tankId }: { tankId: string }) {
+function OpenCalculator() {
+  const { tankId, ...asked } = useParams<'DoseCalculator'>();
   const catalogue = useCatalogue();
   const supplies = useSupplies();
   const { verdicts, query } = useVerdicts(tankId);
-  const [chosenId, setChosenId] = useState<string>();
-  const [chosenKey, setChosenKey] = useState('alkalinity');
+  const [chosenId, setChosenId] = useState(asked.productId);
+  const [chosenKey, setChosenKey] = useState(asked.paramKey ?? 'alkalinity');
   if (!supplies.data) return <LoadingScreen title={TITLE} query={supplies} />;
   if (!verdicts) return <LoadingScreen title={TITLE} query={query} />;
 
@@ -32,7 +34,11 @@ function OpenCalculator({ tankId }: { tankId: string }) {
   const usual = linked.find(({ id }) => dailyMl(id, plans) > 0) ?? linked[0];
   const productId = chosenId ?? usual?.id ?? NEW_PRODUCT;
   const product = products.find(({ id }) => id === productId);
-  const parameter = catalogue.get(product?.paramKey ?? chosenKey);
+  const parameter = catalogue.get(
+    product?.paramKey && !(asked.paramKey && moves(product, chosenKey))
+      ? product.paramKey
+      : chosenKey,
+  );
 
   return (
     <Screen narrow title={TITLE}>
@@ -67,7 +73,7 @@ function OpenCalculator({ tankId }: { tankId: string }) {
         tankId={tankId}
         productId={productId}
         parameter={parameter}
-        product={product?.paramKey ? product : undefined}
+        product={product}
         plannedMlPerDay={dailyMl(productId, plans)}
         latest={verdicts.find(
           (verdict) => verdict.parameter.key === parameter.key,
@@ -78,10 +84,9 @@ function OpenCalculator({ tankId }: { tankId: string }) {
 }
 
 export function CalculatorScreen() {
-  const { tankId } = useParams<'DoseCalculator'>();
   return (
     <PremiumOnly feature="dosingCalculator">
-      <OpenCalculator tankId={tankId} />
+      <OpenCalculator />
     </PremiumOnly>
   );
 }

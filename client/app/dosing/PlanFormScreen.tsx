@@ -1,7 +1,8 @@
-import { planFormSchema } from '@reef/core/dosing/forms';
+import { NEW_PRODUCT, planFormSchema } from '@reef/core/dosing/forms';
 import { PlanFields } from '@/components/dosing/PlanFields';
 import { ProductChooser } from '@/components/dosing/ProductChooser';
 import { RateHistory } from '@/components/dosing/RateHistory';
+import { useTypedLabel } from '@/components/dosing/StrengthFields';
 import { RecordForm } from '@/components/form/RecordForm';
 import { LoadingScreen } from '@/components/LoadingScreen';
 import { useSupplies } from '@/hooks/dosing';
@@ -15,8 +16,9 @@ import {
 import { rateWrites } from '@/lib/dosing/rates';
 
 export function PlanFormScreen() {
-  const { tankId, planId } = useParams<'PlanForm'>();
+  const { tankId, planId, ...suggested } = useParams<'PlanForm'>();
   const catalogue = useCatalogue();
+  const labelFor = useTypedLabel();
   const query = useSupplies();
   if (!query.data) return <LoadingScreen title="Plan" query={query} />;
 
@@ -27,15 +29,27 @@ export function PlanFormScreen() {
         ({ plan }) => plan.tankId === tankId && plan.productId === id,
       ),
   );
+  const { paramKey } = suggested;
+  const choice = paramKey
+    ? {
+        productId: NEW_PRODUCT,
+        newProduct: {
+          paramKey,
+          strengthLabel: labelFor(catalogue.get(paramKey)),
+        },
+      }
+    : { productId: suggested.productId ?? firstChoice(unplanned) };
   return (
     <RecordForm
       kind="dosePlan"
       id={planId}
       noun="plan"
       schema={planFormSchema(catalogue)}
+      draftName={Object.values(suggested).join()}
       defaults={{
         tankId,
-        productId: firstChoice(unplanned),
+        ...choice,
+        mlPerDay: Number(suggested.ml) || undefined,
         splits: 1,
         active: true,
         pumped: false,

@@ -16,7 +16,13 @@ import { ProductFormScreen } from './ProductFormScreen';
 declare module '@/lib/navigation/screens' {
   interface ScreenParams {
     Dosing: { tankId: string };
-    PlanForm: { tankId: string; planId?: string };
+    PlanForm: {
+      tankId: string;
+      planId?: string;
+      productId?: string;
+      ml?: string;
+      paramKey?: string;
+    };
     DoseForm: {
       tankId: string;
       doseId?: string;
@@ -26,7 +32,7 @@ declare module '@/lib/navigation/screens' {
     };
     BottleForm: { bottleId?: string } | undefined;
     ProductForm: { productId?: string } | undefined;
-    DoseCalculator: { tankId: string };
+    DoseCalculator: { tankId: string; productId?: string; paramKey?: string };
   }
 }
 

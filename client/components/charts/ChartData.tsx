@@ -16,23 +16,12 @@ import type { DrawnSeries } from './drawnSeries';
 const PIXELS_PER_SLICE = 4;
 const PIXELS_PER_DOT = 7;
 
-export interface CareMark {
-  time: number;
-  kind: 'dose' | 'waterChange';
-}
-
-export const CARE_LOOKS = {
-  dose: { label: 'Dose', shape: 'tick', tone: 'violet' },
-  waterChange: { label: 'Water change', shape: 'square', tone: 'blue' },
-} as const;
-
 export interface ChartDataProps {
   plot: Plot;
   series: DrawnSeries[];
   target: Target;
   /** Drawn over the series: the trend and its forecast. */
   trendLines?: ChartLine[];
-  careMarks?: readonly CareMark[];
 }
 
 /** Memoised, so that moving the pointer redraws none of it. */
@@ -41,7 +30,6 @@ export const ChartData = memo(function ChartData({
   series,
   target,
   trendLines = [],
-  careMarks = [],
 }: ChartDataProps) {
   const colours = useColours();
   const drawn = series.map((each) => ({
@@ -62,7 +50,7 @@ export const ChartData = memo(function ChartData({
         d={at.map(SHAPES[shape]).join('')}
         fill={fill}
         stroke={colours.card}
-        strokeWidth={shape === 'tick' ? 0 : 1}
+        strokeWidth={1}
       />
     );
   const beyond = (points: ChartPoint[], side: 'low' | 'high') =>
@@ -70,14 +58,6 @@ export const ChartData = memo(function ChartData({
       points.filter((point) => rangeOf(point[side], target) === side),
       side,
     );
-  const careSpots = (kind: CareMark['kind']) =>
-    [
-      ...new Set(
-        careMarks
-          .filter((mark) => mark.kind === kind)
-          .map(({ time }) => Math.round(plot.x(time))),
-      ),
-    ].map((x): Spot => [x, plot.bottom - (kind === 'dose' ? 4 : 11)]);
 
   return (
     <>
@@ -146,16 +126,6 @@ export const ChartData = memo(function ChartData({
             </Fragment>
           );
         })}
-        {(['dose', 'waterChange'] as const).map((kind) => (
-          <Fragment key={kind}>
-            {marks(
-              CARE_LOOKS[kind].shape,
-              careSpots(kind),
-              colours[CARE_LOOKS[kind].tone],
-              `${kind}-marks`,
-            )}
-          </Fragment>
-        ))}
       </Svg>
     </>
   );

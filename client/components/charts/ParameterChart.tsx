@@ -4,6 +4,7 @@ import type { Verdict } from '@reef/core/verdict/verdict';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useChartSeries } from '@/hooks/charts';
+import { useChartJournal } from '@/hooks/journal';
 import { useSourceNamer, useUnit } from '@/hooks/verdicts';
 import { upTo } from '@/lib/charts/loadSeries';
 import type { TimeRange } from '@/lib/charts/spans';
@@ -11,7 +12,7 @@ import { trendLinesOf, withForecast } from '@/lib/charts/trendLines';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Loaded } from '../Loaded';
-import { CARE_LOOKS, type CareMark } from './ChartData';
+import { flagLegend } from './ChartFlags';
 import type { ChartLine } from './ChartLines';
 import { type DrawnSeries, dressSeries } from './drawnSeries';
 import { Legend, type LegendEntry } from './Legend';
@@ -23,7 +24,6 @@ interface ParameterChartProps {
   verdict: Verdict;
   range: TimeRange;
   height: number;
-  careMarks?: readonly CareMark[];
   /**
    * `compact` shares its span with other charts. `full` runs on into the
    * forecast and has figures under it. `picture` is `full` with nothing to touch.
@@ -49,8 +49,7 @@ function legendOf(
   series: DrawnSeries[],
   target: Target,
   targetLabel: string,
-  trendLines: LegendEntry[],
-  careMarks: readonly CareMark[] = [],
+  overlays: LegendEntry[],
 ): LegendEntry[] {
   const strays = series.some(({ points }) =>
     points.some(
@@ -69,10 +68,7 @@ function legendOf(
       shape: key.source === 'icp' ? 'diamond' : 'line',
     })),
     strays && { label: 'Out of range', shape: 'up', tone: 'bad' },
-    ...trendLines,
-    ...[...new Set(careMarks.map(({ kind }) => kind))].map(
-      (kind) => CARE_LOOKS[kind],
-    ),
+    ...overlays,
   ];
   return entries.filter((entry) => !!entry);
 }
@@ -82,7 +78,6 @@ export function ParameterChart({
   verdict,
   range: span,
   height,
-  careMarks,
   form,
   onShowAll,
 }: ParameterChartProps) {
@@ -105,6 +100,12 @@ export function ParameterChart({
       }),
     };
   }, [form, span, verdict]);
+  const { flags, doses } = useChartJournal(
+    tankId,
+    parameter.key,
+    span,
+    form !== 'picture',
+  );
   // The verdict above a full chart already gives the target and the newest value.
   const targetLabel =
     form === 'full' ? 'Target' : `Target ${formatRange(target, unit)}`;
@@ -136,17 +137,15 @@ export function ParameterChart({
                   unit,
                   height,
                   trendLines,
-                  careMarks,
+                  flags,
                 }}
+                doses={form === 'full' ? doses : []}
               />
               <Legend
-                entries={legendOf(
-                  series,
-                  target,
-                  targetLabel,
-                  trendLines,
-                  careMarks,
-                )}
+                entries={legendOf(series, target, targetLabel, [
+                  ...trendLines,
+                  ...flagLegend(flags),
+                ])}
               />
               {form === 'full' &&
                 series

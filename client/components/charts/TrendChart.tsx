@@ -1,14 +1,17 @@
+import type { JournalEntry } from '@reef/core/journal/entries';
 import type { Parameter } from '@reef/core/parameters/catalogue';
 import type { Unit } from '@reef/core/parameters/units';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { describePoint } from '@/lib/charts/describePoint';
+import { describeEntries, describePoint } from '@/lib/charts/describePoint';
 import { createPlot, nearestTo } from '@/lib/charts/plot';
 import type { TimeRange } from '@/lib/charts/spans';
 import { AppText } from '../AppText';
 import { ChartData, type ChartDataProps } from './ChartData';
+import { ChartFlags, flagsAt } from './ChartFlags';
 import { ChartGround } from './ChartGround';
 import { ChartPointer } from './ChartPointer';
+import { type DailyDose, DoseLine } from './DoseLine';
 
 interface TrendChartProps extends Omit<ChartDataProps, 'plot'> {
   parameter: Parameter;
@@ -18,6 +21,8 @@ interface TrendChartProps extends Omit<ChartDataProps, 'plot'> {
   readout: 'newest' | 'hint' | 'none';
   unit: Unit;
   height: number;
+  flags: readonly JournalEntry[];
+  doses: readonly DailyDose[];
 }
 
 /** `series` must hold at least one point. */
@@ -28,6 +33,8 @@ export function TrendChart({
   readout: resting,
   unit,
   height,
+  flags,
+  doses,
   ...data
 }: TrendChartProps) {
   const { series, target, trendLines } = data;
@@ -65,13 +72,20 @@ export function TrendChart({
     : -1;
   const index = pickedIndex < 0 ? all.length - 1 : pickedIndex;
   const { name, point } = all[index]!;
-  const readout = describePoint(point, name, parameter, target, unit);
+  const [flagged, setFlagged] = useState<JournalEntry[]>([]);
+  const readout =
+    describeEntries(flagged) ??
+    describePoint(point, name, parameter, target, unit);
+  const pick = (next: typeof picked, entries: JournalEntry[] = []) => {
+    setPicked(entries.length > 0 ? undefined : next);
+    setFlagged(entries);
+  };
 
   return (
     <View>
       {resting !== 'none' && (
         <View testID="chart-readout" className="min-h-12 justify-center pb-1">
-          {pickedIndex < 0 && resting === 'hint' ? (
+          {pickedIndex < 0 && flagged.length === 0 && resting === 'hint' ? (
             <AppText variant="caption">
               Touch or point at the chart to read a value.
             </AppText>
@@ -102,6 +116,7 @@ export function TrendChart({
               className="absolute inset-0 overflow-hidden"
             >
               <ChartGround plot={plot} target={target} today={today} />
+              <ChartFlags plot={plot} flags={flags} />
               <ChartData plot={plot} {...data} />
               {pickedIndex >= 0 && (
                 <>
@@ -129,17 +144,19 @@ export function TrendChart({
                 readout={`${readout.value}, ${readout.context}`}
                 index={index}
                 count={all.length}
-                onPoint={(x, y) => setPicked(nearestTo(all, plot, x, y))}
+                onPoint={(x, y) =>
+                  pick(nearestTo(all, plot, x, y), flagsAt(flags, plot, x, y))
+                }
                 onStep={(by) =>
-                  setPicked(
-                    all[Math.max(0, Math.min(all.length - 1, index + by))],
-                  )
+                  pick(all[Math.max(0, Math.min(all.length - 1, index + by))])
                 }
               />
             )}
           </>
         )}
       </View>
+      {plot &&
+        doses.map((dose) => <DoseLine key={dose.id} plot={plot} {...dose} />)}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { type DoseFigures, doseQuestionSchema } from '@reef/core/dosing/forms';
+import { strengthFor } from '@reef/core/dosing/strength';
 import type { Parameter } from '@reef/core/parameters/catalogue';
 import { exactValue } from '@reef/core/parameters/exactValue';
 import { formatRange, withUnit } from '@reef/core/parameters/format';
@@ -24,7 +25,6 @@ interface DoseCalculatorProps {
   tankId: string;
   productId: string;
   parameter: Parameter;
-  /** Absent where it isn't linked to this parameter. */
   product?: RecordData<'product'>;
   plannedMlPerDay: number;
   latest?: Pick<Verdict, 'newest' | 'stale'>;
@@ -46,7 +46,13 @@ export function DoseCalculator({
     current: measured,
     target: parameter.ceilingOnly ? undefined : (band.min + band.max) / 2,
     volumeLiters: useTank(tankId)?.volumeLiters,
-    strengthLabel: labelFor(parameter, product),
+    strengthLabel: labelFor(
+      parameter,
+      product && {
+        ...product,
+        effectPerMlPer100L: strengthFor(product, parameter.key),
+      },
+    ),
   });
   const figures = schema.safeParse(useWatch({ control })).data;
 
@@ -60,6 +66,13 @@ export function DoseCalculator({
     [subscribe, trigger],
   );
 
+  // A known strength goes last, so that the dose shows without scrolling past it.
+  const isLabelled = !!product && !!strengthFor(product, parameter.key);
+  const strengthGroup = (
+    <FormGroup title="Strength">
+      <StrengthFields control={control} parameter={parameter} />
+    </FormGroup>
+  );
   return (
     <>
       {latest?.stale && (
@@ -92,9 +105,7 @@ export function DoseCalculator({
           unit={volumeUnit(settings)}
         />
       </FormGroup>
-      <FormGroup title="Strength">
-        <StrengthFields control={control} parameter={parameter} />
-      </FormGroup>
+      {!isLabelled && strengthGroup}
       <DoseResult
         {...subject}
         figures={figures}
@@ -103,6 +114,7 @@ export function DoseCalculator({
           figures?.current === measured ? latest?.newest.takenAt : undefined
         }
       />
+      {isLabelled && strengthGroup}
     </>
   );
 }

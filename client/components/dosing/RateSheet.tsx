@@ -34,14 +34,14 @@ interface OpenRateProps {
 function OpenRate({ rate, rates, onClose }: OpenRateProps) {
   const write = useWrite();
   const { after, before, alike } = roomToRedate(rate, rates);
-  const since = pastInstant
+  const startsAt = pastInstant
     .refine((time) => Date.parse(time) > after, {
       error: () => `Choose a time after the change of ${momentText(after)}`,
     })
     .refine((time) => Date.parse(time) < before, {
       error: () => `Choose a time before the change of ${momentText(before)}`,
     });
-  const form = useZodForm(z.object({ since }), { since: rate.since });
+  const form = useZodForm(z.object({ startsAt }), { startsAt: rate.startsAt });
   const change = (writes: Write[], gone: Rates, done: string) =>
     write.mutate(
       {
@@ -51,9 +51,9 @@ function OpenRate({ rate, rates, onClose }: OpenRateProps) {
       },
       { onSuccess: onClose },
     );
-  const save = form.handleSubmit(({ since }) => {
-    const covered = alike.filter(({ from }) => from >= Date.parse(since));
-    change([saving({ ...rate, since })], covered, 'Date saved');
+  const save = form.handleSubmit(({ startsAt }) => {
+    const covered = alike.filter(({ from }) => from >= Date.parse(startsAt));
+    change([saving({ ...rate, startsAt })], covered, 'Date saved');
   });
   return (
     <Sheet
@@ -75,7 +75,7 @@ function OpenRate({ rate, rates, onClose }: OpenRateProps) {
     >
       <DateTimeField
         control={form.control}
-        name="since"
+        name="startsAt"
         label="From"
         hint="When the tank began to get this, if that wasn't when you saved it"
       />

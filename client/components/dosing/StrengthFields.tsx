@@ -3,6 +3,7 @@ import type { Parameter } from '@reef/core/parameters/catalogue';
 import { displayUnit, type Unit } from '@reef/core/parameters/units';
 import { VOLUME_UNITS, volumeUnit } from '@reef/core/parameters/volume';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 import { useSettings } from '@/hooks/settings';
 import { AppText } from '../AppText';
 import { SelectField } from '../form/ChoiceFields';
@@ -44,7 +45,7 @@ export function StrengthFields<T extends FieldValues>({
   });
   const { units } = parameter;
   return (
-    <>
+    <View className="gap-3">
       <AppText variant="caption">
         Type it as the label gives it, such as “5 ml raises 100 US gal by 0.1
         dKH”.
@@ -70,6 +71,6 @@ export function StrengthFields<T extends FieldValues>({
           />
         )}
       </Grid>
-    </>
+    </View>
   );
 }

@@ -11,6 +11,7 @@ import { correctedNow, MINUTE, nowInstant } from '@reef/core/time/zoned';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import type { Draft } from '@/hooks/drafts';
+import { useSaveNote } from '@/hooks/journal';
 import { useCatalogue } from '@/hooks/parameters';
 import { type RowsDraft, useRowChange, useRowFocus } from '@/hooks/readings';
 import { useSettings } from '@/hooks/settings';
@@ -91,20 +92,20 @@ export function TestForm({
     problem: string;
   }>();
 
+  const saveNote = useSaveNote(draft);
+  const isOnlyNote = !!isNew && !!note.trim() && !rows.some(isFilled);
+
   function save() {
     const problem =
       firstProblem() ??
-      (rows.some(isFilled)
+      (rows.some(isFilled) || isOnlyNote
         ? timeProblem(takenAt)
         : 'Enter at least one value.');
     if (problem) return setRefusal({ typed, problem });
     const chosenTime = (isNew ? takenAt : typed.takenAt) ?? NOW;
-    onSave({
-      tankId,
-      rows: typed.rows,
-      takenAt: chosenTime === NOW ? undefined : chosenTime,
-      note: typed.note,
-    });
+    const time = chosenTime === NOW ? undefined : chosenTime;
+    if (isOnlyNote) saveNote.mutate({ tankId, text: note, notedAt: time });
+    else onSave({ tankId, rows: typed.rows, takenAt: time, note: typed.note });
   }
 
   function add(match: Match) {
@@ -130,8 +131,8 @@ export function TestForm({
       footer={
         <SaveFooter
           ref={saveButton}
-          label="Save test"
-          busy={saving}
+          label={isOnlyNote ? 'Save note' : 'Save test'}
+          busy={saving || saveNote.isPending}
           problem={refusal?.typed === typed ? refusal.problem : undefined}
           onPress={save}
         />

@@ -1,4 +1,5 @@
 import type { ChartPoint } from '@reef/core/charts/points';
+import type { JournalEntry } from '@reef/core/journal/entries';
 import type { Parameter } from '@reef/core/parameters/catalogue';
 import {
   formatMeasured,
@@ -29,4 +30,16 @@ export function describePoint(
     value: `${formatMeasured(reading, parameter, unit, target)}${range === 'in' ? '' : `, ${range}`}`,
     context: [when, source, reading.note].filter(Boolean).join(' · '),
   };
+}
+
+/** The readout for the journal's entries under a finger, if there are any. */
+export function describeEntries([first, ...others]: readonly JournalEntry[]) {
+  return (
+    first && {
+      value: first.text,
+      context: [dateText(first.time), ...others.map(({ text }) => text)].join(
+        ' · ',
+      ),
+    }
+  );
 }

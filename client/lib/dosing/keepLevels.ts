@@ -1,6 +1,6 @@
 import { type BottleLevel } from '@reef/core/dosing/bottles';
 import { nowInstant } from '@reef/core/time/zoned';
-import type { RecordStore, Write } from '../store/recordStore';
+import type { RecordStore } from '../store/recordStore';
 import { loadLevels } from './supplies';
 
 export const isShared = (levels: BottleLevel[], productId: string) =>
@@ -9,17 +9,14 @@ export const isShared = (levels: BottleLevel[], productId: string) =>
   );
 
 /** Stores a level as it stands, so that it no longer rests on what came before. */
-export function settled({
-  bottle,
-  remainingMl,
-  sharedMl,
-}: BottleLevel): Write[] {
+export function settled({ bottle, remainingMl, sharedMl }: BottleLevel) {
   if (remainingMl + sharedMl === 0 && bottle.remainingMl === 0) return [];
   const levelSetAt = remainingMl > 0 ? nowInstant() : bottle.levelSetAt;
   return [
     {
-      kind: 'bottle',
+      kind: 'bottle' as const,
       id: bottle.id,
+      base: bottle,
       data: { ...bottle, remainingMl, levelSetAt },
     },
   ];
@@ -37,12 +34,13 @@ export async function keepOtherLevels(store: RecordStore, bottleId: string) {
     ({ bottle }) => bottle.productId === productId && bottle.id !== bottleId,
   );
   const moved = productId && isShared(levels, productId) ? others : [];
+  const writes = moved.flatMap(settled);
   return {
-    writes: moved.flatMap(settled),
-    undo: moved.map(({ bottle }): Write => ({
-      kind: 'bottle',
-      id: bottle.id,
-      data: bottle,
+    writes,
+    undo: writes.map(({ base, data, ...write }) => ({
+      ...write,
+      base: data,
+      data: base,
     })),
   };
 }

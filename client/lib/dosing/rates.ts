@@ -25,7 +25,7 @@ const identified = (rate: Rate): Identified<'doseRate'> => ({
     'doseRate',
     rate.planId,
     rate.productId,
-    rate.since,
+    rate.startsAt,
     rate.mlPerDay,
   ),
 });
@@ -106,8 +106,10 @@ export async function loadDosing(
     doses,
     rates: rates.filter(isHere),
   } satisfies Dosing;
-  return { ...dosing, plans: plans.filter(isHere) };
+  return { ...dosing, plans: plans.filter(isHere), readAt: correctedNow() };
 }
+
+export type LoadedDosing = Awaited<ReturnType<typeof loadDosing>>;
 
 /** The rates that go with saving a plan: any that it still lacks, then the new one. */
 export async function rateWrites(

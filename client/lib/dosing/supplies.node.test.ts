@@ -103,20 +103,20 @@ test('ten years of finished bottles are known without reading a dose', async () 
 test('setting one bottle’s level, or deleting a tank, leaves what a pump took', async () => {
   const store = createStore(createMemoryStorage());
   const display = tank();
-  const since = iso(Date.now() - 10 * DAY);
+  const startsAt = iso(Date.now() - 10 * DAY);
   const [open, spare] = [400, 1000].map((remainingMl) =>
     write('bottle', {
       productId,
       capacityMl: 1000,
       remainingMl,
-      levelSetAt: since,
+      levelSetAt: startsAt,
     }),
   );
   const pump = {
     tankId: display.id,
     productId,
     planId: randomUUID(),
-    since,
+    startsAt,
     mlPerDay: 30,
     pumped: true,
   };

@@ -49,7 +49,7 @@ export async function hasEarlier(
     store.readings({ ...one, source: 'manual' }),
   ]);
   const dates = [
-    ...rates.map(({ since }) => since),
+    ...rates.map(({ startsAt }) => startsAt),
     ...livestock.flatMap(({ acquiredAt, leftAt }) => [acquiredAt, leftAt]),
   ];
   return (

@@ -161,9 +161,9 @@ test('a bottle never shows more than it holds', () => {
 
 test('a pump draws by its dated rates, and then from the spare', () => {
   const rates = [
-    aRate({ since: onDay(-50) }),
-    aRate({ since: onDay(10), mlPerDay: 40 }),
-    aRate({ since: onDay(30), mlPerDay: 0 }),
+    aRate({ startsAt: onDay(-50) }),
+    aRate({ startsAt: onDay(10), mlPerDay: 40 }),
+    aRate({ startsAt: onDay(30), mlPerDay: 0 }),
   ];
   const bottles = [aBottle(), aBottle({ id: 'spare', levelSetAt: onDay(5) })];
   expect(left(bottles, { rates }, day(10))).toEqual([700, 1000]);

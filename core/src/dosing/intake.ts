@@ -1,4 +1,6 @@
 import type { Identified, RecordData } from '../records/kinds';
+import { DAY } from '../time/zoned';
+import type { Intake } from './advice/intake';
 import { sumOf } from './amounts';
 import { riseFrom } from './guidedDose';
 import { mlBetween, pumpedPart, type RateSpan } from './rates';
@@ -11,13 +13,6 @@ export interface Dosing {
   products: readonly Identified<'product'>[];
   rates: readonly RateSpan[];
   doses: readonly Dose[];
-}
-
-/** Millilitres that went in evenly between two times. A logged dose takes no time. */
-export interface Intake {
-  from: number;
-  to: number;
-  ml: number;
 }
 
 function between(productId: string, dosing: Dosing, from: number, to: number) {
@@ -61,20 +56,6 @@ export function intakeOf(
   ];
 }
 
-/** The logged doses that were the plan's, beside what it asked for by hand. */
-export function routineMl(
-  productId: string,
-  dosing: Dosing,
-  from: number,
-  to: number,
-) {
-  const { doses, plannedByHandMl } = between(productId, dosing, from, to);
-  return {
-    logged: sumOf(doses.filter(({ extra }) => !extra)),
-    planned: plannedByHandMl,
-  };
-}
-
 /** What was dosed beyond the plan, which only replaces what the tank uses. */
 export function surplusMl(
   productId: string,
@@ -82,9 +63,9 @@ export function surplusMl(
   from: number,
   to: number,
 ) {
-  const { doses } = between(productId, dosing, from, to);
-  const { logged, planned } = routineMl(productId, dosing, from, to);
-  return sumOf(doses) - Math.min(logged, planned);
+  const { doses, plannedByHandMl } = between(productId, dosing, from, to);
+  const routine = sumOf(doses.filter(({ extra }) => !extra));
+  return sumOf(doses) - Math.min(routine, plannedByHandMl);
 }
 
 interface Reckoning {
@@ -110,4 +91,47 @@ export function riseSince(dosing: Dosing, from: number, reckoning: Reckoning) {
     const ml = surplusMl(product.id, dosing, from, lastDose);
     return sum + riseFrom(ml, strength ?? 0, volumeLiters);
   }, 0);
+}
+
+/** Logs that come to less than this of a plan leave what went in unknown. */
+const LOGGED = { days: 14, leastShare: 0.8, slackDays: 1.5 };
+
+/**
+ * The time, no earlier than `start`, from which a planned product is on record
+ * without a break. It is undefined if the latest doses by hand aren't logged.
+ */
+export function recordedFrom(
+  productId: string,
+  dosing: Dosing,
+  start: number,
+  now: number,
+) {
+  const rates = dosing.rates.filter((rate) => rate.productId === productId);
+  const byHand = rates.filter(
+    ({ pumped, mlPerDay }) => !pumped && mlPerDay > 0,
+  );
+  const logs = between(productId, dosing, start, now).doses.filter(
+    ({ extra }) => !extra,
+  );
+  const beginnings = [
+    ...rates.map(({ from }) => from),
+    ...logs.map(({ at }) => at),
+  ];
+  if (beginnings.length === 0) return undefined;
+
+  for (let to = now; to === now || to - LOGGED.days * DAY >= start; to -= DAY) {
+    const from = Math.max(start, to - LOGGED.days * DAY);
+    const due = byHand.filter((rate) => rate.from < to && rate.to > from);
+    const slack =
+      LOGGED.slackDays * Math.max(0, ...due.map(({ mlPerDay }) => mlPerDay));
+    const logged = sumOf(logs.filter(({ at }) => at >= from && at <= to));
+    if (logged >= LOGGED.leastShare * mlBetween(due, from, to) - slack)
+      continue;
+    // Going back, a break first shows at the early end of the fortnight.
+    const resumed =
+      to < now ? logs.map(({ at }) => at).filter((at) => at >= from) : [];
+    const time = Math.min(Math.max(...due.map((rate) => rate.to)), ...resumed);
+    return time <= now ? time : undefined;
+  }
+  return Math.max(start, Math.min(...beginnings));
 }

@@ -7,7 +7,7 @@ const missing = (plans, rates) =>
   unrecordedRates(plans, rates).map(({ rate }) => rate);
 
 test('a plan that matches its newest rate, or never ran, needs no record', () => {
-  const rates = [aRate({ since: onDay(1) }), aRate({ mlPerDay: 20 })];
+  const rates = [aRate({ startsAt: onDay(1) }), aRate({ mlPerDay: 20 })];
   expect(missing([aPlan({ pumped: true })], rates)).toEqual([]);
   expect(missing([aPlan({ active: false })], [])).toEqual([]);
 });
@@ -37,7 +37,7 @@ test('a change made on a slow clock still comes last', () => {
 
 test('a rate that two devices both recorded is one change', () => {
   const rates = [30, 36, 36].map((mlPerDay, at) =>
-    aRate({ mlPerDay, since: onDay(at) }),
+    aRate({ mlPerDay, startsAt: onDay(at) }),
   );
   expect(rateChanges(rateSpans(rates)).map(({ rate }) => rate.from)).toEqual([
     day(0),
@@ -52,7 +52,7 @@ const dosing = (rates, doses) => ({
 });
 
 test('what went in is the pump’s rates and the logged doses, never both', () => {
-  const rates = [aRate({ pumped: false }), aRate({ since: onDay(2) })];
+  const rates = [aRate({ pumped: false }), aRate({ startsAt: onDay(2) })];
   const doses = [
     aDose({ dosedAt: onDay(1) }),
     aDose({ dosedAt: onDay(3) }),

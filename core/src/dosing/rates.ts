@@ -10,16 +10,16 @@ export type Rate = RecordData<'doseRate'>;
 export type RateSpan<R extends Rate = Rate> = R & { from: number; to: number };
 
 /** A plan that is given another product ends one line of rates and starts another. */
-const lineOf = ({ planId, tankId, productId }: Omit<Rate, 'since'>) =>
+const lineOf = ({ planId, tankId, productId }: Omit<Rate, 'startsAt'>) =>
   `${planId} ${tankId} ${productId}`;
 
-const isSameRate = (a: Omit<Rate, 'since'>, b: Omit<Rate, 'since'>) =>
+const isSameRate = (a: Omit<Rate, 'startsAt'>, b: Omit<Rate, 'startsAt'>) =>
   a.mlPerDay === b.mlPerDay && (a.mlPerDay === 0 || a.pumped === b.pumped);
 
 /** Each plan's rates in turn, oldest first. */
 export function rateSpans<R extends Rate>(rates: readonly R[]): RateSpan<R>[] {
   const dated = rates
-    .map((rate) => ({ ...rate, from: Date.parse(rate.since) }))
+    .map((rate) => ({ ...rate, from: Date.parse(rate.startsAt) }))
     .sort((a, b) => a.from - b.from || a.mlPerDay - b.mlPerDay);
   return [...groupBy(dated, lineOf).values()]
     .flatMap((line) =>
@@ -29,7 +29,7 @@ export function rateSpans<R extends Rate>(rates: readonly R[]): RateSpan<R>[] {
 }
 
 export interface UnrecordedRate {
-  rate: Omit<Rate, 'since'>;
+  rate: Omit<Rate, 'startsAt'>;
   /** The start of its plan's newest rate. A plan with no rates has none. */
   after?: number;
 }
@@ -45,7 +45,7 @@ export function unrecordedRates(
   const newest = rateSpans(rates).filter(({ to }) => to === Infinity);
   const lastOf = new Map(newest.map((rate) => [rate.planId, rate]));
   const held = new Map(newest.map((rate) => [lineOf(rate), rate]));
-  const wanted = new Map<string, Omit<Rate, 'since'>>();
+  const wanted = new Map<string, Omit<Rate, 'startsAt'>>();
   for (const [line, { planId, tankId, productId, pumped }] of held) {
     wanted.set(line, { planId, tankId, productId, pumped, mlPerDay: 0 });
   }
@@ -72,7 +72,7 @@ export const dateRate = (
   time: number,
 ): Rate => ({
   ...rate,
-  since: new Date(Math.max(time, after + 1)).toISOString(),
+  startsAt: new Date(Math.max(time, after + 1)).toISOString(),
 });
 
 export const ratesAt = <S extends RateSpan>(

@@ -39,9 +39,9 @@ test('the journal tells each kind of event once, newest first', () => {
       note: 'New kit',
     })),
     rates: [
-      aRate({ since: onDay(-9) }),
-      aRate({ since: onDay(3), mlPerDay: 36 }),
-      aRate({ since: onDay(9), mlPerDay: 0 }),
+      aRate({ startsAt: onDay(-9) }),
+      aRate({ startsAt: onDay(3), mlPerDay: 36 }),
+      aRate({ startsAt: onDay(9), mlPerDay: 0 }),
     ],
     doses: [
       aDose({ dosedAt: onDay(4) }),
@@ -92,8 +92,8 @@ test('a trend’s start is told by what is near it and out of the routine', () =
 
 test('the daily dose steps with the plan, and with the log where there is none', () => {
   const rates = rateSpans([
-    aRate({ since: onDay(10) }),
-    aRate({ since: onDay(20), mlPerDay: 36 }),
+    aRate({ startsAt: onDay(10) }),
+    aRate({ startsAt: onDay(20), mlPerDay: 36 }),
   ]);
   const doses = [1, 2, 2.1, 15].map((days) =>
     aDose({ dosedAt: onDay(days), ml: 10 }),

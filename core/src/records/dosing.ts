@@ -56,7 +56,7 @@ export const doseRateSchema = z.object({
   tankId: recordId,
   productId,
   planId: recordId,
-  since: instant,
+  startsAt: instant,
   /** 0 once the plan is paused or deleted. */
   mlPerDay: nonNegativeNumber,
   pumped: z.boolean(),

@@ -33,7 +33,7 @@ export const aRate = (fields = {}) => ({
   productId: 'product',
   mlPerDay: 30,
   pumped: true,
-  since: '2026-03-01T08:00:00Z',
+  startsAt: '2026-03-01T08:00:00Z',
   ...fields,
 });
 
