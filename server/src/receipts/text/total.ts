@@ -139,15 +139,17 @@ export function findTotal(lines: string[]) {
   const labelled = lastTotal(figures);
   const [payment, anotherPayment] = figures.filter(isPayment);
 
-  const total = figures.find((figure, index) =>
-    readings.some((reading) => {
+  const total = figures.find((figure, index) => {
+    const isPaidNext = figures[index + 1] === payment && !anotherPayment;
+    if (figure !== labelled && !isPaidNext) return false;
+    return readings.some((reading) => {
       if (reading[index]?.amount !== figure.amount) return false;
       const { addsUp, isPaid, isRepeated } = supportFor(reading, index) ?? {};
-      if (figure === labelled) return addsUp || isPaid || isRepeated;
-      // Under any other label, it must add up and be just what was paid next.
-      const isLast = figures[index + 1] === payment && !anotherPayment;
-      return addsUp && isPaid && isLast;
-    }),
-  );
+      // Under any other label, it must both add up and be what was paid.
+      return figure === labelled
+        ? addsUp || isPaid || isRepeated
+        : addsUp && isPaid;
+    });
+  });
   return total && total.amount / 100;
 }
