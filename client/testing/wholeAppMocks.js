@@ -7,3 +7,7 @@ jest.mock('country-to-currency', () => ({}));
 jest.mock('expo-network', () => ({
   addNetworkStateListener: () => ({ remove() {} }),
 }));
+jest.mock('expo-video', () => ({
+  VideoView: 'VideoView',
+  useVideoPlayer: () => ({ addListener: () => ({ remove() {} }) }),
+}));

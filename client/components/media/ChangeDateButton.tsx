@@ -29,7 +29,12 @@ function DateSheet({ media, onClose }: DateSheetProps) {
       const time = was ? format(was, 'HH:mm:ss') : '12:00';
       const takenAt = parseISO(`${date}T${time}`).toISOString();
       await store.write([
-        { kind: 'media', id: media.id, data: { ...media, takenAt } },
+        {
+          kind: 'media',
+          id: media.id,
+          data: { ...media, takenAt },
+          base: media,
+        },
       ]);
     },
     () => {
