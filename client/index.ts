@@ -2,5 +2,6 @@
 import './global.css';
 import { registerRootComponent } from 'expo';
 import { Root } from './app/Root';
+import './components/widgets/startWidget';
 
 registerRootComponent(Root);

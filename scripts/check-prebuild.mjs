@@ -76,7 +76,31 @@ assert.deepEqual(found(info, /NS(\w+)UsageDescription/g).sort(), [
 for (const text of found(info, /UsageDescription<\/key>\s*<string>(.*)</g))
   assert.match(text, /your tank/, `Not our permission text: ${text}`);
 assert.doesNotMatch(info, /UIBackgroundModes/);
-assert.doesNotMatch(read(`${IOS}/ReefAquariumManager.entitlements`), /<key>/);
+
+// The app and its widget share a group, and ask for nothing else.
+const WIDGET = 'ios/ExpoWidgetsTarget';
+for (const path of [
+  `${IOS}/ReefAquariumManager.entitlements`,
+  `${WIDGET}/ExpoWidgetsTarget.entitlements`,
+]) {
+  assert.deepEqual(found(read(path), /<(?:key|string)>(.*)</g), [
+    'com.apple.security.application-groups',
+    'group.app.reefaquariummanager',
+  ]);
+}
+assert.match(read(`${WIDGET}/DueToday.swift`), /struct DueToday: Widget/);
+assert.match(
+  read(`${IOS}.xcodeproj/project.pbxproj`),
+  /ExpoWidgetsTarget\.appex/,
+);
+assert.match(
+  read(`${ANDROID}/AndroidManifest.xml`),
+  /<receiver android:name="\.widget\.DueToday"/,
+);
+assert.match(
+  read(`${ANDROID}/res/xml/widgetprovider_duetoday.xml`),
+  /updatePeriodMillis="1800000"/,
+);
 
 function autolinked(platform) {
   const cli = createRequire(import.meta.url).resolve('expo/bin/autolinking');
@@ -121,5 +145,5 @@ assert.deepEqual([...permissions].sort(), [
 ]);
 
 console.log(
-  'Both projects have our pictures, SQLCipher and only the permissions in use.',
+  'Both projects have our pictures, the widget, SQLCipher and only the permissions in use.',
 );

@@ -1,15 +1,21 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { agendaOf } from '@reef/core/maintenance/agenda';
 import { upcomingReminders } from '@reef/core/reminders/upcoming';
-import { startOfLocalDay } from '@reef/core/time/zoned';
+import { widgetTimeline } from '@reef/core/reminders/widgetTimeline';
+import {
+  type Clock,
+  correctedNow,
+  startOfLocalDay,
+} from '@reef/core/time/zoned';
 import { use, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { loadTasks } from '@/lib/maintenance/loadTasks';
 import { notifier } from '@/lib/reminders/notifier';
+import type { RecordStore } from '@/lib/store/recordStore';
 import { useClock } from './clock';
 import { useTaskFilter } from './maintenance';
 import { useGo } from './navigation';
-import { useAction, useStoreQuery } from './store';
+import { useAction, useLocalValue, useStoreQuery } from './store';
 
 /** Read again on each return to the app, since system settings can change it. */
 export function useNotifierPermission() {
@@ -53,6 +59,12 @@ export function useReminderTaps() {
   }, [go, root]);
 }
 
+async function loadAgenda(store: RecordStore, clock: Clock) {
+  const { tasks, completions } = await loadTasks(store);
+  const { due, upcoming } = agendaOf(tasks, completions, clock);
+  return [...due, ...upcoming];
+}
+
 /** Planned again when a record that bears on them changes, and each new day. */
 export function useUpcomingReminders(enabled: boolean) {
   const { now, timeZone } = useClock();
@@ -61,11 +73,9 @@ export function useUpcomingReminders(enabled: boolean) {
     ['tank', 'task', 'taskCompletion', 'product', 'dosePlan', 'doseLog'],
     ['reminders', from, timeZone],
     async (store) => {
-      const clock = { now: Date.now(), timeZone };
-      const { tasks, completions } = await loadTasks(store);
-      const { due, upcoming } = agendaOf(tasks, completions, clock);
+      const clock = { now: correctedNow(), timeZone };
       const sources = {
-        tasks: [...due, ...upcoming],
+        tasks: await loadAgenda(store, clock),
         tanks: await store.list('tank'),
         plans: await store.list('dosePlan'),
         products: await store.list('product'),
@@ -73,6 +83,27 @@ export function useUpcomingReminders(enabled: boolean) {
       };
       return upcomingReminders(sources, clock);
     },
+    { enabled },
+  ).data;
+}
+
+/** Off until the keeper turns it on, on each phone. Undefined while unread. */
+export function useWidgetSwitch() {
+  const [{ data }, set] = useLocalValue<boolean>('widget');
+  return [data === undefined ? data : !!data, set] as const;
+}
+
+export function useWidgetTimeline(enabled: boolean) {
+  const clock = useClock();
+  return useStoreQuery(
+    ['tank', 'task', 'taskCompletion'],
+    ['widget', startOfLocalDay(clock.now, 0, clock.timeZone)],
+    async (store) =>
+      widgetTimeline(
+        await store.list('tank'),
+        await loadAgenda(store, clock),
+        clock,
+      ),
     { enabled },
   ).data;
 }

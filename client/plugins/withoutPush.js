@@ -1,7 +1,7 @@
 const { withEntitlementsPlist } = require('expo/config-plugins');
 
-// Reminders are local, but expo-notifications always asks iOS for push. Listed
-// before it in app.json, this runs after it.
+// Nothing is pushed, but expo-notifications and expo-widgets always ask iOS for
+// push. Listed before them in app.json, this runs after them.
 module.exports = (config) =>
   withEntitlementsPlist(config, (changed) => {
     delete changed.modResults['aps-environment'];

@@ -19,3 +19,10 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
 }));
+jest.mock(
+  'expo-widgets/build/ExpoWidgets',
+  () => require('@/components/widgets/testing/nativeWidgets').ExpoWidgets,
+);
+jest.mock('react-native-android-widget/src/AndroidWidget', () =>
+  require('@/components/widgets/testing/nativeWidgets'),
+);

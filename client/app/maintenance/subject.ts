@@ -4,6 +4,8 @@ import {
 } from '@/components/maintenance/dashboardParts';
 import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
 import { RemindersPanel } from '@/components/reminders/RemindersPanel';
+import { WidgetPanel } from '@/components/widgets/WidgetPanel';
+import { WidgetUpdater } from '@/components/widgets/WidgetUpdater';
 import type { Subject } from '@/lib/navigation/screens';
 import { CompletionFormScreen } from './CompletionFormScreen';
 import { MaintenanceScreen } from './MaintenanceScreen';
@@ -36,6 +38,6 @@ export const maintenanceSubject: Subject = {
   },
   tankLinks: [MaintenanceLink],
   duePanels: [DueTasksPanel],
-  settingsPanels: [RemindersPanel],
-  background: [ReminderScheduler],
+  settingsPanels: [RemindersPanel, WidgetPanel],
+  background: [ReminderScheduler, WidgetUpdater],
 };

@@ -1,10 +1,10 @@
 import { formatMl } from '../dosing/amounts';
 import { doseTimes, isByHand, progressToday, splitMl } from '../dosing/plans';
 import type { AgendaItem } from '../maintenance/agenda';
-import { dueAfter } from '../maintenance/schedule';
 import type { Identified, RecordData } from '../records/kinds';
 import { DEFAULT_REMINDER_TIME } from '../records/reminderTime';
 import { localDate, localInstant, shiftDate, type Clock } from '../time/zoned';
+import { comingDays } from './comingDays';
 
 /** iOS keeps the 64 soonest of an app's notifications and drops the rest. */
 export const MAX_PENDING = 64;
@@ -37,18 +37,17 @@ interface Today {
   isAhead: (time: string) => boolean;
 }
 
-/** An overdue task is recalled at its next hour; later dates assume it is done. */
-function taskSlots({ task, dueOn, daysAway }: AgendaItem, today: Today) {
-  const time = task.remindAt ?? DEFAULT_REMINDER_TIME;
-  const passed = !today.isAhead(time);
-  let date = dueOn;
-  if (daysAway < 0) date = shiftDate(today.date, passed ? 1 : 0);
-  if (daysAway === 0 && passed) date = dueAfter(task, dueOn);
-  const slots: Slot[] = [];
-  for (; slots.length < MAX_PENDING; date = dueAfter(task, date)) {
-    slots.push({ date, time });
-  }
-  return slots;
+/** An overdue task is recalled at its next hour. */
+function taskSlots(item: AgendaItem, today: Today): Slot[] {
+  const time = item.task.remindAt ?? DEFAULT_REMINDER_TIME;
+  const next = shiftDate(today.date, today.isAhead(time) ? 0 : 1);
+  return comingDays(
+    item,
+    item.daysAway < 0 ? next : today.date,
+    MAX_PENDING + 1,
+  )
+    .filter((date) => date >= next)
+    .map((date) => ({ date, time }));
 }
 
 function doseSlots(times: string[], openToday: string[], today: Today) {
