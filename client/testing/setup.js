@@ -23,6 +23,6 @@ jest.mock(
   'expo-widgets/build/ExpoWidgets',
   () => require('@/components/widgets/testing/nativeWidgets').ExpoWidgets,
 );
-jest.mock('react-native-android-widget/src/AndroidWidget', () =>
+jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () =>
   require('@/components/widgets/testing/nativeWidgets'),
 );
