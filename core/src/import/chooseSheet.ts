@@ -1,5 +1,6 @@
 import { withoutPeriod } from './dates/parseDate';
 import { ImportRefusal } from './ImportRefusal';
+import { namesNoTests } from './layout/doubts';
 import type { Log } from './layout/log';
 import { findLayout } from './layout/readLog';
 import { ALL_SHEETS } from './plan';
@@ -18,7 +19,9 @@ export function chooseSheet(sheets: Sheet[], { answers, recognise, ask }: Log) {
   const layouts = sheets.flatMap((sheet) => findLayout(sheet, recognise) ?? []);
   const likely = layouts.filter(({ isLikelyLog }) => isLikelyLog);
   const dated = likely.filter(({ header }) => header.dateColumn !== undefined);
-  const logs = dated.filter(({ sheet }) => !NOT_A_LOG.test(sheet.name));
+  const logs = dated.filter(
+    ({ sheet }) => !NOT_A_LOG.test(sheet.name) && !namesNoTests(sheet.name),
+  );
   const best =
     [logs, dated, likely, layouts].find((list) => list.length > 0) ?? [];
   const readable = layouts.map(({ sheet }) => sheet.name);

@@ -65,6 +65,7 @@ describe('workbooks', () => {
     const result = await plan(
       await workbook({
         Overview: OVERVIEW,
+        Dosing: logOn('2026-01-05', 12),
         [first]: logOn('2026-01-05', 8.4),
         [second]: [...logOn('2026-02-05', 8.1), ['2026-02-06', 'oops']],
       }),

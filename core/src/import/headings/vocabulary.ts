@@ -81,7 +81,7 @@ export const HARMLESS = new Set(
     measured actual current total water tank aquarium reef display dt main
     marine in as of t deg degree degrees unit units scale kit probe checker
     meter refractometer refrac hydrometer ulr lr hr icp nbs ortho sump am pm
-    morning afternoon evening night
+    morning afternoon evening night frag nano qt quarantine
     hanna salifert red sea redsea pro api nyos aquaforest tropic marin elos
     seachem jbl fauna milwaukee apex trident ghl hi736 hi755 hi758 hi764 hi772
     hi774 hi781 hi782 hi783 hi784 hi713

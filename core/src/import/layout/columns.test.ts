@@ -61,9 +61,10 @@ describe('a column that tells apart rows of one date', () => {
 });
 
 it.each([
+  'Date,Display Alk,Display Ca,Frag_Alk,NO3 (Frag)\n2026-03-01,8.2,420,7.1,5',
   ',Display,,Frag,\nDate,Alk,Ca,Alk,NO3\n2026-03-01,8.2,420,7.1,5',
   'Display,,,,Frag,,\nDate,Alk,Ca,,Date,Alk,NO3\n2026-03-01,8.2,420,,2026-03-01,7.1,5',
-])('keeps apart the tanks named over groups of columns', async (file) => {
+])('keeps apart the tanks named in or over headings', async (file) => {
   const { readings, skipped } = await plan(file);
   expect(readings.map(({ tank, value }) => `${tank} ${value}`)).toEqual([
     'Display 8.2',
@@ -115,6 +116,7 @@ it.each([
 
 it.each([
   'Date,Notes,Alk,Other notes\n2026-03-01,Fed,8.2,New salt',
+  'Parameter,46082\nAlk,8.2\nNotes,Fed; New salt',
   'Parameter,2026-03-01\nAlk,8.2\nNotes,Fed\nComments,New salt',
   ',Unit,2026-03-01\nNotes,,Fed\nAlk,dKH,8.2\nNotes 2,,New salt',
   'Date,Time,pH,Time,Alk,Notes\n2026-03-01,,,12:00,8.2,Fed; New salt',
@@ -125,4 +127,16 @@ it.each([
     'Fed; New salt',
     [],
   ]);
+});
+
+it("finds the parameters' names under a form's question", async () => {
+  const result = await plan(
+    'Timestamp,What did you test?,Reading\n2026-03-01,Alkalinity,8.2',
+  );
+  expect(linesOf(result)).toEqual(['2026-03-01T12:00 alkalinity 8.2']);
+});
+
+it('reads a ditto mark as the date above', async () => {
+  const result = await plan('Date,Alk,Ca\n2026-03-01,8.2,\n",,420');
+  expect(timesOf(result)).toEqual(['2026-03-01T12:00', '2026-03-01T12:00']);
 });

@@ -11,6 +11,9 @@ const CALCULATOR_WORD =
 const NOT_TESTS =
   /^([a-z-]+ )?(dos(e|es|ed|ing|age|ierung)|targets?|goals?|consumption|additions?)\b|\bml\b/i;
 
+const TANK_IN_HEADING =
+  /(?<![a-z])(dt|display|main|frag|nano|qt|quarantine|tank ?\d+)(?![a-z])/i;
+
 /** Whether a title says that the figures under it are doses or targets. */
 export const namesNoTests = (title: string) =>
   NOT_TESTS.test(title) && !/test|result|param/i.test(title);
@@ -45,14 +48,17 @@ export function columnScopes(header: Header) {
         meanings[a]?.paramKey === meanings[b]?.paramKey,
     ),
   );
+  const named = headings.map(
+    (each, at) => meanings[at] && TANK_IN_HEADING.exec(each)?.[0],
+  );
+  const names = new Set(named.flatMap((name) => name?.toLowerCase() ?? []));
+  const areNamed = names.size > 1 || /frag|nano|q/.test([...names].join());
   return headings.map((heading, at) => {
     const label = (meanings[at] && labels[at]) || '';
     const time =
       meanings[at] && [...headingWords(heading), label].find(partOfDay);
-    return {
-      time,
-      tank: areTanks && label && label !== time ? label : undefined,
-    };
+    const over = areTanks && label !== time && label;
+    return { time, tank: (areNamed && named[at]) || over || undefined };
   });
 }
 

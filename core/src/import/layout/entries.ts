@@ -3,7 +3,14 @@ import { ANY_TIME, parseTimeCell } from '../dates/parseClock';
 import { parseDate, withoutPeriod } from '../dates/parseDate';
 import type { Role } from '../headings/roles';
 import type { Origin } from '../plan';
-import { cellText, isBlank, type Cell, type Row, type Sheet } from '../sheet';
+import {
+  cellText,
+  isBlank,
+  startsWithDigit,
+  type Cell,
+  type Row,
+  type Sheet,
+} from '../sheet';
 import { indexesOf } from './header';
 import { lab, UNNAMED_LAB } from './labs';
 import type { Entry, Problem, Slot } from './log';
@@ -11,6 +18,7 @@ import type { Table } from './tables';
 
 const LONGEST_NOTE = 4000;
 const LONGEST_NAME = 60;
+const DITTO = /^(["”〃]|''|ditto|idem)$/i;
 const YES = /^(y|yes|true|1|x)$/i;
 
 /** What is true of every row of a table, unless the row says otherwise. */
@@ -42,15 +50,20 @@ export const cellAt = (row: Row, at = -1) => (at < 0 ? undefined : row[at]);
 /** A date written once covers the rows below it, while their times run one way. */
 function dateCarrier() {
   let above: Cell;
-  let last: { time: number; tank?: string } = { time: NaN };
-  let direction = 0;
+  let lastTank: string | undefined;
+  let [lastTime, direction] = [NaN, 0];
   return (date: Cell, timeCell: Cell, tank: string | undefined) => {
     const time = parseTimeCell(timeCell)?.sinceMidnight ?? NaN;
-    const step = (tank === last.tank && Math.sign(time - last.time)) || 0;
-    if (!isBlank(date)) [above, direction] = [date, 0];
-    else if (Number.isNaN(time) || step * direction < 0) above = undefined;
+    const step = (tank === lastTank && Math.sign(time - lastTime)) || 0;
+    const isDitto = !startsWithDigit(date) && DITTO.test(cellText(date));
+    if (isDitto) direction = 0;
+    else if (!isBlank(date)) {
+      above = date;
+      direction = 0;
+    } else if (Number.isNaN(time) || step * direction < 0) above = undefined;
     else direction ||= step;
-    last = { time, tank };
+    lastTime = time;
+    lastTank = tank;
     return above;
   };
 }
@@ -94,7 +107,7 @@ export function entryReader(
       sheet: facts.sheet,
       cells: row,
       slots,
-      date: timeAt < 0 ? date : carry(date, time, tank),
+      date: carry(date, time, tank),
       time: facts.time ?? time,
       tank,
       note: joined(row, notesAt, '; ', LONGEST_NOTE),

@@ -124,13 +124,23 @@ export function readHeader(
     above: rows[at - 1] ?? [],
     sample: below.map((index) => rows[index] ?? []),
   };
-  const namesParameters = (column: number) =>
-    shareOf(header.sample, column, (cell) => !startsWithDigit(cell)) > 0.5;
-  if (
-    indexesOf(roles, (role) => role === 'parameter').some(namesParameters) &&
-    header.meanings.filter(Boolean).length < 2
-  ) {
-    header.valueColumn = findValueColumn(headings, roles);
+  if (parameterCount(header) < 2) {
+    const holds = (column: number, test: (cell: Cell) => unknown) =>
+      shareOf(header.sample, column, test) >= 0.5;
+    // A form heads the names with its question, such as `What did you test?`.
+    const isUnnamed = roles.includes('value') && !roles.includes('parameter');
+    const namesAt = headings.findIndex(
+      (_, column) =>
+        isUnnamed &&
+        !roles[column] &&
+        holds(column, (cell) => recognise(cellText(cell))),
+    );
+    if (namesAt >= 0) roles[namesAt] = 'parameter';
+    const hasNames = roles.some(
+      (role, column) =>
+        role === 'parameter' && holds(column, (cell) => !startsWithDigit(cell)),
+    );
+    if (hasNames) header.valueColumn = findValueColumn(headings, roles);
   }
   header.dateColumn = findDateColumn(header);
   return header;
