@@ -26,6 +26,25 @@ const mayNotImport = (files, group) => ({
   },
 });
 
+// tsc allows these, but they crash a phone.
+const NOT_IN_HERMES = [
+  'toSorted',
+  'Object.groupBy',
+  'Map.groupBy',
+  'Array.fromAsync',
+  'Intl.DisplayNames',
+  'Intl.DurationFormat',
+  'Intl.ListFormat',
+  'Intl.Locale',
+  'Intl.PluralRules',
+  'Intl.RelativeTimeFormat',
+  'Intl.Segmenter',
+  'Intl.supportedValuesOf',
+].map((name) => {
+  const [property, object] = name.split('.').reverse();
+  return { ...(object && { object }), property, message: 'Hermes lacks it.' };
+});
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -69,6 +88,11 @@ export default defineConfig(
     // Playwright's fixtures call a `use` that is not React's.
     files: ['e2e/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+  {
+    files: ['{core,client}/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   mayNotImport(['core/**'], [...CLIENT, ...SERVER, 'node:*', 'react*']),
   mayNotImport(['server/**'], CLIENT),
