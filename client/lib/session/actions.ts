@@ -9,13 +9,13 @@ import { http, setTokenSource } from '../api/http';
 import { loadServerAddress, requireServerAddress } from '../api/serverAddress';
 import { useQuestion } from '../feedback/confirm';
 import { toast } from '../feedback/toast';
-import { createStore, type DeviceStore } from '../store/createStore';
-import { startSync } from '../sync/scheduler';
+import type { DeviceStore } from '../store/createStore';
 import { useSyncStatus } from '../sync/status';
 import { noteSynced, recallLastSync, watchSync } from '../sync/watch';
 import { deviceId } from './deviceId';
 import { type Ending, endingOf } from './endings';
 import type { KeptCopy, Keyring } from './keyring';
+import { loadEngine } from './loadEngine';
 import { forgetLeftCookie, revoke, revokeLeftCookie } from './revoke';
 import { useSession } from './session';
 import { createTokenSource, NO_TOKENS, SESSION_ENDED } from './tokens';
@@ -49,6 +49,7 @@ async function begin(
   user: User,
   accessToken?: string,
 ) {
+  const { startSync } = await loadEngine();
   const earlierSyncAt = await recallLastSync(store);
   const userId = user.id;
   const isCurrent = () => active?.keyring === keyring;
@@ -114,7 +115,10 @@ async function enter(path: string, credentials: Credentials, isNew = false) {
   if (problem) throw new Error(problem);
   requireServerAddress();
   await revokeLeftCookie();
-  const session = await requestSession(path, credentials);
+  const [session, { createStore }] = await Promise.all([
+    requestSession(path, credentials),
+    loadEngine(),
+  ]);
   await forgetLeftCookie();
   await end();
   const keyring = await unlock(session, credentials.remember ?? false);
@@ -139,6 +143,7 @@ export async function resumeSession() {
     void revokeLeftCookie();
     const keyring = notice ? undefined : await recall();
     if (keyring) {
+      const { createStore } = await loadEngine();
       const store = createStore(keyring.storage);
       const user = await store.getLocal<User>(USER_KEY);
       if (user) return await begin(keyring, store, user);
@@ -157,6 +162,7 @@ export const signUp = (credentials: Credentials) =>
   enter('/auth/signup', credentials, true);
 
 export async function openCopy({ owner, open }: KeptCopy) {
+  const { createStore } = await loadEngine();
   const keyring = await open();
   const store = createStore(keyring.storage);
   const user = await store.getLocal<User>(USER_KEY);

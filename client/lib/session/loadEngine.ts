@@ -1,0 +1,3 @@
+import * as engine from './engine';
+
+export const loadEngine = async () => engine;
