@@ -171,8 +171,10 @@ describe('the sample files', () => {
       [{ paramKey: 'copper', origin: { source: 'icp', name: 'Fauna Marin' } }],
     );
     expect(new Set(timesOf(result))).toEqual(new Set(['2026-03-20T14:00']));
-    const corrected = await plan(file, { sampleDate: '2026-03-15' });
+    const withTotals = `${file}Total;;418\n`;
+    const corrected = await plan(withTotals, { sampleDate: '2026-03-15' });
     expect(new Set(timesOf(corrected))).toEqual(new Set(['2026-03-15T12:00']));
+    expect(corrected.readings).toHaveLength(8);
   });
 });
 

@@ -17,20 +17,24 @@ const NO_DATE: Problem = { code: 'noDate', reason: 'The row has no date' };
 const INCOMPLETE = 'is not a date with a day, month and year';
 
 /** The keeper dates one lab report or one undated test. More need a date column. */
-function askForDate({ entries, columns, dating, answers, ask }: Log) {
+function dateLoneSample({ entries, columns, dating, answers, ask }: Log) {
   const holdsReadings = (entry: Entry) =>
     entry.slots.some(
       ({ column, at }) => column.taken && holdsValue(entry.cells[at], entry),
     );
   const first = entries.find(holdsReadings);
-  if (!first) return undefined;
+  if (!first) return;
+  const { date: written } = first;
   const isOfReport = ({ date, origin }: Entry) =>
-    date === first.date && origin?.source === 'icp';
+    date === written && origin?.source === 'icp';
+  // A row of totals under a dated report is reported like any undated row.
+  const isApart = (entry: Entry) =>
+    !holdsReadings(entry) || !parseDate(entry.date, true);
   const isOneSample = isOfReport(first)
-    ? entries.every((entry) => isOfReport(entry) || !holdsReadings(entry))
+    ? entries.every((entry) => isOfReport(entry) || isApart(entry))
     : !dating &&
       [...columns.values()].every(({ taken, count }) => !taken || count < 2);
-  const isDated = !isBlank(first.date);
+  const isDated = !isBlank(written);
   if (isOneSample) {
     const message = `On what date was the sample taken? ${isDated ? "A lab's date is often a later one." : 'The file has no sample date.'}`;
     ask({ kind: 'sampleDate', message }, isDated || answers.sampleDate);
@@ -39,13 +43,16 @@ function askForDate({ entries, columns, dating, answers, ask }: Log) {
       'No date column was found. Set a column as the date, or add one named Date, with a day, month and year in each row.';
     ask({ kind: 'dateColumn', message });
   }
-  return isOneSample ? answers.sampleDate : undefined;
+  if (!isOneSample || !answers.sampleDate) return;
+  for (const entry of entries.filter(({ date }) => date === written)) {
+    Object.assign(entry, { date: answers.sampleDate, time: undefined });
+  }
 }
 
 /** Gives each entry its instant, or the problem that keeps it from having one. */
 export async function dateEntries(log: Log, hasDecimalCommas: boolean) {
   const { entries, dating, now } = log;
-  const givenDate = askForDate(log);
+  dateLoneSample(log);
   const zone = zoneOffsets(log.timeZone);
   const statedOffset = offsetNamedIn(dating?.headings ?? '');
 
@@ -54,7 +61,7 @@ export async function dateEntries(log: Log, hasDecimalCommas: boolean) {
   }
 
   function clockOf({ entry, date }: Waiting) {
-    if (givenDate || isBlank(entry.time)) return date.clock;
+    if (isBlank(entry.time)) return date.clock;
     const clock = parseTimeCell(entry.time) ?? parseDate(entry.time)?.clock;
     if (!clock && !date.clock && !entry.problem) {
       const reason = `${quoted(entry.time)} is not a time, so only the row's date is used`;
@@ -92,7 +99,6 @@ export async function dateEntries(log: Log, hasDecimalCommas: boolean) {
   let lastCell: Cell;
   let date: Waiting['date'] | undefined;
   await forEachPaced(entries, log.step(0.3, 0.4), (entry) => {
-    if (givenDate) entry.date = givenDate;
     if (entry.date !== lastCell) {
       date = parseDate((lastCell = entry.date), dating?.isNamed);
       if (date && !date.order) evidence.add(date, lastCell);
