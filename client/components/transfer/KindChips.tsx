@@ -10,6 +10,7 @@ import { Section } from '../Section';
 const COMMON: RecordKind[] = [
   'reading',
   'doseLog',
+  'doseRate',
   'taskCompletion',
   'journalNote',
   'livestock',

@@ -174,6 +174,34 @@ it("selects a tank's events by local date, and those of no tank", () => {
   ).toEqual(['shared', 'last']);
 });
 
+it('exports the journal of the dates, and every rate in order', async () => {
+  const at = (day) => `2026-${day}T15:00:00Z`;
+  const rate = (day, mlPerDay) => ({
+    tankId: 'tank',
+    productId: 'mix',
+    startsAt: at(day),
+    mlPerDay,
+  });
+  const note = (day, text) => ({ tankId: 'tank', notedAt: at(day), text });
+  const chosen = Object.entries({
+    doseRate: [rate('03-09', 36), rate('01-05', 30)],
+    journalNote: [note('03-09', 'Started GFO'), note('01-05', 'New lights')],
+  }).map(([kind, all]) => [
+    kind,
+    selectRecords(kind, all, 'tank', { from: '2026-03-01' }, timeZone),
+  ]);
+  const files = unzipSync(
+    (await exportCsv(history(undefined, chosen))).content,
+  );
+  const rowsOf = (name) =>
+    Papa.parse(strFromU8(files[name]).trim(), { header: true }).data;
+  expect(rowsOf('Dose rates.csv')).toMatchObject([
+    { Product: 'Alk mix', 'Ml per day': '30' },
+    { 'Starts at': '2026-03-09T12:30:00-02:30', 'Ml per day': '36' },
+  ]);
+  expect(rowsOf('Journal notes.csv')).toMatchObject([{ Text: 'Started GFO' }]);
+});
+
 it('counts today among the last 30 days', () => {
   expect(
     lastDays(30, { now: Date.parse('2026-03-31T01:00Z'), timeZone }),

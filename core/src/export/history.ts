@@ -67,9 +67,10 @@ export function selectRecords(
   );
   const field = DATED_BY[kind];
   if (!field) {
-    return owned.sort((a, b) =>
-      (nameOf(a) ?? '').localeCompare(nameOf(b) ?? ''),
-    );
+    // An older rate may still hold within the range, so rates are a list too.
+    const keyOf = (each: AnyRecord) =>
+      nameOf(each) ?? String(each.startsAt ?? '');
+    return owned.sort((a, b) => keyOf(a).localeCompare(keyOf(b)));
   }
   const { from = -Infinity, to = Infinity } = spanOf(range, timeZone);
   const timeOf = (text: string) =>
