@@ -9,7 +9,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { DAY } from '@reef/core/time/zoned';
 import { findAccount } from '../accounts/accounts';
 import { mediaForm, VIDEO } from '../media/testing/uploads';
@@ -20,6 +20,9 @@ import { serverForTest, storageForTest } from '../testing/forTest';
 import { POSTGRES_URL } from '../testing/storage';
 
 const PASSPHRASE = 'four tangs in a row\n';
+
+// A test here starts up to eight processes.
+vi.setConfig({ testTimeout: 180_000 });
 
 let cli;
 beforeAll(() => void (cli = buildCommandLine()));
