@@ -5,7 +5,7 @@ import { findAccount } from '../accounts/accounts';
 import { tankWithPi } from '../controllers/testing/linkedTank';
 import { accountFolder } from '../media/folders';
 import { mediaForm, PHOTO } from '../media/testing/uploads';
-import { listRecords } from '../records/read';
+import { latestRecords } from '../records/scan';
 import { tankChange } from '../testing/changes';
 import { startTestServer } from '../testing/testServer';
 
@@ -19,7 +19,8 @@ afterEach(() => server.close());
 
 const askToDelete = (password = user.password) =>
   user.delete('/account', { password });
-const tanksOf = ({ account }) => listRecords(server.context, account, 'tank');
+const tanksOf = ({ account }) =>
+  latestRecords(server.context, account, 'tank', { most: 99 });
 async function wait(ms) {
   server.advanceClock(ms);
   await server.runJobs();

@@ -3,6 +3,7 @@ import type { Identified, RecordKind } from '@reef/core/records/kinds';
 import type { Account, Context } from '../app/context';
 import { openSpan } from './pageCodec';
 import { readPages } from './pages';
+import { identify } from './read';
 import { timeOf } from './version';
 
 /** `from` is in epoch milliseconds, for the timed kinds. */
@@ -59,7 +60,7 @@ export async function* scanRecords<K extends RecordKind>(
     await setImmediate();
     return (await readPages(context, account, ...numbers))
       .filter((change) => !change.deleted && (timeOf(change) ?? from) >= from)
-      .map(({ id, data }) => ({ ...data, id }) as Identified<K>)
+      .map((change) => identify<K>(change))
       .reverse();
   }
 

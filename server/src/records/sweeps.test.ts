@@ -4,7 +4,7 @@ import { withAccount } from '../accounts/withAccount';
 import { SUBJECTS } from '../app/subjects';
 import { deletion, readingChange, tankChange } from '../testing/changes';
 import { serverForTest } from '../testing/forTest';
-import { listRecords } from './read';
+import { latestRecords } from './scan';
 import { PAGES_AT_ONCE } from './sweeps';
 
 const PAGES = 2 * PAGES_AT_ONCE + 1;
@@ -28,7 +28,8 @@ beforeEach(async () => {
     await user.push(readingChange(tank.id));
 });
 
-const readings = () => listRecords(server.context, user.account, 'reading');
+const readings = () =>
+  latestRecords(server.context, user.account, 'reading', { most: 99 });
 const markersSince = async (cursor) =>
   (await user.pull(cursor)).changes.filter((change) => change.deleted);
 
