@@ -25,7 +25,8 @@ export type Direction =
 const RAMP = { leastTests: 3, leastDays: 2, leastWeight: 0.08 };
 const LEVEL = { leastTests: 4, leastDays: 13, weight: 0.5 };
 /** The odds at which a ramp is named, and at which it is only a leaning. */
-const ODDS = { midRange: 1.55, atLimit: 0.58, leaning: 0.45 };
+const ODDS = { midRange: 1.9, atLimit: 0.71, leaning: 0.5 };
+const FREQUENT_TESTS = { within: 5 * DAY, oddsShare: 0.8 };
 /** A stop that is younger can't yet be told from the kit's scatter. */
 const STOP_SHOWS_AFTER = 18 * DAY;
 /** A tank that has never moved is weaker evidence than one that has settled. */
@@ -37,11 +38,16 @@ function medianStart(explanations: Explanation[]) {
   return byStart.find(({ weight }) => (below -= weight) <= 0)!.start;
 }
 
-/** Missing a drift costs more the nearer it has come to the limit ahead. */
-function oddsNeeded({ line, perWeek }: Fit, { min, max }: Target) {
+/**
+ * Missing a drift costs more the nearer it has come to the limit ahead. A wrong
+ * call costs less when the next test, which takes it back, comes soon.
+ */
+function oddsNeeded({ line, perWeek, count }: Fit, { min, max }: Target) {
   const pastMiddle = (2 * line[1].value - min - max) / (max - min);
   const nearness = Math.min(1, Math.max(0, Math.sign(perWeek) * pastMiddle));
-  return ODDS.midRange * (ODDS.atLimit / ODDS.midRange) ** nearness;
+  const odds = ODDS.midRange * (ODDS.atLimit / ODDS.midRange) ** nearness;
+  const gap = (line[1].time - line[0].time) / (count - 1);
+  return gap < FREQUENT_TESTS.within ? odds * FREQUENT_TESTS.oddsShare : odds;
 }
 
 /** Where the latest samples that all lie within `width` begin. */
