@@ -152,7 +152,8 @@ test('pasted results are previewed, then fill the form', async ({
 }) => {
   const tankId = await keeper.addTank();
   await keeper.open(page, `/tanks/${tankId}/lab-form`);
-  await fillValues(page, { Lab: 'Oceamo', Calcium: '400' });
+  await valueField(page, 'Lab').fill('Oceamo');
+  await fillValues(page, { Calcium: '400' });
   await button(page, 'Paste results').click();
   await valueField(page, 'Copied text').fill('Hello');
   await expect(page.getByText('No results were found')).toBeVisible();
@@ -191,7 +192,8 @@ test("a lab's phosphorus becomes phosphate, and iodine in mg/L gets an offer", a
 }) => {
   const tankId = await keeper.addTank();
   await keeper.open(page, `/tanks/${tankId}/lab-form`);
-  await fillValues(page, { Lab: 'Fauna Marin', Iodine: '0.02' });
+  await valueField(page, 'Lab').fill('Fauna Marin');
+  await fillValues(page, { Iodine: '0.02' });
   await button(page, 'Use 0.020 ppm').click();
   await valueField(page, 'Search parameters').fill('phosphorus');
   await page.keyboard.press('Enter');

@@ -20,12 +20,14 @@ import {
   type ValueRow,
 } from '@reef/core/parameters/valueRows';
 import { correctedNow } from '@reef/core/time/zoned';
+import { isTracked } from '@reef/core/verdict/attention';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, Platform, type TextInput, type View } from 'react-native';
 import { type HistoryFilter, loadHistoryPage } from '@/lib/readings/history';
 import { readTest } from '@/lib/readings/testEdits';
 import type { Saved, SeriesHead } from '@/lib/store/recordStore';
+import { useAlertSettings } from './alerts';
 import type { Draft } from './drafts';
 import { useCatalogue } from './parameters';
 import { useSettings, useUpdateSettings } from './settings';
@@ -67,13 +69,18 @@ export function useNewTest(
 ) {
   const catalogue = useCatalogue();
   const settings = useSettings();
+  const alertSettings = useAlertSettings(tank.id);
   const { mutate: updateSettings } = useUpdateSettings();
+
+  const [openedAt] = useState(correctedNow);
 
   const rows = useMemo(() => {
     const tested = heads
       .filter(({ source }) => source === 'manual')
-      .map((head) => ({ ...head, lastAt: lastAt(head) }));
-    const keys = new Set(usualParameterKeys(tested, tank));
+      // A test that is dated ahead must not make the others look abandoned.
+      .map((head) => ({ ...head, lastAt: Math.min(lastAt(head), openedAt) }));
+    const usual = usualParameterKeys(tested, tank);
+    const keys = new Set(usual.filter((key) => isTracked(key, alertSettings)));
     if (askedKey) keys.add(askedKey);
     const known = [...keys].filter((key) => !catalogue.get(key).isUnknown);
     const blanks = known.map((paramKey): ValueRow => ({
@@ -81,12 +88,16 @@ export function useNewTest(
       text: '',
       unitId: entryUnit(catalogue.get(paramKey), settings).id,
     }));
-    const leading = tank.kind === 'cycling' ? CYCLE_KEYS.length : 0;
+    const leading = tank.kind === 'cycling' ? CYCLE_KEYS : [];
+    const leads = ({ paramKey }: ValueRow) => leading.includes(paramKey);
     return [
-      ...blanks.slice(0, leading),
-      ...inCatalogueOrder(blanks.slice(leading), catalogue),
+      ...blanks.filter(leads),
+      ...inCatalogueOrder(
+        blanks.filter((row) => !leads(row)),
+        catalogue,
+      ),
     ];
-  }, [tank, heads, askedKey, catalogue, settings]);
+  }, [tank, heads, openedAt, askedKey, catalogue, settings, alertSettings]);
 
   return {
     rows,

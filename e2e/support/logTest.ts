@@ -23,10 +23,18 @@ export async function fillValues(page: Page, values: Record<string, string>) {
   }
 }
 
-export async function saveTest(page: Page) {
+export async function pressSaveTest(page: Page) {
   const save = page.getByRole('button', { name: 'Save test' });
   await save.click();
   await expect(save).toBeHidden();
+}
+
+/** Saves, and closes the outcome of a test that has one. */
+export async function saveTest(page: Page) {
+  await pressSaveTest(page);
+  if (await page.getByRole('heading', { name: 'Test saved' }).isVisible()) {
+    await page.getByRole('button', { name: 'Done', exact: true }).click();
+  }
 }
 
 /** Logs a test from any screen with a "Log test" button, and returns to it. */

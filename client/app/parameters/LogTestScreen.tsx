@@ -1,27 +1,22 @@
-import type { Catalogue, Parameter } from '@reef/core/parameters/catalogue';
-import { exactValue } from '@reef/core/parameters/exactValue';
-import { rangeOf, type Target } from '@reef/core/parameters/targets';
+import type { Catalogue } from '@reef/core/parameters/catalogue';
 import { draftedRows, isFilled } from '@reef/core/parameters/valueRows';
 import { correctedNow, HOUR } from '@reef/core/time/zoned';
 import { useState } from 'react';
 import { NOW, type TestDraft, TestForm } from '@/components/entry/TestForm';
+import { TestOutcome } from '@/components/entry/TestOutcome';
 import { DraftNotice } from '@/components/form/DraftNotice';
 import { Loaded, Spinner } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { NoTanks } from '@/components/tanks/NoTanks';
 import { TankSwitcher } from '@/components/tanks/TankSwitcher';
-import { useCatalogue, useTargets } from '@/hooks/parameters';
-import { useGo, useParams } from '@/hooks/navigation';
+import { useCatalogue } from '@/hooks/parameters';
+import { useParams } from '@/hooks/navigation';
+import { useLogTest } from '@/hooks/logTest';
 import { useNewTest, useSeriesHeads } from '@/hooks/readings';
 import { type Draft, useDraft } from '@/hooks/drafts';
 import { useAction } from '@/hooks/store';
 import { useCurrentTank } from '@/hooks/tanks';
-import { hapticTick } from '@/lib/feedback/haptics';
-import { toast } from '@/lib/feedback/toast';
-import { completionsByTest } from '@/lib/maintenance/completions';
-import type { TestEdit } from '@/lib/readings/testEdits';
-import { usePlanTest } from '@/hooks/tests';
-import type { Saved, SeriesHead, Write } from '@/lib/store/recordStore';
+import type { Saved, SeriesHead } from '@/lib/store/recordStore';
 
 const TITLE = 'Log test';
 
@@ -34,22 +29,6 @@ const hasContent = (
   catalogue: Catalogue,
   { rows = [], note }: TestDraft = {},
 ) => draftedRows([], rows, catalogue).some(isFilled) || !!note;
-
-function savedMessage(
-  writes: Write[],
-  catalogue: Catalogue,
-  targetOf: (parameter: Parameter) => Target,
-) {
-  const outside = writes.flatMap((write) => {
-    if (write.kind !== 'reading' || !('data' in write)) return [];
-    const { data } = write;
-    const parameter = catalogue.get(data.paramKey);
-    const range = rangeOf(exactValue(data), targetOf(parameter));
-    return range === 'in' ? [] : `${parameter.label} is ${range}`;
-  });
-  if (outside.length > 1) return `Test saved. ${outside.length} out of range`;
-  return `Test saved. ${outside[0] ?? 'All in range'}`;
-}
 
 interface TankLogProps {
   tank: Saved<'tank'>;
@@ -108,10 +87,8 @@ function OpenLog({
   onSwitch,
 }: TankLogProps & { heads: SeriesHead[]; draft: Draft<TestDraft> }) {
   const { paramKey } = useParams<'LogTest'>();
-  const go = useGo();
   const catalogue = useCatalogue();
-  const targetOf = useTargets(tank.id);
-  const { setTankId } = useCurrentTank();
+  const { save, isSaving, outcome } = useLogTest(tank.id, heads, draft);
   const { rows, previousOf, rememberUnit } = useNewTest(tank, heads, paramKey);
   const [openedAt] = useState(correctedNow);
 
@@ -119,23 +96,6 @@ function OpenLog({
   const typedAt = restored?.typedAt ?? openedAt;
   const takenAt =
     openedAt - typedAt > SAME_SITTING ? new Date(typedAt).toISOString() : NOW;
-
-  const planTest = usePlanTest();
-  const save = useAction(async (edit: TestEdit, store) => {
-    const plan = await planTest(edit, store);
-    if (!plan) return;
-    const done = await completionsByTest(store, plan.writes);
-    await store.write([...plan.writes, ...done], draft.key);
-    draft.forget();
-    setTankId(tank.id);
-    hapticTick();
-    go.back();
-    toast.success(savedMessage(plan.writes, catalogue, targetOf), {
-      label: 'Verdict',
-      onPress: () => go.to('TankDashboard', { tankId: tank.id }),
-    });
-    return plan;
-  });
 
   // Values typed under the wrong tank follow, unless that would replace others.
   const switchTank = useAction(async (tankId: string, store) => {
@@ -146,6 +106,7 @@ function OpenLog({
     onSwitch({ tankId, carried: follows ? draft.typed : undefined });
   });
 
+  if (outcome) return <TestOutcome tank={tank} {...outcome} />;
   return (
     <TestForm
       isNew
@@ -157,8 +118,8 @@ function OpenLog({
       focusKey={paramKey ?? rows[0]?.paramKey}
       previousOf={previousOf}
       onUnit={rememberUnit}
-      saving={save.isPending || !!save.data}
-      onSave={save.mutate}
+      saving={isSaving}
+      onSave={save}
     >
       <TankSwitcher tankId={tank.id} onChange={switchTank.mutate} />
       <DraftNotice draft={draft} message="Your unsaved test is back." />

@@ -127,7 +127,7 @@ export async function planTest(
       },
       [...latest, ...replaced],
     ),
-    takenAt: place.takenAt,
+    readings: save.map(({ data }) => data),
     clash: other.length > 0 ? ({ other, replaced } satisfies Clash) : undefined,
   };
 }

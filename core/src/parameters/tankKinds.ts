@@ -90,5 +90,9 @@ export const targetsForKind = (
   to: TankKind | undefined,
 ) =>
   parameters
-    .filter((each) => isSameTarget(targetOf(each), presetTarget(each, from)))
+    .filter((each) =>
+      [each, presetTarget(each, from)].some((preset) =>
+        isSameTarget(targetOf(each), preset),
+      ),
+    )
     .map((each): [Parameter, Target] => [each, presetTarget(each, to)]);
