@@ -42,6 +42,12 @@ test('a cycling tank keeps its three rows, and gets a reef’s when it becomes o
   ).toContain('alkalinity');
 });
 
+test('saving a tank of the same kind changes no target', () => {
+  expect(targetsForKind(catalogue.all, (each) => each, 'sps', 'sps')).toEqual(
+    [],
+  );
+});
+
 test("a change of kind leaves the keeper's own targets alone", () => {
   const [alkalinity, nitrate] = ['alkalinity', 'nitrate'].map(catalogue.get);
   const targetOf = (each) =>

@@ -89,7 +89,7 @@ export const targetsForKind = (
   from: TankKind | undefined,
   to: TankKind | undefined,
 ) =>
-  parameters
+  (from === to ? [] : parameters)
     .filter((each) =>
       [each, presetTarget(each, from)].some((preset) =>
         isSameTarget(targetOf(each), preset),
