@@ -125,6 +125,7 @@ test('reports are compared with the biggest movers first, and a kit is checked a
   });
   await keeper.open(page, `/tanks/${tankId}/labs`);
 
+  await expect(page.getByTestId('lab-report')).toContainText('Tin rising');
   await button(page, 'Compare reports').click();
   await expect(page.getByTestId('lab-line')).toHaveText([
     'Tin0–10 µg/L+4.8 · Rising toward its limit9.64.81.5',

@@ -65,6 +65,10 @@ export const useLabReports = (
     },
   );
 
+/** One report, and enough before it to tell a run from scatter. */
+export const useLabReport = (tankId: string, reportId: string) =>
+  useLabReports(tankId, 3, reportId);
+
 export const useLabCourses = (tankId: string, reports: ReportResults[]) =>
   labCourses(
     reports.map(({ results }) => results),

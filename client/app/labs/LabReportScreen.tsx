@@ -1,3 +1,4 @@
+import { isHeadingOut } from '@reef/core/parameters/labFollowUp';
 import {
   furthestOutFirst,
   LAB_SECTIONS,
@@ -17,20 +18,17 @@ import { MissingReport } from '@/components/labs/MissingReport';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { SyncBadge } from '@/components/SyncBadge';
-import { type ReportResults, useLabCourses, useLabReports } from '@/hooks/labs';
+import { type ReportResults, useLabCourses, useLabReport } from '@/hooks/labs';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useCatalogue } from '@/hooks/parameters';
 import { useRemove } from '@/hooks/records';
 import { worstSyncState } from '@/lib/readings/history';
 
-/** This one, and enough before it to tell a run from scatter. */
-const REPORTS_READ = 3;
-
 export function LabReportScreen() {
   const { tankId, reportId } = useParams<'LabReport'>();
   const go = useGo();
   const remove = useRemove();
-  const query = useLabReports(tankId, REPORTS_READ, reportId);
+  const query = useLabReport(tankId, reportId);
 
   const deleteReport = () =>
     remove.mutate({
@@ -83,7 +81,7 @@ function Results({
     .filter(({ range }) => range !== 'in')
     .sort(furthestOutFirst);
   const moved = lines.filter(({ range, news }) => range === 'in' && news);
-  const nearing = moved.filter(({ news }) => news !== 'back').length;
+  const nearing = moved.filter(isHeadingOut).length;
   const quiet = lines
     .filter(({ range, news }) => range === 'in' && !news)
     .sort((a, b) => all.indexOf(a.parameter) - all.indexOf(b.parameter));

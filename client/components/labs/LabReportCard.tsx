@@ -1,9 +1,11 @@
+import { isHeadingOut } from '@reef/core/parameters/labFollowUp';
 import { labLines } from '@reef/core/parameters/labReports';
 import { dateText } from '@reef/core/time/dateText';
 import { counted } from '@reef/core/verdict/wording';
 import Microscope from 'lucide-react-native/icons/microscope';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCatalogue, useTargets } from '@/hooks/parameters';
-import type { LabReport } from '@/hooks/labs';
+import { type LabReport, useLabCourses, useLabReport } from '@/hooks/labs';
 import { useGo } from '@/hooks/navigation';
 import { worstSyncState } from '@/lib/readings/history';
 import type { Saved } from '@/lib/store/recordStore';
@@ -25,6 +27,10 @@ export function LabReportCard({ report, readings }: LabReportCardProps) {
   const go = useGo();
   const lines = labLines(readings, useCatalogue(), useTargets(tankId));
   const outside = lines.filter(({ range }) => range !== 'in');
+  const { data: compared } = useLabReport(tankId, reportId);
+  const headingOut = useLabCourses(tankId, compared?.read ?? []).filter(
+    isHeadingOut,
+  );
   const badges = (
     <>
       {outside.slice(0, MOST_NAMED).map(({ reading, parameter, range }) => (
@@ -37,7 +43,15 @@ export function LabReportCard({ report, readings }: LabReportCardProps) {
       {outside.length > MOST_NAMED && (
         <Pill tone="bad" label={`${outside.length - MOST_NAMED} more`} />
       )}
-      {lines.length > 0 && outside.length === 0 && (
+      {headingOut.slice(0, MOST_NAMED).map(({ parameter, news }) => (
+        <Pill
+          key={parameter.key}
+          tone="warn"
+          icon={TriangleAlert}
+          label={`${parameter.label} ${news === 'nearingMax' ? 'rising' : 'falling'}`}
+        />
+      ))}
+      {lines.length > 0 && outside.length + headingOut.length === 0 && (
         <Pill {...RANGE_LOOKS.in} label="All in range" />
       )}
       <SyncBadge state={worstSyncState([report, ...readings])} />

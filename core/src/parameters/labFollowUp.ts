@@ -95,6 +95,9 @@ export function labCourses<R extends Reading>(
     .sort((a, b) => b.movement - a.movement);
 }
 
+export const isHeadingOut = ({ news }: LabCourse) =>
+  news === 'nearingMax' || news === 'nearingMin';
+
 /** Tests this near to a sample are of the same water. */
 export const SAME_DAYS = 3 * DAY;
 
