@@ -1,6 +1,7 @@
 import { SETTINGS_ID } from '@reef/core/records/settings';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
+import { useServerTime } from '@/hooks/clock';
 import { useRecord, useRecords } from '@/hooks/records';
 import { StoreContext } from '@/hooks/store';
 import { useCurrentTank } from '@/hooks/tanks';
@@ -10,6 +11,7 @@ import type { RecordStore } from '@/lib/store/recordStore';
 /** Holds screens back until units, targets and alert settings are known, so none flashes wrong. */
 function Preloaded({ children }: { children: ReactNode }) {
   const queries = [
+    useServerTime(),
     useRecord('settings', SETTINGS_ID),
     useRecords('parameterDef'),
     useRecords('tankTarget'),

@@ -1,3 +1,4 @@
+import { RECORD_KINDS } from '@reef/core/records/kinds';
 import {
   type Clock,
   correctedNow,
@@ -6,8 +7,10 @@ import {
   MINUTE,
   systemClock,
 } from '@reef/core/time/zoned';
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { useSyncStatus } from '@/lib/sync/status';
+import { useStoreQuery } from './store';
 
 const listeners = new Set<() => void>();
 let current = systemClock();
@@ -32,10 +35,23 @@ function subscribe(notify: () => void) {
   };
 }
 
-/** Sets the app's clock by the server's, and redraws whatever shows the time. */
-export function setClockOffset(offset: number) {
-  correctSystemClock(offset);
-  listeners.forEach((notify) => notify());
+/** Keeps the app's clock on the server's time, as sync last found it. */
+export function useServerTime() {
+  const query = useStoreQuery(RECORD_KINDS, ['clockOffset'], async (store) => {
+    const offset = await store.clockOffset();
+    correctSystemClock(offset);
+    listeners.forEach((notify) => notify());
+    return offset;
+  });
+  const { refetch } = query;
+  useEffect(
+    () =>
+      useSyncStatus.subscribe((status, was) => {
+        if (was.syncing && !status.syncing) void refetch();
+      }),
+    [refetch],
+  );
+  return query;
 }
 
 /** For display: up to a minute behind. Date records with `nowInstant()`. */

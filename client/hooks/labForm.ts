@@ -125,7 +125,10 @@ export function useLabForm(
       Object.keys(changedFields(report, { ...report, ...data })).length === 0;
     return isUntouched
       ? writes
-      : [{ kind: 'icpReport', id, data } satisfies Write, ...writes];
+      : [
+          { kind: 'icpReport', id, data, base: report } satisfies Write,
+          ...writes,
+        ];
   }
 
   return {

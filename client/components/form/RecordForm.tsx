@@ -147,7 +147,8 @@ function OpenForm<K extends RecordKind>(props: OpenFormProps<K>) {
       const data = finish?.(merged, changes) ?? merged;
       await store.write(
         [
-          { kind, id, data } as Write,
+          // With a base, the store refuses to revive a record that was deleted.
+          { kind, id, data, base: props.id && (latest ?? opened) } as Write,
           ...((await alsoWrite?.(data, id, store)) ?? []),
         ],
         draft.key,

@@ -13,15 +13,16 @@ export function readingWrites(
   { save, remove }: ReadingChanges,
   saved: Saved<'reading'>[] = [],
 ) {
+  const before = new Map(saved.map((reading) => [reading.id, reading]));
   const writes = [
     ...save.map(({ data, id = addedReadingId(data) }): Write => ({
       kind: 'reading',
       id,
       data,
+      base: before.get(id),
     })),
     ...remove.map(deletion),
   ];
-  const before = new Map(saved.map((reading) => [reading.id, reading]));
   const undo = writes.map(({ id }): Write => {
     const data = before.get(id);
     return data ? { kind: 'reading', id, data } : deletion(id);

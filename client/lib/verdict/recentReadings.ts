@@ -1,5 +1,5 @@
 import { createCatalogue } from '@reef/core/parameters/catalogue';
-import { DAY } from '@reef/core/time/zoned';
+import { correctedNow, DAY } from '@reef/core/time/zoned';
 import {
   dayReading,
   isStale,
@@ -20,7 +20,7 @@ export async function recentReadings(store: RecordStore, tankId: string) {
     store.list('parameterDef'),
   ]);
   const catalogue = createCatalogue(customDefs);
-  const now = Date.now();
+  const now = correctedNow();
 
   async function readSeries(head: SeriesHead): Promise<JudgedReading[]> {
     const { paramKey, source, controllerId } = head;
