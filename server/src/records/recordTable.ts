@@ -1,7 +1,9 @@
+import { sql } from 'kysely';
 import type { RecordKind } from '@reef/core/records/kinds';
 import type { Change } from '@reef/core/sync/protocol';
 import type { Account, AccountTransaction, Context } from '../app/context';
 import { advanceHead, readUsage } from './history';
+import { keyRows } from './keyRows';
 import { dropFromPage, paginate, readPages, sealPage } from './pages';
 import { keyOf, type Version } from './version';
 
@@ -16,17 +18,20 @@ export interface Header {
 
 type HeadersByKey = Map<string, Header>;
 
-const keyToBytes = (key: string) => Buffer.from(key.replaceAll('-', ''), 'hex');
-
 const bytesToKey = (bytes: Buffer) =>
   bytes.toString('hex').replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 
 export async function findHeaders(
-  { db }: Context,
+  context: Context,
   account: Account,
   keys: string[],
 ): Promise<HeadersByKey> {
   if (!keys.length) return new Map();
+  const { db } = context;
+  const wanted = keyRows(
+    context,
+    keys.map((key) => [key]),
+  );
   const rows = await db
     .selectFrom('records')
     .innerJoin('recordPages', (join) =>
@@ -36,7 +41,7 @@ export async function findHeaders(
     )
     .select(['id', 'updatedAt', 'page', 'kind', 'deleted', 'swept', 'tankId'])
     .where('records.account', '=', account.number)
-    .where('id', 'in', keys.map(keyToBytes))
+    .where('id', 'in', db.selectFrom(wanted.table).select(wanted.id))
     .execute();
   return new Map(
     rows.map(({ id, kind, updatedAt, deleted, swept, tankId, page }) => [
@@ -108,17 +113,30 @@ export async function storeVersions(
     bytes: rows.reduce((sum, { size }) => sum + size, bytes),
   });
   await db.insertInto('recordPages').values(rows).execute();
+  const index = keyRows(
+    transaction,
+    pages.flatMap(({ page, sequence }) =>
+      page.map(({ key, stamp }): [string, number, number] => [
+        key,
+        stamp,
+        sequence,
+      ]),
+    ),
+  );
   await db
     .insertInto('records')
-    .values(
-      pages.flatMap(({ page, sequence }) =>
-        page.map(({ key, stamp }) => ({
-          account: account.number,
-          id: keyToBytes(key),
-          updatedAt: stamp,
-          page: sequence,
-        })),
-      ),
+    .columns(['account', 'id', 'updatedAt', 'page'])
+    .expression(
+      db
+        .selectFrom(index.table)
+        .select([
+          sql`cast(${account.number} as integer)`.as('account'),
+          index.id,
+          index.number(1),
+          index.number(2),
+        ])
+        // Without a condition, SQLite reads `on conflict` as a join's.
+        .where(sql.lit(true)),
     )
     .onConflict((conflict) =>
       conflict.columns(['account', 'id']).doUpdateSet((row) => ({
