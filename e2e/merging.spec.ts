@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { logTest } from './support/logTest';
-import { exactButton } from './support/screens';
+import { exactButton, press } from './support/screens';
 
 test('a test logged offline in a tank that was deleted elsewhere is listed as not kept', async ({
   page,
@@ -21,7 +21,7 @@ test('a test logged offline in a tank that was deleted elsewhere is listed as no
   await expect(
     page.getByText('2 changes were not kept. See Settings'),
   ).toBeVisible();
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await press(page, 'Home');
   await exactButton(page, 'Review').click();
   await expect(page.getByText('Alkalinity 8.2 dKH')).toBeVisible();
   await expect(

@@ -1,5 +1,6 @@
 import { create } from 'axios';
 import { setImmediate as untilIdle } from 'node:timers/promises';
+import { gzipSync } from 'node:zlib';
 import { addBearer } from '@/lib/api/bearer';
 import { fakeAdapter } from '@/lib/api/testing/fakeAdapter';
 import { createTokenSource } from '@/lib/session/tokens';
@@ -60,7 +61,8 @@ export async function createDevice(server, account, sabotage) {
       onRefused: () => (device.wasSignedOut = true),
     });
     addBearer(http, () => tokens);
-    device.transport = createTransport(http);
+    // Compressing on another thread would put the order out of the schedule's hands.
+    device.transport = createTransport(http, undefined, gzipSync);
     sabotage?.(device.store.replica, device.transport);
   }
 

@@ -68,6 +68,8 @@ export function createHistory(clock) {
     if (deletesOf(id).some((act) => !isUndone(act))) return true;
     const parent = parentOf(actsOn(id)[0]);
     if (!parent) return wentWithTank(id);
+    // A device that missed a move can bring a parent back to where it once was.
+    if (wasRestored && wentWithTank(parent) && wentWithTank(id)) return true;
     return !left.has(parent) || deletesOf(parent).length > 0 || wentUnsent(id);
   }
 

@@ -32,7 +32,7 @@ export async function startSimulatedServer() {
       url,
       query: params?.since ? params : {},
       headers: { ...headers },
-      payload: data instanceof ArrayBuffer ? Buffer.from(data) : data,
+      payload: data,
     });
     if (response.statusCode >= 500) throw new Error(response.body);
     return [response.statusCode, response.json()];

@@ -1,5 +1,5 @@
-import { gzipSync, strToU8 } from 'fflate';
-
 /** The body for a request that says `Content-Encoding: gzip`. */
-export const gzipBody = (text: string): ArrayBufferLike | string =>
-  gzipSync(strToU8(text), { level: 1 }).buffer;
+export const gzipBody = (text: string): Promise<ArrayBuffer | string> =>
+  new Response(
+    new Blob([text]).stream().pipeThrough(new CompressionStream('gzip')),
+  ).arrayBuffer();

@@ -13,7 +13,11 @@ function expectList(list: unknown, length?: number) {
   }
 }
 
-export function createTransport(http: AxiosInstance, signal?: AbortSignal) {
+export function createTransport(
+  http: AxiosInstance,
+  signal?: AbortSignal,
+  compress = gzipBody,
+) {
   return {
     /** Takes each change as JSON text. */
     async push(changes: string[], since?: string) {
@@ -22,7 +26,7 @@ export function createTransport(http: AxiosInstance, signal?: AbortSignal) {
       const gzip = body.length > WORTH_COMPRESSING;
       const { data } = await http.post<PushReply>(
         '/sync/push',
-        gzip ? gzipBody(body) : body,
+        gzip ? await compress(body) : body,
         {
           signal,
           // Axios would parse the text, to check that it is JSON.
