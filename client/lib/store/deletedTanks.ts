@@ -21,7 +21,7 @@ export function tankDeletedAt(table: RecordTable, change: Change) {
   return change.data && tankId ? table.deletedTanks[tankId] : undefined;
 }
 
-export const isAlive = (table: RecordTable, change?: Change) =>
+const isAlive = (table: RecordTable, change?: Change) =>
   !!change?.data && tankDeletedAt(table, change) === undefined;
 
 const doomedPartitions = (table: RecordTable) =>

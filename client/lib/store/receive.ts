@@ -1,8 +1,7 @@
 import type { Change, PushResult } from '@reef/core/sync/protocol';
 import { deletedAtOf, rebase } from '@reef/core/sync/versions';
-import { deletesTank, isAlive, tankDeletedAt } from './deletedTanks';
+import { deletesTank, tankDeletedAt } from './deletedTanks';
 import { noteDropped } from './dropped';
-import { DELETED_HERE } from './table/manifest';
 import type { RecordTable } from './table/recordTable';
 import { changeOf, tankOf, type StoredRecord } from './table/rows';
 
@@ -39,8 +38,9 @@ export function receive(
   const queued = left && { ...held.row.queued, base: theirs };
   const stored = table.put(kept, queued, held);
 
+  // Whoever deleted that tank did not mean to take this record with it.
   const wasMovedIn =
-    tankDeletedAt(table, kept) === DELETED_HERE && isAlive(table, mine);
+    mine.data && tankDeletedAt(table, kept) && tankOf(kept) !== tankOf(mine);
   return wasMovedIn ? table.mend(stored, { tankId: tankOf(mine) }) : stored;
 }
 

@@ -17,6 +17,9 @@ function resultOf(change?: Change) {
   return data && data.source === 'manual' ? data : undefined;
 }
 
+const isUnsent = ({ row: { queued } }: StoredRecord) =>
+  !!queued && !queued.base && !queued.resent;
+
 /** The test and time that a reading has left, by a move or a delete. */
 function placeLeft({ before, after }: Revision) {
   const [was, is] = [resultOf(before), resultOf(after)];
@@ -71,7 +74,7 @@ export async function mendSplitTests(table: RecordTable, pulled: Revision[]) {
     ({ kind, pending }) => kind === 'reading' && pending > 0,
   );
   if (waiting.length === 0) return;
-  await takeAlong(table, pulled, ({ row }) => !!row.queued && !row.queued.base);
+  await takeAlong(table, pulled, isUnsent);
 
   // Only a reading that was added to a test since it was logged must name it.
   const added = pulled.filter(
