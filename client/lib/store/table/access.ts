@@ -2,9 +2,25 @@ import type { RecordKind } from '@reef/core/records/kinds';
 import { saveDropped } from '../dropped';
 import type { Storage } from '../storage';
 import { RecordTable } from './recordTable';
+import { changeOf, layoutOf } from './rows';
 import { Transaction } from './transaction';
 
 type Listener = (kinds: RecordKind[]) => void;
+
+/** Orders and sums again what an app with other tables of kinds stored. */
+async function reindex(table: RecordTable) {
+  const outdated = table.partitions.filter(
+    (one) => one.layout !== layoutOf(one),
+  );
+  for (const partition of outdated) {
+    for (const record of await table.scan(partition)) {
+      table.put(changeOf(record), record.row.queued, record);
+    }
+    partition.layout = layoutOf(partition);
+    table.changedKinds.add(partition.kind);
+  }
+  return outdated.length > 0;
+}
 
 export type TableAccess = ReturnType<typeof createTableAccess>;
 
@@ -16,7 +32,7 @@ export function createTableAccess(storage: Storage) {
 
   async function open(): Promise<RecordTable> {
     const table = await RecordTable.open(new Transaction(storage));
-    if (!(await table.reindex())) return table;
+    if (!(await reindex(table))) return table;
     await table.flush();
     await table.tx.commit();
     return open();

@@ -1,4 +1,3 @@
-import { groupBy } from '@reef/core/groupBy';
 import type { RecordKind } from '@reef/core/records/kinds';
 import type { Fields } from '@reef/core/sync/parts';
 import type { Change } from '@reef/core/sync/protocol';
@@ -7,7 +6,6 @@ import { DAY } from '@reef/core/time/zoned';
 import { inSlices } from '../pace';
 import type { Dropped } from '../recordStore';
 import {
-  blocksBetween,
   blocksOf,
   dropBlocks,
   editBlocks,
@@ -16,6 +14,7 @@ import {
   type Edit,
 } from './blocks';
 import { addPointers, readPointers, type Pointer } from './idIndex';
+import { followPointers } from './lookup';
 import { MANIFEST_KEY, readManifest, type Manifest } from './manifest';
 import {
   changeOf,
@@ -84,12 +83,13 @@ export class RecordTable {
   }
 
   async find(ids: string[]) {
-    return this.follow(await readPointers(this.tx, ids));
+    return followPointers(this, await readPointers(this.tx, ids));
   }
 
   /** Like `find`, but skips the index for records that are where expected. */
   async findVersions(changes: Change[]) {
-    const found = await this.follow(
+    const found = await followPointers(
+      this,
       changes
         .filter(({ deleted }) => !deleted)
         .map((change) => ({
@@ -102,26 +102,6 @@ export class RecordTable {
     );
     const missing = changes.map(({ id }) => id).filter((id) => !found.has(id));
     for (const [id, record] of await this.find(missing)) found.set(id, record);
-    return found;
-  }
-
-  private async follow(pointers: Pointer[]) {
-    const found = new Map<string, StoredRecord>();
-    const byPartition = groupBy(pointers, (pointer) => pointer.partition);
-    for (const partition of this.partitions) {
-      const wantedHere = byPartition.get(partition.number);
-      if (!wantedHere) continue;
-      const blocks = await blocksOf(this.tx, partition);
-      const holders = [...new Set(wantedHere.map(({ day }) => day))].flatMap(
-        (day) => blocksBetween(blocks, day * DAY, (day + 1) * DAY),
-      );
-      const wanted = new Set(wantedHere.map(({ id }) => id));
-      for (const rows of await readBlocks(this.tx, [...new Set(holders)])) {
-        for (const row of rows) {
-          if (wanted.has(row.id)) found.set(row.id, { partition, row });
-        }
-      }
-    }
     return found;
   }
 
@@ -182,20 +162,6 @@ export class RecordTable {
       await blocksOf(this.tx, partition),
     );
     return blocks.flat().map((row): StoredRecord => ({ partition, row }));
-  }
-
-  /** Orders and sums again what an app with other tables of kinds stored. */
-  async reindex() {
-    for (const partition of this.partitions) {
-      const layout = layoutOf(partition);
-      if (partition.layout === layout) continue;
-      for (const record of await this.scan(partition)) {
-        this.put(changeOf(record), record.row.queued, record);
-      }
-      partition.layout = layout;
-      this.changedKinds.add(partition.kind);
-    }
-    return this.changedKinds.size > 0;
   }
 
   async dropPartition(partition: Partition) {
