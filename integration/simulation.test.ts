@@ -70,10 +70,29 @@ const FAULTS = {
   },
 };
 
+const step = (action, device, fields = {}) => ({
+  action,
+  device,
+  pick: 0,
+  field: 0,
+  ...fields,
+});
+
+/** Played first: chance would take minutes to find these two narrow windows. */
+const RACES = [
+  [step('edit', 0), step('network', 0), step('edit', 0), step('network', 0)],
+  [
+    step('edit', 0),
+    step('sync', 0),
+    step('dieAtNextCommit', 1, { when: 'afterCommit' }),
+  ],
+];
+
 test.each(Object.keys(FAULTS))('it catches an engine that %s', async (name) => {
   const outcome = await fc.check(convergence(FAULTS[name]), {
     seed: 1,
     numRuns: 300,
+    examples: RACES.map((schedule) => [schedule]),
     endOnFailure: true,
   });
   expect(outcome.errorInstance?.name).toBe('AssertionError');
