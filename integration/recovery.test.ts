@@ -109,3 +109,16 @@ test('an earlier edit is not made to win by a clock that was set back', async ()
   await a.edit('tank', tankId, { name: 'Later' });
   expect(await nameOn(await home.settle(a, b))).toBe('Later');
 });
+
+test('correcting a clock that was set back redates only what was entered since', async () => {
+  await a.edit('tank', tankId, { name: 'Pulled' });
+  await home.settle(a, b);
+  await a.edit('tank', tankId, { name: 'Newest' });
+  b.clockError = -HOUR;
+  b.boot();
+  await b.edit('tank', tankId, { volumeLiters: 250 });
+  expect(await (await home.settle(a, b)).get('tank', tankId)).toMatchObject({
+    name: 'Newest',
+    volumeLiters: 250,
+  });
+});

@@ -35,7 +35,7 @@ export function createStampClock(wall: () => number, uptime: () => number) {
     const { latest = -Infinity } = marks;
     const expected =
       last?.offset === offset ? last.time + uptime() - last.uptime : latest;
-    const jump = Math.round(Math.max(expected, latest) - (wall() + offset));
+    const jump = Math.round(Math.max(expected, latest + 1) - (wall() + offset));
     if (jump > JUMP_MS) {
       offset += jump;
       tx.set(OFFSET_KEY, offset);
@@ -49,7 +49,7 @@ export function createStampClock(wall: () => number, uptime: () => number) {
     wall,
     read,
 
-    /** The time for a write, which no later write will fall behind. */
+    /** The time for a write or a pulled page, which nothing later will fall behind. */
     async stamp(tx: Transaction) {
       const latest = await read(tx);
       tx.set(MARKS_KEY, { ...(await readMarks(tx)), latest });

@@ -51,6 +51,7 @@ export async function restampQueue(
   move: (stamp: number) => number,
 ) {
   for (const record of await queuedRecords(table, table.partitions)) {
+    if (record.row.queued?.resent) continue;
     table.put(mapStamps(changeOf(record), move), record.row.queued, record);
   }
 }

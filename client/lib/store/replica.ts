@@ -68,6 +68,7 @@ export function createReplica(access: TableAccess, clock: StampClock) {
           held.set(after.id, receive(table, after, before));
           return { before: before && changeOf(before), after };
         });
+        if (changes.length > 0) await clock.stamp(table.tx);
         await mendSplitTests(table, revisions);
         if (hasMore) await sweepDeletedTanks(table, false);
         else await makeConsistent(table);
