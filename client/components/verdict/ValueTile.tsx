@@ -26,7 +26,7 @@ export function ValueTile({
   const source = useSourceNamer()(newest);
   const range = rangeLook(verdict);
   const lines = [
-    trendLook(verdict, unit),
+    verdict.headline && trendLook(verdict, unit),
     driftLook(verdict, unit),
     stabilityLook(verdict),
   ];
