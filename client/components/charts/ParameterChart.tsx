@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useChartSeries } from '@/hooks/charts';
 import { useChartJournal } from '@/hooks/journal';
+import { useClock } from '@/hooks/clock';
 import { useSourceNamer, useUnit } from '@/hooks/verdicts';
 import { upTo } from '@/lib/charts/loadSeries';
 import type { TimeRange } from '@/lib/charts/spans';
@@ -83,6 +84,7 @@ export function ParameterChart({
 }: ParameterChartProps) {
   const { parameter, target } = verdict;
   const unit = useUnit(parameter);
+  const { now } = useClock();
   const nameOf = useSourceNamer();
   const query = useChartSeries(tankId, parameter.key, span.from);
   const series = useMemo(
@@ -128,7 +130,7 @@ export function ParameterChart({
             <>
               <TrendChart
                 parameter={parameter}
-                today={range.to > span.to ? span.to : undefined}
+                today={range.to > Math.max(span.to, now) ? now : undefined}
                 readout={READOUTS[form]}
                 {...{
                   series,
