@@ -2,7 +2,7 @@ import type { RangeStatus } from '@reef/core/parameters/targets';
 import { View } from 'react-native';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { RANGE_LOOKS } from '../verdict/RangePill';
+import { RANGE_LOOKS } from '../verdict/looks';
 
 /** A range as an icon and a word, where a pill would take too much room. */
 export function RangeMark({

@@ -35,7 +35,7 @@ import { AppText } from '../AppText';
 import { Checkable } from '../Checkable';
 import { IconCircle } from '../Icon';
 import { parameterLook } from '../verdict/parameterLook';
-import { RANGE_LOOKS } from '../verdict/RangePill';
+import { RANGE_LOOKS } from '../verdict/looks';
 import { EntryProblem } from './EntryProblem';
 import { RangeMark } from './RangeMark';
 import { ValueField } from './ValueField';

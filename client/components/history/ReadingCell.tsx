@@ -15,7 +15,7 @@ import type { Saved } from '@/lib/store/recordStore';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { AppText } from '../AppText';
 import { RangeMark } from '../entry/RangeMark';
-import { RANGE_LOOKS } from '../verdict/RangePill';
+import { RANGE_LOOKS } from '../verdict/looks';
 
 interface ReadingCellProps {
   reading: Saved<'reading'>;

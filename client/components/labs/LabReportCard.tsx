@@ -13,7 +13,7 @@ import { ListCard } from '../Card';
 import { ListRow } from '../ListRow';
 import { Pill } from '../Pill';
 import { SyncBadge } from '../SyncBadge';
-import { RANGE_LOOKS } from '../verdict/RangePill';
+import { RANGE_LOOKS } from '../verdict/looks';
 
 const MOST_NAMED = 3;
 

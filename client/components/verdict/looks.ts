@@ -13,7 +13,10 @@ import {
 } from '@reef/core/verdict/wording';
 import type { LucideIcon } from 'lucide-react-native';
 import Activity from 'lucide-react-native/icons/activity';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MoveRight from 'lucide-react-native/icons/move-right';
@@ -22,7 +25,6 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Zap from 'lucide-react-native/icons/zap';
 import type { Tone } from '@/lib/theme/tones';
-import { RANGE_LOOKS } from './RangePill';
 
 /** Status is always a word and an icon as well as a colour. */
 export interface Look {
@@ -30,6 +32,12 @@ export interface Look {
   icon: LucideIcon;
   tone: Tone;
 }
+
+export const RANGE_LOOKS = {
+  low: { label: 'Low', tone: 'bad', icon: ArrowDown },
+  in: { label: 'In range', tone: 'good', icon: Check },
+  high: { label: 'High', tone: 'bad', icon: ArrowUp },
+} as const;
 
 const TREND_ICONS = {
   rising: TrendingUp,

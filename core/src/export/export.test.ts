@@ -310,6 +310,35 @@ describe('the report for AI tools', () => {
     ]);
   });
 
+  it('gives the trend, and no warning about what is not tracked', () => {
+    const now = Date.parse('2026-03-09T19:00:00Z');
+    const readings = [7.8, 8, 8.3, 8.5, 8.8, 9]
+      .map((value, week) =>
+        reading('alkalinity', value, {
+          takenAt: new Date(now - week * 7 * 86_400_000).toISOString(),
+        }),
+      )
+      .concat(reading('ph', 7.2));
+    const verdicts = judgeTank(readings, catalogue, (each) => each, {
+      now,
+      timeZone,
+    });
+    const { content } = reportFile(
+      buildReport(history([]), verdicts, { unitSystem: 'metric' }, now, [
+        { paramKey: 'ph', tracked: false },
+      ]),
+      'json',
+    );
+    const { status, warnings } = JSON.parse(content).records;
+    expect(status[0]).toMatchObject({
+      trend: 'falling',
+      trendPerWeek: expect.closeTo(-0.24, 1),
+      trendSince: expect.stringMatching(/^2026-02-02/),
+      sudden: false,
+    });
+    expect(warnings).toMatchObject([{ parameter: 'Alkalinity' }]);
+  });
+
   it("keeps a note in its cell, and a controller's address out", () => {
     const { content } = reportFile(report, 'markdown');
     expect(content).toContain(
