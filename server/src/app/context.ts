@@ -55,6 +55,8 @@ export interface Job {
   name: string;
   everyMs: number;
   run(context: Context): Promise<unknown>;
+  /** Brings forward what the job itself put off while the clock was fast. */
+  onClockSetBack?(context: Context): Promise<unknown>;
 }
 
 /** Opens the operator's database for the length of one command. */

@@ -144,3 +144,14 @@ it('reads skipped values again once their unit is put right', async () => {
   await change(body.id, { feeds: feedsIn('°F') });
   expect(values(await readings())).toEqual([25.6]);
 });
+
+it('does not wait out a clock that ran fast and was corrected', async () => {
+  const { server, pi, link } = await tankWithPi();
+  await link({ intervalMinutes: 30 });
+  server.advanceClock(480 * MINUTE);
+  await server.runJobs();
+  server.advanceClock(-480 * MINUTE);
+  pi.requests.length = 0;
+  await server.runJobs();
+  expect(pi.requests.filter((path) => path.endsWith('usage'))).toHaveLength(1);
+});

@@ -3,6 +3,7 @@ import { MINUTE } from '@reef/core/time/zoned';
 import { findAccount } from '../accounts/accounts';
 import { describeUser } from '../accounts/user';
 import type { Context, Job } from '../app/context';
+import { makeDueNow } from '../jobs/jobs';
 import { refreshLink, VISITS_AT_ONCE } from './refresh';
 
 const AT_ONCE = 16;
@@ -33,6 +34,7 @@ async function refreshDue(context: Context, id: string, accountId: string) {
 export const refreshJob: Job = {
   name: 'refresh controllers',
   everyMs: MINUTE / 2,
+  onClockSetBack: makeDueNow('controllerSecrets'),
   async run(context) {
     const start = context.now();
     while (context.now() < start + RUN_MS) {

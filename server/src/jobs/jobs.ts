@@ -10,6 +10,14 @@ const postpone = ({ db, now }: Context, job: Job, byMs: number) =>
     .set({ dueAt: now() + byMs })
     .where('name', '=', job.name);
 
+/** Only a clock that has since been set back can have put a job off this far. */
+async function catchUpWithClock(context: Context, job: Job) {
+  const { numUpdatedRows } = await postpone(context, job, 0)
+    .where('dueAt', '>', context.now() + job.everyMs + 2 * CLAIM_MS)
+    .executeTakeFirst();
+  if (numUpdatedRows) await job.onClockSetBack?.(context);
+}
+
 /** A job that fails is logged, and tried again when its claim runs out. */
 export async function runIfDue(context: Context, job: Job) {
   const report = (err: unknown) =>
@@ -20,11 +28,9 @@ export async function runIfDue(context: Context, job: Job) {
       .values({ name: job.name, dueAt: 0 })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    const now = context.now();
-    // Only a clock that has since been set back can have put it off this far.
-    const tooFar = now + job.everyMs + 2 * CLAIM_MS;
+    await catchUpWithClock(context, job);
     const claim = await postpone(context, job, CLAIM_MS)
-      .where((is) => is('dueAt', '<=', now).or('dueAt', '>', tooFar))
+      .where('dueAt', '<=', context.now())
       .executeTakeFirst();
     if (!claim.numUpdatedRows) return;
     const renewal = setInterval(
@@ -64,3 +70,13 @@ export function startJobs(context: Context) {
     await Promise.all(running.values());
   };
 }
+
+/** For a job that keeps times of its own: makes all its waiting rows due. */
+export const makeDueNow =
+  (table: 'controllerSecrets' | 'outbox') =>
+  ({ db, now }: Context) =>
+    db
+      .updateTable(table)
+      .set({ dueAt: now() })
+      .where('dueAt', '>', now())
+      .execute();

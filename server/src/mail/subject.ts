@@ -3,6 +3,7 @@ import { DAY, MINUTE } from '@reef/core/time/zoned';
 import { lookUpAccount } from '../accounts/operatorLookup';
 import { withAccount } from '../accounts/withAccount';
 import type { Subject } from '../app/context';
+import { makeDueNow } from '../jobs/jobs';
 import { confirmationRoutes, isConfirmed } from './confirmation';
 import { createLink, forgetExpiredLinks } from './links';
 import { checkLinkAddress, finishSending, mailerOf } from './mailer';
@@ -19,7 +20,12 @@ export const mailSubject: Subject = {
   settings: mailerOf,
   onClose: finishSending,
   jobs: [
-    { name: 'send queued letters', everyMs: MINUTE, run: sendQueuedLetters },
+    {
+      name: 'send queued letters',
+      everyMs: MINUTE,
+      run: sendQueuedLetters,
+      onClockSetBack: makeDueNow('outbox'),
+    },
     { name: 'send summaries', everyMs: 15 * MINUTE, run: sendDueSummaries },
     { name: 'forget expired links', everyMs: DAY, run: forgetExpiredLinks },
   ],

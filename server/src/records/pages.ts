@@ -40,7 +40,9 @@ export function sealPage(
   page: Version[],
 ) {
   const { change, tankId } = page[0]!;
-  const times = page.flatMap((version) => timeOf(version.change) ?? []);
+  const times = page
+    .map(({ change }) => timeOf(change))
+    .filter((time) => time !== undefined);
   return {
     account: account.number,
     number,

@@ -136,7 +136,9 @@ export async function storeVersions(
           index.number(2),
         ])
         // Without a condition, SQLite reads `on conflict` as a join's.
-        .where(sql.lit(true)),
+        .where(sql.lit(true))
+        // In the index's order, each of its pages is visited once.
+        .orderBy('key'),
     )
     .onConflict((conflict) =>
       conflict.columns(['account', 'id']).doUpdateSet((row) => ({
