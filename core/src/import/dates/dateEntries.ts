@@ -1,7 +1,7 @@
 import { MINUTE } from '../../time/zoned';
 import { zoneOffsets } from '../../time/zoneOffsets';
 import { holdsValue } from '../layout/entries';
-import { report, type Entry, type Log, type Problem } from '../layout/log';
+import { report, type LogEntry, type Log, type Problem } from '../layout/log';
 import { forEachPaced } from '../pace';
 import { isBlank, quoted, type Cell } from '../sheet';
 import { OrderEvidence } from './dateOrder';
@@ -18,17 +18,17 @@ const INCOMPLETE = 'is not a date with a day, month and year';
 
 /** The keeper dates one lab report or one undated test. More need a date column. */
 function dateLoneSample({ entries, columns, dating, answers, ask }: Log) {
-  const holdsReadings = (entry: Entry) =>
+  const holdsReadings = (entry: LogEntry) =>
     entry.slots.some(
       ({ column, at }) => column.taken && holdsValue(entry.cells[at], entry),
     );
   const first = entries.find(holdsReadings);
   if (!first) return;
   const { date: written } = first;
-  const isOfReport = ({ date, origin }: Entry) =>
+  const isOfReport = ({ date, origin }: LogEntry) =>
     date === written && origin?.source === 'icp';
   // A row of totals under a dated report is reported like any undated row.
-  const isApart = (entry: Entry) =>
+  const isApart = (entry: LogEntry) =>
     !holdsReadings(entry) || !parseDate(entry.date, true);
   const isOneSample = isOfReport(first)
     ? entries.every((entry) => isOfReport(entry) || isApart(entry))
@@ -56,7 +56,7 @@ export async function dateEntries(log: Log, hasDecimalCommas: boolean) {
   const zone = zoneOffsets(log.timeZone);
   const statedOffset = offsetNamedIn(dating?.headings ?? '');
 
-  function refuse(entry: Entry, code: Problem['code'], why: string) {
+  function refuse(entry: LogEntry, code: Problem['code'], why: string) {
     entry.problem ??= { code, reason: `${quoted(entry.date)} ${why}` };
   }
 

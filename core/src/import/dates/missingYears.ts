@@ -1,6 +1,6 @@
 import { groupBy } from '../../groupBy';
 import { DAY, localDate } from '../../time/zoned';
-import type { Entry, Log } from '../layout/log';
+import type { LogEntry, Log } from '../layout/log';
 import { quoted } from '../sheet';
 import { dayOf, type DateOrder, type WrittenDate } from './parseDate';
 
@@ -10,7 +10,7 @@ const DISORDER = 90 * DAY;
 const YEARS_OFFERED = 20;
 
 export interface Waiting {
-  entry: Entry;
+  entry: LogEntry;
   date: WrittenDate;
 }
 

@@ -1,4 +1,4 @@
-import type { Entry } from '../layout/log';
+import type { LogEntry } from '../layout/log';
 import { quoted } from '../sheet';
 import { parseDate } from './parseDate';
 
@@ -14,8 +14,8 @@ function disorder(days: number[]) {
  * A spreadsheet set to the other order takes 02/01 for 1 February, and leaves
  * 16/01 as text. Where swapping back would sort the log, such rows are left out.
  */
-export function flagSwappedDates(entries: Entry[]) {
-  const suspects: Entry[] = [];
+export function flagSwappedDates(entries: LogEntry[]) {
+  const suspects: LogEntry[] = [];
   const asRead: number[] = [];
   const swapped: number[] = [];
   for (const entry of entries) {

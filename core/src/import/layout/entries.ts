@@ -13,7 +13,7 @@ import {
 } from '../sheet';
 import { indexesOf } from './header';
 import { lab, UNNAMED_LAB } from './labs';
-import type { Entry, Problem, Slot } from './log';
+import type { LogEntry, Problem, Slot } from './log';
 import type { Table } from './tables';
 
 const LONGEST_NOTE = 4000;
@@ -90,7 +90,7 @@ export function entryReader(
   const carry = dateCarrier();
   const isMonthSheet = !withoutPeriod(name) && parseDate(`1 ${name}`);
 
-  return (row: Row, index: number, slots: Slot[]): Entry => {
+  return (row: Row, index: number, slots: Slot[]): LogEntry => {
     let date = cellAt(row, dateAt);
     let time = cellAt(row, timeAt);
     if (isMonthSheet && /^\d\d?\.?$/.test(`${date}`)) date = `${date} ${name}`;
@@ -126,7 +126,7 @@ export function entryReader(
 }
 
 /** One lab writes "not detected" as three dashes, which is elsewhere a blank. */
-export const holdsValue = (cell: Cell, entry: Entry) =>
+export const holdsValue = (cell: Cell, entry: LogEntry) =>
   !isBlank(cell) ||
   entry.notDetected === true ||
   (cell === '---' && entry.origin !== undefined);

@@ -22,7 +22,7 @@ export interface Problem {
 }
 
 /** One row's values, and the when and where that they share. */
-export interface Entry extends Place {
+export interface LogEntry extends Place {
   cells: Row;
   slots: Slot[];
   date: Cell;
@@ -92,7 +92,7 @@ export interface Log extends Clock {
   ask: (question: Question, answer?: unknown) => void;
   /** The pace of the step that takes the work from one fraction to another. */
   step: (from: number, to: number) => Pace;
-  entries: Entry[];
+  entries: LogEntry[];
   columns: Map<string, Column>;
   skipped: Skipped[];
   remarks: Skipped[];
@@ -107,7 +107,7 @@ export function report(list: Skipped[], { row, sheet }: Place, reason: string) {
   list.push({ row, sheet, reason });
 }
 
-export function addCell(column: Column, cell: Cell, { problem }: Entry) {
+export function addCell(column: Column, cell: Cell, { problem }: LogEntry) {
   const count = column.count++;
   // From 128 on, the stride doubles whenever the count does, and every other cell goes.
   const stride = count < 128 ? 1 : 1 << (25 - Math.clz32(count));

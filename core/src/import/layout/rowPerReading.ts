@@ -7,7 +7,7 @@ import { cellText, isBlank, type Cell, type Row } from '../sheet';
 import { cellAt, holdsValue, textOf } from './entries';
 import { indexesOf, shareOf } from './header';
 import { isLabElement, otherElement, rankOf, UNNAMED_LAB } from './labs';
-import type { Column, Entry, Slot } from './log';
+import type { Column, LogEntry, Slot } from './log';
 import type { Table } from './tables';
 
 const MOST_NAMES = 1000;
@@ -82,7 +82,7 @@ export function rowPerReading(
 
   const byName = new Map<Cell, Map<Cell, Slot[]>>();
   let count = 0;
-  function slotsOf(entry: Entry) {
+  function slotsOf(entry: LogEntry) {
     const { cells, slots: others } = entry;
     if (!holdsValue(cells[valueColumn], entry)) return others;
     const name = cellAt(cells, nameAt) || namesAt.map((at) => cells[at]).join();

@@ -1,7 +1,7 @@
 import { forEachPaced } from '../pace';
 import { cellText, quoted } from '../sheet';
 import { holdsValue } from './entries';
-import { choiceFor, type Column, type Entry, type Log } from './log';
+import { choiceFor, type Column, type LogEntry, type Log } from './log';
 
 const PEOPLE =
   /tester|initial|\b(by|who|wer|user)\b|operator|analyst|technician|observer|person|staff/i;
@@ -10,7 +10,7 @@ const INITIALS = /^([A-Z]\.? ?){1,2}[A-SU-Z]\.?$/;
 
 const isMeasurement = (text: string) => /^-?\d+[.,:]\d/.test(text);
 
-const labelOf = ({ slots, cells }: Entry, column: Column) =>
+const labelOf = ({ slots, cells }: LogEntry, column: Column) =>
   cellText(cells[slots.find((slot) => slot.column === column)?.at ?? -1]);
 
 /** Asks about the unknown column that tells apart rows of one date and parameter. */
@@ -20,9 +20,9 @@ export async function askForTankColumn(log: Log, columns: Column[]) {
     .filter(({ id, heading }) => !choiceFor(log, id) && !PEOPLE.test(heading))
     .filter((each) => !each.cells.map(cellText).some(isMeasurement));
   if (suspects.length === 0) return;
-  const firsts = new Map<string, Entry>();
+  const firsts = new Map<string, LogEntry>();
   const days = new Set<number>();
-  const clashes: [Entry, Entry][] = [];
+  const clashes: [LogEntry, LogEntry][] = [];
   await forEachPaced(log.entries, log.step(0.5, 0.55), (entry) => {
     const { day, tank, origin, cells, slots, problem } = entry;
     for (const { column, at } of problem ? [] : slots) {

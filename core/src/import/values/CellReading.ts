@@ -1,4 +1,4 @@
-import type { Entry } from '../layout/log';
+import type { LogEntry } from '../layout/log';
 import type { ImportedReading } from '../plan';
 import type { Figure, TakenColumn } from './readValue';
 
@@ -6,7 +6,7 @@ import type { Figure, TakenColumn } from './readValue';
 export class CellReading implements ImportedReading {
   constructor(
     readonly column: TakenColumn,
-    readonly written: Entry,
+    readonly written: LogEntry,
     /** Absent for "not detected". */
     readonly figure?: Figure,
   ) {}
@@ -50,12 +50,12 @@ export class CellReading implements ImportedReading {
 export class ReadingList {
   length = 0;
   readonly columns: TakenColumn[];
-  private readonly entries: Entry[];
+  private readonly entries: LogEntry[];
   private readonly figures: (Figure | undefined)[];
 
   constructor(most: number) {
     this.columns = new Array<TakenColumn>(most);
-    this.entries = new Array<Entry>(most);
+    this.entries = new Array<LogEntry>(most);
     this.figures = new Array<Figure | undefined>(most);
   }
 

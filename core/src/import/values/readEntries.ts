@@ -1,6 +1,6 @@
 import { remember } from '../../remember';
 import { holdsValue } from '../layout/entries';
-import { report, type Column, type Entry, type Log } from '../layout/log';
+import { report, type Column, type LogEntry, type Log } from '../layout/log';
 import { countWithinLimit } from '../layout/readLog';
 import { forEachPaced } from '../pace';
 import type { DecimalMark } from '../plan';
@@ -16,7 +16,7 @@ const DISTRUSTED = /(under|over|out of) ?range|error/i;
 const isTaken = (column: Column): column is TakenColumn => !!column.taken;
 
 /** Why a row is reported whole, if it holds anything that is not saved. */
-function rowProblem({ problem, note }: Entry, hasValues: boolean) {
+function rowProblem({ problem, note }: LogEntry, hasValues: boolean) {
   if (!hasValues && note) return 'The row has a note but no readings';
   // Dates are often filled in ahead of the tests.
   return hasValues || problem?.code === 'badDate' ? problem?.reason : undefined;
@@ -36,12 +36,12 @@ export async function readEntries(log: Log, mark: DecimalMark | undefined) {
     const { key } = column.taken.parameter;
     const valueOf = valueReader(column, mark);
     const keep = keeperOf(key);
-    function skip(entry: Entry, why: string) {
+    function skip(entry: LogEntry, why: string) {
       const reason = `${quoted(column.heading)}: ${why}${entry.status ? ` (${entry.status})` : ''}`;
       report(skipped, new CellReading(column, entry), reason);
     }
 
-    return (cell: Cell, entry: Entry) => {
+    return (cell: Cell, entry: LogEntry) => {
       const read = entry.notDetected ? undefined : valueOf(cell);
       if (read?.kind === 'refused') return skip(entry, read.reason);
       if (read?.kind === 'ambiguous') {
@@ -66,7 +66,7 @@ export async function readEntries(log: Log, mark: DecimalMark | undefined) {
   }
 
   // A column under a heading is reported once, and any other row by row.
-  const readers = new Map<Column, (cell: Cell, entry: Entry) => void>();
+  const readers = new Map<Column, (cell: Cell, entry: LogEntry) => void>();
   for (const column of log.columns.values()) {
     const reason = `${quoted(column.heading)} is left out: ${column.whyLeftOut}`;
     if (isTaken(column)) readers.set(column, takenReader(column));
@@ -75,10 +75,10 @@ export async function readEntries(log: Log, mark: DecimalMark | undefined) {
     else if (column.whyLeftOut) report(skipped, column.place, reason);
   }
 
-  const readersOf = remember((slots: Entry['slots']) =>
+  const readersOf = remember((slots: LogEntry['slots']) =>
     slots.map(({ column, at }) => ({ at, read: readers.get(column) })),
   );
-  const timeOf = ({ problem, takenAt }: Entry) => (problem ? 0 : takenAt);
+  const timeOf = ({ problem, takenAt }: LogEntry) => (problem ? 0 : takenAt);
   entries.sort((a, b) => timeOf(a) - timeOf(b));
   await forEachPaced(entries, log.step(0.55, 0.9), (entry) => {
     let hasValues = false;
