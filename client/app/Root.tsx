@@ -1,13 +1,12 @@
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { lazy, Suspense, useEffect } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DemoBanner } from '@/components/DemoBanner';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { KeyboardProvider } from '@/components/keyboard';
-import { Spinner } from '@/components/Loaded';
 import { Overlays } from '@/components/overlays/Overlays';
 import { loadServerInfo } from '@/lib/api/serverInfo';
 import { isShielded } from '@/lib/feedback/tapShield';
@@ -16,9 +15,7 @@ import { resumeSession } from '@/lib/session/actions';
 import { useSession } from '@/lib/session/session';
 import { FONTS } from '@/lib/theme/fonts';
 import { SignedOutApp } from './auth/SignedOutApp';
-
-// A browser fetches the signed-in app only once it is needed.
-const SignedInApp = lazy(() => import('./SignedInApp'));
+import { loadSignedInApp, SignedInGate } from './SignedInGate';
 
 rememberOpenedPath();
 void preventAutoHideAsync();
@@ -31,7 +28,8 @@ export function Root() {
   const ready = (fontsLoaded || !!fontError) && status !== 'starting';
 
   useEffect(() => {
-    void resumeSession();
+    // The gate reports a failure; this only starts the download sooner.
+    void resumeSession(() => void loadSignedInApp().catch(() => {}));
   }, []);
   useEffect(() => {
     if (ready) void loadServerInfo();
@@ -50,14 +48,12 @@ export function Root() {
           <StatusBar style="light" />
           {ready && <DemoBanner />}
           <ErrorBoundary>
-            <Suspense fallback={<Spinner />}>
-              {ready &&
-                (status === 'signedIn' && store ? (
-                  <SignedInApp key={userId} store={store} />
-                ) : (
-                  <SignedOutApp />
-                ))}
-            </Suspense>
+            {ready &&
+              (status === 'signedIn' && store ? (
+                <SignedInGate key={userId} store={store} />
+              ) : (
+                <SignedOutApp />
+              ))}
           </ErrorBoundary>
           <Overlays base />
         </View>

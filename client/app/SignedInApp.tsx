@@ -3,7 +3,7 @@ import { StoreProvider } from '@/components/StoreProvider';
 import type { RecordStore } from '@/lib/store/recordStore';
 import { Navigator } from './navigation/Navigator';
 
-export default function SignedInApp({ store }: { store: RecordStore }) {
+export function SignedInApp({ store }: { store: RecordStore }) {
   return (
     <StoreProvider store={store}>
       <KeepAccountGate>

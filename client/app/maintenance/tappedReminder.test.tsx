@@ -5,7 +5,7 @@ import { useTaskFilter } from '@/hooks/maintenance';
 import { addOverdueTask } from '@/lib/maintenance/testing/overdueTask';
 import { newId } from '@/lib/store/newId';
 import { signInForTest } from '@/testing/session';
-import SignedInApp from '../SignedInApp';
+import { SignedInApp } from '../SignedInApp';
 
 const { system, resetSystem, tap } = Notifications;
 

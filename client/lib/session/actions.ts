@@ -135,7 +135,7 @@ const cacheUser = (store: Pick<DeviceStore, 'setLocal'>, user: User) =>
   Promise.allSettled([store.setLocal(USER_KEY, user)]);
 
 /** Opens the remembered account, if any, without waiting for the network. */
-export async function resumeSession() {
+export async function resumeSession(onRemembered?: () => void) {
   if (active) return;
   let notice = vaultProblem();
   try {
@@ -143,6 +143,7 @@ export async function resumeSession() {
     void revokeLeftCookie();
     const keyring = notice ? undefined : await recall();
     if (keyring) {
+      onRemembered?.();
       const { createStore } = await loadEngine();
       const store = createStore(keyring.storage);
       const user = await store.getLocal<User>(USER_KEY);
