@@ -176,6 +176,16 @@ test('unsubscribing outlasts a later choice of gallon', async () => {
   });
 });
 
+test('a choice that agrees with the server still beats an earlier one made elsewhere', async () => {
+  await a.add('settings', WEEKLY, SETTINGS_ID);
+  await a.sync();
+  await a.edit('settings', SETTINGS_ID, { summaryFrequency: 'off' });
+  await b.add('settings', WEEKLY, SETTINGS_ID);
+  expect(
+    await (await home.settle(b, a)).get('settings', SETTINGS_ID),
+  ).toMatchObject(WEEKLY);
+});
+
 test('Imperial, chosen before the first sync, resets nothing else', async () => {
   await a.add('settings', WEEKLY, SETTINGS_ID);
   await a.sync();

@@ -128,10 +128,12 @@ function mergeParts(mine: Change, theirs: Change, base?: Change) {
   const data = combine(type, theirs.data, mine.data, (part, their, my) =>
     isMine(part) ? my : their,
   );
+  // Choosing the same value later still counts, against a third device's edit.
   const addsNothing =
     differingParts(type, theirs.data, data).size === 0 &&
-    !Object.keys(mine.fieldStamps ?? {}).some((part) =>
-      part === MADE ? myDates.made > theirDates.made : isMine(part),
+    myDates.made <= theirDates.made &&
+    !Object.keys(mine.fieldStamps ?? {}).some(
+      (part) => part !== MADE && isMine(part),
     );
   if (addsNothing) return undefined;
   // Such as a minimum from one edit that is above the maximum from the other.
