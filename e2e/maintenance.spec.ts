@@ -42,6 +42,9 @@ test('check 4: Done takes a weekly task off the due list until today+7', async (
   await textbox(page, 'Title').fill('Change water');
   await press(page, 'Save task');
   await expect(page.getByTestId('due-tasks')).toContainText('Change water');
+  await expect(
+    page.getByTestId('due-tasks').getByText('Due today'),
+  ).toHaveCount(1);
 
   await press(page, 'Done: Change water');
   await expect(page.getByTestId('due-tasks')).toContainText('Nothing is due');

@@ -36,7 +36,7 @@ function EquipmentRow({ item }: { item: Item }) {
     write.mutate({
       writes: [{ kind: 'equipment', id, data, base: equipment }],
       done: `“${name}” serviced today`,
-      undo: [{ kind: 'equipment', id, data: equipment, base: data }],
+      undo: [{ kind: 'equipment', id, data: equipment }],
     });
   };
   return (

@@ -37,10 +37,6 @@ export async function keepOtherLevels(store: RecordStore, bottleId: string) {
   const writes = moved.flatMap(settled);
   return {
     writes,
-    undo: writes.map(({ base, data, ...write }) => ({
-      ...write,
-      base: data,
-      data: base,
-    })),
+    undo: writes.map(({ kind, id, base }) => ({ kind, id, data: base })),
   };
 }

@@ -135,6 +135,14 @@ export async function rateWrites(
 
 /** Fixes the dates of changes that came with no rate. The store must be in sync. */
 export async function recordMissingRates(store: RecordStore) {
-  const rates = await datedInFull(store, (await readPlans(store)).missing);
+  const { missing } = await readPlans(store);
+  const products = await store.list('product');
+  const rates = await datedInFull(
+    store,
+    // An older app deletes a product without its rates.
+    missing.filter(({ rate }) =>
+      products.some(({ id }) => id === rate.productId),
+    ),
+  );
   if (rates.length > 0) await store.write(rates.map(writeOf));
 }
