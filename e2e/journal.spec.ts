@@ -35,11 +35,14 @@ test('a note alone on the test form goes to the journal', async ({
   page,
   keeper,
 }) => {
-  await keeper.open(page, `/tanks/${await keeper.addTank()}/journal`);
+  await keeper.addTank();
+  await keeper.open(page);
   await openLog(page);
   await textbox(page, 'Note').fill('Started GFO');
   await press(page, 'Save note');
+  await press(page, 'Journal');
   await expect(entries(page)).toHaveText([/^Started GFO/]);
+  await press(page, 'Back');
   await openLog(page);
   await expect(textbox(page, 'Note')).toHaveValue('');
 });
