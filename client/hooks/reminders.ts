@@ -9,6 +9,7 @@ import {
 } from '@reef/core/time/zoned';
 import { use, useEffect } from 'react';
 import { AppState } from 'react-native';
+import { loadPlans } from '@/lib/dosing/rates';
 import { loadTasks } from '@/lib/maintenance/loadTasks';
 import { notifier } from '@/lib/reminders/notifier';
 import type { RecordStore } from '@/lib/store/recordStore';
@@ -77,7 +78,7 @@ export function useUpcomingReminders(enabled: boolean) {
       const sources = {
         tasks: await loadAgenda(store, clock),
         tanks: await store.list('tank'),
-        plans: await store.list('dosePlan'),
+        plans: (await loadPlans(store)).plans,
         products: await store.list('product'),
         doses: await store.list('doseLog', { from }),
       };
