@@ -9,7 +9,7 @@ import type { RecordWrite } from '../records/write';
 import { ControllerFailure } from './failure';
 import type { Link } from './links';
 import { NOT_STARTED, readingId, type Progress } from './progress';
-import type { Controller } from './providers/provider';
+import type { Controller, HistoryPage } from './providers/provider';
 import { lineRules } from './settings';
 import { sift } from './sifting';
 import { visitController } from './visit';
@@ -24,6 +24,22 @@ export interface Harvest {
   /** Only of the parameters that were read. */
   progress: Record<string, Progress>;
   failures: ControllerFailure[];
+}
+
+const SAMPLES_AT_ONCE = 15_000;
+
+/** Cuts long pages in even parts, oldest first. Other requests get their turns. */
+async function* inShortPages(pages: AsyncIterable<HistoryPage>) {
+  for await (const page of pages) {
+    await setImmediate();
+    const all = page.samples.sort((a, b) => a.time - b.time);
+    const parts = Math.ceil(all.length / SAMPLES_AT_ONCE) || 1;
+    const size = Math.ceil(all.length / parts);
+    for (let part = 0; part < parts; part += 1) {
+      if (part > 0) await setImmediate();
+      yield { ...page, samples: all.slice(part * size, (part + 1) * size) };
+    }
+  }
 }
 
 /** Reads what is new on a controller. One failing sensor doesn't stop the rest. */
@@ -63,8 +79,8 @@ export async function harvest(
     let progress = link.secrets.progress[paramKey] ?? NOT_STARTED;
     const since = () => Math.max(progress.seenUntil, now - CATCH_UP);
     let fault: string | undefined;
-    for await (const page of controller.history(sensor, since(), now)) {
-      await setImmediate();
+    const pages = controller.history(sensor, since(), now);
+    for await (const page of inShortPages(pages)) {
       const { values, skipped, seenUntil, lastValue, hasFailed } = sift(
         page.samples,
         {

@@ -1,8 +1,10 @@
 import type { LookupAddress } from 'node:dns';
 import type { LookupFunction } from 'node:net';
+import { setImmediate } from 'node:timers/promises';
 import { Client, errors } from 'undici';
 import * as z from 'zod';
 import { allowedAddresses, type Network, type Resolver } from './addressRule';
+import { parseInPieces } from '../http/parseInPieces';
 import { ControllerFailure } from './failure';
 
 export interface LineRules {
@@ -88,8 +90,27 @@ export async function withLine<T>(
   }
 }
 
+const ITEMS_AT_ONCE = 2_000;
+
+/** Unlike `z.array`, it lets other requests in, and ends at the first faults. */
+export const longList = <T>(item: z.ZodType<T>) => {
+  const some = z.array(item);
+  return z.custom<unknown[]>(Array.isArray).transform(async (items) => {
+    const parsed: T[] = [];
+    for (let at = 0; at < items.length; at += ITEMS_AT_ONCE) {
+      if (at > 0) await setImmediate();
+      parsed.push(...some.parse(items.slice(at, at + ITEMS_AT_ONCE)));
+    }
+    return parsed;
+  });
+};
+
 /** No failure repeats the reply, so an address can't be used to read a page. */
-export function readReply<T>(reply: Reply, schema: z.ZodType<T>, from: string) {
+export async function readReply<T>(
+  reply: Reply,
+  schema: z.ZodType<T>,
+  from: string,
+) {
   if (reply.status >= 300 && reply.status < 400) {
     throw new ControllerFailure(
       'That address redirects to another, and redirects are not followed. Enter the final address, which may start with https://.',
@@ -101,10 +122,7 @@ export function readReply<T>(reply: Reply, schema: z.ZodType<T>, from: string) {
     );
   }
   try {
-    const body: unknown = JSON.parse(reply.text);
-    // Parsing would list every fault, and a reply can hold millions.
-    if (!z.validate(schema, body)) throw new TypeError('Another shape');
-    return schema.parse(body);
+    return await schema.parseAsync(await parseInPieces(reply.text));
   } catch {
     throw new ControllerFailure(
       `The answer from that address is not what ${from} sends. Check the address and the kind of controller.`,

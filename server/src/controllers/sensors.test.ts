@@ -165,6 +165,22 @@ describe('choosing another sensor', () => {
   });
 });
 
+describe('a sensor that reports every few seconds', () => {
+  it('is stored at its interval, up to the newest value', async () => {
+    const states = Array.from({ length: 16_000 }, (_, at) => [
+      ago(5 + (15_999 - at) / 20),
+      at % 2 ? 8.3 : 8.2,
+    ]);
+    const { link, readings } = await tankWithHome(states);
+    expect((await link()).body.status).toBe('connected');
+    const times = (await readings()).map(({ takenAt }) => Date.parse(takenAt));
+    const gaps = times.slice(1).map((time, at) => (time - times[at]) / 60_000);
+    expect([times[0], times.at(-1)]).toEqual([states[0][0], ago(5)]);
+    expect(Math.min(...gaps)).toBeGreaterThanOrEqual(7.5);
+    expect(Math.max(...gaps)).toBeLessThanOrEqual(22.5);
+  });
+});
+
 describe('adding a controller again', () => {
   it('carries on its series, and brings back nothing that was deleted', async () => {
     const { keeper, pi, link, readings, stored } = await tankWithPi();

@@ -11,8 +11,9 @@ afterAll(() => cli.remove());
 test.runIf(process.platform === 'linux').each([
   ['progressive JPEGs', 200],
   ['interlaced PNGs', 200],
+  ['PAR maps of empty points', 200],
   ['summary previews', 200],
-  ['1 MB sign-ins', 400],
+  ['1 MB sign-ins', 413],
 ])(
   '%s from one account are answered within 1 GB',
   async (name, status) => {

@@ -10,6 +10,7 @@ import {
 import { HOUR, MINUTE } from '@reef/core/time/zoned';
 import type { Api, Context } from '../app/context';
 import { authenticate } from '../auth/accessTokens';
+import { readBodies } from './bodies';
 import { sendError } from './errors';
 import { shareFairly } from './fairShare';
 import { securityHeaders, serveWebApp } from './webApp';
@@ -27,9 +28,6 @@ export async function createApi(
     requestTimeout: HOUR,
     // A device that vanished in mid-request gives its turn back.
     connectionTimeout: 5 * MINUTE,
-    // One odd key must not fail the other changes of a push.
-    onProtoPoisoning: 'remove',
-    onConstructorPoisoning: 'remove',
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
   api.setValidatorCompiler(validatorCompiler);
@@ -37,12 +35,7 @@ export async function createApi(
   api.setErrorHandler(sendError);
   api.decorate('context', context);
   api.decorateRequest('account');
-  // Many clients label every request as JSON, also one without a body.
-  api.addHook('onRequest', async ({ headers }) => {
-    const hasBody =
-      Number(headers['content-length']) || headers['transfer-encoding'];
-    if (!hasBody) delete headers['content-type'];
-  });
+  readBodies(api);
   await prepare?.(api);
   await api.register(helmet, securityHeaders(config.publicUrl));
   await api.register(cookie);

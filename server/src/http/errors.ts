@@ -28,8 +28,10 @@ function explain(error: FastifyError, request: FastifyRequest): HttpError {
     return new HttpError(400, 'invalid_request', `${place}: ${message}`);
   }
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
-    const megabytes = request.routeOptions.bodyLimit / 1024 / 1024;
-    const message = `This request is over the limit of ${megabytes} MB`;
+    const kilobytes = request.routeOptions.bodyLimit / 1024;
+    const limit =
+      kilobytes < 1024 ? `${kilobytes} KB` : `${kilobytes / 1024} MB`;
+    const message = `This request is over the limit of ${limit}`;
     return new HttpError(413, 'too_large', message);
   }
   if (error.statusCode && error.statusCode >= 400 && error.statusCode < 500) {

@@ -13,12 +13,13 @@ const COMMA = Buffer.from(',');
 const unseal = (account: Account, { number, sealed }: Page) =>
   account.key.unseal(sealed, `page ${number}`);
 
+/** `items` is for a caller that already has the changes as JSON. */
 export function sealChanges(
   account: Account,
   number: number,
   changes: Change[],
+  items = JSON.stringify(changes).slice(1, -1),
 ) {
-  const items = JSON.stringify(changes).slice(1, -1);
   const sealed = account.key.seal(items, `page ${number}`);
   return { sealed, count: changes.length, size: sealed.length };
 }

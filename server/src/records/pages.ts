@@ -57,6 +57,9 @@ export function sealPage(
       account,
       number,
       page.map((version) => version.change),
+      page.every(({ json }) => json)
+        ? page.map(({ json }) => json).join()
+        : undefined,
     ),
   } satisfies Insertable<Tables['recordPages']>;
 }

@@ -13,6 +13,8 @@ export interface Version {
   tankId: string;
   /** Roughly its characters as JSON. */
   size: number;
+  /** The change as JSON, if that was written before the account was locked. */
+  json?: string;
 }
 
 /** The id in lower case, as UUIDs are the same in either. */

@@ -2,6 +2,8 @@ export const MOST_LEVELS = 32;
 
 /** No character or number takes more bytes of JSON than this times its weight. */
 export const MOST_BYTES_PER_WEIGHT = 6;
+/** A one-digit number in a list takes the fewest. */
+export const LEAST_BYTES_PER_WEIGHT = 1 / 3;
 
 /**
  * About how many characters a value takes as JSON, for less work than writing

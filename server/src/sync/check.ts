@@ -13,11 +13,18 @@ import {
   type Change,
 } from '@reef/core/sync/protocol';
 import { toVersion, type Version } from '../records/version';
-import { MOST_BYTES_PER_WEIGHT, MOST_LEVELS, weigh } from '../records/weigh';
+import {
+  LEAST_BYTES_PER_WEIGHT,
+  MOST_BYTES_PER_WEIGHT,
+  MOST_LEVELS,
+  weigh,
+} from '../records/weigh';
 
 /** For all of a change but its data. */
 const ENVELOPE_BYTES = 16 * 1024;
 const BUSY_MS = 10;
+/** Heavier records are written as JSON here, where others still get turns. */
+const HEAVY = 1_000;
 
 const TOO_LARGE: ApiError = {
   code: 'too_large',
@@ -51,6 +58,8 @@ function invalid({ issues: [issue] }: z.ZodError, whole: string): ApiError {
 
 function isTooLarge(raw: unknown, weight: number) {
   if (weight * MOST_BYTES_PER_WEIGHT <= ENVELOPE_BYTES) return false;
+  const leastBytes = weight < Infinity ? weight * LEAST_BYTES_PER_WEIGHT : 0;
+  if (leastBytes > LIMITS.recordBytes + ENVELOPE_BYTES) return true;
   try {
     const bytesOf = (value: unknown) =>
       Buffer.byteLength(JSON.stringify(value ?? 0));
@@ -81,10 +90,10 @@ function checkChange(raw: unknown): Version | ApiError {
   const parsed = dataSchemas.get(type)!.safeParse(data, FIRST_FAULT);
   if (!parsed.success) return invalid(parsed.error, 'data');
   const whole = withUnknownFields(data, parsed.data);
-  return toVersion(
-    { id, type, updatedAt: inUtc, data: whole, fieldStamps },
-    weight,
-  );
+  const change = { id, type, updatedAt: inUtc, data: whole, fieldStamps };
+  const version = toVersion(change, weight);
+  if (weight > HEAVY) version.json = JSON.stringify(change);
+  return version;
 }
 
 /** Each change as it would be stored, or why not. Other requests get their turns. */

@@ -2,7 +2,7 @@ import { instant } from '@reef/core/records/fields';
 import { DAY } from '@reef/core/time/zoned';
 import * as z from 'zod';
 import { ControllerFailure } from '../failure';
-import { readReply, type Line } from '../line';
+import { longList, readReply, type Line } from '../line';
 import type { Controller, Sample } from './provider';
 
 const stateSchema = z.object({
@@ -16,8 +16,12 @@ const stateSchema = z.object({
     })
     .optional(),
 });
-const entitiesSchema = z.array(stateSchema.extend({ entity_id: z.string() }));
-const historySchema = z.array(z.array(stateSchema));
+const entitiesSchema = longList(stateSchema.extend({ entity_id: z.string() }));
+/** A list of states for each entity that has any, and one is asked for. */
+const historySchema = z
+  .custom<unknown[]>(Array.isArray)
+  .transform(([states = []]) => states)
+  .pipe(longList(stateSchema));
 
 type State = z.output<typeof stateSchema>;
 
@@ -53,11 +57,10 @@ export function homeAssistant(line: Line, token: string): Controller {
       filter_entity_id: entityId,
       end_time: new Date(end).toISOString(),
     });
-    const [states = []] = await get(
+    return get(
       `/api/history/period/${new Date(start).toISOString()}?${query}&minimal_response`,
       historySchema,
     );
-    return states;
   }
 
   return {

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '@reef/core/time/zoned';
 import * as z from 'zod';
 import { ControllerFailure } from '../failure';
-import { readReply, type Line } from '../line';
+import { longList, readReply, type Line } from '../line';
 import type { Controller, Sample, Session } from './provider';
 
 /** The Pi's wall clock has no zone, so it is first read as if it were UTC. */
@@ -19,8 +19,7 @@ const infoSchema = z.object({
 
 /** Go writes an empty list as `null`. */
 const listOf = <T>(item: z.ZodType<T>) =>
-  z
-    .array(item)
+  longList(item)
     .nullish()
     .transform((items) => items ?? []);
 
@@ -52,7 +51,7 @@ export function reefPi(
         'expired',
       );
     }
-    readReply(reply, z.null(), 'reef-pi');
+    await readReply(reply, z.null(), 'reef-pi');
     session.cookie = reply.cookies
       .find((cookie) => cookie.startsWith('auth='))
       ?.split(';')[0];
