@@ -135,6 +135,25 @@ describe.each(SYNC_ORDERS)('when %s syncs first', (_, order) => {
     });
   });
 
+  test('a redated lab report takes an added result with it', async () => {
+    const icpReportId = await a.add('icpReport', {
+      tankId,
+      lab: 'Lab',
+      sampledAt: '2026-01-01',
+    });
+    const result = aReading(tankId, { source: 'icp', icpReportId });
+    const id = await shared('reading', result);
+    const takenAt = '2025-12-20T00:00:00.000Z';
+    await a.edit('icpReport', icpReportId, { sampledAt: '2025-12-20' });
+    await a.edit('reading', id, { takenAt });
+    await b.add('reading', { ...result, paramKey: 'calcium', value: 420 });
+    const { store } = await home.settle(...order(home));
+    expect(await store.readings({ tankId })).toMatchObject([
+      { takenAt },
+      { takenAt },
+    ]);
+  });
+
   test('a moved test takes a correction and an addition with it', async () => {
     const testId = randomUUID();
     const calcium = aReading(tankId, {

@@ -1,5 +1,6 @@
 import { groupBy } from '@reef/core/groupBy';
 import { testIdOf } from '@reef/core/parameters/testIdentity';
+import type { RecordData } from '@reef/core/records/kinds';
 import type { Change } from '@reef/core/sync/protocol';
 import { deletedAtOf, markerAfter } from '@reef/core/sync/versions';
 import { noteDropped } from './dropped';
@@ -14,8 +15,11 @@ export interface Revision {
 
 function resultOf(change?: Change) {
   const data = change?.type === 'reading' && (change as Change<'reading'>).data;
-  return data && data.source === 'manual' ? data : undefined;
+  return data && data.source !== 'controller' ? data : undefined;
 }
+
+const groupOf = (result: RecordData<'reading'>) =>
+  result.icpReportId ?? testIdOf(result);
 
 const isUnsent = ({ row: { queued } }: StoredRecord) =>
   !!queued && !queued.base && !queued.resent;
@@ -25,7 +29,7 @@ function placeLeft({ before, after }: Revision) {
   const [was, is] = [resultOf(before), resultOf(after)];
   if (!was || Date.parse(was.takenAt) === Date.parse(is?.takenAt ?? ''))
     return '';
-  return `${testIdOf(was)} ${Date.parse(was.takenAt)}`;
+  return `${groupOf(was)} ${Date.parse(was.takenAt)}`;
 }
 
 /** Where all that is left of a test is new to whoever moved or deleted it. */
@@ -37,22 +41,25 @@ async function takeAlong(
   for (const [, left] of groupBy(revisions.filter(placeLeft), placeLeft)) {
     const was = resultOf(left[0]!.before)!;
     if (was.tankId in table.deletedTanks) continue;
-    const [testId, from] = [testIdOf(was), Date.parse(was.takenAt)];
+    const [group, from] = [groupOf(was), Date.parse(was.takenAt)];
     const partitions = partitionsFor(table, 'reading', {
       tankId: was.tankId,
-      source: 'manual',
+      source: was.source,
     });
     const rest = (
       await newestFirst(table, partitions, { from, to: from + 1 })
-    ).filter((record) => testIdOf(resultOf(changeOf(record))!) === testId);
+    ).filter((record) => groupOf(resultOf(changeOf(record))!) === group);
     if (!rest.every(isUnseen)) continue;
     const takenAt = left
       .map(({ after }) => resultOf(after))
       .find(Boolean)?.takenAt;
     for (const record of rest) {
       if (takenAt) {
-        table.mend(record, { takenAt, testId });
-      } else {
+        table.mend(
+          record,
+          was.icpReportId ? { takenAt } : { takenAt, testId: group },
+        );
+      } else if (!was.icpReportId) {
         noteDropped(table, record, 'test', Infinity);
         table.requeue(
           record,
@@ -66,7 +73,8 @@ async function takeAlong(
 
 /**
  * A test is no record, only readings that share a time. One added on one device
- * follows the others when another device has moved or deleted them.
+ * follows the others when another device has moved or deleted them. So does a
+ * lab result when its report is redated; a report's delete is a reference's.
  */
 export async function mendSplitTests(table: RecordTable, pulled: Revision[]) {
   await table.flush();
@@ -77,16 +85,18 @@ export async function mendSplitTests(table: RecordTable, pulled: Revision[]) {
   await takeAlong(table, pulled, isUnsent);
 
   // Only a reading that was added to a test since it was logged must name it.
+  const namedGroup = (change: Change) =>
+    resultOf(change)?.icpReportId ?? resultOf(change)?.testId;
   const added = pulled.filter(
-    ({ before, after }) => !before && resultOf(after)?.testId,
+    ({ before, after }) => !before && namedGroup(after),
   );
   if (added.length === 0) return;
   const ids = new Set(added.map(({ after }) => after.id));
-  const tests = new Set(added.map(({ after }) => resultOf(after)!.testId));
+  const tests = new Set(added.map(({ after }) => namedGroup(after)));
   const revised = (await queuedRecords(table, waiting)).flatMap((record) => {
     const before = record.row.queued?.base;
     const was = resultOf(before);
-    return was && tests.has(testIdOf(was))
+    return was && tests.has(groupOf(was))
       ? { before, after: changeOf(record) }
       : [];
   });

@@ -60,13 +60,14 @@ function datesOf(version: Change, base?: Change): Dates {
 function stampsFor(versions: Change[], base?: Change) {
   const dates = versions.map((version) => datesOf(version, base));
   const made = Math.max(...dates.map((date) => date.made));
+  const isRemade = dates.some((date) => date.made !== made);
   const stamps: Record<string, number> = { [MADE]: made };
   for (const { type, data, fieldStamps = {} } of versions) {
     const parts = differingParts(type, base?.data ?? {}, data);
     for (const part of [...parts, ...Object.keys(fieldStamps)]) {
       if (part === MADE) continue;
       const stamp = Math.max(...dates.map((date) => date.of(part)));
-      if (part in fieldStamps || (stamp && stamp !== made))
+      if (part in fieldStamps || (stamp && (stamp !== made || isRemade)))
         stamps[part] = stamp;
     }
   }
