@@ -71,7 +71,7 @@ test('a push that unpacks to 2 GB', async () => {
 test('a sign-in of 2 MB', async () => {
   expectRefusal(
     await server.post('/auth/login', Buffer.alloc(2 * MB, ' '), json),
-    '1 MB',
+    '128 KB',
   );
 });
 
