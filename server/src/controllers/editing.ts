@@ -12,6 +12,7 @@ import { HttpError } from '../http/errors';
 import { getRecord } from '../records/read';
 import { writeRecords } from '../records/write';
 import { ControllerFailure } from './failure';
+import { findLeftSeries, recentSeries } from './leftSeries';
 import { linksOf, loadLink, saveLink } from './links';
 import { deleteReplacedReadings, progressAfter } from './progress';
 import type { Session } from './providers/provider';
@@ -88,17 +89,19 @@ export async function addLink(
 ) {
   const { access, ...choices } = link;
   const { record, secrets } = await signIn(context, access);
+  const series = await recentSeries(context, account, link);
   const id = await withAccount(context, account, async (transaction) => {
     if (!(await getRecord(transaction, account, 'tank', choices.tankId))) {
       const message = "This tank is deleted, or hasn't reached the server yet";
       throw new HttpError(404, 'not_found', message);
     }
     await refuseExtraLink(transaction, account, link);
-    const before = (await takeRemovedLink(transaction, link)) ?? {
-      id: randomUUID(),
-      revision: 0,
-      progress: {},
-    };
+    const before = (await takeRemovedLink(transaction, link)) ??
+      (await findLeftSeries(transaction, series)) ?? {
+        id: randomUUID(),
+        revision: 0,
+        progress: {},
+      };
     await saveLink(transaction, {
       id: before.id,
       revision: before.revision,

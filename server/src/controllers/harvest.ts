@@ -2,20 +2,18 @@ import { setImmediate } from 'node:timers/promises';
 import type { Feed, Sensor } from '@reef/core/controllers/contract';
 import { createCatalogue } from '@reef/core/parameters/catalogue';
 import { targetFor } from '@reef/core/parameters/targets';
-import { DAY, MINUTE } from '@reef/core/time/zoned';
+import { MINUTE } from '@reef/core/time/zoned';
 import type { Account, Context } from '../app/context';
 import { latestRecords } from '../records/scan';
 import type { RecordWrite } from '../records/write';
 import { ControllerFailure } from './failure';
 import type { Link } from './links';
-import { NOT_STARTED, readingId, type Progress } from './progress';
+import { CATCH_UP, NOT_STARTED, readingId, type Progress } from './progress';
 import type { Controller, HistoryPage } from './providers/provider';
 import { lineRules } from './settings';
 import { sift } from './sifting';
 import { visitController } from './visit';
 
-/** As much as reef-pi keeps. */
-const CATCH_UP = 30 * DAY;
 const MOST_PARAMETERS = 1_000;
 
 export interface Harvest {

@@ -1,6 +1,7 @@
 import type { Feed } from '@reef/core/controllers/contract';
 import { changedFeeds } from '@reef/core/controllers/feeds';
 import { controllerReadingId } from '@reef/core/records/ids';
+import { DAY } from '@reef/core/time/zoned';
 import type { Account, Context } from '../app/context';
 import { scanRecords } from '../records/scan';
 import { writeRecords } from '../records/write';
@@ -16,6 +17,9 @@ export interface Progress {
   /** How often the readings were replaced. A deleted one keeps its id. */
   replacements?: number;
 }
+
+/** How far back a sensor is read: as much as reef-pi keeps. */
+export const CATCH_UP = 30 * DAY;
 
 export const NOT_STARTED: Progress = { seenUntil: 0, storedUntil: 0 };
 

@@ -1,5 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { change as newRecord, deletion } from '../testing/changes';
+import {
+  change as newRecord,
+  deletion,
+  iso,
+  readingChange,
+} from '../testing/changes';
 import { ago, feed, tankWithHome, tankWithPi } from './testing/linkedTank';
 
 const DAYS = 24 * 60;
@@ -200,6 +206,39 @@ describe('adding a controller again', () => {
     }
     expect(values(await readings())).toEqual([25.2, 25.3, 25.4]);
     expect(await stored('controllerLink')).toHaveLength(1);
+  });
+
+  it('carries on from its readings when nothing else is left of it', async () => {
+    const { server, keeper, pi, link, readings } = await tankWithPi();
+    const { current } = pi.state.thermometer;
+    current.push([ago(90), 25.1], [ago(60), 25.2]);
+    const { id } = (await link()).body;
+    await keeper.delete(`/controllers/${id}`);
+    await server.context.db
+      .deleteFrom('removedControllers')
+      .where('id', '=', id)
+      .execute();
+    current.push([ago(5), 25.3]);
+    expect((await link()).body).toMatchObject({ id, added: 1 });
+    expect(values(await readings())).toEqual([25.1, 25.2, 25.3]);
+  });
+
+  it('does not take over an id that only a reading names', async () => {
+    const { keeper, pi, tank, link } = await tankWithPi();
+    pi.state.thermometer.current.push([ago(60), 25.2]);
+    const controllerId = randomUUID();
+    const [result] = await keeper.push(
+      readingChange(tank.id, {
+        paramKey: 'temperature',
+        value: 25,
+        takenAt: iso(ago(30)),
+        source: 'controller',
+        controllerId,
+      }),
+    );
+    expect(result.status).toBe('applied');
+    const { body } = await link();
+    expect([body.id === controllerId, body.added]).toEqual([false, 1]);
   });
 
   it('starts a new series for other sensors', async () => {
