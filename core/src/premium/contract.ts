@@ -24,6 +24,8 @@ export const offerSchema = z.object({
   productId: z.string().nullable(),
   /** The stores whose receipts this server can verify. */
   stores: z.array(proofSchema.shape.store),
+  /** The app's page on the App Store, for devices that can't buy. */
+  storeUrl: z.string().optional(),
 });
 
 export type Offer = z.output<typeof offerSchema>;

@@ -240,6 +240,38 @@ describe('settings', () => {
     expect(await isPremium(user)).toBe(false);
   });
 
+  test('with accounts named, only their sandbox purchases count', async () => {
+    const own = await serverForTest({
+      env: { ...env, APPLE_ALLOW_SANDBOX: 'true' },
+    });
+    const [reviewer, early, late] = [
+      await own.signUp(),
+      await own.signUp(),
+      await own.signUp(),
+    ];
+    const inSandbox = (user) => ({ ...saleTo(user), environment: 'Sandbox' });
+    expect((await claim(early, inSandbox(early))).body.premium).toBe(true);
+
+    const { email } = (await reviewer.get('/account')).body;
+    const APPLE_SANDBOX_ACCOUNTS = `qa@example.com, ${email.toUpperCase()},`;
+    await own.restart({ APPLE_SANDBOX_ACCOUNTS });
+    await claim(reviewer, inSandbox(reviewer));
+    expect(await isPremium(reviewer)).toBe(true);
+    expect(await isPremium(early)).toBe(false);
+    const refused = await claim(late, inSandbox(late));
+    expect(refusal(refused)).toBe('422 sandbox_not_allowed');
+    expect(refused.body.error.message).toContain('APPLE_SANDBOX_ACCOUNTS');
+    const notice = await own.post('/premium/apple-notifications', {
+      signedPayload: await apple.notice('ONE_TIME_CHARGE', inSandbox(late)),
+    });
+    expect(notice.status).toBe(200);
+    expect(await isPremium(late)).toBe(false);
+    expect((await claim(late, saleTo(late))).body.premiumSource).toBe('apple');
+
+    await own.restart({ APPLE_SANDBOX_ACCOUNTS, APPLE_ALLOW_SANDBOX: 'false' });
+    expect(await isPremium(reviewer)).toBe(false);
+  });
+
   test('without them no store is offered or believed', async () => {
     const user = await (await serverForTest()).signUp();
     expect((await user.get('/premium/offer')).body.stores).toEqual([]);
@@ -261,6 +293,8 @@ describe('settings', () => {
     'GOOGLE_LICENSE_KEY',
     'APPLE_APP_ID',
     'APPLE_ALLOW_SANDBOX',
+    'APPLE_SANDBOX_ACCOUNTS',
+    'APPLE_STORE_URL',
   ])('a bad %s stops the start', async (name) => {
     await expect(
       startTestServer({ env: { [name]: 'nonsense' } }),

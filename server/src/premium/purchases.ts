@@ -3,7 +3,7 @@ import { recordId } from '@reef/core/records/fields';
 import { findAccount } from '../accounts/accounts';
 import type { Account, Context } from '../app/context';
 import { hashToken } from '../crypto/tokens';
-import { premiumSettings } from './settings';
+import { maySandbox } from './settings';
 import type { Statement } from './stores/statement';
 
 /** The living account that the app named when it bought, if there is one. */
@@ -66,7 +66,7 @@ export function findActivePurchase(context: Context, account: Account) {
     .selectFrom('purchases')
     .select(['source', 'purchasedAt'])
     .where((is) => is.and({ accountId: account.id, refunded: 0, withdrawn: 0 }))
-    .$if(!premiumSettings(context).APPLE_ALLOW_SANDBOX, (query) =>
+    .$if(!maySandbox(context, account), (query) =>
       query.where('source', '!=', 'apple-sandbox'),
     )
     .orderBy('purchasedAt')

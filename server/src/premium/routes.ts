@@ -10,7 +10,12 @@ import { describeUser } from '../accounts/user';
 import type { Account, Api, Context } from '../app/context';
 import { HttpError } from '../http/errors';
 import { recordStatement, unsignedStatement } from './purchases';
-import { appleSettings, describeShop, googleSettings } from './settings';
+import {
+  appleSettings,
+  describeShop,
+  googleSettings,
+  maySandbox,
+} from './settings';
 import { readAppleNotice, readAppleReceipt } from './stores/apple';
 import { readGoogleReceipt } from './stores/google';
 import { ReceiptRefused } from './stores/statement';
@@ -67,6 +72,11 @@ export function purchaseRoutes(api: Api, context: Context) {
     },
     async ({ account, body }, reply) => {
       const statement = await readProof(context, account, body);
+      if (statement.source === 'apple-sandbox' && !maySandbox(context, account))
+        throw new ReceiptRefused(
+          'This is a sandbox purchase, and the account is not in APPLE_SANDBOX_ACCOUNTS.',
+          'sandbox_not_allowed',
+        );
       if (statement.state === 'pending')
         return reply.code(202).send(await describeUser(context, account));
       const purchase = await recordStatement(context, statement, account);

@@ -1,8 +1,9 @@
 import { createPublicKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import * as z from 'zod';
+import { emailSchema } from '@reef/core/account/contract';
 import type { StoreName } from '@reef/core/premium/contract';
-import type { Context } from '../app/context';
+import type { Account, Context } from '../app/context';
 import { defineSettings } from '../config/settings';
 import type { AppleSettings } from './stores/apple';
 import type { GoogleSettings } from './stores/google';
@@ -20,6 +21,21 @@ const loaded = <T>(load: (text: string) => T, rule: string) =>
     })
     .optional();
 
+const emailList = z
+  .string()
+  .transform((text) =>
+    text
+      .toLowerCase()
+      .split(/[\s,;]/)
+      .filter(Boolean),
+  )
+  .refine(
+    (list) =>
+      list.length > 0 &&
+      list.every((one) => emailSchema.safeParse(one).success),
+    'Must be e-mail addresses, separated by commas',
+  );
+
 export const premiumSettings = defineSettings({
   PREMIUM_PRODUCT_ID: z.string().optional(),
   APPLE_BUNDLE_ID: z.string().optional(),
@@ -29,6 +45,10 @@ export const premiumSettings = defineSettings({
     'Must be the path of a DER or PEM certificate',
   ),
   APPLE_ALLOW_SANDBOX: z.stringbool('Must be true or false').default(false),
+  APPLE_SANDBOX_ACCOUNTS: emailList.optional(),
+  APPLE_STORE_URL: z
+    .url({ protocol: /^https$/, error: 'Must be an https:// address' })
+    .optional(),
   GOOGLE_PACKAGE_NAME: z.string().optional(),
   GOOGLE_LICENSE_KEY: loaded(
     (key) =>
@@ -49,6 +69,12 @@ export function appleSettings(context: Context): AppleSettings | undefined {
   return { root, bundleId, productId, appId, allowSandbox };
 }
 
+export function maySandbox(context: Context, { email }: Account) {
+  const { APPLE_ALLOW_SANDBOX: isOn, APPLE_SANDBOX_ACCOUNTS: named } =
+    premiumSettings(context);
+  return isOn && (named?.includes(email) ?? true);
+}
+
 export function googleSettings(context: Context): GoogleSettings | undefined {
   const {
     GOOGLE_LICENSE_KEY: licenseKey,
@@ -65,6 +91,11 @@ export function describeShop(context: Context) {
   if (appleSettings(context)) stores.push('apple');
   if (googleSettings(context)) stores.push('google');
   if (demo) stores.push('local');
-  const { PREMIUM_PRODUCT_ID } = premiumSettings(context);
-  return { stores, productId: PREMIUM_PRODUCT_ID ?? (demo ? 'premium' : null) };
+  const { PREMIUM_PRODUCT_ID, APPLE_STORE_URL: storeUrl } =
+    premiumSettings(context);
+  return {
+    stores,
+    storeUrl,
+    productId: PREMIUM_PRODUCT_ID ?? (demo ? 'premium' : null),
+  };
 }
