@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Platform, TextInput } from 'react-native';
+import { Linking, Platform, TextInput } from 'react-native';
 import { usePremiumGate } from '@/hooks/premium';
 import { http } from '@/lib/api/http';
 import { renderScreen } from '@/testing/renderScreen';
@@ -64,6 +64,7 @@ beforeEach(() => {
       user: TEST_USER,
       productId: 'premium',
       stores: ['apple', 'google'],
+      storeUrl: 'https://store.example/reef',
     },
   });
 });
@@ -82,9 +83,13 @@ test('closing the sheet drops the action', async () => {
 });
 
 if (Platform.OS === 'android')
-  test('Android says that the store is unavailable', async () => {
+  test('Android says where Premium is sold, and links to it', async () => {
     await askToExport();
-    expect(await screen.findByText('Store unavailable')).toBeTruthy();
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    expect(await screen.findByText('Sold on iPhone and iPad')).toBeTruthy();
+    expect(screen.queryByText(/Try again|Restore purchase/)).toBeNull();
+    fireEvent.press(screen.getByText('See it on the App Store'));
+    expect(openUrl).toHaveBeenCalledWith('https://store.example/reef');
   });
 else
   describe('on the App Store', () => {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useIsPremium } from '@/hooks/premium';
 import { useStore } from '@/hooks/store';
 import { useServerInfo } from '@/lib/api/serverInfo';
@@ -13,16 +13,24 @@ export function PremiumHost() {
   const demo = useServerInfo((info) => info.demo ?? false);
   const flow = usePurchases((purchases) => purchases.flow);
   const request = useUpgrade((upgrade) => upgrade.request);
-  const resume = useIsPremium() ? request?.resume : undefined;
+  const premium = useIsPremium();
+  const hadPremium = useRef(premium);
+  const resume = premium ? request?.resume : undefined;
 
   useEffect(() => watchPurchases(store, demo), [store, demo]);
   useEffect(() => closeUpgrade, []);
+
+  // An open sheet says so itself, unless it is about to close.
+  useEffect(() => {
+    if (premium && !hadPremium.current && (!request || resume))
+      toast.success('Premium is yours. Thank you!');
+    hadPremium.current = premium;
+  }, [premium, request, resume]);
 
   // The sheet has gone by now, so the action is free to open one of its own.
   useEffect(() => {
     if (!resume) return;
     closeUpgrade();
-    toast.success('Premium is yours. Thank you!');
     resume();
   }, [resume]);
 

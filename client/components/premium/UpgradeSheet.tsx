@@ -2,7 +2,7 @@ import { PREMIUM_PAGES } from '@reef/core/premium/contract';
 import { openBrowserAsync } from 'expo-web-browser';
 import Crown from 'lucide-react-native/icons/crown';
 import { useEffect } from 'react';
-import { Platform, View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useIsPremium } from '@/hooks/premium';
 import { getServerAddress } from '@/lib/api/serverAddress';
@@ -14,8 +14,8 @@ import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { DemoStore } from './DemoStore';
-import { FeatureList } from './FeatureList';
-import { BROWSER_WORDING, PHASE_WORDING } from './phaseWording';
+import { FeatureShowcase } from './FeatureShowcase';
+import { describePhase } from './phaseWording';
 
 /** How often the sheet asks whether Premium was bought on another device. */
 const POLL_MS = 4_000;
@@ -23,23 +23,24 @@ const POLL_MS = 4_000;
 const openPage = (page: keyof typeof PREMIUM_PAGES) =>
   void openBrowserAsync(getServerAddress() + PREMIUM_PAGES[page]);
 
-function Footer({
-  flow,
-  inBrowser,
-}: {
-  flow: PurchaseFlow;
-  inBrowser: boolean;
-}) {
+function Footer({ flow }: { flow: PurchaseFlow }) {
   const state = useStore(flow.state);
   const phase = useIsPremium() ? 'granted' : state.phase;
-  const { notice, next, label } =
-    (inBrowser && BROWSER_WORDING[phase]) || PHASE_WORDING[phase];
-  const actions = { ...flow, close: closeUpgrade, wait: () => {} };
+  const { notice, next, label } = describePhase(phase, state.storeUrl);
+  const actions = {
+    ...flow,
+    close: closeUpgrade,
+    wait: () => {},
+    visitStore: () => void Linking.openURL(state.storeUrl!),
+  };
+  // The store never reports a request that was turned down.
+  const askAgain =
+    phase === 'pending' ? { label: 'Ask again', onPress: flow.buy } : undefined;
   const price = state.product ? ` for ${state.product.price}` : '';
 
   return (
     <>
-      {notice && <Notice {...notice} />}
+      {notice && <Notice {...notice} action={askAgain} />}
       <Button
         label={label ?? `Unlock Premium${price}`}
         icon={next === 'buy' ? Crown : undefined}
@@ -51,7 +52,7 @@ function Footer({
         One payment, no subscription
       </AppText>
       <View className="-my-2 flex-row flex-wrap justify-center">
-        {!inBrowser && phase !== 'granted' && (
+        {flow.hasStore && phase !== 'granted' && (
           <Button
             variant="plain"
             compact
@@ -97,7 +98,7 @@ export function UpgradeSheet({
 
   useEffect(() => {
     if (premium) return;
-    const timer = setInterval(flow.refreshOffer, POLL_MS);
+    const timer = setInterval(flow.recheck, POLL_MS);
     return () => clearInterval(timer);
   }, [flow, premium]);
 
@@ -106,11 +107,9 @@ export function UpgradeSheet({
       visible
       title={premium ? 'Premium' : 'Unlock Premium'}
       onClose={closeUpgrade}
-      footer={
-        <Footer flow={flow} inBrowser={Platform.OS === 'web' && !demoStore} />
-      }
+      footer={<Footer flow={flow} />}
     >
-      <FeatureList lead={request.feature} />
+      <FeatureShowcase lead={request.feature} />
       {demoStore && !premium && (
         <DemoStore store={demoStore} pending={pending} />
       )}

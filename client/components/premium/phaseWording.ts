@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import ServerCrash from 'lucide-react-native/icons/server-crash';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { Phase } from '@/lib/premium/purchaseFlow';
@@ -8,12 +9,12 @@ import type { Tone } from '@/lib/theme/tones';
 interface PhaseWording {
   notice?: { title: string; message: string; tone?: Tone; icon?: LucideIcon };
   /** What the main button does, and its label unless that is the price. */
-  next: 'buy' | 'open' | 'restore' | 'close' | 'wait';
+  next: 'buy' | 'open' | 'restore' | 'close' | 'wait' | 'visitStore';
   label?: string;
 }
 
-export const PHASE_WORDING: Record<Phase, PhaseWording> = {
-  loading: { next: 'wait', label: 'Getting the price…' },
+const PHASE_WORDING: Record<Phase, PhaseWording> = {
+  loading: { next: 'wait', label: 'Checking your account…' },
   ready: { next: 'buy' },
   buying: { next: 'wait', label: 'Waiting for the store…' },
   restoring: { next: 'wait', label: 'Looking for your purchase…' },
@@ -23,9 +24,40 @@ export const PHASE_WORDING: Record<Phase, PhaseWording> = {
     label: 'Try again',
     notice: {
       title: 'Needs connection',
-      message: 'Go online to buy or restore Premium.',
+      message:
+        "The server can't be reached. Check that you are online. Any purchase you have made is safe.",
       tone: 'warn',
       icon: WifiOff,
+    },
+  },
+  serverTrouble: {
+    next: 'open',
+    label: 'Try again',
+    notice: {
+      title: 'Server trouble',
+      message:
+        "The fault is the server's, not your connection's. Any purchase you have made is safe.",
+      tone: 'warn',
+      icon: ServerCrash,
+    },
+  },
+  notSold: {
+    next: 'close',
+    label: 'Close for now',
+    notice: {
+      title: 'Not sold on this server',
+      message:
+        'Whoever runs it has not set up purchases. Ask them: they can give you Premium.',
+    },
+  },
+  soldElsewhere: {
+    next: 'close',
+    label: 'Close for now',
+    notice: {
+      title: 'Sold on iPhone and iPad',
+      message:
+        "It can't be bought on Android or in a browser. Buy it in the iPhone or iPad app with this account, and it unlocks here by itself.",
+      icon: Smartphone,
     },
   },
   unavailable: {
@@ -34,7 +66,7 @@ export const PHASE_WORDING: Record<Phase, PhaseWording> = {
     notice: {
       title: 'Store unavailable',
       message:
-        "Premium can't be bought on this device right now. A purchase made on another one unlocks it here too.",
+        "The store isn't answering right now. A purchase made on another device unlocks Premium here too.",
       tone: 'warn',
     },
   },
@@ -54,7 +86,7 @@ export const PHASE_WORDING: Record<Phase, PhaseWording> = {
     notice: {
       title: 'Your purchase is safe',
       message:
-        "The server hasn't answered yet. The app keeps trying, and you won't pay twice.",
+        "The server is having trouble or is out of reach. The app keeps trying, and you won't pay twice.",
       icon: Hourglass,
     },
   },
@@ -117,17 +149,9 @@ export const PHASE_WORDING: Record<Phase, PhaseWording> = {
   },
 };
 
-/** A browser has no store to be unavailable. */
-export const BROWSER_WORDING: Partial<Record<Phase, PhaseWording>> = {
-  loading: { next: 'wait', label: 'Checking your account…' },
-  unavailable: {
-    next: 'open',
-    label: 'Check again',
-    notice: {
-      title: 'Buy it in the phone app',
-      message:
-        'Sign in there with this account, then buy or restore Premium. This page unlocks by itself.',
-      icon: Smartphone,
-    },
-  },
-};
+export function describePhase(phase: Phase, storeUrl?: string): PhaseWording {
+  const wording = PHASE_WORDING[phase];
+  return phase === 'soldElsewhere' && storeUrl
+    ? { ...wording, next: 'visitStore', label: 'See it on the App Store' }
+    : wording;
+}

@@ -54,7 +54,7 @@ describe('a purchase', () => {
   test.each([
     ['Premium was bought elsewhere', { premium: true }, 'granted'],
     ['the server is out of reach', { reachable: false }, 'offline'],
-    ["the server can't verify this store", { stores: [] }, 'unavailable'],
+    ["the server can't verify this store", { stores: [] }, 'notSold'],
   ])('charges nothing when %s', async (_reason, server, phase) => {
     Object.assign(world.server, server);
     const app = world.launch();
@@ -63,14 +63,16 @@ describe('a purchase', () => {
     expect(world.count('charge')).toBe(0);
   });
 
-  test.each([[null], [{ getProduct: async () => undefined }]])(
-    'is unavailable without a store or a product (%#)',
-    async (billing) => {
-      const app = world.launch({ billing });
-      await app.open();
-      expect(app.phase()).toBe('unavailable');
-    },
-  );
+  test.each([
+    ['soldElsewhere', null, ['apple']],
+    ['notSold', null, ['google']],
+    ['unavailable', { getProduct: async () => undefined }, ['local']],
+  ])('is %s without a store or a product', async (phase, billing, stores) => {
+    world.server.stores = stores;
+    const app = world.launch({ billing });
+    await app.open();
+    expect(app.phase()).toBe(phase);
+  });
 
   test('goes through on a full disk', async () => {
     world.effects.store = () => Promise.reject(new Error('Disk full'));
@@ -87,6 +89,49 @@ describe('a purchase', () => {
     world.server.verdict = 'granted';
     await world.launch().catchUp();
     await expectDelivered();
+  });
+});
+
+describe('reopening the sheet', () => {
+  async function phaseOf(app, visit = 'open') {
+    await app[visit]();
+    return app.phase();
+  }
+
+  test.each(['pending', 'invalid', 'otherAccount'])(
+    'offers no second charge after the verdict %s, even after a restart',
+    async (verdict) => {
+      world.server.verdict = verdict;
+      const app = world.launch();
+      await app.buy();
+      expect(await phaseOf(app)).toBe(verdict);
+      expect(await phaseOf(world.launch())).toBe(verdict);
+      world.store.answerWith('cancelled');
+      expect(await phaseOf(app, 'restore')).toBe(verdict);
+    },
+  );
+
+  test('offers the purchase again after a refund', async () => {
+    world.server.verdict = 'refunded';
+    await world.launch().buy();
+    expect(await phaseOf(world.launch())).toBe('ready');
+  });
+
+  test('waits a day for an Ask to Buy, through a restart and a restore', async () => {
+    world.store.answerWith('pending');
+    await world.launch().buy();
+    await vi.advanceTimersByTimeAsync(23 * 3_600_000);
+    expect(await phaseOf(world.launch())).toBe('pending');
+    expect(await phaseOf(world.launch(), 'restore')).toBe('pending');
+    await vi.advanceTimersByTimeAsync(3_600_000);
+    expect(await phaseOf(world.launch())).toBe('ready');
+  });
+
+  test('tells a failing server from a lost connection, and notices its return', async () => {
+    failOnce('offer');
+    const app = world.launch();
+    expect(await phaseOf(app)).toBe('serverTrouble');
+    expect(await phaseOf(app, 'recheck')).toBe('ready');
   });
 });
 
@@ -266,7 +311,7 @@ test('a delivered purchase is not posted at each launch, and holds offline', asy
   world.server.reachable = false;
   const app = world.launch();
   await app.catchUp();
-  await app.refreshOffer();
+  await app.recheck();
   expect(world.count('post')).toBe(1);
   expect(world.disk.user.premium).toBe(true);
 });

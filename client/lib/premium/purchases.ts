@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { fetchOffer, verifyReceipt } from '../api/premium';
+import { ensureServerInfo } from '../api/serverInfo';
 import { setUser } from '../session/actions';
 import { useSession } from '../session/session';
 import type { RecordStore } from '../store/recordStore';
@@ -10,6 +11,7 @@ import { createStoreBilling } from './billing/storeBilling';
 import { type PurchaseFlow, startPurchaseFlow } from './purchaseFlow';
 
 const RECEIPTS = 'premium/receipts';
+const APPROVAL = 'premium/approvalAwaitedUntil';
 
 export const usePurchases = create<{
   flow?: PurchaseFlow;
@@ -25,7 +27,16 @@ export function watchPurchases(store: RecordStore, demo: boolean) {
       load: async () => (await store.getLocal<StorePurchase[]>(RECEIPTS)) ?? [],
       save: (waiting) => store.setLocal(RECEIPTS, waiting),
     },
-    fetchOffer,
+    approvalStorage: {
+      load: () => store.getLocal<number>(APPROVAL),
+      save: (until) => store.setLocal(APPROVAL, until),
+    },
+    async fetchOffer() {
+      const offer = await fetchOffer();
+      // After a start without the server, this may turn out to be the demo.
+      await ensureServerInfo();
+      return offer;
+    },
     verify: verifyReceipt,
     saveUser: setUser,
     currentUser: () => useSession.getState().user,

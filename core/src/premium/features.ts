@@ -1,8 +1,9 @@
 /** Everything that Premium unlocks. The app's gate and the server's read it. */
 export const PREMIUM_FEATURES = {
   dosingCalculator: {
-    name: 'Dosing calculator',
-    benefit: 'The exact dose to reach a target, checked for a safe daily rise.',
+    name: 'Dose advice and calculator',
+    benefit:
+      'The daily dose that holds a level, from your own tests, and safe one-off corrections.',
   },
   parMap: {
     name: 'PAR maps',
@@ -29,11 +30,7 @@ export const PREMIUM_FEATURES = {
 
 export type PremiumFeature = keyof typeof PREMIUM_FEATURES;
 
-const FEATURE_IDS = Object.keys(PREMIUM_FEATURES) as PremiumFeature[];
-
-/** Every feature, led by the one that the keeper asked for. */
-export const featuresLedBy = (first?: PremiumFeature) =>
-  first ? [first, ...FEATURE_IDS.filter((id) => id !== first)] : FEATURE_IDS;
+export const FEATURE_IDS = Object.keys(PREMIUM_FEATURES) as PremiumFeature[];
 
 export const ALWAYS_FREE =
-  'Unlimited tanks, tests, trends and alerts, dose logs, maintenance, livestock, expenses, sync and CSV export.';
+  'Unlimited tanks, tests, trends and alerts, dose plans and logs, the journal, maintenance, livestock, expenses, sync and CSV export.';

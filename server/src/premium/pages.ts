@@ -45,15 +45,23 @@ const HELP = sections(
   ],
   [
     'It says “Waiting for approval”',
-    'The store is waiting for a family organiser or for your bank. You can close the app: Premium unlocks once the payment goes through.',
+    'The store is waiting for a family organiser or for your bank. You can close the app: Premium unlocks once the payment goes through. The store does not report a request that was turned down, so choose Ask again if yours was.',
   ],
   [
     'It says “Owned by another account”',
     'Your store account bought Premium while a different e-mail address was signed in to the app. Sign in with that address.',
   ],
   [
-    'It says “Store unavailable”',
-    "Premium is sold in the iPhone and iPad app, and can't yet be bought on Android or the web. If it is unavailable on an iPhone too, try later or ask whoever runs this server: they may not have set up purchases, and can give Premium themselves.",
+    'I use Android or a browser',
+    "Premium can't be bought there. Buy it in the iPhone or iPad app, signed in with the same e-mail address, and it unlocks everywhere.",
+  ],
+  [
+    'It says “Not sold on this server”',
+    'Whoever runs this server has not set up purchases. They can give Premium themselves.',
+  ],
+  [
+    'It says “Store unavailable” or “Server trouble”',
+    'The App Store or this server is not answering as it should. Try again later. A purchase that you have made is safe.',
   ],
   [
     'It says “Receipt not accepted”',

@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios';
 import { createLocalBilling } from '../billing/localBilling';
 import { startPurchaseFlow } from '../purchaseFlow';
 
@@ -16,7 +17,7 @@ export function createPurchaseWorld() {
 
   const account = () => ({ id: 'keeper', premium: server.premium });
   const reach = () => {
-    if (!server.reachable) throw new Error('Network Error');
+    if (!server.reachable) throw new AxiosError('Network Error');
   };
 
   const effects = {
@@ -63,6 +64,10 @@ export function createPurchaseWorld() {
         ...billing,
       },
       storage: { load: call('load'), save: call('store') },
+      approvalStorage: {
+        load: async () => disk.awaitedUntil,
+        save: async (until) => void (disk.awaitedUntil = until),
+      },
       verify: call('post'),
       fetchOffer: call('offer'),
       saveUser: call('saveUser'),
