@@ -65,7 +65,7 @@ export function DosePicture() {
         <View>
           <Lettering>The tank uses about 0.63 dKH a day.</Lettering>
           <Lettering variant="label" colour="ink">
-            Raise Part B from 30 to 36 ml a day.
+            Raise Part B to 36 ml a day.
           </Lettering>
         </View>
       </Slip>

@@ -7,7 +7,7 @@ const SHOP = 'Coral Cove';
 const TOTAL = '58.40';
 
 const ITEMS = [
-  ['Reef salt', '42.00'],
+  ['Salt', '42.00'],
   ['Mysis', '6.50'],
   ['Carbon', '9.90'],
 ];
