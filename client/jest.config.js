@@ -8,6 +8,7 @@ const COMPILED = [
   'standard-navigation',
   'nativewind',
   'gifted-charts-core',
+  'its-fine',
   'uuid',
 ];
 

@@ -46,16 +46,17 @@ export function Root() {
           onStartShouldSetResponderCapture={isShielded}
         >
           <StatusBar style="light" />
-          {ready && <DemoBanner />}
-          <ErrorBoundary>
-            {ready &&
-              (status === 'signedIn' && store ? (
-                <SignedInGate key={userId} store={store} />
-              ) : (
-                <SignedOutApp />
-              ))}
-          </ErrorBoundary>
-          <Overlays base />
+          <Overlays>
+            {ready && <DemoBanner />}
+            <ErrorBoundary>
+              {ready &&
+                (status === 'signedIn' && store ? (
+                  <SignedInGate key={userId} store={store} />
+                ) : (
+                  <SignedOutApp />
+                ))}
+            </ErrorBoundary>
+          </Overlays>
         </View>
       </KeyboardProvider>
     </SafeAreaProvider>

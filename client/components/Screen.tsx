@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isTab } from '@/lib/navigation/screens';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Header, type HeaderProps } from './navigation/Header';
+import { pullToSync } from './pullToSync';
 
 export interface ScreenProps extends HeaderProps {
   children: ReactNode;
@@ -42,6 +43,7 @@ export function Screen({
       ) : (
         <KeyboardAwareScrollView
           tabIndex={0}
+          refreshControl={narrow ? undefined : pullToSync}
           bottomOffset={footerHeight + 24}
           keyboardShouldPersistTaps="handled"
           style={{ flex: 1 }}

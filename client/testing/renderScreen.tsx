@@ -13,16 +13,17 @@ const Previous = () => <Text>The previous screen</Text>;
 export const renderScreen = (store, Screen, params = undefined) =>
   render(
     <StoreProvider store={store}>
-      <NavigationContainer
-        initialState={{
-          routes: [{ name: 'Previous' }, { name: 'Tested', params }],
-        }}
-      >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Previous" component={Previous} />
-          <Stack.Screen name="Tested" component={Screen} />
-        </Stack.Navigator>
-      </NavigationContainer>
-      <Overlays base />
+      <Overlays>
+        <NavigationContainer
+          initialState={{
+            routes: [{ name: 'Previous' }, { name: 'Tested', params }],
+          }}
+        >
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Previous" component={Previous} />
+            <Stack.Screen name="Tested" component={Screen} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </Overlays>
     </StoreProvider>,
   );

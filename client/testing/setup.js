@@ -2,6 +2,7 @@ require('@testing-library/react-native').configure({
   asyncUtilTimeout: 20_000,
 });
 
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./modal'));
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
 );

@@ -1,34 +1,31 @@
-import { useEffect, useId } from 'react';
-import { create } from 'zustand';
+import { FiberProvider } from 'its-fine';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { reachProps } from '@/lib/feedback/layerInput';
+import { PAGE_ID, topLayer, useLayers } from '@/lib/feedback/layers';
 import { ConfirmDialog } from './ConfirmDialog';
+import { LayerFrame } from './LayerFrame';
 import { ToastHost } from './ToastHost';
 
-const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
+function LayerFrames() {
+  const state = useLayers();
+  const top = topLayer(state);
+  return state.layers.map((layer) => (
+    <LayerFrame key={layer.id} layer={layer} isTop={layer === top} />
+  ));
+}
 
-/**
- * A modal covers all that is outside it, and iOS opens a second one only from
- * within the first. So each layer has this, and only the top one shows.
- */
-export function Overlays({ base }: { base?: boolean }) {
-  const id = useId();
-  const isTop = useLayers(({ ids }) => ids.at(-1) === id);
-
-  useEffect(() => {
-    useLayers.setState(({ ids }) => ({
-      ids: base ? [id, ...ids] : [...ids, id],
-    }));
-    return () =>
-      useLayers.setState(({ ids }) => ({
-        ids: ids.filter((other) => other !== id),
-      }));
-  }, [id, base]);
-
+/** Draws the page, then every sheet and dialog over it, then the toast. */
+export function Overlays({ children }: { children: ReactNode }) {
+  const isCovered = useLayers((state) => !!topLayer(state));
   return (
-    isTop && (
-      <>
-        <ConfirmDialog />
-        <ToastHost overSheet={!base} />
-      </>
-    )
+    <FiberProvider>
+      <View id={PAGE_ID} className="flex-1" {...reachProps(!isCovered)}>
+        {children}
+      </View>
+      <ConfirmDialog />
+      <LayerFrames />
+      <ToastHost overSheet={isCovered} />
+    </FiberProvider>
   );
 }

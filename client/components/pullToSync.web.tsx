@@ -1,0 +1,2 @@
+// react-native-web's RefreshControl takes no pull.
+export const pullToSync = undefined;
