@@ -15,6 +15,8 @@ export interface ScreenProps extends HeaderProps {
   narrow?: boolean;
   /** The child is a list that scrolls itself. */
   ownScroll?: boolean;
+  /** Pulling down syncs, as it does by default on all but narrow screens. */
+  pullsToSync?: boolean;
 }
 
 export function Screen({
@@ -22,6 +24,7 @@ export function Screen({
   footer,
   narrow,
   ownScroll,
+  pullsToSync = !narrow,
   ...header
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
@@ -43,7 +46,7 @@ export function Screen({
       ) : (
         <KeyboardAwareScrollView
           tabIndex={0}
-          refreshControl={narrow ? undefined : pullToSync}
+          refreshControl={pullsToSync ? pullToSync : undefined}
           bottomOffset={footerHeight + 24}
           keyboardShouldPersistTaps="handled"
           style={{ flex: 1 }}

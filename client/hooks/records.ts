@@ -85,7 +85,9 @@ export const useRemove = () =>
         title: `Delete ${name}?`,
         message: [
           consequence ??
-            (dependants > 0 ? counted : 'It goes from all your devices.'),
+            (dependants > 0
+              ? counted
+              : 'It will be removed from all your devices.'),
           final ? "This can't be undone." : '',
         ]
           .join(' ')

@@ -11,6 +11,7 @@ import { KeyboardAwareScrollView } from '@/components/keyboard';
 import { Logo } from '@/components/Logo';
 import { Notice } from '@/components/Notice';
 import { useColours } from '@/hooks/theme';
+import { useTopInset } from '@/hooks/topInset';
 import { useServerInfo } from '@/lib/api/serverInfo';
 
 export type AuthParams = { SignIn: undefined; SignUp: undefined };
@@ -21,6 +22,7 @@ export function AuthScreen({
 }: NativeStackScreenProps<AuthParams>) {
   const colours = useColours();
   const insets = useSafeAreaInsets();
+  const top = useTopInset();
   const signUpsClosed = useServerInfo((info) => info.signUpsClosed);
   const isNew = route.name === 'SignUp';
   return (
@@ -32,7 +34,7 @@ export function AuthScreen({
     >
       <LinearGradient
         colors={[colours.header, colours['header-glow']]}
-        style={{ paddingTop: insets.top, backgroundColor: colours.header }}
+        style={{ paddingTop: top, backgroundColor: colours.header }}
       >
         <View className="items-center gap-2 px-6 pb-20 pt-10 wide:pt-16">
           <Logo size={64} />

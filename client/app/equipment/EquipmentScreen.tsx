@@ -21,6 +21,7 @@ export function EquipmentScreen() {
   return (
     <Screen
       narrow
+      pullsToSync
       title="Equipment"
       actions={items.length > 0 && <IconButton onHeader {...add} />}
     >

@@ -28,7 +28,7 @@ export function ExpensesScreen() {
   const go = useGo();
   const [all, setAll] = useState(!tankId);
   const { query, showMore } = useExpenseMonths(all ? undefined : tankId);
-  // Not `wide:flex-none`, which on a phone leaves a flex basis of 0.
+  // On a phone no class can set the flex basis back to auto.
   const share = useIsWide() ? '' : 'flex-1';
 
   return (

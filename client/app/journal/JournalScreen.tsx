@@ -24,6 +24,7 @@ export function JournalScreen() {
   return (
     <Screen
       narrow
+      pullsToSync
       title="Journal"
       actions={!!query.data?.entries.length && <IconButton onHeader {...add} />}
     >

@@ -32,6 +32,7 @@ export function LabReportsScreen() {
   return (
     <Screen
       narrow
+      pullsToSync
       title="Lab reports"
       footer={!!reports.data?.read.length && <Button {...add} />}
     >

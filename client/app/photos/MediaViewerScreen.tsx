@@ -31,6 +31,7 @@ function Viewer({ media }: { media: Saved<'media'> }) {
     <Screen
       title={title}
       eyebrow={date}
+      pullsToSync={false}
       actions={
         <>
           {original && (

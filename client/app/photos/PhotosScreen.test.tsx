@@ -11,6 +11,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'react-native';
 import { ReturnToPicker } from '@/components/media/ReturnToPicker';
+import { Overlays } from '@/components/overlays/Overlays';
 import { StoreProvider } from '@/components/StoreProvider';
 import { openHeld } from '@/lib/media/holdings';
 import { buildFile } from '@/lib/media/scratchFiles';
@@ -118,6 +119,7 @@ it('returns with the photo when Android has ended the app behind the camera', as
         </Stack.Navigator>
       </NavigationContainer>
     </StoreProvider>,
+    { wrapper: Overlays },
   );
   expect(await storedOriginal()).toBe(JPEG);
 });

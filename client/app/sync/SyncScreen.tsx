@@ -63,7 +63,7 @@ function Failures({ failures }: { failures: Failure[] }) {
 export function SyncScreen() {
   const query = useFailures(MOST_SHOWN);
   return (
-    <Screen narrow eyebrow="Settings" title="Sync">
+    <Screen narrow pullsToSync eyebrow="Settings" title="Sync">
       <SyncSummary />
       <SyncProgress />
       <Loaded query={query}>

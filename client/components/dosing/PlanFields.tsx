@@ -35,7 +35,7 @@ export function PlanFields({
           control={control}
           name="pumped"
           label="Dosed by a pump"
-          hint="It comes off the bottle with no doses to log"
+          hint="The bottle runs down by itself, with no doses to log"
         />
         <NumberField
           whole

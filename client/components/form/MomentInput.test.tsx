@@ -1,6 +1,13 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { Overlays } from '../overlays/Overlays';
 import { MomentInput } from './MomentInput';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -13,7 +20,7 @@ test.each([
   ['time', '18:05', '18:05', '23:30'],
 ])(
   "the system's %s picker gives the local figure",
-  (mode, value, shown, expected) => {
+  async (mode, value, shown, expected) => {
     const onChange = jest.fn();
     render(
       <MomentInput
@@ -22,6 +29,7 @@ test.each([
         value={value}
         onChange={onChange}
       />,
+      { wrapper: Overlays },
     );
     fireEvent.press(screen.getByRole('button', { name: `When: ${shown}` }));
     act(() =>
@@ -32,6 +40,8 @@ test.each([
     if (Platform.OS === 'ios')
       fireEvent.press(screen.getByRole('button', { name: 'Done' }));
     expect(onChange.mock.calls).toEqual([[expected]]);
-    expect(screen.UNSAFE_queryByType(DateTimePicker)).toBeNull();
+    await waitFor(() =>
+      expect(screen.UNSAFE_queryByType(DateTimePicker)).toBeNull(),
+    );
   },
 );

@@ -39,7 +39,7 @@ export function MomentInput({
         onChange={(event) => take(event.target.value, false)}
         onBlur={() => doubted && take(withCentury(doubted), true)}
         style={{ colorScheme: useScheme() }}
-        className={`w-full min-w-0 px-3 font-body text-base text-ink outline-primary ${fieldBox(invalid || isWrong)}`}
+        className={`w-full min-w-0 px-3 font-body text-base text-ink web:outline-primary ${fieldBox(invalid || isWrong)}`}
       />
       {isWrong && (
         <AppText role="alert" variant="caption" colour="bad">

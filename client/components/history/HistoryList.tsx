@@ -15,6 +15,7 @@ import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { LabReportCard } from '../labs/LabReportCard';
 import { Loaded, Spinner } from '../Loaded';
+import { pullToSync } from '../pullToSync';
 import { ControllerFold } from './ControllerFold';
 import { GroupCard } from './GroupCard';
 import type { Filters } from './HistoryFilters';
@@ -147,6 +148,7 @@ export function HistoryList({
         keyExtractor={({ key }) => key}
         renderItem={({ item: group }) => item(group)}
         initialNumToRender={isWide ? 12 : 6}
+        refreshControl={pullToSync}
         windowSize={7}
         contentContainerClassName="p-4 pb-12 wide:px-8 wide:pt-0"
         onEndReachedThreshold={1.5}

@@ -7,6 +7,7 @@ import { useIsWide } from '@/hooks/theme';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { Loaded } from '../Loaded';
+import { pullToSync } from '../pullToSync';
 import { Screen } from '../Screen';
 
 interface TileScreenProps<T> {
@@ -49,6 +50,7 @@ export function TileScreen<T extends { id: string }>(
             // In small batches, so that the first tiles don't wait for the rest.
             initialNumToRender={2}
             maxToRenderPerBatch={2}
+            refreshControl={pullToSync}
             windowSize={3}
             contentContainerStyle={{
               padding: wide ? 26 : 10,

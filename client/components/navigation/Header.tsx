@@ -3,10 +3,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGo, useRouteTankId } from '@/hooks/navigation';
 import { useTank } from '@/hooks/tanks';
 import { useColours } from '@/hooks/theme';
+import { useTopInset } from '@/hooks/topInset';
 import { isTab } from '@/lib/navigation/screens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -28,7 +28,7 @@ export function Header({
 }: HeaderProps & { width: number }) {
   const go = useGo();
   const colours = useColours();
-  const { top } = useSafeAreaInsets();
+  const top = useTopInset();
   const inner = !isTab(useRoute().name);
   const tank = useTank(useRouteTankId());
   const above = eyebrow ?? tank?.name;

@@ -1,7 +1,7 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { Pressable, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGo } from '@/hooks/navigation';
+import { useTopInset } from '@/hooks/topInset';
 import { TAB_NAMES } from '@/lib/navigation/screens';
 import { PRESSABLE } from '@/lib/theme/tones';
 import { AppText } from '../AppText';
@@ -18,7 +18,7 @@ interface SideRailProps {
 
 export function SideRail({ active, tankId }: SideRailProps) {
   const go = useGo();
-  const { top } = useSafeAreaInsets();
+  const top = useTopInset();
   return (
     <View
       role="navigation"

@@ -9,7 +9,7 @@ import { oneTap } from '@/lib/feedback/oneTap';
 import { hapticTick } from '@/lib/feedback/haptics';
 import { TAB_NAMES, type TabName } from '@/lib/navigation/screens';
 import { PRESSABLE } from '@/lib/theme/tones';
-import { AppText } from '../AppText';
+import { AppText, type AppTextProps } from '../AppText';
 import { Icon } from '../Icon';
 import { TAB_ICONS } from './tabs';
 
@@ -17,6 +17,8 @@ const HEIGHT = 64;
 const BUTTON = 58;
 const NOTCH = BUTTON / 2 + 6;
 const SHOULDER = 10;
+/** `longestInEms` is the width of "Maintenance", with a little to spare. */
+const LABEL = { size: 12, largest: 14, longestInEms: 6.4 };
 
 function outline(width: number, height: number) {
   const left = width / 2 - NOTCH;
@@ -26,6 +28,26 @@ function outline(width: number, height: number) {
     `A${NOTCH} ${NOTCH} 0 0 0 ${right - 1} ${SHOULDER}`,
     `Q${right + 1} 0.5 ${right + SHOULDER} 0.5 H${width + 1} V${height + 1} H-1 Z`,
   ].join(' ');
+}
+
+/** It grows with the system's text only as far as its tab has room. */
+function Label(props: Pick<AppTextProps, 'colour' | 'children'>) {
+  const { width, fontScale } = useWindowDimensions();
+  const room = (width - 2 * NOTCH) / TAB_NAMES.length;
+  const fontSize = Math.min(
+    LABEL.size * fontScale,
+    LABEL.largest,
+    room / LABEL.longestInEms,
+  );
+  return (
+    <AppText
+      {...props}
+      variant="small"
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: 16 }}
+    />
+  );
 }
 
 export function TabBar({ active }: { active: string }) {
@@ -46,22 +68,17 @@ export function TabBar({ active }: { active: string }) {
         role="button"
         aria-current={name === active ? 'page' : undefined}
         accessibilityState={{ selected: name === active }}
+        accessibilityShowsLargeContentViewer
+        accessibilityLargeContentTitle={name}
         onPress={oneTap(() => open(name))}
-        className={`flex-1 items-center justify-center gap-0.5 ${PRESSABLE}`}
+        className={`flex-1 items-center justify-center gap-[2px] ${PRESSABLE}`}
       >
         <View
-          className={`rounded-full px-4 py-1 ${name === active ? 'bg-primary-tint' : 'bg-transparent'}`}
+          className={`rounded-full px-[16px] py-[4px] ${name === active ? 'bg-primary-tint' : 'bg-transparent'}`}
         >
           <Icon icon={TAB_ICONS[name]} colour={colour} size={22} />
         </View>
-        <AppText
-          variant="small"
-          colour={colour}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.1}
-        >
-          {name}
-        </AppText>
+        <Label colour={colour}>{name}</Label>
       </Pressable>
     );
   };
@@ -86,7 +103,7 @@ export function TabBar({ active }: { active: string }) {
         role="button"
         onPress={oneTap(() => open('LogTest'))}
         style={{ marginTop: -BUTTON / 2 + 2, width: NOTCH * 2 }}
-        className={`items-center justify-between pb-2 ${PRESSABLE}`}
+        className={`items-center justify-between pb-[8px] ${PRESSABLE}`}
       >
         <LinearGradient
           colors={[colours['header-glow'], colours.header]}
@@ -101,9 +118,7 @@ export function TabBar({ active }: { active: string }) {
         >
           <Icon icon={FlaskConical} colour="on-header" size={26} />
         </LinearGradient>
-        <AppText variant="small" numberOfLines={1} maxFontSizeMultiplier={1.1}>
-          Log test
-        </AppText>
+        <Label>Log test</Label>
       </Pressable>
       {TAB_NAMES.slice(2).map(tab)}
     </View>

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { toast, type ToastMessage, useToast } from '@/lib/feedback/toast';
@@ -50,6 +50,8 @@ export function ToastHost({ overSheet }: { overSheet: boolean }) {
 
   useEffect(() => {
     if (!current) return;
+    // Only a browser reads out a status by its role.
+    AccessibilityInfo.announceForAccessibility(current.text);
     Toast.show({ type: 'app', autoHide: false });
     const timer = setTimeout(toast.expire, current.until - Date.now());
     return () => clearTimeout(timer);

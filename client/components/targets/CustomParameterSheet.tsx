@@ -74,7 +74,7 @@ export function CustomParameterSheet({
       const { readingCount } = await planCustomRemoval(store, key);
       const agreed = await confirm({
         title: `Delete ${label}?`,
-        message: `It goes from all your tanks, along with ${counted(readingCount, 'reading')}.`,
+        message: `It will be removed from all your tanks, along with ${counted(readingCount, 'reading')}.`,
         confirmLabel: 'Delete',
         destructive: true,
       });
@@ -109,7 +109,7 @@ export function CustomParameterSheet({
         autoCapitalize="none"
         hint={
           definition
-            ? 'Changing it converts no readings'
+            ? 'Saved readings are not converted if you change it'
             : 'Such as ppm or µg/L. Leave it blank if there is none'
         }
       />

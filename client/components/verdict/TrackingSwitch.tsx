@@ -18,7 +18,7 @@ export function TrackingSwitch({
   const tracked = isTracked(parameter.key, useAlertSettings(tankId));
   const setTracked = useSetTracked(tankId);
   const whileTracked = isResting
-    ? 'You have stopped testing it, so it raises nothing until its next test.'
+    ? 'You have stopped testing it, so it raises no alerts until its next test.'
     : 'It shows on the dashboard and raises alerts, in summaries too.';
   return (
     <Card>

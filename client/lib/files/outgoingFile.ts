@@ -6,6 +6,9 @@ export interface OutgoingFile {
   content: string | Uint8Array;
 }
 
-/** A name that can't leave its folder and that every file system accepts. */
+/**
+ * A name that can't leave its folder and that every file system accepts. On
+ * Android it must also pass `java.net.URI`, which refuses square brackets.
+ */
 export const safeFileName = (name: string) =>
-  name.replace(/[\u0000-\u001f/\\:*?"<>|#%]+/g, '-').replace(/^[.\s]+/, '');
+  name.replace(/[\u0000-\u001f/\\:*?"<>|#%[\]^]+/g, '-').replace(/^[.\s]+/, '');

@@ -8,6 +8,8 @@ jest.mock('expo-file-system', () => {
   class FileOrFolder {
     constructor(parent, name) {
       this.uri = `${parent.uri}/${name}`;
+      // The library leaves these unescaped, and Android's URI.create throws.
+      if (/[[\]^|]/.test(name)) throw new Error('Illegal character in path');
     }
     get exists() {
       return mockDisk.has(this.uri);
@@ -39,6 +41,16 @@ it('shares a file whose name cannot leave the outbox', async () => {
   expect(uri).toBe('cache/outbox/-a-b.csv');
   expect(options.mimeType).toBe('text/csv');
   expect(mockDisk.get(uri)).toBe('x');
+});
+
+it('shares a file named after a tank with brackets', async () => {
+  await shareFile({
+    name: 'Reef [300].png',
+    mimeType: 'image/png',
+    content: 'x',
+  });
+
+  expect(shareAsync.mock.lastCall[0]).toBe('cache/outbox/Reef -300-.png');
 });
 
 it('keeps only the latest shared file', async () => {

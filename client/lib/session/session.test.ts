@@ -13,7 +13,17 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: async (name, value) => void mockSecrets.set(name, value),
   deleteItemAsync: async (name) => void mockSecrets.delete(name),
 }));
+jest.mock('expo-file-system', () => ({
+  File: class {
+    constructor(folder, name) {
+      this.exists = require('node:fs').existsSync(
+        require('node:url').fileURLToPath(`${folder}/${name}`),
+      );
+    }
+  },
+}));
 jest.mock('expo-sqlite', () => ({
+  defaultDatabaseDirectory: mockFolder,
   openDatabaseAsync: async (file) =>
     require('../store/testing/betterSqlite').connect(`${mockFolder}/${file}`),
   deleteDatabaseAsync: async (file) =>
@@ -144,6 +154,18 @@ test('the records of a session that the server has lost open after a restart', a
   await app.signIn(CREDENTIALS);
   await app.signOut();
   expect(app.state().copies).toEqual([]);
+});
+
+test('a reinstall, which keeps only the keychain, offers no copy', async () => {
+  const first = await signedInWithTank();
+  Object.assign(server, { issued: 9, refreshToken: 'another' });
+  await expect(first.refreshUser()).rejects.toThrow();
+  await waitFor(() => expect(first.state().copies).toHaveLength(1));
+  for (const file of readdirSync(mockFolder)) rmSync(`${mockFolder}/${file}`);
+
+  const app = await launch();
+  await app.resumeSession();
+  expect(app.state()).toMatchObject({ status: 'signedOut', copies: [] });
 });
 
 test('a wiped account is erased from the phone', async () => {

@@ -1,7 +1,12 @@
 import type { Session } from '@reef/core/account/contract';
 import { getRandomBytes } from 'expo-crypto';
+import { File } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import {
+  defaultDatabaseDirectory,
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+} from 'expo-sqlite';
 import { openSqliteStorage } from '../store/adapters/sqlite';
 import type { KeptCopy, Keyring, Owner } from './keyring';
 
@@ -73,5 +78,13 @@ export async function recall() {
   return userId ? open(userId) : undefined;
 }
 
-export const keptCopies = async (): Promise<KeptCopy[]> =>
-  (await copyOwners()).map((owner) => ({ owner, open: () => open(owner.id) }));
+/** The keychain outlives an uninstall on iOS, and the files do not. */
+export async function keptCopies() {
+  const copies: KeptCopy[] = [];
+  for (const owner of await copyOwners()) {
+    const { file } = await databaseOf(owner.id);
+    if (new File(`file://${defaultDatabaseDirectory}`, file).exists)
+      copies.push({ owner, open: () => open(owner.id) });
+  }
+  return copies;
+}
