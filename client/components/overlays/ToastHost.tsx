@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
+import { glide } from '@/lib/feedback/motion';
 import { toast, type ToastMessage, useToast } from '@/lib/feedback/toast';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -12,6 +12,12 @@ import { KeyboardStickyView } from '../keyboard';
 
 /** Clears the tab bar's raised button, and a form's Save. */
 const ABOVE_BARS = 100;
+const ROW = {
+  position: 'absolute',
+  left: 0,
+  right: 0,
+  alignItems: 'center',
+} as const;
 
 function ToastCard({ tone, text, action }: ToastMessage) {
   return (
@@ -47,15 +53,17 @@ function ToastCard({ tone, text, action }: ToastMessage) {
 export function ToastHost({ overSheet }: { overSheet: boolean }) {
   const current = useToast((state) => state.current);
   const { top, bottom } = useSafeAreaInsets();
+  const [opacity] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
     if (!current) return;
     // Only a browser reads out a status by its role.
     AccessibilityInfo.announceForAccessibility(current.text);
-    Toast.show({ type: 'app', autoHide: false });
+    opacity.setValue(0);
+    glide(opacity, 1);
     const timer = setTimeout(toast.expire, current.until - Date.now());
     return () => clearTimeout(timer);
-  }, [current]);
+  }, [current, opacity]);
 
   return (
     current && (
@@ -64,14 +72,16 @@ export function ToastHost({ overSheet }: { overSheet: boolean }) {
         pointerEvents="box-none"
         style={StyleSheet.absoluteFill}
       >
-        <Toast
-          position={overSheet ? 'top' : 'bottom'}
-          topOffset={top + 4}
-          bottomOffset={bottom + ABOVE_BARS}
-          avoidKeyboard={false}
-          swipeable={false}
-          config={{ app: () => <ToastCard {...current} /> }}
-        />
+        <Animated.View
+          pointerEvents="box-none"
+          style={[
+            ROW,
+            overSheet ? { top: top + 4 } : { bottom: bottom + ABOVE_BARS },
+            { opacity },
+          ]}
+        >
+          <ToastCard {...current} />
+        </Animated.View>
       </KeyboardStickyView>
     )
   );
