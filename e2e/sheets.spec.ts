@@ -8,7 +8,7 @@ const opener = (page: Page) => button(page, /^Alkalinity/);
 
 async function openTargets(page: Page, keeper) {
   await keeper.addTank();
-  await keeper.open(page, '/parameters');
+  await keeper.open(page, '/parameters', { remember: true });
   await button(page, 'Targets').click();
 }
 

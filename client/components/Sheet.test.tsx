@@ -28,7 +28,10 @@ function Opener({ title, unsaved = false, children }) {
 }
 
 const show = (page) => render(page, { wrapper: Overlays });
-const press = async (text) => fireEvent.press(await screen.findByText(text));
+async function press(text) {
+  const button = await screen.findByText(text);
+  await act(async () => fireEvent.press(button));
+}
 const allGone = () =>
   waitFor(() =>
     expect(
