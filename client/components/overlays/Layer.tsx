@@ -42,7 +42,7 @@ export function Layer({ children, ...entry }: LayerProps) {
       </Contexts>
     );
     showLayer({ ...entry, id, content, onError: setError });
-  });
+  }, [Contexts, shown, entry, children, id]);
 
   useLayoutEffect(() => {
     glide(shown, 1);
