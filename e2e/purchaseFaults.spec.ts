@@ -170,3 +170,21 @@ test("the demo's store is there after starting offline and reconnecting", async 
   await press(sheet, 'Unlock Premium for');
   await expect(page.getByText('No PAR maps yet')).toBeVisible();
 });
+
+test("the browser's Back closes the sheet and leaves the page as it was", async ({
+  page,
+  demo,
+}) => {
+  const sheet = await openSheet(page, demo);
+  await expect(button(sheet, OFFER)).toBeVisible();
+  const url = page.url();
+  await page.goBack();
+  await expect(sheet).toBeHidden();
+  await expect(page).toHaveURL(url);
+
+  await press(page, 'PAR map');
+  await press(sheet, 'Unlock Premium for');
+  await expect(page.getByText('No PAR maps yet')).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL(url);
+});
