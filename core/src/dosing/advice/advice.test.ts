@@ -22,6 +22,7 @@ function advise(
   {
     gap = 7,
     age = 0,
+    ages,
     parameter = alkalinity,
     unit = parameter.units[0],
     mlPerDay = 30,
@@ -32,7 +33,7 @@ function advise(
     paramKey: parameter.key,
     source: 'manual',
     takenAt: new Date(
-      daysAgo(age + gap * (values.length - 1 - at)),
+      daysAgo(ages?.[at] ?? age + gap * (values.length - 1 - at)),
     ).toISOString(),
     ...storedValue(value, parameter, unit),
   }));
@@ -74,6 +75,12 @@ test.each([
   [[8.2, 8.3, 6.9, 8.3, 8.2], 'keep'],
 ])('after weekly tests of %j the advice is to %s', (values, outcome) => {
   expect(advise(values).outcome).toBe(outcome);
+});
+
+test('a jump out of range that a retest confirms is acted on', () => {
+  const values = [...FLAT, 9.6, 9.6];
+  const ages = [36, 29, 22, 15, 8, 1, 0];
+  expect(advise(values, { ages }).outcome).toBe('lower');
 });
 
 test('logged doses count as a pump does', () => {

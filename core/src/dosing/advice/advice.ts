@@ -1,3 +1,4 @@
+import { isWithin } from '../../parameters/targets';
 import { DAY } from '../../time/zoned';
 import { type Sample, WEEK } from '../../verdict/sample';
 import { noiseOf } from '../../verdict/trend/noise';
@@ -83,7 +84,8 @@ export function adviseDose(question: AdviceQuestion): Advice | NoAdvice {
   const isNeeded =
     Math.abs(level + movePerDay * LOOK_AHEAD.days - aim) >
       LOOK_AHEAD.shareOfWidth * width &&
-    Math.abs(wanted - mlPerDay) * risePerMl > use.error;
+    (Math.abs(wanted - mlPerDay) * risePerMl > use.error ||
+      !isWithin(level, target));
   const advised =
     isNeeded && allowed > 0 ? roundedToward(allowed, mlPerDay) : mlPerDay;
 
