@@ -143,7 +143,7 @@ test('a free keeper hears of advice once, without its figure', async ({
   await expect(
     page.getByRole('dialog', { name: 'Unlock Premium' }),
   ).toBeVisible();
-  await press(page, 'Close');
+  await page.getByLabel('Close', { exact: true }).click();
   await press(page, 'Back');
   await openAlkalinity();
   await expect(page.getByTestId('dose-line')).toBeVisible();

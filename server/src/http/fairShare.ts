@@ -29,7 +29,14 @@ const hungUp = () =>
  */
 export function shareFairly(scope: Api) {
   const handling = new WeakMap<FastifyRequest, Promise<unknown>>();
+  const markAnswered = new WeakMap<FastifyRequest, () => void>();
   const closed = new WeakSet<FastifyRequest>();
+
+  // A handler that returns its reply never settles if the client has hung up.
+  scope.addHook('onSend', (request, _reply, _payload, proceed) => {
+    markAnswered.get(request)?.();
+    proceed();
+  });
 
   scope.addHook('onRoute', (route) => {
     const isRead = route.method === 'GET' || route.method === 'HEAD';
@@ -58,8 +65,9 @@ export function shareFairly(scope: Api) {
 
     route.handler = async function (request, reply) {
       if (closed.has(request)) throw hungUp();
+      const sent = new Promise<void>((done) => markAnswered.set(request, done));
       const answer = Promise.resolve(handler.call(this, request, reply));
-      handling.set(request, Promise.allSettled([answer]));
+      handling.set(request, Promise.race([sent, Promise.allSettled([answer])]));
       return answer;
     };
   });
