@@ -15,7 +15,7 @@ import { noteSynced, recallLastSync, watchSync } from '../sync/watch';
 import { deviceId } from './deviceId';
 import { type Ending, endingOf } from './endings';
 import type { KeptCopy, Keyring } from './keyring';
-import { loadEngine } from './loadEngine';
+import { loadStoreAndSync } from './loadStoreAndSync';
 import { forgetLeftCookie, revoke, revokeLeftCookie } from './revoke';
 import { useSession } from './session';
 import { createTokenSource, NO_TOKENS, SESSION_ENDED } from './tokens';
@@ -49,7 +49,7 @@ async function begin(
   user: User,
   accessToken?: string,
 ) {
-  const { startSync } = await loadEngine();
+  const { startSync } = await loadStoreAndSync();
   const earlierSyncAt = await recallLastSync(store);
   const userId = user.id;
   const isCurrent = () => active?.keyring === keyring;
@@ -117,7 +117,7 @@ async function enter(path: string, credentials: Credentials, isNew = false) {
   await revokeLeftCookie();
   const [session, { createStore }] = await Promise.all([
     requestSession(path, credentials),
-    loadEngine(),
+    loadStoreAndSync(),
   ]);
   await forgetLeftCookie();
   await end();
@@ -144,7 +144,7 @@ export async function resumeSession(onRemembered?: () => void) {
     const keyring = notice ? undefined : await recall();
     if (keyring) {
       onRemembered?.();
-      const { createStore } = await loadEngine();
+      const { createStore } = await loadStoreAndSync();
       const store = createStore(keyring.storage);
       const user = await store.getLocal<User>(USER_KEY);
       if (user) return await begin(keyring, store, user);
@@ -163,7 +163,7 @@ export const signUp = (credentials: Credentials) =>
   enter('/auth/signup', credentials, true);
 
 export async function openCopy({ owner, open }: KeptCopy) {
-  const { createStore } = await loadEngine();
+  const { createStore } = await loadStoreAndSync();
   const keyring = await open();
   const store = createStore(keyring.storage);
   const user = await store.getLocal<User>(USER_KEY);

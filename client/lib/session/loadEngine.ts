@@ -1,3 +1,0 @@
-import * as engine from './engine';
-
-export const loadEngine = async () => engine;

@@ -1,0 +1,3 @@
+import * as storeAndSync from './storeAndSync';
+
+export const loadStoreAndSync = async () => storeAndSync;
