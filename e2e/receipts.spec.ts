@@ -95,9 +95,8 @@ test('offline, Scan receipt says that it needs a connection', async ({
   context,
 }) => {
   await expect(page.getByText('No expenses yet')).toBeVisible();
-  const failed = page.waitForEvent('requestfailed');
   await context.setOffline(true);
-  await failed;
+  await expect(button(page, 'Offline')).toBeVisible({ timeout: 30_000 });
   await press(page, 'Scan receipt');
   await expect(page.getByText('Scanning needs connection')).toBeVisible();
 });
