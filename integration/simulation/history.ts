@@ -42,6 +42,15 @@ export function createHistory(clock) {
         return !seen || seen.data.tankId === act.id;
       });
 
+  /** Its keeper saw it in a tank, maybe after its parent's move, and deleted that. */
+  const wasShownInDeletedTank = (id) =>
+    acts.some(
+      (act) =>
+        act.kind === 'tank' &&
+        !act.fields &&
+        act.shown.some((seen) => seen.id === id && seen.data.tankId === act.id),
+    );
+
   /** Its own device deleted its tank before sending it. */
   const wentUnsent = (id) =>
     tanksOf(id)
@@ -69,7 +78,12 @@ export function createHistory(clock) {
     const parent = parentOf(actsOn(id)[0]);
     if (!parent) return wentWithTank(id);
     // A device that missed a move can bring a parent back to where it once was.
-    if (wasRestored && wentWithTank(parent) && wentWithTank(id)) return true;
+    if (
+      wasRestored &&
+      wentWithTank(parent) &&
+      (wentWithTank(id) || wasShownInDeletedTank(id))
+    )
+      return true;
     return !left.has(parent) || deletesOf(parent).length > 0 || wentUnsent(id);
   }
 
