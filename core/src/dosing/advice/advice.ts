@@ -75,7 +75,7 @@ export function adviseDose(question: AdviceQuestion): Advice | NoAdvice {
   const most =
     mlPerDay > 0
       ? mlPerDay * (1 + LARGEST_CHANGE)
-      : (dailyRiseLimit(parameter.key, target) ?? noise.floor) / risePerMl;
+      : dailyRiseLimit(parameter.key, target) / risePerMl;
   const allowed = Math.min(
     most,
     Math.max(mlPerDay * (1 - LARGEST_CHANGE), wanted),

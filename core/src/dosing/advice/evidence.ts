@@ -4,6 +4,7 @@ import { DAY, HOUR } from '../../time/zoned';
 import { type Sample, WEEK } from '../../verdict/sample';
 import type { SeriesVerdict } from '../../verdict/series';
 import { noiseFloorOf } from '../../verdict/trend/noise';
+import { riseFrom } from '../guidedDose';
 import { type Intake, mlWithin } from './intake';
 
 /** Levels are in the parameter's canonical unit. */
@@ -57,7 +58,7 @@ export function gatherEvidence(question: AdviceQuestion): Evidence | NoAdvice {
     return { outcome: 'wait', reason: 'sudden' };
 
   const riseOf = (ml: number, effect = question.effectPerMlPer100L) =>
-    (ml * effect * 100) / question.volumeLiters;
+    riseFrom(ml, effect, question.volumeLiters);
   const riseWithin = (from: number, to: number) =>
     intake.reduce(
       (sum, each) =>
