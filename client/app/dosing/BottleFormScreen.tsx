@@ -31,7 +31,7 @@ export function BottleFormScreen() {
       noun="bottle"
       schema={bottleFormSchema(catalogue)}
       defaults={{ productId: firstChoice(products) }}
-      derived={level && { remainingMl: level.remainingMl }}
+      derive={() => level && { remainingMl: level.remainingMl }}
       finish={(bottle, changes) =>
         withProductId(
           withLevel(

@@ -55,9 +55,9 @@ export function PlanFormScreen() {
         pumped: false,
         reminder: false,
       }}
-      derived={{
+      derive={() => ({
         pumped: plans.find(({ plan }) => plan.id === planId)?.plan.pumped,
-      }}
+      })}
       finish={withProductId}
       alsoWrite={async (plan, id, store) => [
         ...(await productWrites(plan, id, store)),

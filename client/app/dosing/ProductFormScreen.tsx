@@ -5,13 +5,11 @@ import { FormGroup } from '@/components/form/FormGroup';
 import { RecordForm } from '@/components/form/RecordForm';
 import { useParams } from '@/hooks/navigation';
 import { useCatalogue } from '@/hooks/parameters';
-import { useRecord } from '@/hooks/records';
 
 export function ProductFormScreen() {
   const { productId } = useParams<'ProductForm'>();
   const catalogue = useCatalogue();
   const labelFor = useTypedLabel();
-  const saved = useRecord('product', productId).data;
   return (
     <RecordForm
       kind="product"
@@ -19,11 +17,11 @@ export function ProductFormScreen() {
       noun="product"
       schema={productFormSchema(catalogue)}
       defaults={{}}
-      derived={{
-        strengthLabel: saved?.paramKey
+      derive={(saved) => ({
+        strengthLabel: saved.paramKey
           ? labelFor(catalogue.get(saved.paramKey), saved)
           : undefined,
-      }}
+      })}
       deleteConsequence="Its plans, bottles and logged doses go with it, in every tank."
     >
       {(form) => (

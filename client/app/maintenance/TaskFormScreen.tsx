@@ -42,7 +42,7 @@ export function TaskFormScreen() {
         nextDue,
         remind: true,
       }}
-      derived={{ nextDue }}
+      derive={() => ({ nextDue })}
       finish={(task, changes) => ({
         ...task,
         ...datesOf(task, 'nextDue' in changes),

@@ -30,3 +30,22 @@ test('a form left open does not revive a record that was deleted meanwhile', asy
   expect(await store.list('parameterDef')).toEqual([]);
   expect(screen.getByDisplayValue('Current')).toBeOnTheScreen();
 });
+
+test('derived fields come from the record that the form opens', async () => {
+  const store = signInForTest();
+  const record = { kind: 'product', id: newId() };
+  await store.write([{ ...record, data: { name: 'Kalk', type: 'kalk' } }]);
+  renderScreen(store, () => (
+    <RecordForm
+      {...record}
+      noun="product"
+      defaults={{ name: 'Unsaved' }}
+      derive={({ name }) => ({ name: `${name}wasser` })}
+    >
+      {({ control }) => (
+        <TextField control={control} name="name" label="Name" />
+      )}
+    </RecordForm>
+  ));
+  expect(await screen.findByDisplayValue('Kalkwasser')).toBeOnTheScreen();
+});

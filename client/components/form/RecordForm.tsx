@@ -48,8 +48,8 @@ interface RecordFormProps<K extends RecordKind> {
   title?: string;
   /** What a new record starts from. */
   defaults: Partial<RecordData<K>>;
-  /** Computed fields, laid over a record when it opens. */
-  derived?: Partial<RecordData<K>>;
+  /** Computes fields from the record as it opens, to lay over it. */
+  derive?: (saved: RecordData<K>) => Partial<RecordData<K>> | undefined;
   /** Keeps apart the drafts of new records that start differently. */
   draftName?: string;
   /** A stricter schema than the record's, for rules that only forms have. */
@@ -105,7 +105,11 @@ export function RecordForm<K extends RecordKind>(props: RecordFormProps<K>) {
       {...props}
       key={`${draftKey}:${draft.attempt}`}
       title={title}
-      defaults={record.data ? { ...record.data, ...props.derived } : defaults}
+      defaults={
+        record.data
+          ? { ...record.data, ...props.derive?.(record.data) }
+          : defaults
+      }
       draft={draft}
     />
   );
