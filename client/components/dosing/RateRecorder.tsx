@@ -5,15 +5,12 @@ import { useSyncStatus } from '@/lib/sync/status';
 
 /** After each sync, dates the plans that were changed with no rate recorded. */
 export function RateRecorder() {
-  const { mutate: record } = useAction((_: void, store) =>
+  const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
+  const { mutate: record } = useAction((_syncedAt: number, store) =>
     recordMissingRates(store),
   );
-  useEffect(
-    () =>
-      useSyncStatus.subscribe(({ lastSyncAt }, before) => {
-        if (lastSyncAt && lastSyncAt !== before.lastSyncAt) record();
-      }),
-    [record],
-  );
+  useEffect(() => {
+    if (lastSyncAt) record(lastSyncAt);
+  }, [lastSyncAt, record]);
   return null;
 }
