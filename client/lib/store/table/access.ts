@@ -3,6 +3,7 @@ import { saveDropped } from '../dropped';
 import type { Storage } from '../storage';
 import { RecordTable } from './recordTable';
 import { changeOf, layoutOf } from './rows';
+import { createSharedReads } from './sharedReads';
 import { Transaction } from './transaction';
 
 type Listener = (kinds: RecordKind[]) => void;
@@ -38,12 +39,14 @@ export function createTableAccess(storage: Storage) {
     return open();
   }
 
-  const read = <T>(work: (table: RecordTable) => T | Promise<T>) =>
-    storage.lock('records', async () => work(await open()));
+  const lock = <T>(work: () => Promise<T>) => storage.lock('records', work);
+  const { read, closeBatch } = createSharedReads(lock, open);
 
   /** Saves all that `work` stages, or nothing if it throws. */
   async function change(work: (table: RecordTable) => void | Promise<void>) {
-    const kinds = await read(async (table) => {
+    closeBatch();
+    const kinds = await lock(async () => {
+      const table = await open();
       await work(table);
       await saveDropped(table);
       await table.flush();

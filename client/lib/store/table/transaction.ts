@@ -8,17 +8,27 @@ const BUSY_MS = 100;
 export class Transaction {
   private readonly values = new Map<string, unknown>();
   private readonly changed = new Set<string>();
+  private readonly loading = new Map<string, Promise<void>>();
 
   constructor(private readonly storage: Storage) {}
 
-  async getMany<T>(keys: string[]) {
-    const missing = [...new Set(keys)].filter((key) => !this.values.has(key));
-    const texts = missing.length > 0 ? await this.storage.read(missing) : [];
-    missing.forEach((key, index) => {
+  private async load(keys: string[]) {
+    const texts = await this.storage.read(keys);
+    keys.forEach((key, index) => {
       const text = texts[index];
       if (this.values.has(key)) return;
       this.values.set(key, text && JSON.parse(text as string));
     });
+  }
+
+  async getMany<T>(keys: string[]) {
+    const missing = [...new Set(keys)].filter((key) => !this.values.has(key));
+    const unasked = missing.filter((key) => !this.loading.has(key));
+    if (unasked.length > 0) {
+      const loaded = this.load(unasked);
+      for (const key of unasked) this.loading.set(key, loaded);
+    }
+    await Promise.all(new Set(missing.map((key) => this.loading.get(key))));
     return keys.map((key) => this.values.get(key) as T | undefined);
   }
 
