@@ -1,3 +1,6 @@
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -13,9 +16,14 @@ import { isShielded } from '@/lib/feedback/tapShield';
 import { rememberOpenedPath } from '@/lib/navigation/openedPath';
 import { resumeSession } from '@/lib/session/actions';
 import { useSession } from '@/lib/session/session';
-import { FONTS } from '@/lib/theme/fonts';
 import { SignedOutApp } from './auth/SignedOutApp';
 import { loadSignedInApp, SignedInGate } from './SignedInGate';
+
+const FONTS = {
+  Figtree400: Figtree_400Regular,
+  Figtree600: Figtree_600SemiBold,
+  Figtree700: Figtree_700Bold,
+};
 
 rememberOpenedPath();
 void preventAutoHideAsync();

@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { PhotosLink } from '@/components/media/PhotosLink';
 import { ReturnToPicker } from '@/components/media/ReturnToPicker';
-import { Uploads } from '@/components/media/Uploads';
+import { useStore } from '@/hooks/store';
+import { startUploads } from '@/lib/media/uploadRunner';
 import type { Subject } from '@/lib/navigation/screens';
 import { ColourCorrectionScreen } from './ColourCorrectionScreen';
 import { MediaViewerScreen } from './MediaViewerScreen';
@@ -12,6 +14,12 @@ declare module '@/lib/navigation/screens' {
     MediaViewer: { mediaId: string };
     ColourCorrection: { mediaId: string };
   }
+}
+
+function Uploads() {
+  const store = useStore();
+  useEffect(() => startUploads(store), [store]);
+  return null;
 }
 
 export const photosSubject: Subject = {

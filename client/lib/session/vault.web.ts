@@ -2,7 +2,6 @@ import type { Session } from '@reef/core/account/contract';
 import { openDB, type IDBPDatabase } from 'idb';
 import { openIndexedDbStorage } from '../store/adapters/indexedDb';
 import type { KeptCopy, Keyring, Owner } from './keyring';
-import { keepAppOffline } from './offlineCopy';
 
 interface Access {
   storeName: string;
@@ -43,6 +42,18 @@ async function accessFor({ user, storeKey }: Session): Promise<Access> {
     'decrypt',
   ]);
   return { storeName: `reef-${user.id}-${print}`, key };
+}
+
+/**
+ * Has the browser save every chunk and font, or check for a new release. It
+ * waits for a sign-in, so that a visitor downloads no more than the first page.
+ */
+function keepAppOffline() {
+  // The development server has no service worker, and private windows may not.
+  if (__DEV__ || !('serviceWorker' in navigator)) return;
+  navigator.serviceWorker.register('/sw.js').catch((error: unknown) => {
+    console.warn('The app will not open offline.', error);
+  });
 }
 
 async function open(
