@@ -70,7 +70,7 @@ export function describeWait(
     case 'stale':
       return `The last test is too old to dose by. Test ${label} again.`;
     case 'sudden':
-      return 'The last test is far from the others. Retest before you change the dose.';
+      return 'The last test could be a slip. Retest before you change the dose.';
     case 'fewTests':
       return `Advice needs ${counted(advice.needed, 'more test')}, about a week apart, while your dosing is on record.`;
     case 'changed':

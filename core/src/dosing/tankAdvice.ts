@@ -148,6 +148,11 @@ function adviseOn(
     effectPerMlPer100L: chosen.strength,
     mlPerDay: chosen.presentMl,
     changedAt: changes.at(-1)?.rate.from,
+    correctedAt: Math.max(
+      ...dosing.doses
+        .filter((dose) => dose.extra && isUsed(dose))
+        .map(({ dosedAt }) => Date.parse(dosedAt)),
+    ),
     otherRisePerDay: others.reduce(
       (sum, { presentMl, strength }) =>
         sum + riseFrom(presentMl, strength, volumeLiters),
@@ -160,15 +165,7 @@ function adviseOn(
       })),
     ),
   });
-  const testedAt = Date.parse(series.newest.takenAt);
-  const isCorrected = dosing.doses.some(
-    (dose) =>
-      dose.extra && isUsed(dose) && Date.parse(dose.dosedAt) >= testedAt,
-  );
-  // On top of a correction, a dose that also makes for the middle would overshoot.
-  return isCorrected && advice.outcome !== 'wait'
-    ? { ...advised, outcome: 'wait', reason: 'changed', retestAt: now + DAY }
-    : { ...advised, ...advice };
+  return { ...advised, ...advice };
 }
 
 /** Advice for one parameter of a tank, or what it waits for. Often there is nothing to say. */

@@ -83,6 +83,25 @@ test('a jump out of range that a retest confirms is acted on', () => {
   expect(advise(values, { ages }).outcome).toBe('lower');
 });
 
+test('a raise that could cross the range in ten days waits for a retest', () => {
+  const values = [8.4, 7.8, 7.2];
+  expect(advise(values, { mlPerDay: 56 })).toEqual({
+    outcome: 'wait',
+    reason: 'sudden',
+  });
+  expect(
+    advise([...values, 7.1], { mlPerDay: 56, ages: [15, 8, 1, 0] }).outcome,
+  ).toBe('raise');
+});
+
+test('a tank above mid-range is given nothing for growth', () => {
+  const { mlPerDay, working } = advise([9.1, 9.1, 9.1, 9.1, 9.1]);
+  const towardMiddle = (working.aim - working.level) / 16 / (0.053 / 3);
+  expect(Math.abs(working.holdingMl + towardMiddle - mlPerDay)).toBeLessThan(
+    0.1,
+  );
+});
+
 test('logged doses count as a pump does', () => {
   const intake = Array.from({ length: 40 }, (_, day) => logged(30, day + 0.5));
   expect(advise(FALLING, { intake }).mlPerDay).toBe(advise(FALLING).mlPerDay);

@@ -26,18 +26,23 @@ export interface Advice {
     holdingMl: number;
     /** The middle of the range, which the advice makes for. */
     aim: number;
-    daysToAim: number;
   };
 }
 
 export const LARGEST_CHANGE = 0.2;
-const DAYS_TO_AIM = 18;
-/** The dose stays while the level, this far ahead, is near the middle. */
-const LOOK_AHEAD = { days: 11, shareOfWidth: 0.29 };
-/** A dose is set for the use that growing corals will have by then. */
+const DAYS_TO_AIM = 16;
+/**
+ * The dose stays while the level, this far ahead, is near the middle. Too much
+ * is the worse error, so less of the range's width is allowed above it.
+ */
+const LOOK_AHEAD = { days: 11, shareAbove: 0.28, shareBelow: 0.33 };
+/** Below the middle, a dose allows for what growing corals will use by then. */
 const GROWTH_WEEKS = 1.5;
 /** A change that could cross the range in a month needs a test it can trust. */
-const BOLD = { widthsPerDay: 0.043, surprise: 2, retestWithin: 3 * DAY };
+const BOLD = { widthsPerDay: 0.03, surprise: 1.3 };
+/** A raise that could cross it before the next test always needs a second one. */
+const DRASTIC_WIDTHS_PER_DAY = 0.1;
+const RETEST_WITHIN = 3 * DAY;
 
 /** To about a fiftieth, which a pump or a syringe can follow. */
 function roundedToward(ml: number, present: number) {
@@ -47,6 +52,20 @@ function roundedToward(ml: number, present: number) {
     (round(Number((ml / step).toFixed(6))) * step).toPrecision(6),
   );
   return ml > present ? Math.max(present, rounded) : Math.min(present, rounded);
+}
+
+/** `widthsPerDay` is how fast the change alone would move the level. */
+function needsRetest(
+  samples: Sample[],
+  surprise: number,
+  widthsPerDay: number,
+) {
+  if (surprise > ODD_SURPRISE) return true;
+  if (samples.at(-1)!.time - samples.at(-2)!.time < RETEST_WITHIN) return false;
+  return (
+    widthsPerDay > DRASTIC_WIDTHS_PER_DAY ||
+    (Math.abs(widthsPerDay) > BOLD.widthsPerDay && surprise > BOLD.surprise)
+  );
 }
 
 /** The daily dose that holds the level and brings it toward mid-range. */
@@ -68,9 +87,10 @@ export function adviseDose(question: AdviceQuestion): Advice | NoAdvice {
   const width = target.max - target.min;
   const aim = target.min + width / 2;
   const holdingMl = mlPerDay - movePerDay / movePerMl;
+  const growth = level < aim ? use.growth * GROWTH_WEEKS : 0;
   const wanted =
     holdingMl +
-    (use.perDay * use.growth * GROWTH_WEEKS) / risePerMl +
+    (use.perDay * growth) / risePerMl +
     (aim - level) / DAYS_TO_AIM / movePerMl;
   const most =
     mlPerDay > 0
@@ -81,18 +101,17 @@ export function adviseDose(question: AdviceQuestion): Advice | NoAdvice {
     Math.max(mlPerDay * (1 - LARGEST_CHANGE), wanted),
   );
 
+  const shareAhead = (level + movePerDay * LOOK_AHEAD.days - aim) / width;
   const isNeeded =
-    Math.abs(level + movePerDay * LOOK_AHEAD.days - aim) >
-      LOOK_AHEAD.shareOfWidth * width &&
+    (shareAhead > LOOK_AHEAD.shareAbove ||
+      -shareAhead > LOOK_AHEAD.shareBelow) &&
     (Math.abs(wanted - mlPerDay) * risePerMl > use.error ||
       !isWithin(level, target));
   const advised =
     isNeeded && allowed > 0 ? roundedToward(allowed, mlPerDay) : mlPerDay;
 
-  const isBold =
-    Math.abs(advised - mlPerDay) * risePerMl > BOLD.widthsPerDay * width &&
-    last.time - samples.at(-2)!.time >= BOLD.retestWithin;
-  if (use.surprise > (isBold ? BOLD.surprise : ODD_SURPRISE))
+  const widthsPerDay = ((advised - mlPerDay) * risePerMl) / width;
+  if (needsRetest(samples, use.surprise, widthsPerDay))
     return { outcome: 'wait', reason: 'sudden' };
 
   return {
@@ -110,7 +129,6 @@ export function adviseDose(question: AdviceQuestion): Advice | NoAdvice {
       risePerDay,
       holdingMl: Math.max(0, holdingMl),
       aim,
-      daysToAim: DAYS_TO_AIM,
     },
   };
 }

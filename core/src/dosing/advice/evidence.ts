@@ -19,6 +19,8 @@ export interface AdviceQuestion {
   mlPerDay: number;
   /** When the daily dose of anything that moves the parameter last changed. */
   changedAt?: number;
+  /** When the latest one-off correction went in. */
+  correctedAt?: number;
   /** What the plans of other products now add in a day. */
   otherRisePerDay?: number;
   /** All that went in, up to now. */
@@ -52,7 +54,11 @@ const RECORDED = { span: 3 * WEEK, leastShare: 0.85 };
 /** What advice can rest on, or why it has to wait. */
 export function gatherEvidence(question: AdviceQuestion): Evidence | NoAdvice {
   const { series, parameter, target, mlPerDay, intake, now } = question;
-  const { changedAt = -Infinity, otherRisePerDay = 0 } = question;
+  const {
+    changedAt = -Infinity,
+    correctedAt = -Infinity,
+    otherRisePerDay = 0,
+  } = question;
   if (!series.trend) return { outcome: 'wait', reason: 'stale' };
   if (series.sudden?.state === 'unconfirmed')
     return { outcome: 'wait', reason: 'sudden' };
@@ -91,10 +97,12 @@ export function gatherEvidence(question: AdviceQuestion): Evidence | NoAdvice {
     return { outcome: 'wait', reason: 'changed', retestAt };
   }
   const usual = planned * ((now - last.time) / DAY + 1);
-  if (
+  const isCorrected =
+    correctedAt >= Date.parse(series.newest.takenAt) ||
     riseWithin(last.time, now + 1) >
-    usual + noiseFloorOf(parameter, target) / 2
-  )
+      usual + noiseFloorOf(parameter, target) / 2;
+  // On top of a correction, a dose that also makes for the middle would overshoot.
+  if (isCorrected)
     return { outcome: 'wait', reason: 'changed', retestAt: now + DAY };
 
   const from = Math.max(first.time, changedAt, last.time - RECORDED.span);
