@@ -5,11 +5,13 @@ import { useServerTime } from '@/hooks/clock';
 import { useRecord, useRecords } from '@/hooks/records';
 import { StoreContext } from '@/hooks/store';
 import { useCurrentTank } from '@/hooks/tanks';
+import { useRecentReadings } from '@/hooks/verdicts';
 import { createQueryClient, followStore } from '@/lib/records/queryClient';
 import type { RecordStore } from '@/lib/store/recordStore';
 
 /** Holds screens back until units, targets and alert settings are known, so none flashes wrong. */
 function Preloaded({ children }: { children: ReactNode }) {
+  const [isOpen, setOpen] = useState(false);
   const queries = [
     useServerTime(),
     useRecord('settings', SETTINGS_ID),
@@ -18,11 +20,17 @@ function Preloaded({ children }: { children: ReactNode }) {
     useRecords('alertSetting'),
   ];
   const tanks = useCurrentTank();
+  // Home is then drawn once, with its values. Only the first read is waited for.
+  const readings = useRecentReadings(isOpen ? undefined : tanks.tank?.id);
   const failure = queries.find((query) => query.error)?.error;
   if (failure) throw failure;
-  return [...queries, tanks].some(({ isPending }) => isPending)
-    ? null
-    : children;
+  if (
+    readings.isLoading ||
+    [...queries, tanks].some(({ isPending }) => isPending)
+  )
+    return null;
+  if (!isOpen) setOpen(true);
+  return children;
 }
 
 /** Each store gets its own cache, so nothing passes between accounts. */

@@ -9,6 +9,7 @@ import {
 import { SOURCE_NAMES } from '@reef/core/verdict/wording';
 import { useCallback } from 'react';
 import { recentReadings } from '@/lib/verdict/recentReadings';
+import { rememberingJudge } from '@/lib/verdict/rememberingJudge';
 import { useCatalogue, useTargets } from './parameters';
 import { useClock } from './clock';
 import { useRecords } from './records';
@@ -33,6 +34,14 @@ function judgeOnce(readings: object, inputs: unknown[], judge: () => Judged) {
   return judged;
 }
 
+export const useRecentReadings = (tankId: string | undefined) =>
+  useStoreQuery(
+    ['reading', 'parameterDef'],
+    ['recentReadings', tankId],
+    (store) => recentReadings(store, tankId!),
+    { enabled: !!tankId },
+  );
+
 /** `verdicts` is undefined until `query` has its answer. */
 export function useVerdicts(tankId: string) {
   const catalogue = useCatalogue();
@@ -43,16 +52,18 @@ export function useVerdicts(tankId: string) {
     useRecords('tankTarget').data,
     clock,
   ];
-  const query = useStoreQuery(
-    ['reading', 'parameterDef'],
-    ['recentReadings', tankId],
-    (store) => recentReadings(store, tankId),
-  );
+  const query = useRecentReadings(tankId);
   const readings = query.data;
   const judged =
     readings &&
     judgeOnce(readings, inputs, () => ({
-      verdicts: judgeTank(readings, catalogue, targetOf, clock),
+      verdicts: judgeTank(
+        readings,
+        catalogue,
+        targetOf,
+        clock,
+        rememberingJudge(tankId),
+      ),
       datedAhead: readings
         .filter((each) => !each.dayCount && isDatedAhead(each, clock.now))
         .sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt)),

@@ -87,11 +87,12 @@ export function judgeTank(
   catalogue: Catalogue,
   targetOf: (parameter: Parameter) => Target,
   clock: Clock,
+  judge = judgeParameter,
 ) {
   const byKey = groupBy(readings, ({ paramKey }) => paramKey);
   return catalogue.all.flatMap(
     (parameter) =>
-      judgeParameter(
+      judge(
         byKey.get(parameter.key) ?? [],
         parameter,
         targetOf(parameter),
