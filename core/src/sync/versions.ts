@@ -8,6 +8,9 @@ import type { Change } from './protocol';
 /** In `fieldStamps`: when the record was made, brought back or deleted. */
 export const MADE = '*';
 
+/** In a marker's `fieldStamps`: its own stamp, before that was raised to win. */
+const FIRST_STAMP = 'deleted';
+
 export const stampOf = ({ updatedAt }: Change) => Date.parse(updatedAt);
 
 const iso = (time: number) => new Date(time).toISOString();
@@ -110,12 +113,27 @@ export function mend(previous: Change, fields: Fields, base?: Change) {
   return withParts(previous, data, stamp, (part) => dates.of(part) + 1, base);
 }
 
+const firstStampOf = (marker: Change) =>
+  marker.fieldStamps?.[FIRST_STAMP] ?? stampOf(marker);
+
+/** A marker that beats `theirs` on the server, yet still loses to a later undo. */
+const outranking = (marker: Change, theirs: Change): Change =>
+  stampOf(marker) > stampOf(theirs)
+    ? marker
+    : {
+        ...markerAfter(theirs),
+        fieldStamps: {
+          [MADE]: deletedAtOf(marker),
+          [FIRST_STAMP]: firstStampOf(marker),
+        },
+      };
+
 function outlives(live: Change, marker: Change, base?: Change) {
   if (live.type === 'tank') return false;
   const stamp = KINDS_THAT_STAY_DELETED.has(live.type)
     ? datesOf(live, base).made
     : stampOf(live);
-  return stamp > stampOf(marker);
+  return stamp > firstStampOf(marker);
 }
 
 export const isValid = (kind: RecordKind, data: unknown) =>
@@ -148,10 +166,10 @@ function mergeParts(mine: Change, theirs: Change, base?: Change) {
 function survivor(mine: Change, theirs: Change, base?: Change) {
   if (mine.data && theirs.data) return mergeParts(mine, theirs, base);
   if (mine.data) return outlives(mine, theirs, base) ? mine : undefined;
-  if (!theirs.data) return stampOf(mine) > stampOf(theirs) ? mine : undefined;
-  if (outlives(theirs, mine, base)) return undefined;
-  const isBehind = stampOf(mine) <= stampOf(theirs);
-  return isBehind ? markerAfter(theirs, deletedAtOf(mine)) : mine;
+  const isOutranked = theirs.data
+    ? outlives(theirs, mine, base)
+    : firstStampOf(theirs) >= firstStampOf(mine);
+  return isOutranked ? undefined : outranking(mine, theirs);
 }
 
 /**
