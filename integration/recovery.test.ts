@@ -3,7 +3,7 @@ import { HOUR } from '@reef/core/time/zoned';
 import { beforeEach, expect, test } from 'vitest';
 import { reading, START } from '@/lib/store/testing/writes';
 import { setUpHousehold } from './simulation/household';
-import { aTank } from './simulation/samples';
+import { aTank, aTask } from './simulation/samples';
 
 const home = setUpHousehold();
 let a, b, tankId;
@@ -52,6 +52,20 @@ test('after a snapshot, a lost edit and a newer one are merged', async () => {
     name: 'Renamed',
     volumeLiters: 250,
   });
+});
+
+test('an undo outlives its delete when another device sends that again after a restore', async () => {
+  const id = await a.add('task', aTask(tankId));
+  const witness = await home.settle(a, b);
+  const restore = await home.server.backUp(home.account);
+  const undo = await a.remove('task', id);
+  await a.sync();
+  await witness.sync();
+  await restore();
+  await a.write(undo);
+  await b.edit('task', id, { title: 'Big change' });
+  const after = await home.settle(b, witness, a);
+  expect(await after.get('task', id)).toMatchObject({ tankId });
 });
 
 test('an import that another device writes into is sent once, and settled by its echo', async () => {

@@ -78,22 +78,6 @@ const step = (action, device, fields = {}) => ({
   ...fields,
 });
 
-test('an undo outlives its delete when another device sends that again after a restore', () =>
-  play(server, [
-    step('addTank', 0),
-    step('remove', 0, { pick: 5 }),
-    step('sync', 0),
-    step('remove', 0, { pick: 1 }),
-    step('network', 1),
-    step('sync', 0),
-    step('sync', 2),
-    { action: 'restore', isSnapshot: false },
-    step('undo', 0),
-    step('edit', 1, { pick: 9 }),
-    step('sync', 1),
-    step('sync', 2),
-  ]));
-
 /** Played first: chance would take minutes to find these two narrow windows. */
 const RACES = [
   [step('edit', 0), step('network', 0), step('edit', 0), step('network', 0)],

@@ -137,10 +137,7 @@ function adviseOn(
     ({ rate, before }) => rate.mlPerDay !== before?.mlPerDay,
   );
   const advice = adviseDose({
-    series: {
-      ...series,
-      history: series.history.filter(({ time }) => time >= from - DAY),
-    },
+    series,
     parameter: verdict.parameter,
     target: verdict.target,
     volumeLiters,
