@@ -30,16 +30,14 @@ export interface Advice {
 }
 
 export const LARGEST_CHANGE = 0.2;
-const DAYS_TO_AIM = 16;
+const DAYS_TO_AIM = 17;
 /**
  * The dose stays while the level, this far ahead, is near the middle. Too much
  * is the worse error, so less of the range's width is allowed above it.
  */
-const LOOK_AHEAD = { days: 11, shareAbove: 0.28, shareBelow: 0.33 };
-/** Below the middle, a dose allows for what growing corals will use by then. */
-const GROWTH_WEEKS = 1.5;
-/** A change that could cross the range in a month needs a test it can trust. */
-const BOLD = { widthsPerDay: 0.03, surprise: 1.3 };
+const LOOK_AHEAD = { days: 12, shareAbove: 0.3, shareBelow: 0.33 };
+/** A raise that could cross the range in 50 days needs a test it can trust. */
+const BOLD = { widthsPerDay: 0.02, surprise: 1.6 };
 /** A raise that could cross it before the next test always needs a second one. */
 const DRASTIC_WIDTHS_PER_DAY = 0.1;
 const RETEST_WITHIN = 3 * DAY;
@@ -54,7 +52,10 @@ function roundedToward(ml: number, present: number) {
   return ml > present ? Math.max(present, rounded) : Math.min(present, rounded);
 }
 
-/** `widthsPerDay` is how fast the change alone would move the level. */
+/**
+ * `widthsPerDay` is how fast the change alone would move the level. A cut waits
+ * only on a wild test, as the level goes on climbing meanwhile.
+ */
 function needsRetest(
   samples: Sample[],
   surprise: number,
@@ -64,7 +65,7 @@ function needsRetest(
   if (samples.at(-1)!.time - samples.at(-2)!.time < RETEST_WITHIN) return false;
   return (
     widthsPerDay > DRASTIC_WIDTHS_PER_DAY ||
-    (Math.abs(widthsPerDay) > BOLD.widthsPerDay && surprise > BOLD.surprise)
+    (widthsPerDay > BOLD.widthsPerDay && surprise > BOLD.surprise)
   );
 }
 
@@ -87,7 +88,8 @@ export function adviseDose(question: AdviceQuestion): Advice | NoAdvice {
   const width = target.max - target.min;
   const aim = target.min + width / 2;
   const holdingMl = mlPerDay - movePerDay / movePerMl;
-  const growth = level < aim ? use.growth * GROWTH_WEEKS : 0;
+  // Below the middle, a dose allows for a week of the corals' growth.
+  const growth = level < aim ? use.growth : 0;
   const wanted =
     holdingMl +
     (use.perDay * growth) / risePerMl +

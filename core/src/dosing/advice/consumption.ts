@@ -9,7 +9,7 @@ const USE_WANDER = 0.024;
 /** Water changes and top-ups, in squared scatters a day. */
 const LEVEL_WANDER = 0.01;
 /** A test this many standard errors from its prediction is set aside. */
-export const ODD_SURPRISE = 3.3;
+export const ODD_SURPRISE = 4.5;
 
 /** The time from one test to the next, and what the label says was added. */
 interface Interval {
