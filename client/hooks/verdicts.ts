@@ -4,35 +4,16 @@ import {
   isDatedAhead,
   type JudgedReading,
   judgeTank,
-  type Verdict,
 } from '@reef/core/verdict/verdict';
 import { SOURCE_NAMES } from '@reef/core/verdict/wording';
 import { useCallback } from 'react';
 import { recentReadings } from '@/lib/verdict/recentReadings';
-import { rememberingJudge } from '@/lib/verdict/rememberingJudge';
+import { judgeOnce, rememberingJudge } from '@/lib/verdict/rememberingJudge';
 import { useCatalogue, useTargets } from './parameters';
 import { useClock } from './clock';
 import { useRecords } from './records';
 import { useSettings } from './settings';
 import { useStoreQuery } from './store';
-
-interface Judged {
-  verdicts: Verdict[];
-  /** Oldest first. */
-  datedAhead: JudgedReading[];
-}
-
-const lastJudged = new WeakMap<object, { inputs: unknown[]; judged: Judged }>();
-
-/** Home, the dashboard and its panels all ask, so a tank is judged once for them. */
-function judgeOnce(readings: object, inputs: unknown[], judge: () => Judged) {
-  const last = lastJudged.get(readings);
-  if (last?.inputs.every((input, at) => input === inputs[at]))
-    return last.judged;
-  const judged = judge();
-  lastJudged.set(readings, { inputs, judged });
-  return judged;
-}
 
 export const useRecentReadings = (tankId: string | undefined) =>
   useStoreQuery(

@@ -1,6 +1,32 @@
 import type { Clock } from '@reef/core/time/zoned';
-import { judgeParameter, type Verdict } from '@reef/core/verdict/verdict';
+import {
+  type JudgedReading,
+  judgeParameter,
+  type Verdict,
+} from '@reef/core/verdict/verdict';
 import { replaceEqualDeep } from '@tanstack/react-query';
+
+interface Judged {
+  verdicts: Verdict[];
+  /** Oldest first. */
+  datedAhead: JudgedReading[];
+}
+
+const lastJudged = new WeakMap<object, { inputs: unknown[]; judged: Judged }>();
+
+/** Home, the dashboard and its panels all ask, so a tank is judged once for them. */
+export function judgeOnce(
+  readings: object,
+  inputs: unknown[],
+  judge: () => Judged,
+) {
+  const last = lastJudged.get(readings);
+  if (last?.inputs.every((input, at) => input === inputs[at]))
+    return last.judged;
+  const judged = judge();
+  lastJudged.set(readings, { inputs, judged });
+  return judged;
+}
 
 type Remembered = Map<string, { inputs: unknown[]; verdict?: Verdict }>;
 
