@@ -1,5 +1,5 @@
 // The server loses what it was sent, or a clock is wrong.
-import { HOUR } from '@reef/core/time/zoned';
+import { HOUR, MINUTE } from '@reef/core/time/zoned';
 import { beforeEach, expect, test } from 'vitest';
 import { reading, START } from '@/lib/store/testing/writes';
 import { setUpHousehold } from './simulation/household';
@@ -124,15 +124,30 @@ test('an earlier edit is not made to win by a clock that was set back', async ()
   expect(await nameOn(await home.settle(a, b))).toBe('Later');
 });
 
-test('correcting a clock that was set back redates only what was entered since', async () => {
-  await a.edit('tank', tankId, { name: 'Pulled' });
-  await home.settle(a, b);
-  await a.edit('tank', tankId, { name: 'Newest' });
+test('a later edit wins though the clock was set back during a request', async () => {
+  b.startRound();
+  await b.deliver('replyDelayed');
   b.clockError = -HOUR;
-  b.boot();
-  await b.edit('tank', tankId, { volumeLiters: 250 });
-  expect(await (await home.settle(a, b)).get('tank', tankId)).toMatchObject({
-    name: 'Newest',
-    volumeLiters: 250,
-  });
+  await b.sync();
+  await a.edit('tank', tankId, { name: 'Earlier' });
+  await b.edit('tank', tankId, { name: 'Later' });
+  expect(await nameOn(await home.settle(a, b))).toBe('Later');
 });
+
+test.each([0, 2])(
+  'correcting a clock redates no pulled field, from a device that is %i minutes fast',
+  async (minutes) => {
+    a.clockError = minutes * MINUTE;
+    await a.edit('tank', tankId, { name: 'Pulled' });
+    await home.settle(a, b);
+    await a.edit('tank', tankId, { name: 'Newest' });
+    home.server.clock.now += 10 * MINUTE;
+    b.clockError = -HOUR;
+    b.boot();
+    await b.edit('tank', tankId, { volumeLiters: 250 });
+    expect(await (await home.settle(a, b)).get('tank', tankId)).toMatchObject({
+      name: 'Newest',
+      volumeLiters: 250,
+    });
+  },
+);

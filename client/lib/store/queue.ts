@@ -1,5 +1,5 @@
 import type { Change } from '@reef/core/sync/protocol';
-import { mapStamps } from '@reef/core/sync/versions';
+import { mapStamps, stampOf } from '@reef/core/sync/versions';
 import { SERVER_OWNED_KINDS } from '@reef/core/records/kinds';
 import type { TableAccess } from './table/access';
 import { blocksOf } from './table/blocks';
@@ -46,13 +46,19 @@ export async function* readQueue({ read }: TableAccess) {
   }
 }
 
+/** Moves the stamps that this device has made, and none that it pulled. */
 export async function restampQueue(
   table: RecordTable,
   move: (stamp: number) => number,
 ) {
   for (const record of await queuedRecords(table, table.partitions)) {
-    if (record.row.queued?.resent) continue;
-    table.put(mapStamps(changeOf(record), move), record.row.queued, record);
+    const { queued } = record.row;
+    if (queued?.resent) continue;
+    const pulledUpTo = queued?.base ? stampOf(queued.base) : 0;
+    const moved = mapStamps(changeOf(record), (stamp) =>
+      stamp > pulledUpTo ? move(stamp) : stamp,
+    );
+    table.put(moved, queued, record);
   }
 }
 

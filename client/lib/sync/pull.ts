@@ -24,7 +24,8 @@ export async function pullAll(
   }
 
   const first = await fetchPage(await replica.cursor());
-  if (!Number.isNaN(first.offset)) {
+  // A request during which the clock was set back can't tell the time.
+  if (first.doubt >= 0 && !Number.isNaN(first.offset)) {
     await replica.noteClockOffset(first.offset, first.doubt + 1);
   }
   let { page } = first;
