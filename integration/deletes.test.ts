@@ -217,3 +217,15 @@ test('a form left open saves nothing to what has been deleted', async () => {
     a.add('taskCompletion', aCompletion(tankId, id)),
   ).rejects.toThrow('what it belongs to has been deleted');
 });
+
+test('an undo into a tank that was deleted elsewhere is dropped, and its device is told', async () => {
+  const id = await a.add('expense', anExpense(tankId));
+  await home.settle(a, b);
+  await a.edit('expense', id, { tankId: fragId });
+  const undo = await b.remove('expense', id);
+  await a.remove('tank', tankId);
+  await b.sync();
+  await b.write(undo);
+  expect(await listed(await home.settle(a, b), 'expense')).toEqual([]);
+  expect(await b.dropped()).toEqual([[id, 'tank']]);
+});

@@ -73,10 +73,19 @@ export function createHistory(clock) {
         !(wasRestored && isDoubtful(act)),
     );
 
+  /** An undo puts it back where its device last saw it, whatever moved it since. */
+  const cameBackToDeletedTank = (id) =>
+    actsOn(id)
+      .slice(1)
+      .some(
+        ({ fields, before }) =>
+          fields && !before && deletesOf(fields.tankId).length > 0,
+      );
+
   function mayBeGone(id, left) {
     if (deletesOf(id).some((act) => !isUndone(act))) return true;
     const parent = parentOf(actsOn(id)[0]);
-    if (!parent) return wentWithTank(id);
+    if (!parent) return wentWithTank(id) || cameBackToDeletedTank(id);
     // A device that missed a move can bring a parent back to where it once was.
     if (
       wasRestored &&
