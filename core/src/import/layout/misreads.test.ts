@@ -156,3 +156,10 @@ it('finds a repeat among the readings of one tank and day', async () => {
   ]);
   expect(result.readings).toHaveLength(6);
 });
+
+it("takes a tank's name in any letter case for one tank", async () => {
+  const result = await plan(
+    'Date,Tank,KH\n2026-03-02,Frag,8.1\n2026-03-02,Main,8.4\n2026-03-09,FRAG,7.9',
+  );
+  expect(result.tanks).toEqual(['Frag', 'Main']);
+});

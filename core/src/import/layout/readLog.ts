@@ -1,4 +1,5 @@
 import { LIMITS } from '../../limits';
+import { remember } from '../../remember';
 import { parseDate, withoutPeriod } from '../dates/parseDate';
 import type { Recognise } from '../headings/recognise';
 import { ImportRefusal } from '../ImportRefusal';
@@ -60,6 +61,17 @@ function factsOf(tables: Table[], ofSheet: TableFacts) {
   });
 }
 
+/** `Frag` and `FRAG` are one tank, which goes by its first spelling. */
+function unifyTankNames({ entries }: Log) {
+  const firsts = new Map<string, string>();
+  const spellingOf = remember((name: string) => {
+    const key = name.toLowerCase();
+    if (!firsts.has(key)) firsts.set(key, name);
+    return firsts.get(key);
+  });
+  for (const entry of entries) entry.tank &&= spellingOf(entry.tank);
+}
+
 /** Lays out the sheets' rows as the log's entries and columns. */
 export async function readLog(layouts: Layout[], log: Log) {
   // A file far over the limit is refused before all of it is laid out.
@@ -94,4 +106,5 @@ export async function readLog(layouts: Layout[], log: Log) {
       });
     }
   }
+  unifyTankNames(log);
 }
