@@ -120,7 +120,9 @@ test('Save pressed twice saves once and goes back one screen', async ({
     save.click();
     save.click();
   });
-  await expect(page.getByTestId('toast')).toHaveText('Equipment saved');
+  await expect(page.getByTestId('toast')).toHaveText(
+    'Equipment saved: Skimmer',
+  );
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Equipment');
   await expect.poll(() => keeper.stored('equipment')).toHaveLength(1);
 });

@@ -37,7 +37,7 @@ test("an edit keeps another device's change to a field that was left alone", asy
   fireEvent.changeText(screen.getByLabelText('Volume'), '310,5');
   await store.write([{ kind: 'tank', id, data: { ...tank, name: 'Lagoon' } }]);
   save();
-  await screen.findByText('Tank saved');
+  await screen.findByText('Tank saved: Lagoon');
   expect(await store.get('tank', id)).toMatchObject({
     name: 'Lagoon',
     volumeLiters: 310.5,

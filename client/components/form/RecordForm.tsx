@@ -158,9 +158,11 @@ function OpenForm<K extends RecordKind>(props: OpenFormProps<K>) {
         draft.key,
       );
       draft.forget();
+      return recordName(data);
     },
-    () => {
-      toast.success(`${noun[0]!.toUpperCase()}${noun.slice(1)} saved`);
+    (savedName) => {
+      const saved = `${noun[0]!.toUpperCase()}${noun.slice(1)} saved`;
+      toast.success(savedName ? `${saved}: ${savedName}` : saved);
       (props.onSaved ?? go.back)(id);
     },
   );

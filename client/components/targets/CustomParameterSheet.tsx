@@ -59,7 +59,10 @@ export function CustomParameterSheet({
     const data = { ...typed, key };
     const id = definition?.id ?? parameterDefId(key);
     write.mutate(
-      { writes: [{ kind: 'parameterDef', id, data }], done: 'Parameter saved' },
+      {
+        writes: [{ kind: 'parameterDef', id, data }],
+        done: `Parameter saved: ${data.label}`,
+      },
       {
         onSuccess: () => {
           onClose();

@@ -51,7 +51,11 @@ export function TargetSheet({ tankId, paramKey, onClose }: TargetSheetProps) {
     ...useTargets(tankId)(parameter),
   });
   const save = handleSubmit((target) =>
-    setTargets([[parameter, target]], 'Target saved', onClose),
+    setTargets(
+      [[parameter, target]],
+      `Target saved: ${parameter.label}`,
+      onClose,
+    ),
   );
 
   const suggestion = (name: string, target: Target) => (
