@@ -277,7 +277,9 @@ test('a strength is typed as its label gives it, or taken from a recipe', async 
   await expect.poll(strengths).toEqual([0.053]);
 
   await press(page.getByTestId('products'), 'DIY alkalinity');
+  await expect(textbox(page, 'A dose of')).toHaveValue('1');
   await textbox(page, 'A dose of').fill('');
+  await expect(textbox(page, 'A dose of')).toHaveValue('');
   await press(page, 'Save product');
   await expect(page.getByText('Enter a number')).toBeVisible();
   await textbox(page, 'A dose of').fill('5');
