@@ -1,5 +1,4 @@
 import { LIMITS } from '../../limits';
-import { remember } from '../../remember';
 import { parseDate, withoutPeriod } from '../dates/parseDate';
 import type { Recognise } from '../headings/recognise';
 import { ImportRefusal } from '../ImportRefusal';
@@ -64,12 +63,12 @@ function factsOf(tables: Table[], ofSheet: TableFacts) {
 /** `Frag` and `FRAG` are one tank, which goes by its first spelling. */
 function unifyTankNames({ entries }: Log) {
   const firsts = new Map<string, string>();
-  const spellingOf = remember((name: string) => {
-    const key = name.toLowerCase();
-    if (!firsts.has(key)) firsts.set(key, name);
-    return firsts.get(key);
-  });
-  for (const entry of entries) entry.tank &&= spellingOf(entry.tank);
+  for (const entry of entries) {
+    if (!entry.tank) continue;
+    const key = entry.tank.toLowerCase();
+    if (!firsts.has(key)) firsts.set(key, entry.tank);
+    entry.tank = firsts.get(key);
+  }
 }
 
 /** Lays out the sheets' rows as the log's entries and columns. */
